@@ -1,0 +1,657 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("google_subject", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("google_subject", name=op.f("uq_users_google_subject")),
+    )
+    op.create_table(
+        "webhook_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("provider", sa.String(40), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("processed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_webhook_events")),
+    )
+    op.create_index(
+        op.f("ix_webhook_events_retry_at"),
+        "webhook_events",
+        ["retry_at"],
+        unique=False,
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "businesses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_uid", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("onboarding_completed", sa.Boolean(), nullable=False),
+        sa.Column("bot_paused", sa.Boolean(), nullable=False),
+        sa.Column("character_id", sa.Integer(), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.Column("disclose_bot", sa.Boolean(), nullable=False),
+        sa.Column("catalog_enabled", sa.Boolean(), nullable=False),
+        sa.Column("takeover_minutes", sa.Integer(), nullable=False),
+        sa.Column("skip_saved_contacts", sa.Boolean(), nullable=False),
+        sa.Column("follow_up_minutes", sa.Integer(), nullable=True),
+        sa.Column("follow_up_text", sa.Text(), nullable=False),
+        sa.Column("reminder_lead_minutes", sa.Integer(), nullable=False),
+        sa.Column("payment_instructions", sa.Text(), nullable=False),
+        sa.Column("sheet_id", sa.Text(), nullable=True),
+        sa.Column("calendar_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("character_id BETWEEN 1 AND 5", name=op.f("ck_businesses_character_id")),
+        sa.ForeignKeyConstraint(
+            ["owner_uid"], ["users.id"], name=op.f("fk_businesses_owner_uid"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
+        sa.UniqueConstraint("owner_uid", name=op.f("uq_businesses_owner_uid")),
+    )
+    op.create_table(
+        "password_reset_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_password_reset_codes_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_reset_codes")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_password_reset_codes_user_id")),
+    )
+    op.create_table(
+        "blacklist_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_kind", sa.String(40), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_blacklist_entries_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blacklist_entries")),
+        sa.UniqueConstraint(
+            "business_id",
+            "channel_kind",
+            "identifier",
+            name=op.f("uq_blacklist_entries_business_id_channel_kind_identifier"),
+        ),
+    )
+    op.create_table(
+        "channels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(40), nullable=False),
+        sa.Column("provider", sa.String(40), nullable=False),
+        sa.Column("external_account_id", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("paused", sa.Boolean(), nullable=False),
+        sa.Column("last_error", sa.String(40), nullable=True),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("allowed_domain", sa.Text(), nullable=True),
+        sa.Column("credentials", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "provider_state",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("refresh_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("poll_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_channels_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channels")),
+        sa.UniqueConstraint(
+            "business_id",
+            "provider",
+            "external_account_id",
+            name=op.f("uq_channels_business_id_provider_external_account_id"),
+        ),
+    )
+    op.create_index(op.f("ix_channels_poll_due_at"), "channels", ["poll_due_at"], unique=False)
+    op.create_index(
+        op.f("ix_channels_refresh_due_at"), "channels", ["refresh_due_at"], unique=False
+    )
+    op.create_index(
+        "uq_channels_active_account",
+        "channels",
+        ["provider", "external_account_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'disconnected'"),
+    )
+    op.create_table(
+        "knowledge_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("source", sa.String(40), nullable=False),
+        sa.Column("channel_kind", sa.String(40), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_knowledge_items_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_knowledge_items")),
+    )
+    op.create_index(
+        op.f("ix_knowledge_items_business_id_updated_at_id"),
+        "knowledge_items",
+        ["business_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "media_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_media_files_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
+    )
+    op.create_index(
+        op.f("ix_media_files_business_id_sha256"),
+        "media_files",
+        ["business_id", "sha256"],
+        unique=False,
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("price", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("stock", sa.Integer(), nullable=False),
+        sa.Column("unlimited", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("price >= 0", name=op.f("ck_products_price")),
+        sa.CheckConstraint("stock >= 0", name=op.f("ck_products_stock")),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_products_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_business_id_name_id"),
+        "products",
+        ["business_id", "name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_business_id_updated_at"),
+        "products",
+        ["business_id", "updated_at"],
+        unique=False,
+    )
+    op.create_table(
+        "socket_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_socket_connections_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_socket_connections")),
+        sa.UniqueConstraint("socket_id", name=op.f("uq_socket_connections_socket_id")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_auth_session_id"),
+        "socket_connections",
+        ["auth_session_id"],
+        unique=False,
+    )
+    op.create_table(
+        "assets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("media_file_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("tags", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("extracted_text", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_assets_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_file_id"],
+            ["media_files.id"],
+            name=op.f("fk_assets_media_file_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
+    )
+    op.create_index(
+        op.f("ix_assets_business_id_created_at_id"),
+        "assets",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_assets_media_file_id"), "assets", ["media_file_id"], unique=False)
+    op.create_table(
+        "contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("external_user_id", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("handle", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("language", sa.Text(), nullable=True),
+        sa.Column("is_saved_contact", sa.Boolean(), nullable=False),
+        sa.Column("blocked", sa.Boolean(), nullable=False),
+        sa.Column("first_seen", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_seen", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_contacts_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channels.id"], name=op.f("fk_contacts_channel_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
+        sa.UniqueConstraint(
+            "channel_id", "external_user_id", name=op.f("uq_contacts_channel_id_external_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_contacts_business_id"), "contacts", ["business_id"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("external_thread_id", sa.Text(), nullable=False),
+        sa.Column("listing", postgresql.JSONB(), nullable=True),
+        sa.Column("mode", sa.String(40), nullable=False),
+        sa.Column("human_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unread", sa.Boolean(), nullable=False),
+        sa.Column("attention_reason", sa.String(40), nullable=True),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_inbound_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("follow_up_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_answered_sequence", sa.Integer(), nullable=False),
+        sa.Column("consecutive_sent_count", sa.Integer(), nullable=False),
+        sa.Column("automated_turn_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "dialog_state",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("reply_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("burst_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_token", sa.Uuid(), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reply_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("discarded_draft_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_conversations_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_conversations_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_conversations_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "contact_id",
+            "external_thread_id",
+            name=op.f("uq_conversations_contact_id_external_thread_id"),
+        ),
+    )
+    op.create_index(
+        "ix_conversations_attention",
+        "conversations",
+        ["business_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("attention_reason IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_conversations_business_id_last_message_at_id"),
+        "conversations",
+        ["business_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversations_business_id_updated_at"),
+        "conversations",
+        ["business_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversations_channel_id_last_message_at_id"),
+        "conversations",
+        ["channel_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversations_human_since"),
+        "conversations",
+        ["human_since"],
+        unique=False,
+        postgresql_where=sa.text("human_since IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_conversations_reply_due_at"),
+        "conversations",
+        ["reply_due_at"],
+        unique=False,
+        postgresql_where=sa.text("reply_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_conversations_unread",
+        "conversations",
+        ["business_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("unread"),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("author", sa.String(40), nullable=False),
+        sa.Column("type", sa.String(40), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("context", postgresql.JSONB(), nullable=True),
+        sa.Column("template", postgresql.JSONB(), nullable=True),
+        sa.Column("trace", postgresql.JSONB(), nullable=True),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("media_file_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "media_source",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("media_status", sa.String(40), nullable=True),
+        sa.Column("transcript", sa.Text(), nullable=True),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("failure_reason", sa.String(40), nullable=True),
+        sa.Column("delivery_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("delivery_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivery_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_messages_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channels.id"], name=op.f("fk_messages_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_file_id"],
+            ["media_files.id"],
+            name=op.f("fk_messages_media_file_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "channel_id", "external_id", name=op.f("uq_messages_channel_id_external_id")
+        ),
+        sa.UniqueConstraint(
+            "conversation_id", "client_id", name=op.f("uq_messages_conversation_id_client_id")
+        ),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_business_id_created_at"),
+        "messages",
+        ["business_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_media_file_id"),
+        "messages",
+        ["media_file_id"],
+        unique=False,
+        postgresql_where=sa.text("media_file_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_pending",
+        "messages",
+        ["conversation_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        "ix_messages_pending_media",
+        "messages",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("media_status = 'pending'"),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(40), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "parameters", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("seen", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_notifications_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_notifications_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "business_id",
+            "type",
+            "deduplication_key",
+            name=op.f("uq_notifications_business_id_type_deduplication_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_notifications_business_id_created_at_id"),
+        "notifications",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_conversation_id"), "notifications", ["conversation_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_notifications_conversation_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_business_id_created_at_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(
+        "ix_messages_pending_media",
+        table_name="messages",
+        postgresql_where=sa.text("media_status = 'pending'"),
+    )
+    op.drop_index(
+        "ix_messages_pending", table_name="messages", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_index(
+        op.f("ix_messages_media_file_id"),
+        table_name="messages",
+        postgresql_where=sa.text("media_file_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_messages_business_id_created_at"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(
+        "ix_conversations_unread", table_name="conversations", postgresql_where=sa.text("unread")
+    )
+    op.drop_index(
+        op.f("ix_conversations_reply_due_at"),
+        table_name="conversations",
+        postgresql_where=sa.text("reply_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_conversations_human_since"),
+        table_name="conversations",
+        postgresql_where=sa.text("human_since IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_conversations_channel_id_last_message_at_id"), table_name="conversations"
+    )
+    op.drop_index(op.f("ix_conversations_business_id_updated_at"), table_name="conversations")
+    op.drop_index(
+        op.f("ix_conversations_business_id_last_message_at_id"), table_name="conversations"
+    )
+    op.drop_index(
+        "ix_conversations_attention",
+        table_name="conversations",
+        postgresql_where=sa.text("attention_reason IS NOT NULL"),
+    )
+    op.drop_table("conversations")
+    op.drop_index(op.f("ix_contacts_business_id"), table_name="contacts")
+    op.drop_table("contacts")
+    op.drop_index(op.f("ix_assets_media_file_id"), table_name="assets")
+    op.drop_index(op.f("ix_assets_business_id_created_at_id"), table_name="assets")
+    op.drop_table("assets")
+    op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_products_business_id_updated_at"), table_name="products")
+    op.drop_index(op.f("ix_products_business_id_name_id"), table_name="products")
+    op.drop_table("products")
+    op.drop_index(op.f("ix_media_files_business_id_sha256"), table_name="media_files")
+    op.drop_table("media_files")
+    op.drop_index(
+        op.f("ix_knowledge_items_business_id_updated_at_id"), table_name="knowledge_items"
+    )
+    op.drop_table("knowledge_items")
+    op.drop_index(
+        "uq_channels_active_account",
+        table_name="channels",
+        postgresql_where=sa.text("status <> 'disconnected'"),
+    )
+    op.drop_index(op.f("ix_channels_refresh_due_at"), table_name="channels")
+    op.drop_index(op.f("ix_channels_poll_due_at"), table_name="channels")
+    op.drop_table("channels")
+    op.drop_table("blacklist_entries")
+    op.drop_table("password_reset_codes")
+    op.drop_table("businesses")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(
+        op.f("ix_webhook_events_retry_at"),
+        table_name="webhook_events",
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
+    op.drop_table("webhook_events")
+    op.drop_table("users")
