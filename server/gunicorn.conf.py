@@ -1,0 +1,9 @@
+import os
+
+bind = f"0.0.0.0:{os.environ.get('PORT', '8000')}"
+# Flask-SocketIO supports one worker per gunicorn. Scale by running more instances.
+workers = 1
+worker_class = "gevent"
+worker_connections = 10_000
+graceful_timeout = 10
+control_socket_disable = True

@@ -1,0 +1,72 @@
+"""Every failure leaves the server as the same JSON body."""
+
+from uuid import uuid4
+
+import structlog
+from flask import Flask, Response, g, jsonify
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException
+
+from shopbell.core.errors import ApiError
+from shopbell.schemas.common import ErrorBody, ErrorDetail, ErrorResponse
+
+INTERNAL_ERROR = ApiError("internal_error", "Something went wrong on our side. Please try again.")
+ERRORS_BY_STATUS = {
+    400: ApiError("bad_request", "The request couldn't be read."),
+    403: ApiError("forbidden", "That isn't allowed."),
+    404: ApiError("not_found", "We couldn't find that. It may have been deleted."),
+    405: ApiError("method_not_allowed", "That action isn't available here."),
+    413: ApiError("too_large", "That is too large to send."),
+    415: ApiError("unsupported_media_type", "The request has the wrong content type."),
+    416: ApiError("range_not_satisfiable", "That part of the file doesn't exist."),
+    429: ApiError("rate_limited", "Too many tries. Please wait a few minutes."),
+    503: ApiError("unavailable", "Shopbell is busy right now. Please try again in a moment."),
+}
+
+logger = structlog.get_logger()
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.before_request(assign_request_id)
+    app.register_error_handler(ApiError, handle_api_error)
+    app.register_error_handler(HTTPException, handle_http_error)
+    app.register_error_handler(OperationalError, handle_database_error)
+    app.register_error_handler(PoolTimeoutError, handle_database_error)
+    app.register_error_handler(Exception, handle_unexpected_error)
+
+
+def assign_request_id() -> None:
+    g.request_id = uuid4()
+    structlog.contextvars.bind_contextvars(request_id=str(g.request_id))
+
+
+def handle_api_error(error: ApiError) -> Response:
+    return build_error_response(error, error.status_code)
+
+
+def handle_http_error(error: HTTPException) -> Response:
+    status_code = error.code or 500
+    return build_error_response(ERRORS_BY_STATUS.get(status_code, INTERNAL_ERROR), status_code)
+
+
+def handle_database_error(error: Exception) -> Response:
+    logger.error("database_unavailable", exc_info=error)
+    return build_error_response(ERRORS_BY_STATUS[503], 503)
+
+
+def handle_unexpected_error(error: Exception) -> Response:
+    logger.error("request_failed", exc_info=error)
+    return build_error_response(INTERNAL_ERROR, 500)
+
+
+def build_error_response(error: ApiError, status_code: int) -> Response:
+    body = ErrorBody(
+        code=error.code,
+        message=error.message,
+        details=[ErrorDetail.model_validate(detail) for detail in error.details],
+        request_id=g.request_id,
+    )
+    response = jsonify(ErrorResponse(error=body).model_dump(mode="json"))
+    response.status_code = status_code
+    return response

@@ -1,0 +1,39 @@
+from typing import Any, Literal
+
+from flask import Flask, request
+from flask_socketio import SocketIO
+
+from shopbell.api.support.authentication import get_bearer_token
+from shopbell.core.settings import Settings
+
+AsyncMode = Literal["threading", "gevent"]
+
+# Clients only listen, so the handshake is the largest message that they send.
+MAX_CLIENT_MESSAGE_BYTES = 4096
+
+socketio = SocketIO()
+
+
+def configure_socket_server(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
+    socketio.init_app(
+        app,
+        async_mode=async_mode,
+        message_queue=settings.redis_url,
+        channel=f"{settings.redis_key_prefix}socketio",
+        # Without the polling transport, a load balancer needs no sticky sessions.
+        transports=["websocket"],
+        # Sockets authenticate by token and never by cookie, so a foreign origin gains nothing.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+    )
+
+
+def get_handshake_token(auth: Any) -> str:
+    """Read the token from the Socket.IO `auth` object, or else from the bearer header."""
+    if isinstance(auth, dict) and isinstance(token := auth.get("token"), str):
+        return token
+    return get_bearer_token()
+
+
+def get_socket_id() -> str:
+    return str(request.sid)  # type: ignore[attr-defined]

@@ -1,0 +1,39 @@
+from flask import Blueprint, request
+from werkzeug import Response
+
+from shopbell.channels.adapter import ChannelAdapter
+from shopbell.core.database import db
+from shopbell.core.errors import ForbiddenError, NotFoundError
+from shopbell.integrations.container import get_integrations
+from shopbell.services.webhook_events import store_webhook_event
+
+# Meta's batches are the largest, at up to 3 MB.
+MAX_WEBHOOK_BYTES = 4 * 1024 * 1024
+
+blueprint = Blueprint("webhooks", __name__, url_prefix="/webhooks")
+
+
+@blueprint.get("/<provider_name>")
+def answer_challenge(provider_name: str) -> Response:
+    response = get_named_adapter(provider_name).answer_challenge(request)
+    if response is None:
+        raise ForbiddenError("invalid_challenge", "The verification request is not valid.")
+    return response
+
+
+@blueprint.post("/<provider_name>")
+def receive_webhook(provider_name: str) -> str:
+    request.max_content_length = MAX_WEBHOOK_BYTES
+    adapter = get_named_adapter(provider_name)
+    if not adapter.verify_webhook(request):
+        raise ForbiddenError("invalid_signature", "The signature is not valid.")
+    store_webhook_event(adapter.provider, request.get_data())
+    db.session.commit()
+    return ""
+
+
+def get_named_adapter(provider_name: str) -> ChannelAdapter:
+    for provider, adapter in get_integrations().adapters.items():
+        if provider == provider_name:
+            return adapter
+    raise NotFoundError

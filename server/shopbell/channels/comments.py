@@ -1,0 +1,48 @@
+from abc import ABC, abstractmethod
+from dataclasses import dataclass
+
+from shopbell.channels.accounts import ChannelAccount
+from shopbell.channels.errors import PermanentProviderError
+
+
+@dataclass(frozen=True, kw_only=True)
+class CommentCapabilities:
+    text_limit: int
+    can_edit_reply: bool
+    can_hide_reply: bool
+
+
+@dataclass(frozen=True, kw_only=True)
+class CommentReference:
+    post_id: str
+    comment_id: str
+    parent_comment_id: str | None = None
+
+
+@dataclass(frozen=True, kw_only=True)
+class PostDetails:
+    caption: str
+    url: str | None
+
+
+class CommentAdapter(ABC):
+    """The comment API of a ChannelAdapter whose provider has public comments."""
+
+    comment_capabilities: CommentCapabilities
+
+    @abstractmethod
+    def fetch_post(self, account: ChannelAccount, post_id: str) -> PostDetails: ...
+
+    @abstractmethod
+    def create_reply(self, account: ChannelAccount, comment: CommentReference, text: str) -> str:
+        """Reply to `comment` and return the reply's comment id."""
+
+    @abstractmethod
+    def delete_reply(self, account: ChannelAccount, reply: CommentReference) -> None:
+        """Delete the business's `reply`. One that no longer exists counts as deleted."""
+
+    def edit_reply(self, account: ChannelAccount, reply: CommentReference, text: str) -> None:
+        raise PermanentProviderError("comment_capabilities.can_edit_reply is False")
+
+    def hide_reply(self, account: ChannelAccount, reply: CommentReference) -> None:
+        raise PermanentProviderError("comment_capabilities.can_hide_reply is False")

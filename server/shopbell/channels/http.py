@@ -1,0 +1,57 @@
+"""HTTP calls to providers, with transport failures converted to ProviderError."""
+
+from http.cookiejar import DefaultCookiePolicy
+from typing import Any
+from urllib.parse import urlsplit
+
+import requests
+from requests.adapters import HTTPAdapter
+from urllib3.exceptions import MaxRetryError
+
+from shopbell.channels.errors import ProviderError, TemporaryProviderError, UnknownOutcomeError
+from shopbell.core.text import sanitize_json
+
+CONNECT_TIMEOUT_SECONDS = 3
+READ_TIMEOUT_SECONDS = 20
+CONNECTIONS_PER_HOST = 100
+
+
+def create_session() -> requests.Session:
+    session = requests.Session()
+    session.mount("https://", HTTPAdapter(pool_maxsize=CONNECTIONS_PER_HOST))
+    session.mount("http://", HTTPAdapter(pool_maxsize=CONNECTIONS_PER_HOST))
+    # All businesses share the session, so it must keep no cookies.
+    session.cookies.set_policy(DefaultCookiePolicy(allowed_domains=[]))
+    return session
+
+
+provider_session = create_session()
+
+
+def send_request(method: str, url: str, **options: Any) -> requests.Response:
+    """Call an operator-configured `url`. The caller interprets the status and the body."""
+    options.setdefault("timeout", (CONNECT_TIMEOUT_SECONDS, READ_TIMEOUT_SECONDS))
+    try:
+        return provider_session.request(method, url, **options)
+    except requests.RequestException as error:
+        raise convert_transport_error(error, method, url) from None
+
+
+def convert_transport_error(error: Exception, method: str, url: str) -> ProviderError:
+    """Name only the host: the text of `error` has the whole URL, which can hold a token."""
+    description = f"{method} to {urlsplit(url).hostname} failed with {type(error).__name__}"
+    # urllib3 reports a failure to connect as MaxRetryError: the request was never sent.
+    if any(isinstance(cause, MaxRetryError) for cause in error.args):
+        return TemporaryProviderError(description)
+    return UnknownOutcomeError(description)
+
+
+def read_json(response: requests.Response) -> Any:
+    """Decode and sanitize the body. One that is not JSON comes from a proxy, not the API."""
+    try:
+        return sanitize_json(response.json())
+    except requests.JSONDecodeError:
+        description = f"response with status {response.status_code} is not JSON"
+        if response.status_code in (429, 503):
+            raise TemporaryProviderError(description) from None
+        raise UnknownOutcomeError(description) from None

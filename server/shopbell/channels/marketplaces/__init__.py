@@ -1,0 +1,9 @@
+from shopbell.channels.adapter import ChannelAdapter
+from shopbell.channels.public_http import PublicHttpClient
+from shopbell.core.settings import Settings
+
+
+def build_marketplace_adapters(
+    settings: Settings, public_http_client: PublicHttpClient
+) -> list[ChannelAdapter]:
+    return []

@@ -1,0 +1,29 @@
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from shopbell.channels.events import Customer
+from shopbell.models.message import MessageType
+from shopbell.models.message_details import MessageTemplate
+
+
+@dataclass(frozen=True, kw_only=True)
+class MediaContent:
+    data: bytes = field(repr=False)
+    mime: str
+    file_name: str
+
+
+@dataclass(frozen=True, kw_only=True)
+class OutboundMessage:
+    """One provider message: a template, a catalog with `text`, a file, or `text` alone."""
+
+    id: UUID
+    recipient: Customer
+    external_thread_id: str = ""
+    type: MessageType = MessageType.TEXT
+    text: str = field(default="", repr=False)
+    media: MediaContent | None = None
+    # A signed, expiring address of `media`, for providers that download the file themselves.
+    media_url: str | None = field(default=None, repr=False)
+    template: MessageTemplate | None = None
+    is_catalog: bool = False

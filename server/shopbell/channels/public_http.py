@@ -1,0 +1,89 @@
+"""Requests to addresses that an owner, a customer or a webhook supplied."""
+
+import time
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from typing import Any
+from urllib.parse import urlsplit
+
+import requests
+import urllib3
+from requests_hardened import Config, Manager
+from requests_hardened.ip_filter import InvalidIPAddress
+
+from shopbell.channels.errors import (
+    MediaTooLargeError,
+    PermanentProviderError,
+    UnknownOutcomeError,
+)
+from shopbell.channels.http import CONNECT_TIMEOUT_SECONDS, convert_transport_error
+
+READ_TIMEOUT_SECONDS = 10
+BODY_DEADLINE_SECONDS = 30
+MAX_REDIRECTS = 5
+CHUNK_BYTES = 64 * 1024
+
+
+class PrivateAddressError(PermanentProviderError):
+    pass
+
+
+@dataclass(frozen=True)
+class BoundedResponse:
+    # The address after redirects.
+    url: str
+    status_code: int
+    headers: Mapping[str, str]
+    body: bytes = field(repr=False)
+
+
+class PublicHttpClient:
+    """Refuses private addresses, also after a redirect, and bounds a body's size and duration."""
+
+    def create_session(self) -> requests.Session:
+        config = Config(
+            ip_filter_enable=True,
+            ip_filter_allow_loopback_ips=False,
+            never_redirect=False,
+            default_timeout=None,
+        )
+        session: requests.Session = Manager(config).get_session()
+        return session
+
+    def send_request(
+        self, method: str, url: str, *, max_bytes: int, **options: Any
+    ) -> BoundedResponse:
+        try:
+            with self.create_session() as session:
+                # A proxy from the environment would bypass the address filter.
+                session.trust_env = False
+                session.max_redirects = MAX_REDIRECTS
+                session.hooks["response"].append(discard_redirect_body)
+                timeout = (CONNECT_TIMEOUT_SECONDS, READ_TIMEOUT_SECONDS)
+                with session.request(method, url, stream=True, timeout=timeout, **options) as reply:
+                    body = read_body(reply, max_bytes)
+                    return BoundedResponse(reply.url, reply.status_code, reply.headers, body)
+        except InvalidIPAddress:
+            host = urlsplit(url).hostname
+            raise PrivateAddressError(f"host {host} leads to a private address") from None
+        except (requests.RequestException, urllib3.exceptions.HTTPError) as error:
+            raise convert_transport_error(error, method, url) from None
+
+
+def discard_redirect_body(response: requests.Response, **options: Any) -> None:
+    """Close a redirect unread: requests would otherwise load its whole body into memory."""
+    if response.is_redirect:
+        response.raw.close()
+
+
+def read_body(response: requests.Response, max_bytes: int) -> bytes:
+    deadline = time.monotonic() + BODY_DEADLINE_SECONDS
+    body = bytearray()
+    # read1 returns after one socket read, so a slow sender cannot outlast the deadline.
+    while chunk := response.raw.read1(CHUNK_BYTES, decode_content=True):
+        body += chunk
+        if len(body) > max_bytes:
+            raise MediaTooLargeError(f"response body exceeds max_bytes={max_bytes}")
+        if time.monotonic() > deadline:
+            raise UnknownOutcomeError(f"response body took over {BODY_DEADLINE_SECONDS} s")
+    return bytes(body)

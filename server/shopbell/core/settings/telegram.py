@@ -1,0 +1,6 @@
+from pydantic import SecretStr
+from pydantic_settings import BaseSettings
+
+
+class TelegramSettings(BaseSettings):
+    telegram_bot_token: SecretStr | None = None

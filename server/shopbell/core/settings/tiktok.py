@@ -1,0 +1,6 @@
+from pydantic import SecretStr
+from pydantic_settings import BaseSettings
+
+
+class TikTokSettings(BaseSettings):
+    tiktok_app_secret: SecretStr | None = None

@@ -1,0 +1,50 @@
+from collections.abc import Mapping
+from dataclasses import dataclass
+from typing import cast
+
+from flask import current_app
+
+from shopbell.channels.adapter import ChannelAdapter
+from shopbell.channels.public_http import PublicHttpClient
+from shopbell.channels.registry import build_adapters
+from shopbell.core.settings import Settings
+from shopbell.integrations.google_identity import GoogleTokenVerifier
+from shopbell.integrations.mail import SmtpMailer
+from shopbell.integrations.media_storage import MediaStorage
+from shopbell.integrations.model_server import ModelClient
+from shopbell.integrations.transcription import TranscriptionClient
+from shopbell.integrations.web_pages import PageFetcher
+from shopbell.models.channel import Provider
+
+
+@dataclass(frozen=True)
+class Integrations:
+    """Everything outside PostgreSQL and Redis that the server talks to."""
+
+    adapters: Mapping[Provider, ChannelAdapter]
+    google_token_verifier: GoogleTokenVerifier
+    mailer: SmtpMailer
+    media_storage: MediaStorage
+    model_client: ModelClient
+    page_fetcher: PageFetcher
+    transcription_client: TranscriptionClient
+
+
+def build_integrations(settings: Settings, public_http_client: PublicHttpClient) -> Integrations:
+    return Integrations(
+        adapters=build_adapters(settings, public_http_client),
+        google_token_verifier=GoogleTokenVerifier(settings),
+        mailer=SmtpMailer(settings),
+        media_storage=MediaStorage(settings),
+        model_client=ModelClient(settings),
+        page_fetcher=PageFetcher(public_http_client),
+        transcription_client=TranscriptionClient(settings),
+    )
+
+
+def get_integrations() -> Integrations:
+    return cast(Integrations, current_app.extensions["integrations"])
+
+
+def get_adapter(provider: Provider) -> ChannelAdapter:
+    return get_integrations().adapters[provider]

@@ -1,0 +1,46 @@
+from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
+
+from shopbell.core.database import db
+from shopbell.core.errors import InvalidFieldError
+from shopbell.models.blacklist import BlacklistEntry
+from shopbell.models.business import Business
+from shopbell.models.channel import ChannelKind
+from shopbell.models.contact import Contact
+from shopbell.schemas.common import PageQuery
+from shopbell.services.identifiers import get_phone_region, normalize_identifier
+from shopbell.services.pagination import RowPage, fetch_page
+from shopbell.services.records import select_owned
+
+
+def list_entries(business: Business, query: PageQuery) -> RowPage[BlacklistEntry]:
+    sort_columns = [BlacklistEntry.created_at, BlacklistEntry.id]
+    return fetch_page(select_owned(BlacklistEntry, business), query, sort_columns)
+
+
+def add_entry(business: Business, channel_kind: ChannelKind, identifier: str) -> BlacklistEntry:
+    """Insert the entry, or return the existing one for another spelling of `identifier`."""
+    normalized_identifier = normalize_identifier(identifier, get_phone_region(business))
+    if not normalized_identifier:
+        raise InvalidFieldError("identifier", "Enter a phone number or a username.")
+    key = {
+        "business_id": business.id,
+        "channel_kind": channel_kind,
+        "identifier": normalized_identifier,
+    }
+    return db.session.scalars(
+        insert(BlacklistEntry)
+        .values(key)
+        .on_conflict_do_update(index_elements=list(key), set_=key)
+        .returning(BlacklistEntry)
+    ).one()
+
+
+def is_blacklisted(contact: Contact) -> bool:
+    identifiers = filter(None, [contact.external_user_id, contact.handle, contact.phone])
+    has_entry = exists().where(
+        BlacklistEntry.business_id == contact.business_id,
+        BlacklistEntry.channel_kind == contact.channel.kind,
+        BlacklistEntry.identifier.in_([normalize_identifier(value) for value in identifiers]),
+    )
+    return db.session.scalars(select(has_entry)).one()

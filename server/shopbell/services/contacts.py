@@ -1,0 +1,67 @@
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from shopbell.channels.events import Customer
+from shopbell.core.database import db
+from shopbell.models.channel import Channel
+from shopbell.models.contact import Contact
+from shopbell.models.conversation import Conversation
+from shopbell.services.conversations import publish_conversation
+from shopbell.services.records import apply_changes
+from shopbell.services.reply_scheduling import cancel_pending_reply
+
+MAX_NAME_LENGTH = 100
+
+
+def find_contact(channel: Channel, customer: Customer) -> Contact | None:
+    """Return the contact stored under the customer's current id, or else under a previous one."""
+    return db.session.scalar(
+        select(Contact)
+        .where(
+            Contact.channel_id == channel.id,
+            Contact.external_user_id.in_([customer.external_user_id, *customer.previous_user_ids]),
+        )
+        .order_by(Contact.external_user_id != customer.external_user_id)
+    )
+
+
+def upsert_contact(channel: Channel, customer: Customer) -> Contact:
+    """Create or update the contact and lock its row. Lock a contact before its conversations."""
+    if customer.previous_user_ids and (contact := find_contact(channel, customer)):
+        contact.external_user_id = customer.external_user_id
+    profile = {
+        "external_user_id": customer.external_user_id,
+        "display_name": customer.display_name.strip()[:MAX_NAME_LENGTH],
+        "handle": customer.handle,
+        "phone": customer.phone,
+    }
+    known_values = {name: value for name, value in profile.items() if value}
+    return db.session.scalars(
+        insert(Contact)
+        .values(business_id=channel.business_id, channel_id=channel.id, **profile)
+        .on_conflict_do_update(
+            index_elements=[Contact.channel_id, Contact.external_user_id], set_=known_values
+        )
+        .returning(Contact)
+        .execution_options(populate_existing=True)
+    ).one()
+
+
+def update_contact(contact: Contact, changes: dict[str, Any]) -> None:
+    apply_changes(contact, changes)
+    for conversation in lock_contact_conversations(contact):
+        if contact.blocked:
+            cancel_pending_reply(conversation)
+        publish_conversation(conversation)
+
+
+def lock_contact_conversations(contact: Contact) -> Sequence[Conversation]:
+    return db.session.scalars(
+        select(Conversation)
+        .where(Conversation.contact_id == contact.id)
+        .order_by(Conversation.id)
+        .with_for_update(of=Conversation, key_share=True)
+    ).all()

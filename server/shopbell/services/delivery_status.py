@@ -1,0 +1,89 @@
+"""Status transitions of outbound messages. Callers of mark_* hold the conversation's row lock."""
+
+from datetime import datetime
+
+from sqlalchemy import select
+
+from shopbell.channels.events import Customer, DeliveryState, DeliveryUpdated, DeliveryWatermark
+from shopbell.core.database import db
+from shopbell.models.channel import Channel
+from shopbell.models.conversation import AttentionReason, Conversation
+from shopbell.models.message import FailureReason, Message, MessageAuthor, MessageStatus
+from shopbell.services.contacts import find_contact, lock_contact_conversations
+from shopbell.services.conversations import flag_conversation, publish_conversation
+from shopbell.services.messages import (
+    find_by_external_id,
+    lock_message_conversation,
+    publish_message_change,
+)
+from shopbell.services.visitor_events import publish_visitor_message
+
+
+def mark_sent(conversation: Conversation, message: Message, external_id: str) -> None:
+    """Record that the provider accepted `message`. The send call, an echo or a status is first."""
+    if message.external_id is not None:
+        return
+    was_failed = message.status is MessageStatus.FAILED
+    message.external_id = external_id
+    message.status = MessageStatus.SENT
+    message.failure_reason = None
+    message.delivery_started_at = None
+    conversation.consecutive_sent_count += 1
+    if was_failed and conversation.attention_reason is AttentionReason.SEND_FAILED:
+        conversation.attention_reason = None
+    publish_message_change(message)
+    publish_visitor_message(conversation, message)
+    publish_conversation(conversation)
+
+
+def mark_failed(conversation: Conversation, message: Message, reason: FailureReason) -> None:
+    if message.failure_reason is reason:
+        return
+    message.status = MessageStatus.FAILED
+    message.failure_reason = reason
+    message.delivery_started_at = None
+    flag_conversation(conversation, AttentionReason.SEND_FAILED)
+    publish_message_change(message)
+    publish_conversation(conversation)
+
+
+def apply_delivery_update(channel: Channel, event: DeliveryUpdated) -> None:
+    message = find_by_external_id(channel, event.external_id)
+    if message is None and event.message_id is not None:
+        statement = select(Message).filter_by(channel_id=channel.id, id=event.message_id)
+        message = db.session.scalar(statement)
+    if message is None or message.author is MessageAuthor.CUSTOMER:
+        return
+    conversation = lock_message_conversation(message)
+    mark_sent(conversation, message, event.external_id)
+    if event.state is not DeliveryState.FAILED:
+        record_receipt(message, event.state, event.occurred_at)
+    elif message.delivered_at is None:
+        mark_failed(conversation, message, event.failure_reason)
+
+
+def apply_delivery_watermark(channel: Channel, event: DeliveryWatermark) -> None:
+    contact = find_contact(channel, Customer(external_user_id=event.external_user_id))
+    if contact is None:
+        return
+    conversation_ids = [conversation.id for conversation in lock_contact_conversations(contact)]
+    statement = select(Message).where(
+        Message.conversation_id.in_(conversation_ids),
+        Message.author != MessageAuthor.CUSTOMER,
+        Message.status == MessageStatus.SENT,
+        Message.read_at.is_(None),
+        Message.sent_at <= event.watermark,
+    )
+    for message in db.session.scalars(statement):
+        record_receipt(message, event.state, event.watermark)
+
+
+def record_receipt(message: Message, state: DeliveryState, occurred_at: datetime) -> None:
+    """Only ever advance, because statuses repeat and arrive out of order."""
+    if state is DeliveryState.READ and message.read_at is None:
+        message.read_at = occurred_at
+        message.delivered_at = message.delivered_at or occurred_at
+        publish_message_change(message)
+    elif state is DeliveryState.DELIVERED and message.delivered_at is None:
+        message.delivered_at = occurred_at
+        publish_message_change(message)

@@ -1,0 +1,96 @@
+"""Storage of a customer's message, and the decision whether the bot answers it."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from shopbell.channels.events import MessageEvent, MessageReceived
+from shopbell.core.clock import get_current_time
+from shopbell.models.channel import Channel
+from shopbell.models.conversation import AttentionReason, Conversation
+from shopbell.models.media_file import MediaFile
+from shopbell.models.message import MediaStatus, Message, MessageAuthor, MessageStatus
+from shopbell.services.auto_responders import track_automated_turns
+from shopbell.services.contacts import upsert_contact
+from shopbell.services.conversations import (
+    flag_conversation,
+    lock_or_create_conversation,
+    publish_conversation,
+)
+from shopbell.services.message_context import resolve_context
+from shopbell.services.message_media import request_extraction
+from shopbell.services.messages import append_message, find_by_external_id
+from shopbell.services.reply_rules import get_reply_skip_reason
+from shopbell.services.reply_scheduling import cancel_pending_reply, schedule_reply
+from shopbell.services.takeover import resume_bot_if_timed_out
+from shopbell.services.visitor_events import publish_visitor_message
+
+# An older message was delayed at the provider. The owner decides whether it still needs an answer.
+MAX_ANSWERABLE_AGE = timedelta(hours=23)
+
+
+def receive_message(
+    channel: Channel,
+    event: MessageReceived,
+    *,
+    client_id: UUID | None = None,
+    media_file: MediaFile | None = None,
+) -> Message:
+    """Store the message once per `event.external_id`. `media_file` is a file already uploaded."""
+    conversation = lock_event_conversation(channel, event)
+    if existing_message := find_by_external_id(channel, event.external_id):
+        return existing_message
+    message = Message(author=MessageAuthor.CUSTOMER, client_id=client_id, media_file=media_file)
+    store_event_message(conversation, message, event)
+    if not event.is_history:
+        record_customer_activity(conversation, message)
+        publish_visitor_message(conversation, message)
+        decide_reply(conversation, event)
+    publish_conversation(conversation)
+    return message
+
+
+def lock_event_conversation(channel: Channel, event: MessageEvent) -> Conversation:
+    contact = upsert_contact(channel, event.customer)
+    conversation = lock_or_create_conversation(contact, event.external_thread_id)
+    conversation.listing = event.listing or conversation.listing
+    return conversation
+
+
+def store_event_message(conversation: Conversation, message: Message, event: MessageEvent) -> None:
+    """Copy the content of `event` to the new `message` and append it."""
+    message.type = event.type
+    message.text = event.text
+    message.context = resolve_context(conversation, event)
+    message.external_id = event.external_id
+    message.sent_at = min(event.sent_at, get_current_time())
+    message.status = MessageStatus.SENT
+    message.media_source = event.media_source
+    if event.media_source is not None or message.media_file is not None:
+        message.media_status = MediaStatus.PENDING
+    append_message(conversation, message)
+    if message.media_status is MediaStatus.PENDING:
+        request_extraction(message)
+
+
+def record_customer_activity(conversation: Conversation, message: Message) -> None:
+    conversation.unread = True
+    conversation.consecutive_sent_count = 0
+    if conversation.last_inbound_at is None or message.sent_at > conversation.last_inbound_at:
+        conversation.last_inbound_at = message.sent_at
+        conversation.contact.last_seen = message.sent_at
+
+
+def decide_reply(conversation: Conversation, event: MessageReceived) -> None:
+    resume_bot_if_timed_out(conversation)
+    track_automated_turns(conversation)
+    if get_reply_skip_reason(conversation) is not None:
+        cancel_pending_reply(conversation)
+        return
+    is_late = get_current_time() - event.sent_at > MAX_ANSWERABLE_AGE
+    if event.expects_reply and not is_late:
+        schedule_reply(conversation)
+        return
+    if event.expects_reply:
+        flag_conversation(conversation, AttentionReason.LATE_MESSAGE)
+    if conversation.reply_due_at is None:
+        conversation.last_answered_sequence = conversation.last_sequence

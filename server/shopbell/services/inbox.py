@@ -1,0 +1,93 @@
+"""The owner's view of conversations."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import joinedload
+
+from shopbell.core.clock import get_current_time
+from shopbell.core.database import db
+from shopbell.models.business import Business
+from shopbell.models.channel import Channel
+from shopbell.models.conversation import Conversation, ConversationMode
+from shopbell.models.message import Message
+from shopbell.schemas.conversations import (
+    ConversationDetailResponse,
+    ConversationQuery,
+    ConversationResponse,
+    ConversationUpdateRequest,
+    InboxSummaryResponse,
+)
+from shopbell.services.conversations import publish_conversation
+from shopbell.services.pagination import RowPage, fetch_page
+from shopbell.services.records import select_owned
+from shopbell.services.reply_rules import get_reply_skip_reason
+from shopbell.services.send_rules import build_send_rules
+from shopbell.services.takeover import resume_bot, start_takeover
+
+IS_UNREAD = Conversation.unread.expression
+NEEDS_ATTENTION = Conversation.attention_reason.is_not(None)
+
+
+def list_conversations(business: Business, query: ConversationQuery) -> RowPage[Conversation]:
+    statement = select_owned(Conversation, business).options(
+        joinedload(Conversation.last_message).lazyload(Message.media_file)
+    )
+    if query.channel_kind is not None:
+        channel_ids = select(Channel.id).filter_by(business_id=business.id, kind=query.channel_kind)
+        statement = statement.where(Conversation.channel_id.in_(channel_ids))
+    if query.unread is not None:
+        statement = statement.where(IS_UNREAD if query.unread else ~IS_UNREAD)
+    if query.needs_attention is not None:
+        statement = statement.where(NEEDS_ATTENTION if query.needs_attention else ~NEEDS_ATTENTION)
+    if query.updated_since is not None:
+        statement = statement.where(Conversation.updated_at >= query.updated_since)
+    return fetch_page(statement, query, [Conversation.last_message_at, Conversation.id])
+
+
+def update_conversation(conversation: Conversation, request: ConversationUpdateRequest) -> None:
+    changes = request.get_changes()
+    if "unread" in changes:
+        conversation.unread = request.unread
+    if "needs_attention" in changes:
+        conversation.attention_reason = None
+    if request.mode is ConversationMode.HUMAN:
+        start_takeover(conversation)
+    if request.mode is ConversationMode.BOT:
+        resume_bot(conversation)
+    publish_conversation(conversation)
+
+
+def serialize_conversation_detail(conversation: Conversation) -> ConversationDetailResponse:
+    return ConversationDetailResponse(
+        **dict(ConversationResponse.model_validate(conversation)),
+        reply_skip_reason=get_reply_skip_reason(conversation),
+        send_rules=build_send_rules(conversation),
+    )
+
+
+def summarize_inbox(business: Business) -> InboxSummaryResponse:
+    return InboxSummaryResponse(
+        unread_count=count_conversations(business, IS_UNREAD),
+        needs_attention_count=count_conversations(business, NEEDS_ATTENTION),
+        bot_reply_count_today=count_bot_replies(business, since=get_start_of_today(business)),
+    )
+
+
+def count_conversations(business: Business, condition: ColumnElement[bool]) -> int:
+    statement = select(func.count()).where(Conversation.business_id == business.id, condition)
+    return db.session.scalars(statement).one()
+
+
+def count_bot_replies(business: Business, since: datetime) -> int:
+    """Only the first message of a bot reply has a trace, so a split reply counts once."""
+    statement = select(func.count()).where(
+        Message.business_id == business.id, Message.created_at >= since, Message.trace.is_not(None)
+    )
+    return db.session.scalars(statement).one()
+
+
+def get_start_of_today(business: Business) -> datetime:
+    local_time = get_current_time().astimezone(ZoneInfo(business.time_zone))
+    return local_time.replace(hour=0, minute=0, second=0, microsecond=0)

@@ -1,0 +1,56 @@
+"""Access to rows that belong to a business."""
+
+from collections.abc import Mapping
+from typing import Any, TypeVar
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from shopbell.core.database import db
+from shopbell.core.errors import NotFoundError
+from shopbell.models.base import BusinessRecord, Record
+from shopbell.models.business import Business
+
+RecordT = TypeVar("RecordT", bound=BusinessRecord)
+
+
+def select_owned(model: type[RecordT], business: Business) -> Select[RecordT]:
+    return select(model).where(model.business_id == business.id)
+
+
+def get_owned_record(model: type[RecordT], business: Business, record_id: UUID) -> RecordT:
+    """Return the row. Another business's row raises NotFoundError, exactly like a missing one."""
+    record = db.session.scalar(select_owned(model, business).where(model.id == record_id))
+    if record is None:
+        raise NotFoundError
+    return record
+
+
+def lock_record(model: type[RecordT], record_id: UUID) -> RecordT | None:
+    """Reload the row and lock it until the transaction ends. Return None if it was deleted."""
+    return db.session.scalar(
+        select(model)
+        .where(model.id == record_id)
+        # FOR NO KEY UPDATE does not block inserts of rows that reference this one.
+        .with_for_update(of=model, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
+def lock_owned_record(model: type[RecordT], business: Business, record_id: UUID) -> RecordT:
+    record = lock_record(model, get_owned_record(model, business, record_id).id)
+    if record is None:
+        raise NotFoundError
+    return record
+
+
+def lock_business(business: Business) -> None:
+    """Serialize transactions that check a per-business limit."""
+    db.session.execute(
+        select(Business.id).where(Business.id == business.id).with_for_update(key_share=True)
+    )
+
+
+def apply_changes(record: Record, changes: Mapping[str, Any]) -> None:
+    for name, value in changes.items():
+        setattr(record, name, value)

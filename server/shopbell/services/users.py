@@ -1,0 +1,57 @@
+from functools import cache
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from werkzeug.security import check_password_hash, generate_password_hash
+
+from shopbell.core.database import db
+from shopbell.core.errors import ConflictError, FieldError, UnauthorizedError
+from shopbell.integrations.google_identity import GoogleIdentity
+from shopbell.models.business import Business
+from shopbell.models.user import User
+
+
+def create_password_user(email: str, password: str) -> User:
+    user = insert_user(email=email, password_hash=generate_password_hash(password))
+    if user is None:
+        message = "This email already has an account. Sign in instead."
+        raise ConflictError("email_taken", message, [FieldError("email", message)])
+    return user
+
+
+def authenticate_password(email: str, password: str) -> User:
+    user = find_user(email)
+    password_hash = user.password_hash if user else None
+    # An unknown email costs the same hashing time as a wrong password.
+    is_match = check_password_hash(password_hash or get_dummy_password_hash(), password)
+    if user is None or password_hash is None or not is_match:
+        raise UnauthorizedError("invalid_credentials", "That email or password isn't right.")
+    return user
+
+
+def get_or_create_google_user(identity: GoogleIdentity) -> User:
+    """Never link by email alone: whoever registered that email first would keep access."""
+    user = db.session.scalar(select(User).where(User.google_subject == identity.subject))
+    user = user or insert_user(email=identity.email, google_subject=identity.subject)
+    if user is None:
+        raise ConflictError(
+            "email_taken", "This email already has an account. Sign in with your password."
+        )
+    return user
+
+
+def find_user(email: str) -> User | None:
+    return db.session.scalar(select(User).where(User.email == email))
+
+
+def insert_user(**values: str) -> User | None:
+    """Insert a user with an empty business. Return None if the email is taken."""
+    user = db.session.scalar(insert(User).values(values).on_conflict_do_nothing().returning(User))
+    if user is not None:
+        db.session.add(Business(owner_uid=user.id))
+    return user
+
+
+@cache
+def get_dummy_password_hash() -> str:
+    return generate_password_hash("")

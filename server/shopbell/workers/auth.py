@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from celery import shared_task
+
+from shopbell.core.database import db
+from shopbell.models.user import User
+from shopbell.services import auth_sessions, password_resets
+
+PERIODIC_TASKS = {"revoke_expired_sessions": 60}
+
+
+# smtplib's exceptions are subclasses of OSError.
+@shared_task(name="send_reset_code", autoretry_for=(OSError,), retry_backoff=5, max_retries=3)
+def send_reset_code(user_id: UUID) -> None:
+    if user := db.session.get(User, user_id):
+        code = password_resets.create_reset_code(user)
+        db.session.commit()
+        password_resets.mail_reset_code(user, code)
+
+
+@shared_task(name="revoke_expired_sessions")
+def revoke_expired_sessions() -> None:
+    auth_sessions.revoke_expired_sessions()
+    db.session.commit()

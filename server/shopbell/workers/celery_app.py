@@ -1,0 +1,63 @@
+"""The Celery application. It registers every module of this package.
+
+A module adds periodic tasks by defining PERIODIC_TASKS, a mapping of task name to seconds.
+"""
+
+from typing import Any
+
+from celery import Celery, Task
+from celery.signals import worker_process_init
+from flask import Flask
+
+from shopbell.core.database import db
+from shopbell.core.modules import import_submodules
+from shopbell.core.settings import Settings
+
+# Tasks that mostly wait for the network, on a thread pool. This is the default queue.
+REPLIES_QUEUE = "replies"
+# CPU-bound tasks with time limits, on process pools.
+MEDIA_QUEUE = "media"
+BACKGROUND_QUEUE = "background"
+
+REDIS_TIMEOUT_SECONDS = 2
+
+
+def create_celery(app: Flask, settings: Settings) -> Celery:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    def discard_inherited_connections(**signal_arguments: Any) -> None:
+        with app.app_context():
+            db.engine.dispose(close=False)
+
+    celery: Celery[Any] = Celery("shopbell", task_cls=AppContextTask)
+    celery.conf.update(
+        broker_url=settings.redis_url,
+        broker_connection_max_retries=None,
+        broker_transport_options={
+            "global_keyprefix": settings.redis_key_prefix,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_keepalive": True,
+            # A request fails fast while Redis is down; recovery requeues its task.
+            "max_retries": 0,
+        },
+        task_default_queue=REPLIES_QUEUE,
+        task_ignore_result=True,
+        worker_prefetch_multiplier=1,
+        beat_schedule=build_schedule(),
+    )
+    celery.set_default()
+    worker_process_init.connect(discard_inherited_connections, weak=False)
+    return celery
+
+
+def build_schedule() -> dict[str, dict[str, Any]]:
+    return {
+        # A run that is still queued when the next is due is dropped.
+        name: {"task": name, "schedule": seconds, "options": {"expires": seconds}}
+        for module in import_submodules("shopbell.workers")
+        for name, seconds in getattr(module, "PERIODIC_TASKS", {}).items()
+    }

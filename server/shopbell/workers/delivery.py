@@ -1,0 +1,26 @@
+from uuid import UUID
+
+import structlog
+from celery import shared_task
+
+from shopbell.channels.errors import ProviderError
+from shopbell.core.database import db
+from shopbell.services.delivery import claim_delivery, record_failure, record_success, send_delivery
+from shopbell.workers.accounts import prepare_account
+
+logger = structlog.get_logger()
+
+
+@shared_task(name="deliver_messages")
+def deliver_messages(conversation_id: UUID) -> None:
+    while delivery := claim_delivery(conversation_id):
+        db.session.commit()
+        try:
+            external_id = send_delivery(delivery, prepare_account(delivery.channel))
+        except ProviderError as error:
+            logger.warning("send_failed", message_id=str(delivery.message.id), error=repr(error))
+            record_failure(delivery.message, error)
+        else:
+            record_success(delivery.message, external_id)
+        db.session.commit()
+    db.session.commit()

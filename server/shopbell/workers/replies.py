@@ -1,0 +1,26 @@
+from uuid import UUID
+
+import structlog
+from celery import shared_task
+
+from shopbell.bot.replies import draft_reply
+from shopbell.bot.turns import abort_turn, claim_turn, commit_turn
+from shopbell.core.database import db
+
+logger = structlog.get_logger()
+
+
+@shared_task(name="generate_reply")
+def generate_reply(conversation_id: UUID) -> None:
+    turn = claim_turn(conversation_id)
+    db.session.commit()
+    if turn is None:
+        return
+    try:
+        commit_turn(turn, draft_reply(turn.context))
+        db.session.commit()
+    except Exception:
+        logger.exception("reply_failed", conversation_id=str(conversation_id))
+        db.session.rollback()
+        abort_turn(turn)
+        db.session.commit()
