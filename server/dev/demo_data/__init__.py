@@ -1,0 +1,33 @@
+"""The demo business that `npm run dev` creates once."""
+
+import json
+from pathlib import Path
+
+from dev.demo_data.catalog import seed_knowledge, seed_products
+from dev.demo_data.channels import seed_channels
+from dev.demo_data.conversations import seed_conversations
+from shopbell.core.database import db
+from shopbell.services.records import apply_changes
+from shopbell.services.users import create_password_user, find_user
+
+ACCOUNT_PATH = Path(__file__).parents[3] / "dev" / "demo-account.json"
+
+BUSINESS_VALUES = {
+    "name": "Lemon Tree Bakery",
+    "time_zone": "America/New_York",
+    "instructions": "Mention that birthday cakes need two days' notice.",
+    "payment_instructions": "Bank transfer to Lemon Tree Bakery, account 0123 4567 89.",
+    "onboarding_completed": True,
+}
+
+
+def seed_demo_business() -> None:
+    account = json.loads(ACCOUNT_PATH.read_text())
+    if find_user(account["email"]):
+        return
+    business = create_password_user(account["email"], account["password"]).business
+    apply_changes(business, BUSINESS_VALUES)
+    seed_products(business)
+    seed_knowledge(business)
+    seed_conversations(business, seed_channels(business))
+    db.session.commit()

@@ -1,0 +1,76 @@
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+import yaml
+
+from dev.simulator.state import generate_numeric_id
+from shopbell.channels.events import Customer
+from shopbell.core.clock import get_current_time
+from shopbell.core.database import db
+from shopbell.models.business import Business
+from shopbell.models.channel import Channel, Provider
+from shopbell.models.conversation import AttentionReason, Conversation
+from shopbell.models.knowledge_item import KnowledgeItem
+from shopbell.models.message import Message, MessageAuthor, MessageStatus
+from shopbell.models.message_details import EngineName, ReplySource, ReplyTrace, SourceType
+from shopbell.models.product import Product
+from shopbell.services.contacts import upsert_contact
+from shopbell.services.conversations import flag_conversation, lock_or_create_conversation
+from shopbell.services.messages import append_message
+from shopbell.services.records import select_owned
+from shopbell.services.takeover import start_takeover
+
+SCRIPTS_PATH = Path(__file__).with_name("conversations.yaml")
+BOT_DELAY = timedelta(seconds=2)
+HUMAN_DELAY = timedelta(seconds=50)
+
+
+def seed_conversations(business: Business, channels: dict[Provider, Channel]) -> None:
+    sources = index_sources(business)
+    for script in yaml.safe_load(SCRIPTS_PATH.read_text(encoding="utf-8")):
+        channel = channels.get(script["provider"], channels[Provider.WEBSITE])
+        customer = Customer(**{"external_user_id": generate_numeric_id()} | script["customer"])
+        contact = upsert_contact(channel, customer)
+        contact.language = script.get("language", business.language)
+        conversation = lock_or_create_conversation(contact, external_thread_id="")
+        seed_messages(conversation, script, sources)
+        conversation.unread = script.get("unread", False)
+        if "attention_reason" in script:
+            flag_conversation(conversation, AttentionReason(script["attention_reason"]))
+        if script.get("taken_over"):
+            start_takeover(conversation)
+
+
+def seed_messages(
+    conversation: Conversation, script: dict[str, Any], sources: dict[str, ReplySource]
+) -> None:
+    sent_at = get_current_time() - timedelta(minutes=script["minutes_ago"])
+    conversation.contact.first_seen = conversation.created_at = sent_at
+    for author, text, *source_titles in script["messages"]:
+        message = Message(author=MessageAuthor(author), text=text, status=MessageStatus.SENT)
+        sent_at += BOT_DELAY if message.author is MessageAuthor.BOT else HUMAN_DELAY
+        message.sent_at = message.created_at = sent_at
+        if message.author is MessageAuthor.CUSTOMER:
+            conversation.last_inbound_at = conversation.contact.last_seen = sent_at
+        else:
+            message.delivered_at = message.read_at = sent_at
+        if message.author is MessageAuthor.BOT:
+            message.trace = ReplyTrace(
+                engine=EngineName.BUILT_IN,
+                sources=[sources[title] for title in source_titles],
+                tool_calls=[],
+                latency_ms=BOT_DELAY // timedelta(milliseconds=1),
+            )
+        append_message(conversation, message)
+    conversation.last_answered_sequence = conversation.last_sequence
+
+
+def index_sources(business: Business) -> dict[str, ReplySource]:
+    items = db.session.scalars(select_owned(KnowledgeItem, business))
+    products = db.session.scalars(select_owned(Product, business))
+    sources = [
+        *(ReplySource(type=SourceType.KNOWLEDGE, id=str(row.id), title=row.title) for row in items),
+        *(ReplySource(type=SourceType.PRODUCT, id=str(row.id), title=row.name) for row in products),
+    ]
+    return {source.title: source for source in sources}

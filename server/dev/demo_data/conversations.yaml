@@ -1,0 +1,76 @@
+# Each message is [author, text, ...titles of the sources that the bot used].
+- provider: whatsapp
+  customer: { display_name: Lucía Moreno, phone: '+12025550114' }
+  language: es
+  minutes_ago: 6
+  unread: true
+  messages:
+    - [customer, 'Hola, ¿cuánto cuesta la lemon tart?']
+    - [bot, '¡Hola, Lucía! Soy el asistente de Lemon Tree Bakery. Lemon tart cuesta $28.00.', Lemon tart]
+    - [customer, '¿Les quedan para hoy?']
+    - [bot, 'Sí, nos quedan 6.', Lemon tart]
+- provider: instagram
+  customer: { display_name: Daniel Okafor, handle: dan.okafor }
+  minutes_ago: 14
+  unread: true
+  attention_reason: unsure
+  messages:
+    - [customer, 'How much is the sourdough?']
+    - [bot, "Hi Daniel! I'm the assistant at Lemon Tree Bakery. A sourdough loaf is $9.00.", Sourdough loaf]
+    - [customer, 'Is it safe for a sesame allergy?']
+    - [bot, "I don't want to guess on that, Daniel. I've asked the team to answer you here."]
+- provider: website
+  customer: { display_name: Maya Singh }
+  minutes_ago: 31
+  unread: true
+  messages:
+    - [customer, 'hi']
+    - [customer, 'do you deliver?']
+    - [bot, 'Hi Maya! We deliver across town for $5.00. Order before noon for same-day delivery.', Delivery]
+- provider: messenger
+  customer: { display_name: Tom Becker }
+  minutes_ago: 48
+  taken_over: true
+  messages:
+    - [customer, 'Are you open on Sunday?']
+    - [bot, "Hi Tom! We're open Tuesday to Saturday from 7 am to 6 pm, and Sunday from 8 am to 2 pm.", Opening hours]
+    - [customer, 'Could I collect my cake at four today instead?']
+    - [owner, "Of course, Tom. I'll have it boxed."]
+    - [owner, 'See you at four!']
+- provider: telegram
+  customer: { display_name: Elif Yılmaz, handle: elifyilmaz }
+  minutes_ago: 190
+  unread: true
+  messages:
+    - [customer, 'Is there parking near you?']
+    - [bot, "Hi Elif! There's free parking behind the shop.", Address and parking]
+- provider: whatsapp
+  customer: { display_name: João Pereira, phone: '+12025550167' }
+  language: pt
+  minutes_ago: 1500
+  messages:
+    - [customer, 'Olá, tem almond croissant?']
+    - [bot, 'Olá, João! No momento, Almond croissant está esgotado.', Almond croissant]
+    - [customer, 'E cinnamon roll?']
+    - [bot, 'Temos, sim! Cinnamon roll custa US$ 3,50.', Cinnamon roll]
+- provider: whatsapp
+  customer: { display_name: أميرة خان, phone: '+12025550139' }
+  language: ar
+  minutes_ago: 3100
+  messages:
+    - [customer, 'مرحبا، كم سعر Birthday cake؟']
+    - [bot, 'مرحباً أميرة! سعر Birthday cake هو 45.00 US$.', Birthday cake]
+- provider: instagram
+  customer: { display_name: Priya Raman, handle: priya.bakes }
+  minutes_ago: 4600
+  messages:
+    - [customer, 'Anything gluten-free?']
+    - [bot, 'Hi Priya! Our brownies are made without gluten, but everything is baked in a kitchen that handles wheat.', Gluten-free]
+    - [customer, 'Perfect, thank you!']
+    - [bot, "You're welcome, Priya!"]
+- provider: website
+  customer: { display_name: '' }
+  minutes_ago: 7300
+  messages:
+    - [customer, 'Can I pay by card?']
+    - [bot, 'Hi! You can pay by bank transfer, or by card or cash in the shop.', Payment methods]

@@ -1,0 +1,100 @@
+"""What the console and the contract tests can do on any simulated channel."""
+
+from abc import ABC, abstractmethod
+from collections import deque
+from enum import StrEnum, auto
+
+from dev.simulator.service import SimulatedService
+from dev.simulator.state import (
+    Author,
+    SimulatedAccount,
+    SimulatedComment,
+    SimulatedCustomer,
+    SimulatedMessage,
+)
+from shopbell.channels.accounts import ChannelAccount
+from shopbell.channels.outbound import MediaContent
+
+
+class SendFault(StrEnum):
+    """A failure that the service reports in its provider's own error format."""
+
+    RATE_LIMIT = auto()
+    TEMPORARY_ERROR = auto()
+    RECIPIENT_UNAVAILABLE = auto()
+
+
+class SimulatedChannel(SimulatedService):
+    """`name` is the channel's Provider value."""
+
+    def reset_state(self) -> None:
+        # Each send call consumes one fault, if there is any, and fails with it.
+        self.send_faults: deque[SendFault] = deque()
+
+    def create_account(self, name: str) -> SimulatedAccount:
+        account = SimulatedAccount(provider=self.name, name=name)
+        self.state.accounts.append(account)
+        return account
+
+    def list_accounts(self) -> list[SimulatedAccount]:
+        return [account for account in self.state.accounts if account.provider == self.name]
+
+    def list_messages(
+        self, account: SimulatedAccount, author: Author | None = None
+    ) -> list[SimulatedMessage]:
+        return [
+            message
+            for message in self.state.messages
+            if message.account is account and author in (None, message.author)
+        ]
+
+    def pop_send_fault(self) -> SendFault | None:
+        return self.send_faults.popleft() if self.send_faults else None
+
+    def send_message(
+        self,
+        account: SimulatedAccount,
+        customer: SimulatedCustomer,
+        text: str = "",
+        *,
+        media: MediaContent | None = None,
+        author: Author = "customer",
+    ) -> SimulatedMessage:
+        """Write as the customer, or as the owner in the provider's own app."""
+        message = SimulatedMessage(
+            account=account, customer=customer, author=author, text=text, media=media
+        )
+        self.state.messages.append(message)
+        self.publish_message(message)
+        return message
+
+    @abstractmethod
+    def publish_message(self, message: SimulatedMessage) -> None:
+        """Send the webhook that the provider sends for `message`, if any. Repeatable."""
+
+    @abstractmethod
+    def grant_access(self, account: SimulatedAccount) -> ChannelAccount:
+        """Skip the connection flow and return what it would have stored."""
+
+    def get_connection_fields(self, account: SimulatedAccount) -> dict[str, str]:
+        """Return what the owner of `account` would type into the connection form."""
+        return {}
+
+
+class SimulatedCommentChannel(ABC):
+    @abstractmethod
+    def post_comment(
+        self, account: SimulatedAccount, customer: SimulatedCustomer | None, text: str, post_id: str
+    ) -> SimulatedComment:
+        """Comment on a post of SAMPLE_POSTS as `customer`, or as the owner if that is None."""
+
+    @abstractmethod
+    def publish_comments(self, comments: list[SimulatedComment]) -> None:
+        """Send the webhooks for `comments`, as one batch where the provider batches. Repeatable."""
+
+
+SAMPLE_POSTS = {
+    "7100000000000000001": "Lemon tarts are back this weekend 🍋",
+    "7100000000000000002": "Saturday's sourdough, fresh from the oven",
+    "7100000000000000003": "Behind the scenes: our carrot cake",
+}
