@@ -177,6 +177,7 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("crawl_index", sa.Integer(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -273,6 +274,32 @@ def upgrade() -> None:
         ["auth_session_id"],
         unique=False,
     )
+    op.create_table(
+        "website_crawls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("failure_reason", sa.String(40), nullable=True),
+        sa.Column("limit_reached", sa.String(40), nullable=True),
+        sa.Column("read_page_count", sa.Integer(), nullable=False),
+        sa.Column("crawled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("excluded_urls", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("lease_token", sa.Uuid(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_website_crawls_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_website_crawls")),
+        sa.UniqueConstraint("business_id", name=op.f("uq_website_crawls_business_id")),
+    )
+    op.create_index(op.f("ix_website_crawls_due_at"), "website_crawls", ["due_at"], unique=False)
     op.create_table(
         "assets",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -623,6 +650,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_assets_media_file_id"), table_name="assets")
     op.drop_index(op.f("ix_assets_business_id_created_at_id"), table_name="assets")
     op.drop_table("assets")
+    op.drop_index(op.f("ix_website_crawls_due_at"), table_name="website_crawls")
+    op.drop_table("website_crawls")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_index(op.f("ix_products_business_id_updated_at"), table_name="products")
