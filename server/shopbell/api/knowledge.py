@@ -14,7 +14,7 @@ from shopbell.schemas.knowledge import (
     KnowledgeItemUpdateRequest,
 )
 from shopbell.services import knowledge
-from shopbell.services.records import apply_changes, get_owned_record, lock_owned_record
+from shopbell.services.records import get_owned_record
 
 blueprint = Blueprint("knowledge", __name__, url_prefix="/api/v1/knowledge-items")
 
@@ -46,9 +46,8 @@ def get_knowledge_item(item_id: UUID) -> KnowledgeItemResponse:
 @blueprint.patch("/<uuid:item_id>")
 @define_operation(tags=["Knowledge"])
 def update_knowledge_item(item_id: UUID, json: KnowledgeItemUpdateRequest) -> KnowledgeItemResponse:
-    """Change the given fields."""
-    item = lock_owned_record(KnowledgeItem, get_current_business(), item_id)
-    apply_changes(item, json.get_changes())
+    """Change the given fields. An edited website page becomes a manual entry."""
+    item = knowledge.update_item(get_current_business(), item_id, json.get_changes())
     db.session.commit()
     return KnowledgeItemResponse.model_validate(item)
 
@@ -56,6 +55,6 @@ def update_knowledge_item(item_id: UUID, json: KnowledgeItemUpdateRequest) -> Kn
 @blueprint.delete("/<uuid:item_id>")
 @define_operation(tags=["Knowledge"])
 def delete_knowledge_item(item_id: UUID) -> None:
-    """Delete an item."""
-    db.session.delete(lock_owned_record(KnowledgeItem, get_current_business(), item_id))
+    """Delete an item. A refresh does not restore a deleted website page."""
+    knowledge.delete_item(get_current_business(), item_id)
     db.session.commit()

@@ -24,6 +24,8 @@ class KnowledgeItem(BusinessRecord):
     body: Mapped[str]
     # The crawled page's address.
     url: Mapped[str | None]
+    # The order in which the crawl reached the page. The start page is 0.
+    crawl_index: Mapped[int | None]
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
     )

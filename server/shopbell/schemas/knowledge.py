@@ -16,6 +16,9 @@ KnowledgeBody = Annotated[str, Field(min_length=1, max_length=MAX_BODY_LENGTH), 
 
 class KnowledgeItemQuery(PageQuery):
     source: KnowledgeSource | None = None
+    search: Annotated[str, Field(max_length=200), CLEAN_TEXT] = Field(
+        default="", description="Text in the title or body. Case and accents are ignored."
+    )
 
 
 class KnowledgeItemRequest(Schema):
