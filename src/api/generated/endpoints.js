@@ -1,0 +1,355 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+import { baseApi as api } from '../baseApi';
+export const addTagTypes = [
+  'Account',
+  'Auth',
+  'Blacklist',
+  'Business',
+  'Channels',
+  'Contacts',
+  'Conversations',
+  'InboxSummary',
+  'Conversation',
+  'Messages',
+  'Knowledge',
+  'LocaleOptions',
+  'Products',
+];
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getAccount: build.query({
+        query: () => ({ url: `/api/v1/account` }),
+        providesTags: ['Account'],
+      }),
+      logInWithGoogle: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/auth/google`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      logInWithPassword: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/auth/login`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      logOutUser: build.mutation({
+        query: () => ({ url: `/api/v1/auth/logout`, method: 'POST' }),
+        invalidatesTags: ['Auth'],
+      }),
+      requestResetCode: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/auth/password-reset-codes`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      resetPassword: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/auth/password-resets`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      registerUser: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/auth/register`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      listBlacklistEntries: build.query({
+        query: (queryArg) => ({
+          url: `/api/v1/blacklist-entries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Blacklist'],
+      }),
+      createBlacklistEntry: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/blacklist-entries`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Blacklist'],
+      }),
+      deleteBlacklistEntry: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/blacklist-entries/${encodeURIComponent(String(queryArg.entryId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Blacklist'],
+      }),
+      getBusiness: build.query({
+        query: () => ({ url: `/api/v1/business` }),
+        providesTags: ['Business'],
+      }),
+      updateBusiness: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/business`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Business'],
+      }),
+      listChannels: build.query({
+        query: () => ({ url: `/api/v1/channels` }),
+        providesTags: ['Channels'],
+      }),
+      createChannel: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/channels`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Channels'],
+      }),
+      updateChannel: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/channels/${encodeURIComponent(String(queryArg.channelId))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Channels'],
+      }),
+      updateContact: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/contacts/${encodeURIComponent(String(queryArg.contactId))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Contacts'],
+      }),
+      listConversations: build.query({
+        query: (queryArg) => ({
+          url: `/api/v1/conversations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            channelKind: queryArg.channelKind,
+            unread: queryArg.unread,
+            needsAttention: queryArg.needsAttention,
+            updatedSince: queryArg.updatedSince,
+          },
+        }),
+        providesTags: ['Conversations'],
+      }),
+      getInboxSummary: build.query({
+        query: () => ({ url: `/api/v1/conversations/summary` }),
+        providesTags: ['InboxSummary'],
+      }),
+      getConversation: build.query({
+        query: (queryArg) => ({
+          url: `/api/v1/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+        }),
+        providesTags: ['Conversation', 'Business', 'Channels', 'Contacts', 'Blacklist'],
+      }),
+      updateConversation: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['InboxSummary'],
+      }),
+      listMessages: build.query({
+        query: (queryArg) => ({
+          url: `/api/v1/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Messages'],
+      }),
+      listKnowledgeItems: build.query({
+        query: (queryArg) => ({
+          url: `/api/v1/knowledge-items`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            source: queryArg.source,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['Knowledge'],
+      }),
+      createKnowledgeItem: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/knowledge-items`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Knowledge'],
+      }),
+      deleteKnowledgeItem: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/knowledge-items/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Knowledge'],
+      }),
+      getKnowledgeItem: build.query({
+        query: (queryArg) => ({
+          url: `/api/v1/knowledge-items/${encodeURIComponent(String(queryArg.itemId))}`,
+        }),
+        providesTags: ['Knowledge'],
+      }),
+      updateKnowledgeItem: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/knowledge-items/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Knowledge'],
+      }),
+      getLocaleOptions: build.query({
+        query: () => ({ url: `/api/v1/locale-options` }),
+        providesTags: ['LocaleOptions'],
+      }),
+      sendMessage: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/messages`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Conversation'],
+      }),
+      retryMessage: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/messages/${encodeURIComponent(String(queryArg.messageId))}/retry`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Conversation'],
+      }),
+      listProducts: build.query({
+        query: (queryArg) => ({
+          url: `/api/v1/products`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Products'],
+      }),
+      createProduct: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/products`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Products'],
+      }),
+      deleteProduct: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/products/${encodeURIComponent(String(queryArg.productId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Products'],
+      }),
+      getProduct: build.query({
+        query: (queryArg) => ({
+          url: `/api/v1/products/${encodeURIComponent(String(queryArg.productId))}`,
+        }),
+        providesTags: ['Products'],
+      }),
+      updateProduct: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/products/${encodeURIComponent(String(queryArg.productId))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Products'],
+      }),
+      deleteWebsiteCrawl: build.mutation({
+        query: () => ({ url: `/api/v1/website-crawl`, method: 'DELETE' }),
+        invalidatesTags: ['Knowledge'],
+      }),
+      getWebsiteCrawl: build.query({
+        query: () => ({ url: `/api/v1/website-crawl` }),
+        providesTags: ['Knowledge'],
+      }),
+      setWebsiteCrawl: build.mutation({
+        query: (queryArg) => ({
+          url: `/api/v1/website-crawl`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Knowledge'],
+      }),
+      refreshWebsiteCrawl: build.mutation({
+        query: () => ({ url: `/api/v1/website-crawl/refresh`, method: 'POST' }),
+        invalidatesTags: ['Knowledge'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export const {
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useLogInWithGoogleMutation,
+  useLogInWithPasswordMutation,
+  useLogOutUserMutation,
+  useRequestResetCodeMutation,
+  useResetPasswordMutation,
+  useRegisterUserMutation,
+  useListBlacklistEntriesQuery,
+  useLazyListBlacklistEntriesQuery,
+  useCreateBlacklistEntryMutation,
+  useDeleteBlacklistEntryMutation,
+  useGetBusinessQuery,
+  useLazyGetBusinessQuery,
+  useUpdateBusinessMutation,
+  useListChannelsQuery,
+  useLazyListChannelsQuery,
+  useCreateChannelMutation,
+  useUpdateChannelMutation,
+  useUpdateContactMutation,
+  useListConversationsQuery,
+  useLazyListConversationsQuery,
+  useGetInboxSummaryQuery,
+  useLazyGetInboxSummaryQuery,
+  useGetConversationQuery,
+  useLazyGetConversationQuery,
+  useUpdateConversationMutation,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useListKnowledgeItemsQuery,
+  useLazyListKnowledgeItemsQuery,
+  useCreateKnowledgeItemMutation,
+  useDeleteKnowledgeItemMutation,
+  useGetKnowledgeItemQuery,
+  useLazyGetKnowledgeItemQuery,
+  useUpdateKnowledgeItemMutation,
+  useGetLocaleOptionsQuery,
+  useLazyGetLocaleOptionsQuery,
+  useSendMessageMutation,
+  useRetryMessageMutation,
+  useListProductsQuery,
+  useLazyListProductsQuery,
+  useCreateProductMutation,
+  useDeleteProductMutation,
+  useGetProductQuery,
+  useLazyGetProductQuery,
+  useUpdateProductMutation,
+  useDeleteWebsiteCrawlMutation,
+  useGetWebsiteCrawlQuery,
+  useLazyGetWebsiteCrawlQuery,
+  useSetWebsiteCrawlMutation,
+  useRefreshWebsiteCrawlMutation,
+} = injectedRtkApi;
