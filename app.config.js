@@ -1,0 +1,71 @@
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'app.shopbell';
+const PAGE_COLOR = '#020406';
+const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+
+function listGoogleSignInPlugins() {
+  if (!googleIosClientId) {
+    return [];
+  }
+  // Google's URL scheme is the iOS client id with its dot-separated parts reversed.
+  const iosUrlScheme = googleIosClientId.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
+
+module.exports = {
+  name: 'Shopbell',
+  slug: 'shopbell',
+  scheme: 'shopbell',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: PAGE_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSPhotoLibraryUsageDescription:
+        'Shopbell uses the photos and videos you choose to send to customers or to train your bot.',
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // AsyncStorage holds the bearer token, which must not reach a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE_COLOR },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
+    'expo-asset',
+    'expo-image',
+    'expo-localization',
+    'expo-video',
+    'expo-web-browser',
+    ...listGoogleSignInPlugins(),
+  ],
+};

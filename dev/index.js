@@ -1,0 +1,38 @@
+import '@expo/metro-runtime';
+import { isRunningInExpoGo, registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { io } from 'socket.io-client';
+
+import { App } from '../src/App';
+import { createSimulatedGoogleSignIn } from './services/googleSignIn';
+import { documentMediaPicker } from './services/mediaPicker';
+
+const isBrowser = Platform.OS === 'web';
+
+// The server runs on Metro's host, so a phone on the same network reaches it at that address.
+const hostname = isBrowser
+  ? window.location.hostname
+  : new URL(`http://${Constants.expoConfig.hostUri}`).hostname;
+const apiUrl =
+  process.env.EXPO_PUBLIC_API_URL ||
+  `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT || 8000}`;
+const simulatorUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_SIMULATOR_PORT || 8001}`;
+
+function createDeviceServices() {
+  if (isBrowser || isRunningInExpoGo()) {
+    return {
+      googleSignIn: createSimulatedGoogleSignIn(simulatorUrl),
+      mediaPicker: documentMediaPicker,
+    };
+  }
+  // Required lazily, because importing a native module that the runtime lacks throws.
+  return {
+    googleSignIn: require('../src/services/device/googleSignIn').googleSignIn,
+    mediaPicker: require('../src/services/device/mediaPicker').mediaPicker,
+  };
+}
+
+const services = { apiUrl, createSocket: io, ...createDeviceServices() };
+
+registerRootComponent(() => <App services={services} />);

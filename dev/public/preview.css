@@ -1,0 +1,46 @@
+/* Makes the browser preview resemble a phone. */
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #0d1520;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+  max-width: 480px;
+  margin: 0 auto;
+  overflow: hidden;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* Fields draw their own focus border. */
+input,
+textarea {
+  outline: none;
+}
+
+/* Where neither phone's system font is installed, Inter is the closest match. */
+@font-face {
+  font-family: Roboto;
+  font-weight: 400;
+  src: local('Roboto'), local('Inter Regular'), local('Inter');
+}
+
+@font-face {
+  font-family: Roboto;
+  font-weight: 500 600;
+  src: local('Roboto Medium'), local('Inter SemiBold');
+}
+
+@font-face {
+  font-family: Roboto;
+  font-weight: 700;
+  src: local('Roboto Bold'), local('Inter Bold');
+}

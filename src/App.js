@@ -1,0 +1,30 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+
+import { subscribeToRefetchTriggers } from './api/refetchTriggers';
+import { AppProviders } from './AppProviders';
+import { linking } from './navigation/linking';
+import { RootNavigator } from './navigation/RootNavigator';
+import { restoreSession } from './redux/sessionEffects';
+import { createStore } from './redux/store';
+
+// The splash screen stays until the stored session has decided which screen comes first.
+SplashScreen.preventAutoHideAsync();
+
+/** @param {{ services: import('./services/ServicesContext').Services }} props */
+export function App({ services }) {
+  const [store] = useState(() => createStore(services));
+
+  useEffect(() => {
+    store.dispatch(restoreSession());
+    return subscribeToRefetchTriggers(store.dispatch);
+  }, [store]);
+
+  return (
+    <AppProviders services={services} store={store} linking={linking} onReady={SplashScreen.hide}>
+      <StatusBar style="light" />
+      <RootNavigator />
+    </AppProviders>
+  );
+}

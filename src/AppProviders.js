@@ -1,0 +1,43 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ConfirmProvider } from './components/overlays/ConfirmProvider';
+import { SnackbarProvider } from './components/overlays/SnackbarProvider';
+import './i18n';
+import { ServicesContext } from './services/ServicesContext';
+import { colors, navigationTheme, paperTheme } from './theme';
+
+/** Every context that a screen can use. Further props go to the NavigationContainer. */
+export function AppProviders({ services, store, children, ...navigationProps }) {
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <PaperProvider theme={paperTheme}>
+                <SnackbarProvider>
+                  <ConfirmProvider>
+                    <NavigationContainer theme={navigationTheme} {...navigationProps}>
+                      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                    </NavigationContainer>
+                  </ConfirmProvider>
+                </SnackbarProvider>
+              </PaperProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.page },
+});

@@ -1,0 +1,81 @@
+import axios, { AxiosError, isAxiosError } from 'axios';
+
+import { i18n } from '../i18n';
+import { selectToken, sessionEnded } from '../redux/sessionSlice';
+import { MultipartBody } from './MultipartBody';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+// Enough for the largest allowed file, 25 MB, at 1 Mbit/s.
+const UPLOAD_TIMEOUT_MS = 240_000;
+
+/**
+ * @typedef {object} ApiError
+ * @property {number | null} status The HTTP status, or null if no response arrived.
+ * @property {string} code The server's code, or `timeout`, `unreachable` or `unexpected`.
+ * @property {string} message Text to show to the owner.
+ * @property {{ field: string, message: string }[]} details
+ */
+
+function getFallbackCode(axiosError) {
+  if (axiosError.response) {
+    return 'unexpected';
+  }
+  return axiosError.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable';
+}
+
+/** @returns {ApiError} */
+function convertError(axiosError) {
+  const status = axiosError.response?.status ?? null;
+  const serverError = axiosError.response?.data?.error;
+  if (serverError?.message) {
+    return { ...serverError, status, details: serverError.details ?? [] };
+  }
+  const code = getFallbackCode(axiosError);
+  return { status, code, message: i18n.t(`errors.${code}`), details: [] };
+}
+
+function getBodyOptions(body) {
+  if (body instanceof MultipartBody) {
+    return {
+      data: body.formData,
+      timeout: UPLOAD_TIMEOUT_MS,
+      // Without this axios declares a URL-encoded form, which Android's network layer rejects.
+      headers: { 'Content-Type': 'multipart/form-data' },
+      onUploadProgress: ({ progress = 0 }) => body.onProgress?.(Math.min(progress, 1)),
+    };
+  }
+  return { data: body, timeout: REQUEST_TIMEOUT_MS };
+}
+
+/** The RTK Query base query. */
+export async function sendRequest({ url, method, params, body }, queryApi) {
+  const { dispatch, extra: services, getState, signal } = queryApi;
+  const token = selectToken(getState());
+  const { headers, ...bodyOptions } = getBodyOptions(body);
+
+  try {
+    const response = await axios.request({
+      baseURL: services.apiUrl,
+      url,
+      method,
+      params,
+      paramsSerializer: { indexes: null },
+      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      signal,
+      transitional: { clarifyTimeoutError: true },
+      ...bodyOptions,
+    });
+    return { data: response.data };
+  } catch (cause) {
+    if (!isAxiosError(cause)) {
+      throw cause;
+    }
+    const error = convertError(cause);
+    const isTokenRejected = error.status === 401 && error.code !== 'invalid_credentials';
+    // A late response to an earlier session's request must not end the current session.
+    if (isTokenRejected && token && token === selectToken(getState())) {
+      dispatch(sessionEnded({ hasExpired: true }));
+    }
+    return { error };
+  }
+}

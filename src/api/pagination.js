@@ -1,0 +1,45 @@
+import { api } from './generated/endpoints';
+
+function getEndpointDefinition(operationId) {
+  let endpointDefinition;
+  api.enhanceEndpoints({
+    endpoints: {
+      [operationId]: (definition) => {
+        endpointDefinition = definition;
+      },
+    },
+  });
+  if (!endpointDefinition) {
+    throw new Error(`operationId "${operationId}" is not a generated endpoint`);
+  }
+  return endpointDefinition;
+}
+
+/**
+ * Adds the infinite query `<operationId>Pages` for a generated endpoint that takes `cursor` and
+ * returns `{ items, nextCursor }`. Call it once, at module level, and pass the result to
+ * usePagedList.
+ *
+ * @param {string} operationId
+ * @param {object} [overrides] Further infinite query options, such as `providesTags`.
+ */
+export function injectPagedEndpoint(operationId, overrides) {
+  const { query, providesTags } = getEndpointDefinition(operationId);
+  const endpointName = `${operationId}Pages`;
+
+  return api.injectEndpoints({
+    // Fast Refresh evaluates the calling module again.
+    overrideExisting: true,
+    endpoints: (build) => ({
+      [endpointName]: build.infiniteQuery({
+        infiniteQueryOptions: {
+          initialPageParam: '',
+          getNextPageParam: (lastPage) => lastPage.nextCursor,
+        },
+        query: ({ queryArg, pageParam }) => query({ ...queryArg, cursor: pageParam || undefined }),
+        providesTags,
+        ...overrides,
+      }),
+    }),
+  }).endpoints[endpointName];
+}

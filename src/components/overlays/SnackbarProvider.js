@@ -1,0 +1,88 @@
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+
+import { getErrorMessage } from '../../api/errors';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { radii, spacing } from '../../theme';
+import { Text } from '../display/Text';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 7000;
+// Clears the tab bar with its raised button, a footer bar and the chat composer.
+const BOTTOM_OFFSET = 92;
+
+const SnackbarContext = createContext(null);
+
+/**
+ * @returns {{
+ *   showSnackbar: (message: string, options?: { onUndo?: () => void,
+ *     action?: { label: string, onPress: () => void } }) => void,
+ *   showError: (error: unknown, options?: { onRetry?: () => void }) => void,
+ * }}
+ */
+export function useSnackbar() {
+  return useContext(SnackbarContext);
+}
+
+export function SnackbarProvider({ children }) {
+  const { t } = useTranslation();
+  const keyboardHeight = useKeyboardHeight();
+  const [snackbar, setSnackbar] = useState({ id: 0, isVisible: false });
+
+  const contextValue = useMemo(() => {
+    function showSnackbar(message, { onUndo, action } = {}) {
+      const undoAction = onUndo && { label: t('actions.undo'), onPress: () => onUndo() };
+      setSnackbar(({ id }) => ({
+        id: id + 1,
+        isVisible: true,
+        message,
+        action: action ?? undoAction,
+      }));
+    }
+
+    function showError(error, { onRetry } = {}) {
+      const action = onRetry && { label: t('actions.retry'), onPress: () => onRetry() };
+      showSnackbar(getErrorMessage(error), { action });
+    }
+
+    return { showSnackbar, showError };
+  }, [t]);
+
+  useEffect(() => {
+    // Snackbar is a live region, which only Android announces.
+    if (snackbar.isVisible && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(snackbar.message);
+    }
+  }, [snackbar]);
+
+  return (
+    <SnackbarContext value={contextValue}>
+      {children}
+      <Portal>
+        <Snackbar
+          // A new key restarts the timer when one message replaces another.
+          key={snackbar.id}
+          visible={snackbar.isVisible}
+          action={snackbar.action}
+          duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+          onDismiss={() =>
+            // An action can show the next message before this one is dismissed.
+            setSnackbar((current) =>
+              current.id === snackbar.id ? { ...current, isVisible: false } : current,
+            )
+          }
+          wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
+          style={styles.snackbar}
+        >
+          <Text variant="preview">{snackbar.message}</Text>
+        </Snackbar>
+      </Portal>
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbar: { marginHorizontal: spacing.gutter, borderRadius: radii.field },
+});

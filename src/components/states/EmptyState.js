@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Button } from '../controls/Button';
+import { IconTile } from '../display/IconTile';
+import { Text } from '../display/Text';
+
+/**
+ * Says why there is nothing to show and offers the next step.
+ *
+ * @param {object} props
+ * @param {Function} [props.icon] Drawn on a tile of `tone`. For a picture, use `illustration`.
+ * @param {object} [props.action] Props of the main <Button>.
+ * @param {object} [props.secondaryAction] Props of a link below it.
+ */
+export function EmptyState({
+  icon,
+  tone,
+  illustration = icon && <IconTile icon={icon} tone={tone} size={64} />,
+  title,
+  message,
+  action,
+  secondaryAction,
+  style,
+}) {
+  return (
+    <View style={[styles.container, style]}>
+      {illustration}
+      <View style={styles.column}>
+        <Text role="heading" variant="screenTitle" align="center">
+          {title}
+        </Text>
+        {Boolean(message) && (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </View>
+      {(action || secondaryAction) && (
+        <View style={styles.column}>
+          {action && <Button hasGlow={!action.variant} {...action} />}
+          {secondaryAction && <Button variant="link" {...secondaryAction} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xxl,
+  },
+  column: { gap: spacing.sm, width: '100%', maxWidth: 306 },
+});

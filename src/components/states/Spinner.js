@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { colors } from '../../theme';
+
+export function Spinner({ size = 22, color = 'accent', label, ...indicatorProps }) {
+  const { t } = useTranslation();
+
+  return (
+    <ActivityIndicator
+      size={size}
+      color={colors[color]}
+      aria-label={label ?? t('loading')}
+      {...indicatorProps}
+    />
+  );
+}

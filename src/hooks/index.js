@@ -1,0 +1,10 @@
+export { useBackHandler } from './useBackHandler';
+export { useCopyText } from './useCopyText';
+export { useDateFormatter } from './useDateFormatter';
+export { useDiscardPrompt } from './useDiscardPrompt';
+export { useFilePicker } from './useFilePicker';
+export { useFormSubmit } from './useFormSubmit';
+export { useIsOffline } from './useIsOffline';
+export { usePagedList } from './usePagedList';
+export { useRefreshControl } from './useRefreshControl';
+export { useSignOut } from './useSignOut';

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, Android's Back button calls `onBack` instead of leaving the screen. */
+export function useBackHandler(isEnabled, onBack) {
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled, onBack]);
+}

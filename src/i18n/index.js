@@ -1,0 +1,29 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import auth from './en/auth.json';
+import bot from './en/bot.json';
+import business from './en/business.json';
+import channels from './en/channels.json';
+import chat from './en/chat.json';
+import comments from './en/comments.json';
+import common from './en/common.json';
+import inbox from './en/inbox.json';
+import more from './en/more.json';
+import training from './en/training.json';
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  resources: {
+    en: { auth, bot, business, channels, chat, comments, common, inbox, more, training },
+  },
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would only corrupt names.
+  interpolation: { escapeValue: false },
+});

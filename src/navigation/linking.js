@@ -1,0 +1,20 @@
+import { createURL } from 'expo-linking';
+
+import { stackRoutes, tabRoutes } from './routes';
+
+function mapNamesToPaths(routes) {
+  const linkedRoutes = routes.filter((route) => route.path !== undefined);
+  return Object.fromEntries(linkedRoutes.map((route) => [route.name, route.path]));
+}
+
+export const linking = {
+  prefixes: [createURL('/')],
+  config: {
+    // Puts the tabs under a linked screen, so that Back has a destination after a cold start.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: mapNamesToPaths(Object.values(tabRoutes)) },
+      ...mapNamesToPaths(stackRoutes),
+    },
+  },
+};

@@ -1,0 +1,29 @@
+import * as bot from '../screens/bot/routes';
+import * as business from '../screens/business/routes';
+import * as channels from '../screens/channels/routes';
+import * as chat from '../screens/chat/routes';
+import * as comments from '../screens/comments/routes';
+import * as inbox from '../screens/inbox/routes';
+import * as more from '../screens/more/routes';
+import * as training from '../screens/training/routes';
+
+/**
+ * @typedef {object} Route
+ * @property {string} name Unique in the app.
+ * @property {import('react').ComponentType} component
+ * @property {string | object} [path] The deep link: a pattern or a React Navigation path config.
+ * @property {object} [options] Screen options.
+ * @property {Function} [getId] Distinguishes instances of the screen by their params.
+ */
+
+/** @type {Record<string, Route>} */
+export const tabRoutes = { inbox: inbox.tabRoute, bot: bot.tabRoute, more: more.tabRoute };
+
+/**
+ * Screens that are pushed over the tab bar. They share one stack, so any screen can open any other.
+ *
+ * @type {Route[]}
+ */
+export const stackRoutes = [inbox, chat, comments, bot, training, channels, business, more].flatMap(
+  (area) => area.stackRoutes,
+);

@@ -1,0 +1,43 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useRequestResetCodeMutation } from '../../api/generated/endpoints';
+import { Button, FormError } from '../../components';
+import { KeyRoundIcon } from '../../components/icons';
+import { useFormSubmit } from '../../hooks';
+import { AuthStepScreen } from './components/AuthStepScreen';
+import { EmailField } from './components/EmailField';
+
+export function ForgotPasswordScreen({ navigation, route }) {
+  const { t } = useTranslation('auth');
+  const [requestResetCode] = useRequestResetCodeMutation();
+  const form = useForm({ defaultValues: { email: route.params.email } });
+
+  const submitForm = useFormSubmit(form, async (values) => {
+    const email = values.email.trim();
+    await requestResetCode({ body: { email } }).unwrap();
+    navigation.navigate('ResetPassword', { email });
+  });
+
+  return (
+    <AuthStepScreen
+      icon={KeyRoundIcon}
+      title={t('forgotPassword.title')}
+      subtitle={t('forgotPassword.subtitle')}
+    >
+      <EmailField
+        control={form.control}
+        operationId="requestResetCode"
+        returnKeyType="send"
+        onSubmitEditing={submitForm}
+      />
+      <FormError control={form.control} onRetry={submitForm} />
+      <Button
+        hasGlow
+        label={t('forgotPassword.submit')}
+        isLoading={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </AuthStepScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdateBusinessMutation } from '../../api/generated/endpoints';
+import {
+  Button,
+  ErrorState,
+  FormError,
+  ScreenHeader,
+  ScrollScreen,
+  useSnackbar,
+} from '../../components';
+import { useDiscardPrompt, useFormSubmit } from '../../hooks';
+import { playSuccessHaptic } from '../../services/device/haptics';
+import { BusinessFields, BusinessFieldsSkeleton } from './components/BusinessFields';
+import { useBusinessWithOptions } from './hooks/useBusinessWithOptions';
+
+function BusinessDetailsForm({ header, business, localeOptions }) {
+  const { t } = useTranslation();
+  const { showSnackbar } = useSnackbar();
+  const [updateBusiness] = useUpdateBusinessMutation();
+  const { name, language, timeZone, currency } = business;
+  const form = useForm({
+    // A refetch updates only the fields that the owner has not edited.
+    values: { name, language, timeZone, currency },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  const { goBackWithoutPrompt } = useDiscardPrompt(isDirty);
+
+  const submitForm = useFormSubmit(form, async (values) => {
+    await updateBusiness({ body: values }).unwrap();
+    playSuccessHaptic();
+    showSnackbar(t('saved'));
+    goBackWithoutPrompt();
+  });
+
+  return (
+    <ScrollScreen
+      header={header}
+      footer={
+        <>
+          <FormError control={form.control} onRetry={submitForm} />
+          <Button
+            label={t('actions.save')}
+            isLoading={isSubmitting}
+            disabled={!isDirty}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <BusinessFields control={form.control} localeOptions={localeOptions} />
+    </ScrollScreen>
+  );
+}
+
+export function BusinessDetailsScreen() {
+  const { t } = useTranslation('business');
+  const { business, localeOptions, isLoaded, error, refetch } = useBusinessWithOptions();
+  const header = <ScreenHeader title={t('details.title')} />;
+
+  if (isLoaded) {
+    return (
+      <BusinessDetailsForm header={header} business={business} localeOptions={localeOptions} />
+    );
+  }
+  return (
+    <ScrollScreen header={header}>
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <BusinessFieldsSkeleton />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { useUpdateBusinessMutation } from '../../../api/generated/endpoints';
+import { Button, FormError, Hero, ScrollScreen, useSnackbar } from '../../../components';
+import { StoreIcon } from '../../../components/icons';
+import { useFormSubmit } from '../../../hooks';
+import { onboardingCompleted } from '../../../redux/sessionSlice';
+import { getDeviceDefaults } from '../deviceDefaults';
+import { BusinessFields } from './BusinessFields';
+
+export function OnboardingForm({ business, localeOptions }) {
+  const { t } = useTranslation('business');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { showError } = useSnackbar();
+  const [updateBusiness, { isLoading: isSaving }] = useUpdateBusinessMutation();
+  const form = useForm({
+    defaultValues: { name: business.name, ...getDeviceDefaults(business, localeOptions) },
+  });
+  const { isSubmitting } = form.formState;
+  const isSkipping = isSaving && !isSubmitting;
+
+  async function completeOnboarding(values, routeNames) {
+    const body = { ...values, name: values.name.trim() || undefined, onboardingCompleted: true };
+    await updateBusiness({ body }).unwrap();
+    navigation.reset({ routes: routeNames.map((name) => ({ name })) });
+    dispatch(onboardingCompleted());
+  }
+
+  const submitForm = useFormSubmit(form, (values) =>
+    completeOnboarding(values, ['Tabs', 'Channels']),
+  );
+
+  function skipOnboarding() {
+    // The phone's defaults are still saved: they suit the owner better than the server's.
+    completeOnboarding(form.getValues(), ['Tabs']).catch(showError);
+  }
+
+  return (
+    <ScrollScreen
+      footer={
+        <>
+          <FormError control={form.control} onRetry={submitForm} />
+          <Button
+            label={t('onboarding.submit')}
+            isLoading={isSubmitting}
+            disabled={isSkipping}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <Button
+        variant="link"
+        label={t('onboarding.skip')}
+        isLoading={isSkipping}
+        disabled={isSubmitting}
+        onPress={skipOnboarding}
+        style={styles.skip}
+      />
+      <Hero icon={StoreIcon} title={t('onboarding.title')} subtitle={t('onboarding.subtitle')} />
+      <BusinessFields control={form.control} localeOptions={localeOptions} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skip: { alignSelf: 'flex-end' },
+});

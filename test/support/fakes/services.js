@@ -1,0 +1,17 @@
+import { API_URL } from '../api';
+import { FakeSocket } from './socket';
+
+export function createFakeServices(overrides) {
+  const socket = new FakeSocket();
+  return {
+    apiUrl: API_URL,
+    socket,
+    createSocket: jest.fn(() => socket),
+    googleSignIn: { isAvailable: true, requestIdToken: jest.fn(async () => 'google-id-token') },
+    mediaPicker: {
+      pickFromLibrary: jest.fn(async () => ({ status: 'cancelled' })),
+      pickDocument: jest.fn(async () => ({ status: 'cancelled' })),
+    },
+    ...overrides,
+  };
+}

@@ -1,0 +1,4 @@
+export * from './api';
+export * from './interactions';
+export * from './render';
+export * from './token';

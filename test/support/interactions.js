@@ -1,0 +1,27 @@
+import { act, screen, within } from '@testing-library/react-native';
+
+import { setIsConnected } from './fakes/netInfo';
+
+export async function pressButton(user, name) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressDialogButton(user, name) {
+  const dialog = await screen.findByTestId('confirm-dialog');
+  await user.press(within(dialog).getByRole('button', { name }));
+  // The rest of the screen is hidden from queries until the dialog has faded out.
+  await advanceTime(500);
+}
+
+/** Replaces the text of the field labelled `label`. */
+export async function fillField(user, label, text) {
+  await user.paste(await screen.findByLabelText(label), text);
+}
+
+export async function setNetworkConnected(isConnected) {
+  await act(async () => setIsConnected(isConnected));
+}
+
+export async function advanceTime(milliseconds) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
