@@ -44,5 +44,9 @@ class ReplyDraft:
     fallback_reason: str | None = None
 
     @property
+    def handoff(self) -> RequestHandoff | None:
+        return next((action for action in self.actions if isinstance(action, RequestHandoff)), None)
+
+    @property
     def needs_attention(self) -> bool:
-        return any(isinstance(action, RequestHandoff) for action in self.actions)
+        return self.handoff is not None
