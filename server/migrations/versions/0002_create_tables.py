@@ -122,6 +122,39 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "bot_previews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_name", sa.Text(), nullable=False),
+        sa.Column("channel_kind", sa.String(40), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "dialog_state",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("fallback_reason", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_bot_previews_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bot_previews")),
+    )
+    op.create_index(
+        op.f("ix_bot_previews_business_id_updated_at"),
+        "bot_previews",
+        ["business_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bot_previews_updated_at"), "bot_previews", ["updated_at"], unique=False
+    )
+    op.create_table(
         "channels",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -254,6 +287,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "saved_identifiers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("identifier_hash", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_saved_identifiers_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_identifiers")),
+        sa.UniqueConstraint(
+            "business_id",
+            "identifier_hash",
+            "source",
+            name=op.f("uq_saved_identifiers_business_id_identifier_hash_source"),
+        ),
+    )
+    op.create_table(
         "socket_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
@@ -332,6 +386,83 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_assets_media_file_id"), "assets", ["media_file_id"], unique=False)
     op.create_table(
+        "comment_posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Text(), nullable=False),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("last_comment_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fetch_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fetch_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_comment_posts_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_comment_posts_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comment_posts")),
+        sa.UniqueConstraint(
+            "channel_id", "post_id", name=op.f("uq_comment_posts_channel_id_post_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_comment_posts_business_id_last_comment_at_id"),
+        "comment_posts",
+        ["business_id", "last_comment_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comment_posts_fetch_due_at"),
+        "comment_posts",
+        ["fetch_due_at"],
+        unique=False,
+        postgresql_where=sa.text("fetch_due_at IS NOT NULL"),
+    )
+    op.create_table(
+        "connection_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("provider", sa.String(40), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("failure_reason", sa.String(40), nullable=True),
+        sa.Column("return_url", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("state_hash", sa.Text(), nullable=True),
+        sa.Column("confirmation_code_hash", sa.Text(), nullable=True),
+        sa.Column("secret_data", sa.LargeBinary(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_connection_attempts_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_connection_attempts_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_connection_attempts")),
+        sa.UniqueConstraint("state_hash", name=op.f("uq_connection_attempts_state_hash")),
+    )
+    op.create_index(
+        op.f("ix_connection_attempts_expires_at"),
+        "connection_attempts",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -361,6 +492,95 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_contacts_business_id"), "contacts", ["business_id"], unique=False)
+    op.create_table(
+        "comment_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Text(), nullable=False),
+        sa.Column("comment_id", sa.Text(), nullable=False),
+        sa.Column("parent_comment_id", sa.Text(), nullable=True),
+        sa.Column("comment_text", sa.Text(), nullable=False),
+        sa.Column("commented_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_external_id", sa.Text(), nullable=False),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("author_handle", sa.Text(), nullable=True),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("reply_text", sa.Text(), nullable=False),
+        sa.Column("reply_comment_id", sa.Text(), nullable=True),
+        sa.Column("unsent_text", sa.Text(), nullable=True),
+        sa.Column("reply_author", sa.String(40), nullable=True),
+        sa.Column("trace", postgresql.JSONB(), nullable=True),
+        sa.Column("skip_reason", sa.String(40), nullable=True),
+        sa.Column("failure_reason", sa.String(40), nullable=True),
+        sa.Column("attention_reason", sa.String(40), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pending_step", sa.String(40), nullable=True),
+        sa.Column("step_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("step_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("lease_token", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_comment_replies_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_comment_replies_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id", "channel_id"],
+            ["comment_posts.post_id", "comment_posts.channel_id"],
+            name=op.f("fk_comment_replies_post_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comment_replies")),
+        sa.UniqueConstraint(
+            "channel_id", "comment_id", name=op.f("uq_comment_replies_channel_id_comment_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_comment_replies_business_id"),
+        "comment_replies",
+        ["business_id"],
+        unique=False,
+        postgresql_where=sa.text("attention_reason IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_comment_replies_business_id_created_at_id"),
+        "comment_replies",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comment_replies_business_id_post_id_created_at_id"),
+        "comment_replies",
+        ["business_id", "post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comment_replies_channel_id_parent_comment_id"),
+        "comment_replies",
+        ["channel_id", "parent_comment_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comment_replies_channel_id_reply_comment_id"),
+        "comment_replies",
+        ["channel_id", "reply_comment_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comment_replies_step_due_at"),
+        "comment_replies",
+        ["step_due_at"],
+        unique=False,
+        postgresql_where=sa.text("step_due_at IS NOT NULL"),
+    )
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -598,9 +818,73 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_notifications_conversation_id"), "notifications", ["conversation_id"], unique=False
     )
+    op.create_table(
+        "unanswered_questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_unanswered_questions_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_unanswered_questions_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_unanswered_questions_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unanswered_questions")),
+    )
+    op.create_index(
+        op.f("ix_unanswered_questions_business_id_created_at_id"),
+        "unanswered_questions",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_unanswered_questions_conversation_id"),
+        "unanswered_questions",
+        ["conversation_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_unanswered_questions_group_id_created_at_id"),
+        "unanswered_questions",
+        ["group_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_unanswered_questions_message_id"),
+        "unanswered_questions",
+        ["message_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_unanswered_questions_message_id"), table_name="unanswered_questions")
+    op.drop_index(
+        op.f("ix_unanswered_questions_group_id_created_at_id"), table_name="unanswered_questions"
+    )
+    op.drop_index(
+        op.f("ix_unanswered_questions_conversation_id"), table_name="unanswered_questions"
+    )
+    op.drop_index(
+        op.f("ix_unanswered_questions_business_id_created_at_id"), table_name="unanswered_questions"
+    )
+    op.drop_table("unanswered_questions")
     op.drop_index(op.f("ix_notifications_conversation_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_business_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
@@ -645,8 +929,42 @@ def downgrade() -> None:
         postgresql_where=sa.text("attention_reason IS NOT NULL"),
     )
     op.drop_table("conversations")
+    op.drop_index(
+        op.f("ix_comment_replies_step_due_at"),
+        table_name="comment_replies",
+        postgresql_where=sa.text("step_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_comment_replies_channel_id_reply_comment_id"), table_name="comment_replies"
+    )
+    op.drop_index(
+        op.f("ix_comment_replies_channel_id_parent_comment_id"), table_name="comment_replies"
+    )
+    op.drop_index(
+        op.f("ix_comment_replies_business_id_post_id_created_at_id"), table_name="comment_replies"
+    )
+    op.drop_index(
+        op.f("ix_comment_replies_business_id_created_at_id"), table_name="comment_replies"
+    )
+    op.drop_index(
+        op.f("ix_comment_replies_business_id"),
+        table_name="comment_replies",
+        postgresql_where=sa.text("attention_reason IS NOT NULL"),
+    )
+    op.drop_table("comment_replies")
     op.drop_index(op.f("ix_contacts_business_id"), table_name="contacts")
     op.drop_table("contacts")
+    op.drop_index(op.f("ix_connection_attempts_expires_at"), table_name="connection_attempts")
+    op.drop_table("connection_attempts")
+    op.drop_index(
+        op.f("ix_comment_posts_fetch_due_at"),
+        table_name="comment_posts",
+        postgresql_where=sa.text("fetch_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_comment_posts_business_id_last_comment_at_id"), table_name="comment_posts"
+    )
+    op.drop_table("comment_posts")
     op.drop_index(op.f("ix_assets_media_file_id"), table_name="assets")
     op.drop_index(op.f("ix_assets_business_id_created_at_id"), table_name="assets")
     op.drop_table("assets")
@@ -654,6 +972,7 @@ def downgrade() -> None:
     op.drop_table("website_crawls")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_table("saved_identifiers")
     op.drop_index(op.f("ix_products_business_id_updated_at"), table_name="products")
     op.drop_index(op.f("ix_products_business_id_name_id"), table_name="products")
     op.drop_table("products")
@@ -671,6 +990,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_channels_refresh_due_at"), table_name="channels")
     op.drop_index(op.f("ix_channels_poll_due_at"), table_name="channels")
     op.drop_table("channels")
+    op.drop_index(op.f("ix_bot_previews_updated_at"), table_name="bot_previews")
+    op.drop_index(op.f("ix_bot_previews_business_id_updated_at"), table_name="bot_previews")
+    op.drop_table("bot_previews")
     op.drop_table("blacklist_entries")
     op.drop_table("password_reset_codes")
     op.drop_table("businesses")
