@@ -174,6 +174,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("refresh_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refresh_lease_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("poll_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -236,6 +237,12 @@ def upgrade() -> None:
         sa.Column("mime", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("sha256", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
+        sa.Column("waveform", sa.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column("has_playback", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"],
@@ -362,6 +369,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("tags", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("extracted_text", sa.Text(), nullable=False),
+        sa.Column("read_status", sa.String(40), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -492,6 +500,24 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_contacts_business_id"), "contacts", ["business_id"], unique=False)
+    op.create_table(
+        "storage_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("media_file_id", sa.Uuid(), nullable=True),
+        sa.Column("reserved_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_file_id"],
+            ["media_files.id"],
+            name=op.f("fk_storage_entries_media_file_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_storage_entries")),
+    )
+    op.create_index(
+        op.f("ix_storage_entries_media_file_id"), "storage_entries", ["media_file_id"], unique=False
+    )
     op.create_table(
         "comment_replies",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -819,6 +845,45 @@ def upgrade() -> None:
         op.f("ix_notifications_conversation_id"), "notifications", ["conversation_id"], unique=False
     )
     op.create_table(
+        "extraction_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("asset_id", sa.Uuid(), nullable=True),
+        sa.Column("uses_model", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("requeue_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(message_id, asset_id) = 1", name=op.f("ck_extraction_jobs_subject")
+        ),
+        sa.ForeignKeyConstraint(
+            ["asset_id"],
+            ["assets.id"],
+            name=op.f("fk_extraction_jobs_asset_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_extraction_jobs_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_extraction_jobs_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_extraction_jobs")),
+        sa.UniqueConstraint("asset_id", name=op.f("uq_extraction_jobs_asset_id")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_extraction_jobs_message_id")),
+    )
+    op.create_index(
+        op.f("ix_extraction_jobs_requeue_at"), "extraction_jobs", ["requeue_at"], unique=False
+    )
+    op.create_table(
         "unanswered_questions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -885,6 +950,8 @@ def downgrade() -> None:
         op.f("ix_unanswered_questions_business_id_created_at_id"), table_name="unanswered_questions"
     )
     op.drop_table("unanswered_questions")
+    op.drop_index(op.f("ix_extraction_jobs_requeue_at"), table_name="extraction_jobs")
+    op.drop_table("extraction_jobs")
     op.drop_index(op.f("ix_notifications_conversation_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_business_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
@@ -952,6 +1019,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("attention_reason IS NOT NULL"),
     )
     op.drop_table("comment_replies")
+    op.drop_index(op.f("ix_storage_entries_media_file_id"), table_name="storage_entries")
+    op.drop_table("storage_entries")
     op.drop_index(op.f("ix_contacts_business_id"), table_name="contacts")
     op.drop_table("contacts")
     op.drop_index(op.f("ix_connection_attempts_expires_at"), table_name="connection_attempts")
