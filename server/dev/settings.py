@@ -1,4 +1,5 @@
 import os
+import re
 from typing import Any
 
 from dev.simulator.app import list_service_classes
@@ -26,6 +27,12 @@ def build_default_settings(simulator_address: SimulatorAddress) -> dict[str, Any
         "secret_key": "development-only-secret-key-0123456789",
         "public_url": f"http://{DEV_HOST}:{API_PORT}",
         "cors_origins": ["*"],
+        # The installed app, Expo Go and the browser preview.
+        "return_url_patterns": [
+            r"shopbell://[\w/-]*",
+            r"exps?://[\w.:/-]+",
+            rf"http://(localhost|127\.0\.0\.1|{re.escape(DEV_HOST)}):\d+(/[\w./-]*)?",
+        ],
         "smtp_host": "127.0.0.1",
         "smtp_port": SMTP_PORT,
         "smtp_starttls": False,

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 
-from flask import render_template, request
+from flask import redirect, render_template, request
 from flask.typing import ResponseReturnValue
 
 from dev.simulator.channel import SimulatedChannel
@@ -25,3 +25,8 @@ def handle_consent(
     for account in accounts:
         account.is_revoked = False
     return on_allow(accounts)
+
+
+def redirect_to_confirmation(account: SimulatedAccount) -> ResponseReturnValue:
+    """Open the page that waits for `account.details["confirmation_url"]` and then follows it."""
+    return redirect(f"/confirmations/{account.id}")

@@ -1,20 +1,24 @@
 from uuid import UUID
 
+import structlog
 from flask import Blueprint
 
 from shopbell.api.support.authentication import get_current_business
 from shopbell.api.support.operations import define_operation
+from shopbell.channels.errors import ProviderError
 from shopbell.core.database import db
-from shopbell.models.channel import Channel
+from shopbell.integrations.container import get_adapter
+from shopbell.models.channel import Channel, ChannelStatus
 from shopbell.schemas.channels import (
     ChannelPage,
     ChannelResponse,
     ChannelUpdateRequest,
     WebsiteChannelRequest,
 )
-from shopbell.services import channels
-from shopbell.services.records import get_owned_record
+from shopbell.services import channel_accounts, channels
+from shopbell.services.records import lock_owned_record
 
+logger = structlog.get_logger()
 blueprint = Blueprint("channels", __name__, url_prefix="/api/v1/channels")
 
 
@@ -39,7 +43,24 @@ def create_channel(json: WebsiteChannelRequest) -> ChannelResponse:
 @define_operation(tags=["Channels"])
 def update_channel(channel_id: UUID, json: ChannelUpdateRequest) -> ChannelResponse:
     """Pause or resume a channel, or change a bubble's domain."""
-    channel = get_owned_record(Channel, get_current_business(), channel_id)
+    channel = lock_owned_record(Channel, get_current_business(), channel_id)
     channels.update_channel(channel, json.get_changes())
     db.session.commit()
+    return channels.serialize_channel(channel)
+
+
+@blueprint.post("/<uuid:channel_id>/disconnect")
+@define_operation(tags=["Channels"])
+def disconnect_channel(channel_id: UUID) -> ChannelResponse:
+    """Erase a channel's credentials and unsubscribe from its provider. Its chats stay."""
+    channel = lock_owned_record(Channel, get_current_business(), channel_id)
+    if channel.status is not ChannelStatus.DISCONNECTED:
+        account = channels.load_account(channel)
+        channel_accounts.disconnect_channel(channel)
+        db.session.commit()
+        try:
+            get_adapter(channel.provider).deactivate_account(account)
+        except ProviderError as error:
+            # Webhooks that the provider still sends for this account are ignored.
+            logger.warning("deactivation_failed", channel_id=str(channel.id), error=repr(error))
     return channels.serialize_channel(channel)

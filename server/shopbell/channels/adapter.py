@@ -32,6 +32,10 @@ class ChannelAdapter(ABC):
     kind: ChannelKind
     capabilities: ChannelCapabilities
     connection_fields: tuple[ConnectionField, ...] = ()
+    # True where the authorization URL opens the provider's own app, which reports AccountLinked.
+    authorizes_in_provider_app: bool = False
+    # True where the owner, not the operator, configures the provider's side of the webhook.
+    has_owner_webhook: bool = False
     # How often poll_events runs for each account. None disables polling.
     poll_interval: timedelta | None = None
 
@@ -49,6 +53,10 @@ class ChannelAdapter(ABC):
     ) -> list[ChannelAccount]:
         """Exchange the authorization code, or verify the entered credentials."""
         return []
+
+    def send_confirmation_link(self, account: ChannelAccount, url: str) -> None:
+        """After AccountLinked, send `url` privately to the person who holds `account`."""
+        raise PermanentProviderError(f"provider {self.provider} sends no confirmation link")
 
     def activate_account(self, account: ChannelAccount) -> ChannelAccount:
         """Subscribe to the events of the account that the owner selected."""

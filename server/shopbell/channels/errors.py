@@ -42,3 +42,11 @@ class ChannelAccessError(ProviderError):
 
 class MediaTooLargeError(PermanentProviderError):
     pass
+
+
+class ConnectionFieldError(PermanentProviderError):
+    """The ConnectionField `field_name` has a wrong value. The owner reads `message` as written."""
+
+    def __init__(self, field_name: str, message: str) -> None:
+        super().__init__(message)
+        self.field_name = field_name

@@ -173,7 +173,8 @@ class CustomerDeletionRequested(ChannelEvent):
 class AccountLinked(ChannelEvent):
     """The owner finished authorization inside the provider's app, so no browser returns.
 
-    The channel is `connecting` until AccessChanged grants access.
+    ChannelAdapter.send_confirmation_link gives the account's holder the link back to the app.
+    Once the owner confirms there, the channel is `connecting` until AccessChanged grants access.
     """
 
     state: str = field(repr=False)

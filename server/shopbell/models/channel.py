@@ -79,6 +79,9 @@ class Channel(BusinessRecord):
     credentials: Mapped[dict[str, Any]] = mapped_column(EncryptedJson, default=dict, deferred=True)
     provider_state: Mapped[dict[str, Any]] = mapped_column(default=dict)
     refresh_due_at: Mapped[datetime | None] = mapped_column(index=True)
+    # Set while one worker renews the credentials. Its value also identifies that lease.
+    refresh_lease_expires_at: Mapped[datetime | None]
+    # None is due at once, if the provider is polled.
     poll_due_at: Mapped[datetime | None] = mapped_column(index=True)
 
     business: Mapped[Business] = relationship()

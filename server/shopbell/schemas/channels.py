@@ -51,6 +51,10 @@ class ChannelResponse(ChannelSummary):
     allowed_domain: str | None
     widget_key: str | None = None
     embed_snippet: str | None = None
+    webhook_url: str | None = Field(
+        default=None,
+        description="Where the owner's own integration posts, naming `externalAccountId`.",
+    )
 
 
 class ChannelPage(Page[ChannelResponse]):

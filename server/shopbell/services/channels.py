@@ -6,7 +6,7 @@ from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.capabilities import ChannelCapabilities
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
-from shopbell.core.errors import InvalidFieldError
+from shopbell.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from shopbell.core.events import emit_to_owner
 from shopbell.core.settings import get_settings
 from shopbell.integrations.container import get_adapter
@@ -21,7 +21,9 @@ from shopbell.models.channel import (
 from shopbell.models.notification import NotificationType
 from shopbell.schemas.channels import ChannelResponse
 from shopbell.services.notifications import notify_owner
-from shopbell.services.records import apply_changes, select_owned
+from shopbell.services.records import apply_changes, lock_business, lock_record, select_owned
+
+MAX_CHANNELS = 30
 
 
 def get_capabilities(channel: Channel) -> ChannelCapabilities:
@@ -42,21 +44,52 @@ def list_channels(business: Business) -> Sequence[Channel]:
     return db.session.scalars(select_owned(Channel, business).order_by(Channel.created_at)).all()
 
 
+def lock_channel(channel: Channel) -> Channel:
+    """Reload `channel` and lock it. Its status and provider_state change only under this lock."""
+    if lock_record(Channel, channel.id) is None:
+        raise NotFoundError
+    return channel
+
+
+def check_channel_limit(business: Business) -> None:
+    """The caller holds the lock on `business`."""
+    statuses = [channel.status for channel in list_channels(business)]
+    if len(statuses) - statuses.count(ChannelStatus.DISCONNECTED) >= MAX_CHANNELS:
+        raise ConflictError(
+            "channel_limit_reached",
+            f"You can connect up to {MAX_CHANNELS} channels. Disconnect one first.",
+        )
+
+
 def create_website_channel(business: Business, allowed_domain: str) -> Channel:
-    channel = Channel(
+    """A disconnected bubble for `allowed_domain` is reconnected, with its key and its history."""
+    lock_business(business)
+    check_channel_limit(business)
+    disconnected_channel = db.session.scalar(
+        select_owned(Channel, business).filter_by(
+            allowed_domain=allowed_domain, status=ChannelStatus.DISCONNECTED
+        )
+    )
+    channel = disconnected_channel or Channel(
         business_id=business.id,
         kind=ChannelKind.WEBSITE,
         provider=Provider.WEBSITE,
         external_account_id=secrets.token_hex(12),
         display_name=allowed_domain,
         allowed_domain=allowed_domain,
-        status=ChannelStatus.CONNECTED,
-        connected_at=get_current_time(),
+        status=ChannelStatus.CONNECTING,
     )
     db.session.add(channel)
     db.session.flush()
-    publish_channel(channel)
+    mark_connected(channel)
     return channel
+
+
+def mark_connected(channel: Channel) -> None:
+    channel.status = ChannelStatus.CONNECTED
+    channel.last_error = None
+    channel.connected_at = get_current_time()
+    publish_channel(channel)
 
 
 def update_channel(channel: Channel, changes: dict[str, Any]) -> None:
@@ -70,7 +103,7 @@ def update_channel(channel: Channel, changes: dict[str, Any]) -> None:
 
 def set_channel_error(channel: Channel, reason: ChannelErrorReason) -> None:
     """Stop using `channel`, and notify the owner once per connection."""
-    if channel.status is ChannelStatus.DISCONNECTED:
+    if lock_channel(channel).status is ChannelStatus.DISCONNECTED:
         return
     channel.status = ChannelStatus.ERROR
     channel.last_error = reason
@@ -92,6 +125,8 @@ def serialize_channel(channel: Channel) -> ChannelResponse:
             f'<script src="{get_settings().public_url}/widget/loader.js" '
             f'data-widget-key="{response.widget_key}" async></script>'
         )
+    if get_adapter(channel.provider).has_owner_webhook:
+        response.webhook_url = f"{get_settings().public_url}/webhooks/{channel.provider}"
     return response
 
 

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import SettingsConfigDict
 from sqlalchemy import make_url
 
+from shopbell.core.settings.connections import ConnectionSettings
 from shopbell.core.settings.marketplaces import MarketplaceSettings
 from shopbell.core.settings.media import MediaSettings
 from shopbell.core.settings.meta import MetaSettings
@@ -22,6 +23,7 @@ BaseUrl = Annotated[
 class Settings(
     ModelSettings,
     MediaSettings,
+    ConnectionSettings,
     MetaSettings,
     TikTokSettings,
     TelegramSettings,

@@ -1,0 +1,77 @@
+"""The owner's address books, stored as keyed hashes of normalized identifiers."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select
+from sqlalchemy.dialects.postgresql import insert
+
+from shopbell.channels.events import Customer, SavedContactChanged
+from shopbell.core.database import db
+from shopbell.core.security import compute_keyed_hash
+from shopbell.models.channel import Channel
+from shopbell.models.contact import Contact
+from shopbell.models.saved_identifier import SavedIdentifier
+from shopbell.services.contacts import find_contact, update_contact, upsert_contact
+from shopbell.services.identifiers import normalize_identifier
+
+
+def hash_identifier(business_id: UUID, normalized_identifier: str) -> str:
+    """Include `business_id`, so that one number cannot be correlated across businesses."""
+    return compute_keyed_hash(f"{business_id}:{normalized_identifier}")
+
+
+def list_customer_hashes(channel: Channel, customer: Customer) -> list[str]:
+    user_ids = [customer.external_user_id, *customer.previous_user_ids]
+    identifiers = {f"{channel.provider}:{user_id}" for user_id in user_ids}
+    if customer.phone:
+        identifiers.add(normalize_identifier(customer.phone))
+    return sorted(hash_identifier(channel.business_id, identifier) for identifier in identifiers)
+
+
+def add_identifiers(business_id: UUID, source: str, hashes: Collection[str]) -> None:
+    rows = [
+        {"business_id": business_id, "source": source, "identifier_hash": identifier_hash}
+        for identifier_hash in hashes
+    ]
+    db.session.execute(insert(SavedIdentifier).on_conflict_do_nothing(), rows)
+
+
+def delete_channel_identifiers(channel: Channel, hashes: Collection[str] | None = None) -> None:
+    """Delete `hashes` from the channel's address book, or all of it if `hashes` is None."""
+    statement = delete(SavedIdentifier).filter_by(
+        business_id=channel.business_id, source=str(channel.id)
+    )
+    if hashes is not None:
+        statement = statement.where(SavedIdentifier.identifier_hash.in_(hashes))
+    db.session.execute(statement)
+
+
+def is_saved_customer(channel: Channel, customer: Customer) -> bool:
+    has_identifier = exists().where(
+        SavedIdentifier.business_id == channel.business_id,
+        SavedIdentifier.identifier_hash.in_(list_customer_hashes(channel, customer)),
+    )
+    return db.session.scalars(select(has_identifier)).one()
+
+
+def mark_contact_if_saved(channel: Channel, customer: Customer) -> None:
+    """Apply the address books to a customer who was saved before writing for the first time."""
+    if is_saved_customer(channel, customer):
+        upsert_contact(channel, customer).is_saved_contact = True
+        db.session.flush()
+
+
+def apply_saved_contact_change(channel: Channel, event: SavedContactChanged) -> None:
+    customer = event.customer
+    hashes = list_customer_hashes(channel, customer)
+    if event.is_saved:
+        add_identifiers(channel.business_id, str(channel.id), hashes)
+    else:
+        delete_channel_identifiers(channel, hashes)
+    contact = find_contact(channel, customer)
+    if contact is None and customer.phone:
+        statement = select(Contact).filter_by(channel_id=channel.id, phone=customer.phone)
+        contact = db.session.scalar(statement)
+    if contact is not None:
+        update_contact(contact, {"is_saved_contact": is_saved_customer(channel, customer)})
