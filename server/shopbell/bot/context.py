@@ -12,6 +12,17 @@ from shopbell.models.channel import ChannelKind
 from shopbell.models.listing import Listing
 from shopbell.models.message import MediaStatus, MessageAuthor, MessageType
 from shopbell.models.message_details import MessageContext
+from shopbell.services.localization import Localizer
+
+MAX_CUSTOMER_TEXT_LENGTH = 2000
+
+
+def truncate_middle(text: str) -> str:
+    """Keep the start and the end of a long `text`, where its question usually is."""
+    if len(text) <= MAX_CUSTOMER_TEXT_LENGTH:
+        return text
+    part_length = (MAX_CUSTOMER_TEXT_LENGTH - 1) // 2
+    return f"{text[:part_length]}\n{text[-part_length:]}"
 
 
 class BusinessProfile(BaseModel):
@@ -39,6 +50,16 @@ class HistoryMessage(BaseModel):
     media_status: MediaStatus | None = None
     context: MessageContext | None = None
 
+    @property
+    def customer_text(self) -> str:
+        """What the author typed or said. A description of an image or file is not included."""
+        is_speech = self.type is MessageType.AUDIO and self.media_status in (
+            None,
+            MediaStatus.READY,
+        )
+        parts = (self.text, self.transcript if is_speech else None)
+        return truncate_middle("\n".join(filter(None, parts)))
+
 
 @dataclass(frozen=True, kw_only=True)
 class ReplyContext:
@@ -61,3 +82,22 @@ class ReplyContext:
     listing: Listing | None = None
     # True for a reply to a public comment.
     is_public: bool = False
+
+    @property
+    def customer_text(self) -> str:
+        texts = (message.customer_text for message in self.unanswered)
+        return truncate_middle("\n".join(filter(None, texts)))
+
+    @property
+    def localizer(self) -> Localizer:
+        business = self.business
+        return Localizer(
+            self.language, business.character_id, self.customer_name, business.language
+        )
+
+    @property
+    def disclosure(self) -> str:
+        """The sentence that tells a new contact that a bot answers, or "" if none is due."""
+        if self.is_public or not (self.is_first_reply and self.business.disclose_bot):
+            return ""
+        return self.localizer.render_text("replies.disclosure", business=self.business.name)

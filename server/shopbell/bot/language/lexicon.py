@@ -1,0 +1,103 @@
+"""The phrases of one language, merged from the `intents` and `topics` of its locale files."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from shopbell.bot.language.words import is_misspelling, split_words
+from shopbell.services.localization import LOCALES_DIRECTORY, list_languages, load_topic
+
+# Ends a word of a phrase that matches any suffix: "deliver*".
+WILDCARD = "*"
+MAX_STEM_LENGTH = 16
+
+Phrase = tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class PhraseMatch:
+    label: str
+    indexes: range
+
+
+def parse_phrase(text: str) -> Phrase:
+    words: list[str] = []
+    for part in text.split():
+        words += split_words(part)
+        if part.endswith(WILDCARD):
+            words[-1] += WILDCARD
+    return tuple(words)
+
+
+def list_patterns(word: str) -> list[str]:
+    """Return every phrase word that would match `word`."""
+    stem_lengths = range(2, min(len(word), MAX_STEM_LENGTH) + 1)
+    return [word, *(word[:length] + WILDCARD for length in stem_lengths)]
+
+
+class PhraseMatcher:
+    def __init__(self, sections: Iterable[Mapping[str, str]]) -> None:
+        """Each section maps a label to its comma-separated phrases."""
+        self.phrases_by_first_word: dict[str, list[tuple[Phrase, str]]] = defaultdict(list)
+        self.words: set[str] = set()
+        for section in sections:
+            for label, phrases in section.items():
+                for phrase in map(parse_phrase, phrases.split(",")):
+                    self.phrases_by_first_word[phrase[0]].append((phrase, label))
+                    self.words.update(phrase)
+
+    def find_matches(self, words: Sequence[str]) -> list[PhraseMatch]:
+        """Return the phrases in `words`, except those inside a longer one."""
+        patterns = [list_patterns(word) for word in words]
+        matches = [
+            PhraseMatch(label, range(start, start + len(phrase)))
+            for start, first_patterns in enumerate(patterns)
+            for pattern in first_patterns
+            for phrase, label in self.phrases_by_first_word.get(pattern, ())
+            if start + len(phrase) <= len(words)
+            and all(word in patterns[index] for index, word in enumerate(phrase, start))
+        ]
+        spans = {frozenset(match.indexes) for match in matches}
+        return [match for match in matches if not any(set(match.indexes) < span for span in spans)]
+
+
+class Lexicon:
+    def __init__(self, language: str) -> None:
+        paths = sorted((LOCALES_DIRECTORY / language).glob("*.yaml"))
+        files = [load_topic(language, path.stem) for path in paths]
+        self.intents = PhraseMatcher(file.get("intents", {}) for file in files)
+        self.topics = PhraseMatcher(file.get("topics", {}) for file in files)
+        vocabulary = load_topic(language, "vocabulary")
+        self.conjunctions = frozenset(split_words(vocabulary.get("conjunctions", "")))
+        self.stop_words = self.conjunctions.union(split_words(vocabulary.get("stop_words", "")))
+        self.known_words = self.stop_words | self.intents.words | self.topics.words
+        self.spellings = sorted(word.removesuffix(WILDCARD) for word in self.known_words)
+
+    def contains_word(self, word: str) -> bool:
+        return not self.known_words.isdisjoint(list_patterns(word))
+
+    def correct_spelling(self, word: str) -> str:
+        if self.contains_word(word):
+            return word
+        candidates = process.extract(word, self.spellings, scorer=OSA.distance, score_cutoff=1)
+        return next((known for known, _, _ in candidates if is_misspelling(word, known)), word)
+
+    def find_topics(self, words: Sequence[str]) -> set[str]:
+        return {match.label for match in self.topics.find_matches(words)}
+
+
+@cache
+def load_lexicon(language: str) -> Lexicon:
+    """Return the language's lexicon, which is empty if it has no locale files."""
+    return Lexicon(language)
+
+
+def select_lexicon(words: Iterable[str]) -> Lexicon:
+    """Return the lexicon that has most of `words`. Much faster than detect_language."""
+    unique_words = set(words)
+    lexicons = map(load_lexicon, list_languages())
+    return max(lexicons, key=lambda lexicon: len(lexicon.known_words & unique_words))

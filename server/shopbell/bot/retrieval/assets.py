@@ -1,0 +1,42 @@
+from dataclasses import dataclass
+from fnmatch import fnmatch
+from uuid import UUID
+
+from sqlalchemy import select
+
+from shopbell.bot.retrieval.index_cache import fetch_rows
+from shopbell.channels.capabilities import ChannelCapabilities
+from shopbell.models.asset import Asset
+from shopbell.models.media_file import MediaFile
+from shopbell.models.message_details import ReplySource, SourceType
+
+
+@dataclass(frozen=True)
+class AssetInfo:
+    id: UUID
+    name: str
+    tags: list[str]
+    mime: str
+    size_bytes: int
+
+    @property
+    def source(self) -> ReplySource:
+        return ReplySource(type=SourceType.ASSET, id=str(self.id), title=self.name)
+
+
+def load_sendable_assets(business_id: UUID, capabilities: ChannelCapabilities) -> list[AssetInfo]:
+    """Return the owner's files that the channel accepts, newest first."""
+    statement = (
+        select(Asset.id, Asset.name, Asset.tags, MediaFile.mime, MediaFile.size_bytes)
+        .join(Asset.media_file)
+        .where(Asset.business_id == business_id)
+        .order_by(Asset.created_at.desc())
+    )
+    return [
+        AssetInfo(*row)
+        for row in fetch_rows(statement)
+        if any(
+            fnmatch(row.mime, pattern) and row.size_bytes <= max_bytes
+            for pattern, max_bytes in capabilities.media_limits.items()
+        )
+    ]

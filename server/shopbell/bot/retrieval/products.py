@@ -1,0 +1,152 @@
+"""Matching of a customer's words to product names."""
+
+from collections import Counter, defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from uuid import UUID
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA, Prefix
+from sqlalchemy import select
+
+from shopbell.bot.language.words import is_misspelling, is_unspaced, split_words
+from shopbell.bot.retrieval.index_cache import IndexCache, fetch_rows
+from shopbell.models.listing import Listing
+from shopbell.models.message_details import ReplySource, SourceType
+from shopbell.models.product import Product
+
+MAX_CACHED_PRODUCTS = 50_000
+MAX_CANDIDATE_COUNT = 60
+MIN_STEM_LENGTH = 3
+MAX_SUFFIX_LENGTH = 3
+
+
+@dataclass(frozen=True, slots=True)
+class ProductInfo:
+    id: str
+    name: str
+    description: str
+    # None only for a marketplace listing that states no price.
+    price: Decimal | None
+    currency: str | None
+    # None if the stock is unlimited, or a listing does not state it.
+    available_quantity: int | None
+    source_type: SourceType = SourceType.PRODUCT
+
+    @property
+    def is_available(self) -> bool:
+        return self.available_quantity is None or self.available_quantity > 0
+
+    @property
+    def source(self) -> ReplySource:
+        return ReplySource(type=self.source_type, id=self.id, title=self.name)
+
+
+@dataclass(frozen=True)
+class ProductMatch:
+    product: ProductInfo
+    # Indexes of the query's words that occur in the product's name.
+    word_indexes: frozenset[int]
+    # The share of the name's words that the query has.
+    name_coverage: float
+
+
+def is_inflection(word: str, other_word: str) -> bool:
+    """Return whether two words share a stem: "tart" and "tarts", "pequeño" and "pequeña"."""
+    stem_length = Prefix.similarity(word, other_word)
+    suffix_lengths = (len(word) - stem_length, len(other_word) - stem_length)
+    return (
+        stem_length >= MIN_STEM_LENGTH
+        and max(suffix_lengths) <= MAX_SUFFIX_LENGTH
+        and 2 * sum(suffix_lengths) <= stem_length
+    )
+
+
+class ProductIndex:
+    def __init__(self, products: Sequence[ProductInfo]) -> None:
+        self.products = products
+        self.size = len(products)
+        self.products_by_id = {product.id: product for product in products}
+        self.available_products = [product for product in products if product.is_available]
+        self.name_words = [tuple(split_words(product.name)) for product in products]
+        self.postings: dict[str, list[int]] = defaultdict(list)
+        for product_index, words in enumerate(self.name_words):
+            for word in set(words):
+                self.postings[word].append(product_index)
+        self.spellings = [word for word in self.postings if not word.isdigit()]
+
+    def find_spellings(self, word: str) -> set[str]:
+        """Return the words of product names that `word` can stand for."""
+        is_exact = word in self.postings
+        candidates = process.extract(
+            word, self.spellings, scorer=OSA.distance, score_cutoff=MAX_SUFFIX_LENGTH, limit=20
+        )
+        return ({word} if is_exact else set()) | {
+            spelling
+            for spelling, _, _ in candidates
+            if is_inflection(word, spelling) or (not is_exact and is_misspelling(word, spelling))
+        }
+
+    def find_matches(self, words: Sequence[str], stop_words: Collection[str]) -> list[ProductMatch]:
+        """Return the products that `words` name in full or in part, best first."""
+        spellings = [self.find_spellings(word) for word in words]
+        word_counts: Counter[int] = Counter()
+        for spelling in sorted(set().union(*spellings)):
+            word_counts.update(self.postings[spelling])
+
+        matches = []
+        for product_index, _ in word_counts.most_common(MAX_CANDIDATE_COUNT):
+            name_words = set(self.name_words[product_index])
+            indexes = [index for index, found in enumerate(spellings) if found & name_words]
+            content_words = {word for word in name_words if word not in stop_words} or name_words
+            matched_words = content_words & set().union(*(spellings[index] for index in indexes))
+            coverage = len(matched_words) / len(content_words)
+            query_words = [words[index] for index in indexes if words[index] not in stop_words]
+            if is_identifying(query_words, coverage):
+                product = self.products[product_index]
+                matches.append(ProductMatch(product, frozenset(indexes), coverage))
+        return sorted(matches, key=lambda match: (-len(match.word_indexes), -match.name_coverage))
+
+
+def is_identifying(words: Sequence[str], name_coverage: float) -> bool:
+    """A number, or one character of a longer name, identifies no product."""
+    if all(word.isdigit() for word in words):
+        return False
+    return name_coverage == 1 or len(words) > 1 or not is_unspaced(words[0])
+
+
+def build_product_index(business_id: UUID) -> ProductIndex:
+    statement = (
+        select(Product)
+        .where(Product.business_id == business_id, Product.active)
+        .order_by(Product.name, Product.id)
+    )
+    return ProductIndex(
+        [
+            ProductInfo(
+                id=str(row.id),
+                name=row.name,
+                description=row.description,
+                price=row.price,
+                currency=row.currency,
+                available_quantity=None if row.unlimited else row.stock,
+            )
+            for row in fetch_rows(statement)
+        ]
+    )
+
+
+def build_listing_product(listing: Listing, default_currency: str) -> ProductInfo:
+    return ProductInfo(
+        id=listing.external_id,
+        name=listing.title,
+        description=listing.description,
+        price=listing.price,
+        currency=None if listing.price is None else listing.currency or default_currency,
+        available_quantity=listing.available_quantity,
+        source_type=SourceType.LISTING,
+    )
+
+
+product_indexes = IndexCache([Product], build_product_index, MAX_CACHED_PRODUCTS)

@@ -1,0 +1,107 @@
+greeting:
+  friendly: '¡Hola[, {name}]!'
+  formal: 'Hola[, {name}]. Gracias por su mensaje.'
+  brief: 'Hola[, {name}].'
+  playful: '¡Hola, hola[, {name}]! 👋'
+  seller: '¡Hola[, {name}], qué gusto saludarte!'
+disclosure: 'Soy el asistente virtual[ de {business}].'
+help_offer:
+  friendly: '¿En qué te puedo ayudar?'
+  formal: '¿En qué puedo ayudarle?'
+  brief: '¿Qué necesitas?'
+  playful: '¡Cuéntame qué puedo hacer por ti!'
+  seller: '¿Qué estás buscando hoy?'
+closing:
+  friendly: ''
+  formal: 'Quedo a su disposición para cualquier otra consulta.'
+  playful: '¡Pregúntame lo que quieras! 😊'
+  seller: '¿Qué más te ayudo a encontrar?'
+thanks:
+  friendly: '¡De nada[, {name}]!'
+  formal: 'Ha sido un placer atenderle[, {name}].'
+  brief: 'De nada.'
+  playful: '¡Para eso estoy[, {name}]! 🙌'
+  seller: '¡Un placer[, {name}]! Escríbenos cuando quieras algo más.'
+praise:
+  friendly: '¡Muchas gracias[, {name}], nos alegra mucho!'
+  formal: 'Le agradecemos sus palabras[, {name}].'
+  brief: 'Gracias.'
+  playful: '¡Ay, gracias[, {name}]! 🥰'
+goodbye:
+  friendly: '¡Hasta pronto[, {name}]!'
+  formal: 'Gracias por contactarnos[, {name}]. Hasta pronto.'
+  brief: 'Adiós.'
+  playful: '¡Nos vemos[, {name}]! 👋'
+  seller: 'Gracias por escribirnos[, {name}]. ¡Te esperamos pronto!'
+acknowledgement:
+  friendly: 'Aquí estoy si necesitas algo más.'
+  formal: 'Quedo a su disposición.'
+  brief: 'De acuerdo.'
+  playful: '¡Cualquier cosa, me avisas! 😊'
+identity:
+  friendly: 'Soy el asistente virtual[ de {business}], no una persona. Si quieres hablar con alguien del equipo, dímelo.'
+  formal: 'Soy el asistente virtual[ de {business}], no una persona. Puede pedir hablar con alguien del equipo cuando lo desee.'
+unsure:
+  friendly: 'No tengo ese dato, así que le pedí a una persona del equipo que te responda por aquí.'
+  formal: 'No dispongo de esa información. He trasladado su consulta a una persona del equipo, que le responderá por aquí.'
+  brief: 'No lo sé. Te responderá una persona.'
+  playful: '¡Uy, esa no me la sé! 🤔 Ya le pedí a una persona del equipo que te responda.'
+  seller: 'Quiero darte el dato exacto, así que le pedí a una persona del equipo que te responda por aquí.'
+partly_unsure: 'Sobre «{question}», una persona del equipo responderá por aquí.'
+person_requested:
+  friendly: 'Claro. Ya avisé al equipo y una persona te responderá por aquí.'
+  formal: 'Por supuesto. Una persona de nuestro equipo le responderá por aquí.'
+  brief: 'Te responderá una persona.'
+  playful: '¡Marchando! 🙋 Una persona del equipo te responderá por aquí.'
+complaint:
+  friendly: 'Lo siento mucho. Ya avisé al equipo y una persona te responderá por aquí.'
+  formal: 'Le pedimos disculpas. Una persona de nuestro equipo revisará el caso y le responderá por aquí.'
+  brief: 'Lo siento. Te responderá una persona.'
+forwarded:
+  friendly: 'Ya se lo pasé al equipo y una persona te escribirá por aquí.'
+  formal: 'Lo he trasladado a nuestro equipo, que le escribirá por aquí.'
+price:
+  friendly: '{product} cuesta {price}.'
+  formal: 'El precio de {product} es {price}.'
+  brief: '{product}: {price}.'
+  playful: '¡Te llevas {product} por {price}!'
+  seller: '¡Buena elección! {product} cuesta {price}.'
+in_stock:
+  friendly: 'Tenemos {product}[ a {price}].'
+  formal: 'Disponemos de {product}[ a un precio de {price}].'
+  brief: '{product}: disponible[, {price}].'
+  playful: '¡Estás de suerte! Tenemos {product}[ a {price}].'
+  seller: '¡Buena elección! Ahora mismo tenemos {product}[ a {price}].'
+stock_count: 'Unidades disponibles: {count}.'
+sold_out:
+  friendly: 'Lo siento, {product} se agotó y no está disponible por ahora.'
+  formal: 'Lamentablemente, {product} no está disponible en este momento.'
+  brief: '{product}: agotado.'
+  playful: '¡Ay, {product} se nos agotó! 😢'
+alternatives: 'Sí tenemos {products}.'
+product_list:
+  friendly: 'Esto es lo que tenemos:'
+  formal: 'Actualmente ofrecemos lo siguiente:'
+  brief: 'Precios:'
+  playful: '¡Tachán! Mira lo que tenemos:'
+  seller: 'Esto es lo que puedes llevarte hoy:'
+more_products: 'Hay más opciones. Con el nombre del producto puedo buscar su precio.'
+which_product:
+  friendly: '¿Qué producto o servicio te interesa?'
+  formal: '¿Qué producto o servicio le interesa?'
+file:
+  friendly: 'Aquí tienes el archivo: {file}'
+  formal: 'Le adjunto el archivo: {file}'
+catalog: 'Aquí está nuestro catálogo.'
+catalog_caption: 'Nuestro catálogo'
+location_received: 'Gracias por compartir la ubicación.'
+audio_unclear:
+  friendly: 'Perdona, no entendí el audio. ¿Puedes repetirlo o escribirlo?'
+  formal: 'Disculpe, no entendí el audio. ¿Podría repetirlo o escribirlo?'
+audio_unsupported: 'Lo siento, no puedo escuchar audios. ¿Sería posible enviar la consulta por escrito?'
+media_unsupported: 'Lo siento, no puedo abrir eso aquí. ¿Sería posible enviar la consulta por escrito?'
+media_too_large: 'Lo siento, el archivo es demasiado grande. ¿Sería posible enviar uno más pequeño o escribir la consulta?'
+media_failed: 'Lo siento, no pude abrirlo. ¿Sería posible enviarlo de nuevo o escribir la consulta?'
+media_received:
+  friendly: 'Gracias por enviarlo. ¿Qué te gustaría saber?'
+  formal: 'Gracias por enviarlo. ¿Qué desea saber?'

@@ -1,0 +1,86 @@
+"""Text for customers, rendered from locales/<language>/<topic>.yaml."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from functools import cache
+from pathlib import Path
+from typing import Any, Literal
+
+import regex
+import yaml
+from babel.lists import format_list
+from babel.numbers import format_currency
+
+from shopbell.models.business import Character
+
+LOCALES_DIRECTORY = Path(__file__).parent.parent / "locales"
+DEFAULT_LANGUAGE = "en"
+OPTIONAL_SEGMENT = regex.compile(r"\[([^\[\]]*\{(\w+)\}[^\[\]]*)\]")
+NAME_WORD = regex.compile(r"\p{L}[\p{L}\p{M}'’-]{1,29}")
+NAME_DECORATION = regex.compile(r"[\p{So}\p{Sk}\p{Cf}\ufe0f~*,|()]")
+
+
+@cache
+def list_languages() -> tuple[str, ...]:
+    return tuple(sorted(path.name for path in LOCALES_DIRECTORY.iterdir() if path.is_dir()))
+
+
+@cache
+def load_topic(language: str, topic: str) -> dict[str, Any]:
+    """Return the topic's data, or an empty mapping if `language` has no such file."""
+    path = LOCALES_DIRECTORY / language / f"{topic}.yaml"
+    if language not in list_languages() or not path.exists():
+        return {}
+    return dict(yaml.load(path.read_bytes(), Loader=yaml.CSafeLoader))
+
+
+def extract_first_name(display_name: str) -> str:
+    """Return the name to address a customer by, or "" for a phone number, handle or emoji."""
+    words = NAME_DECORATION.sub(" ", display_name).split()
+    # A title or an initial ends with a period.
+    name = next((word for word in words if not word.endswith(".")), "")
+    if not NAME_WORD.fullmatch(name):
+        return ""
+    return name.title() if name.islower() else name
+
+
+@dataclass(frozen=True)
+class Localizer:
+    language: str
+    character: Character = Character.FRIENDLY
+    customer_name: str = ""
+    # Used where `language` has no locale file. Normally the business's language.
+    fallback_language: str = DEFAULT_LANGUAGE
+
+    @property
+    def first_name(self) -> str:
+        return extract_first_name(self.customer_name)
+
+    @property
+    def template_language(self) -> str:
+        return self.resolve_language("replies")
+
+    def resolve_language(self, topic: str) -> str:
+        candidates = (self.language, self.fallback_language)
+        return next((code for code in candidates if load_topic(code, topic)), DEFAULT_LANGUAGE)
+
+    def render_text(self, key: str, /, **values: object) -> str:
+        """Render the template `<topic>.<name>`, omitting each [segment] whose value is blank."""
+        topic, _, name = key.partition(".")
+        template = load_topic(self.resolve_language(topic), topic)[name]
+        if isinstance(template, dict):
+            template = template.get(self.character.name.lower(), template["friendly"])
+        values = {"name": self.first_name} | values
+        template = OPTIONAL_SEGMENT.sub(
+            lambda match: "" if values[match[2]] in ("", None) else match[1], template
+        )
+        return str(template.format_map(values))
+
+    def format_money(self, amount: Decimal, currency: str) -> str:
+        return format_currency(amount, currency, locale=self.template_language)
+
+    def format_list(
+        self, items: Sequence[str], style: Literal["standard", "or"] = "standard"
+    ) -> str:
+        return format_list(items, style, locale=self.template_language)

@@ -1,0 +1,51 @@
+from dataclasses import replace
+
+from shopbell.bot.built_in.engine import BuiltInReplyEngine
+from shopbell.bot.context import BusinessProfile, HistoryMessage, ReplyContext
+from shopbell.bot.draft import RequestHandoff
+from shopbell.bot.reply_language import detect_reply_language
+from shopbell.bot.tools import BotTools
+from shopbell.channels.capabilities import ChannelCapabilities
+from shopbell.models.channel import ChannelKind
+from shopbell.models.message import MessageAuthor
+
+CAPABILITIES = ChannelCapabilities(
+    text_limit=4096, media_limits={"application/pdf": 1_000_000}, supports_catalog=True
+)
+
+
+def build_message(text=None, **fields):
+    return HistoryMessage(author=MessageAuthor.CUSTOMER, text=text, **fields)
+
+
+def build_context(business, *messages, **fields):
+    defaults = {
+        "business": BusinessProfile.model_validate(business),
+        "channel_kind": ChannelKind.WHATSAPP,
+        "capabilities": CAPABILITIES,
+        "language": business.language,
+        "unanswered": [
+            build_message(message) if isinstance(message, str) else message for message in messages
+        ],
+    }
+    return ReplyContext(**defaults | fields)
+
+
+def generate_reply(business, *messages, **fields):
+    """Return the built-in engine's draft for one burst of `messages`."""
+    context = build_context(business, *messages, **fields)
+    context = replace(context, language=detect_reply_language(context))
+    return BuiltInReplyEngine().generate_reply(context, BotTools(context))
+
+
+def generate_last_reply(business, *texts):
+    """Send each of `texts` as its own turn, and return the last draft."""
+    fields = {}
+    for text in texts:
+        draft = generate_reply(business, text, **fields)
+        fields = {"dialog_state": draft.dialog_state, "language": draft.language}
+    return draft
+
+
+def get_handoff(draft):
+    return next((action for action in draft.actions if isinstance(action, RequestHandoff)), None)
