@@ -1,0 +1,3 @@
+from dev.simulator.services.meta.whatsapp import SimulatedWhatsApp
+
+SERVICE_CLASSES = [SimulatedWhatsApp]

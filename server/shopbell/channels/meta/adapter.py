@@ -1,0 +1,99 @@
+from abc import abstractmethod
+from collections.abc import Iterable, Mapping
+from dataclasses import replace
+from datetime import timedelta
+from typing import Any
+
+from werkzeug import Request, Response
+
+from shopbell.channels.accounts import ChannelAccount
+from shopbell.channels.adapter import ChannelAdapter
+from shopbell.channels.errors import ChannelAccessError, PermanentProviderError
+from shopbell.channels.events import ChannelEvent
+from shopbell.channels.meta.errors import ErrorRules
+from shopbell.channels.meta.graph import GraphClient
+from shopbell.channels.meta.owner_callbacks import OWNER_CALLBACK_OBJECT, parse_owner_callback
+from shopbell.channels.meta.signatures import verify_body_signature
+from shopbell.channels.parsing import parse_entries
+from shopbell.channels.public_http import PublicHttpClient
+from shopbell.core.clock import get_current_time
+from shopbell.core.security import compare_secrets
+from shopbell.core.settings import Settings
+
+MEGABYTE = 1024 * 1024
+# Meta unsubscribes an account after an hour of failed webhooks, so subscriptions are renewed daily.
+# The extra hour exceeds the age below which Instagram refuses to refresh a token.
+REFRESH_INTERVAL = timedelta(hours=25)
+
+
+class MetaAdapter(ChannelAdapter):
+    """The webhook transport and API access that WhatsApp, Instagram and Messenger share."""
+
+    # The `object` of this provider's webhook bodies.
+    webhook_object: str
+    error_rules: ErrorRules
+
+    def __init__(self, settings: Settings, public_http_client: PublicHttpClient) -> None:
+        self.settings = settings
+        self.public_http_client = public_http_client
+
+    @property
+    @abstractmethod
+    def api_url(self) -> str: ...
+
+    @abstractmethod
+    def parse_entry(self, entry: Any) -> Iterable[ChannelEvent]: ...
+
+    @property
+    def app_secrets(self) -> list[str]:
+        """The secrets that may sign a webhook or callback. The first is the OAuth client secret."""
+        secret = self.settings.meta_app_secret
+        return [secret.get_secret_value()] if secret else []
+
+    def answer_challenge(self, request: Request) -> Response | None:
+        verify_token = self.settings.meta_verify_token
+        if not verify_token or request.args.get("hub.mode") != "subscribe":
+            return None
+        received_token = request.args.get("hub.verify_token", "")
+        if not compare_secrets(received_token, verify_token.get_secret_value()):
+            return None
+        return Response(request.args.get("hub.challenge", ""), mimetype="text/plain")
+
+    def verify_webhook(self, request: Request) -> bool:
+        signature = request.headers.get("X-Hub-Signature-256", "")
+        return verify_body_signature(request.get_data(), signature, self.app_secrets)
+
+    def parse_webhook(self, payload: Any) -> Iterable[ChannelEvent]:
+        if payload["object"] == OWNER_CALLBACK_OBJECT:
+            return [parse_owner_callback(payload)]
+        if payload["object"] == self.webhook_object:
+            return parse_entries(payload["entry"], self.parse_entry)
+        return []
+
+    def create_token_client(self, access_token: str | None) -> GraphClient:
+        base_url = f"{self.api_url}/{self.settings.meta_api_version}"
+        return GraphClient(base_url, access_token, self.error_rules)
+
+    def create_client(self, account: ChannelAccount) -> GraphClient:
+        if "access_token" not in account.credentials:
+            raise ChannelAccessError("account.credentials has no access_token")
+        return self.create_token_client(account.credentials["access_token"])
+
+    def fetch_facebook_token(self, **grant: str) -> str:
+        response = self.create_token_client(None).fetch_object(
+            "oauth/access_token",
+            client_id=self.settings.meta_app_id,
+            client_secret=self.app_secrets[0],
+            **grant,
+        )
+        return str(response["access_token"])
+
+
+def get_authorization_code(callback_parameters: Mapping[str, str]) -> str:
+    if not callback_parameters.get("code"):
+        raise PermanentProviderError("callback_parameters has no code")
+    return callback_parameters["code"]
+
+
+def schedule_refresh(account: ChannelAccount) -> ChannelAccount:
+    return replace(account, refresh_due_at=get_current_time() + REFRESH_INTERVAL)

@@ -1,0 +1,55 @@
+"""Webhook values that WhatsApp, Instagram and Messenger have in common."""
+
+from datetime import UTC, datetime
+from typing import Any, TypedDict
+from uuid import UUID
+
+from shopbell.models.message import MessageType
+from shopbell.models.message_details import ContextKind, MessageContext
+
+# As seconds this is the year 5138, and as milliseconds the year 1973.
+MIN_MILLISECOND_TIMESTAMP = 10**11
+UNANSWERED_CONTEXT_KINDS = (ContextKind.STICKER, ContextKind.STORY_MENTION)
+
+
+class MessageContent(TypedDict, total=False):
+    """The MessageEvent fields that depend on the kind of message."""
+
+    type: MessageType
+    text: str | None
+    media_source: dict[str, Any] | None
+    context: MessageContext | None
+    quoted_external_id: str | None
+
+
+def is_answerable(content: MessageContent) -> bool:
+    context = content.get("context")
+    return context is None or context.kind not in UNANSWERED_CONTEXT_KINDS
+
+
+def parse_timestamp(value: str | int) -> datetime:
+    """Meta uses seconds or milliseconds, depending on the event."""
+    timestamp = int(value)
+    seconds = timestamp / 1000 if timestamp >= MIN_MILLISECOND_TIMESTAMP else timestamp
+    return datetime.fromtimestamp(seconds, UTC)
+
+
+def parse_message_id(value: Any) -> UUID | None:
+    """Return None for the free text that another application attached to its own message."""
+    try:
+        return UUID(str(value))
+    except ValueError:
+        return None
+
+
+def build_context(kind: ContextKind, *lines: str | None, url: str | None = None) -> MessageContext:
+    """Join the non-empty `lines`. Keep only a web `url`, because the app opens it."""
+    is_web_url = url is not None and url.startswith(("https://", "http://"))
+    text = "\n".join(line for line in lines if line)
+    return MessageContext(kind=kind, text=text or None, url=url if is_web_url else None)
+
+
+def build_location(latitude: float, longitude: float, *lines: str | None) -> MessageContext:
+    coordinates = f"{float(latitude)},{float(longitude)}"
+    url = f"https://www.google.com/maps/search/?api=1&query={coordinates}"
+    return build_context(ContextKind.LOCATION, *(lines if any(lines) else [coordinates]), url=url)

@@ -1,0 +1,85 @@
+"""The Graph API's conventions: bearer tokens, error bodies and cursor paging."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass, field
+from typing import Any
+from urllib.parse import quote
+
+import structlog
+
+from shopbell.channels.errors import ProviderError, TemporaryProviderError, UnknownOutcomeError
+from shopbell.channels.http import read_json, send_request
+from shopbell.channels.meta.errors import GRAPH_ERROR_RULES, ErrorRules, convert_graph_error
+from shopbell.channels.parsing import MALFORMED_PAYLOAD_ERRORS
+
+PAGE_SIZE = 100
+MAX_PAGE_COUNT = 20
+
+logger = structlog.get_logger()
+
+
+@contextmanager
+def convert_response_errors() -> Iterator[None]:
+    """Report a response of an undocumented shape as a ProviderError. Also works as a decorator."""
+    try:
+        yield
+    except MALFORMED_PAYLOAD_ERRORS as error:
+        raise UnknownOutcomeError(f"Graph API response caused {type(error).__name__}") from error
+
+
+@contextmanager
+def mark_repeatable() -> Iterator[None]:
+    """Allow a retry after an unknown outcome, for a request that no customer can observe."""
+    try:
+        yield
+    except UnknownOutcomeError as error:
+        raise TemporaryProviderError(str(error)) from None
+
+
+@contextmanager
+def log_optional_failure(step: str) -> Iterator[None]:
+    """Continue after the failure of a `step` that the channel works without."""
+    try:
+        yield
+    except ProviderError as error:
+        logger.warning("meta_optional_step_failed", step=step, error=str(error))
+
+
+@convert_response_errors()
+def send_graph_request(method: str, url: str, error_rules: ErrorRules, **options: Any) -> Any:
+    response = send_request(method, url, **options)
+    body = read_json(response)
+    if not response.ok or "error" in body:
+        rules = {**GRAPH_ERROR_RULES, **error_rules}
+        raise convert_graph_error(response.status_code, body.get("error", body), rules)
+    return body
+
+
+@dataclass(frozen=True)
+class GraphClient:
+    base_url: str
+    access_token: str | None = field(repr=False)
+    # Added to GRAPH_ERROR_RULES.
+    error_rules: ErrorRules
+
+    def send_request(self, method: str, path: str, **options: Any) -> Any:
+        headers = {"Authorization": f"Bearer {self.access_token}"} if self.access_token else {}
+        url = f"{self.base_url}/{quote(path)}"
+        return send_graph_request(method, url, self.error_rules, headers=headers, **options)
+
+    @mark_repeatable()
+    def fetch_object(self, path: str, **parameters: Any) -> Any:
+        return self.send_request("GET", path, params=parameters)
+
+    @mark_repeatable()
+    @convert_response_errors()
+    def fetch_list(self, path: str, **parameters: Any) -> list[Any]:
+        items: list[Any] = []
+        for _ in range(MAX_PAGE_COUNT):
+            page = self.fetch_object(path, limit=PAGE_SIZE, **parameters)
+            items += page["data"]
+            if "next" not in page.get("paging", {}):
+                break
+            parameters["after"] = page["paging"]["cursors"]["after"]
+        return items
