@@ -526,6 +526,7 @@ def upgrade() -> None:
         sa.Column("post_id", sa.Text(), nullable=False),
         sa.Column("comment_id", sa.Text(), nullable=False),
         sa.Column("parent_comment_id", sa.Text(), nullable=True),
+        sa.Column("thread_id", sa.Text(), nullable=False),
         sa.Column("comment_text", sa.Text(), nullable=False),
         sa.Column("commented_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("author_external_id", sa.Text(), nullable=False),
@@ -589,15 +590,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_comment_replies_channel_id_parent_comment_id"),
-        "comment_replies",
-        ["channel_id", "parent_comment_id"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_comment_replies_channel_id_reply_comment_id"),
         "comment_replies",
         ["channel_id", "reply_comment_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comment_replies_channel_id_thread_id"),
+        "comment_replies",
+        ["channel_id", "thread_id"],
         unique=False,
     )
     op.create_index(
@@ -1001,11 +1002,9 @@ def downgrade() -> None:
         table_name="comment_replies",
         postgresql_where=sa.text("step_due_at IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_comment_replies_channel_id_thread_id"), table_name="comment_replies")
     op.drop_index(
         op.f("ix_comment_replies_channel_id_reply_comment_id"), table_name="comment_replies"
-    )
-    op.drop_index(
-        op.f("ix_comment_replies_channel_id_parent_comment_id"), table_name="comment_replies"
     )
     op.drop_index(
         op.f("ix_comment_replies_business_id_post_id_created_at_id"), table_name="comment_replies"
