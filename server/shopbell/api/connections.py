@@ -105,10 +105,14 @@ def connect_account(adapter: ChannelAdapter, account: ChannelAccount) -> Channel
     db.session.commit()
     try:
         active_account = adapter.activate_account(account)
+        # Access that the owner granted during an earlier connection may still be in force.
+        access = adapter.fetch_access(channel.provider_state)
     except ProviderError as error:
         logger.warning("activation_failed", provider=adapter.provider, error=repr(error))
         channel_accounts.release_channel(channel)
         db.session.commit()
         raise connection_requests.convert_provider_error(error) from None
     channel_accounts.activate_channel(channel, active_account)
+    if access is not None:
+        channel_accounts.apply_access_change(channel, access)
     return channel

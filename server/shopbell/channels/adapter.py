@@ -9,7 +9,7 @@ from werkzeug import Request, Response
 from shopbell.channels.accounts import ChannelAccount, ConnectionField, ConnectionRequest
 from shopbell.channels.capabilities import ChannelCapabilities
 from shopbell.channels.errors import PermanentProviderError
-from shopbell.channels.events import ChannelEvent, Customer
+from shopbell.channels.events import AccessChanged, ChannelEvent, Customer
 from shopbell.channels.outbound import MediaContent, OutboundMessage
 from shopbell.models.channel import ChannelKind, Provider
 
@@ -51,7 +51,7 @@ class ChannelAdapter(ABC):
     def list_accounts(
         self, request: ConnectionRequest, callback_parameters: Mapping[str, str]
     ) -> list[ChannelAccount]:
-        """Exchange the authorization code, or verify the entered credentials."""
+        """Exchange the authorization code, or verify the credentials of exactly one account."""
         return []
 
     def send_confirmation_link(self, account: ChannelAccount, url: str) -> None:
@@ -86,6 +86,10 @@ class ChannelAdapter(ABC):
     ) -> Iterable[ChannelEvent]:
         """Read the content that a ResourceChanged event refers to."""
         return ()
+
+    def fetch_access(self, state_match: dict[str, Any]) -> AccessChanged | None:
+        """Ask which account `state_match` names, and whether it still grants access."""
+        return None
 
     def poll_events(self, account: ChannelAccount) -> PollResult:
         return PollResult([], {})

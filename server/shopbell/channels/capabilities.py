@@ -8,6 +8,7 @@ class ChannelCapabilities:
     """What a provider allows. Code outside channels/ reads this and never the provider's name."""
 
     text_limit: int
+    min_text_length: int = 1
     # True where text_limit counts UTF-8 bytes instead of characters.
     limits_text_in_bytes: bool = False
     # How long after the customer's last message the business may write. None is unlimited.

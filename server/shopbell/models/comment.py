@@ -79,7 +79,7 @@ class CommentReply(BusinessRecord):
         ),
         Index(None, "business_id", "created_at", "id"),
         Index(None, "business_id", "post_id", "created_at", "id"),
-        Index(None, "channel_id", "parent_comment_id"),
+        Index(None, "channel_id", "thread_id"),
         Index(None, "channel_id", "reply_comment_id"),
         Index(None, "business_id", postgresql_where=text("attention_reason IS NOT NULL")),
         Index(None, "step_due_at", postgresql_where=text("step_due_at IS NOT NULL")),
@@ -89,6 +89,8 @@ class CommentReply(BusinessRecord):
     post_id: Mapped[str]
     comment_id: Mapped[str]
     parent_comment_id: Mapped[str | None]
+    # The id of the top-level comment.
+    thread_id: Mapped[str]
     comment_text: Mapped[str]
     commented_at: Mapped[datetime]
     author_external_id: Mapped[str]

@@ -8,10 +8,21 @@ from sqlalchemy import select
 from shopbell.channels import events
 from shopbell.core.database import db
 from shopbell.models.channel import Channel, ChannelStatus, Provider
+from shopbell.services.channel_accounts import apply_access_change
+from shopbell.services.comment_ingestion import receive_comment
+from shopbell.services.contacts import find_contact, update_contact, upsert_contact
+from shopbell.services.data_deletion import delete_account_data
 from shopbell.services.delivery_status import apply_delivery_update, apply_delivery_watermark
 from shopbell.services.echoes import receive_echo
 from shopbell.services.inbound import receive_message
 from shopbell.services.message_edits import apply_deletion, apply_edit
+from shopbell.services.saved_contacts import apply_saved_contact_change, mark_contact_if_saved
+
+
+def apply_customer_id_change(channel: Channel, event: events.CustomerIdChanged) -> None:
+    if find_contact(channel, event.customer):
+        update_contact(upsert_contact(channel, event.customer), {})
+
 
 ACCOUNT_EVENT_HANDLERS: dict[type[events.AccountEvent], Callable[[Channel, Any], object]] = {
     events.MessageReceived: receive_message,
@@ -20,6 +31,11 @@ ACCOUNT_EVENT_HANDLERS: dict[type[events.AccountEvent], Callable[[Channel, Any],
     events.MessageDeleted: apply_deletion,
     events.DeliveryUpdated: apply_delivery_update,
     events.DeliveryWatermark: apply_delivery_watermark,
+    events.CustomerIdChanged: apply_customer_id_change,
+    events.SavedContactChanged: apply_saved_contact_change,
+    events.CommentReceived: receive_comment,
+    events.AccessChanged: apply_access_change,
+    events.AccountDeletionRequested: delete_account_data,
 }
 
 
@@ -29,11 +45,14 @@ def list_event_channels(provider: Provider, event: events.AccountEvent) -> Seque
         if event.state_match
         else Channel.external_account_id == event.external_account_id
     )
-    statement = select(Channel).where(
-        Channel.provider == provider, Channel.status != ChannelStatus.DISCONNECTED, is_addressed
-    )
-    return db.session.scalars(statement).all()
+    statement = select(Channel).where(Channel.provider == provider, is_addressed)
+    # A disconnected channel receives nothing, but still holds data to delete.
+    if not isinstance(event, events.AccountDeletionRequested):
+        statement = statement.where(Channel.status != ChannelStatus.DISCONNECTED)
+    return db.session.scalars(statement.order_by(Channel.id)).all()
 
 
 def apply_account_event(channel: Channel, event: events.AccountEvent) -> None:
+    if isinstance(event, events.MessageEvent):
+        mark_contact_if_saved(channel, event.customer)
     ACCOUNT_EVENT_HANDLERS[type(event)](channel, event)

@@ -31,6 +31,8 @@ def get_capabilities(channel: Channel) -> ChannelCapabilities:
 
 
 def load_account(channel: Channel) -> ChannelAccount:
+    """Read the current values, which another worker may have refreshed since `channel` loaded."""
+    db.session.refresh(channel, ["status", "credentials", "provider_state", "refresh_due_at"])
     return ChannelAccount(
         external_account_id=channel.external_account_id,
         display_name=channel.display_name,
