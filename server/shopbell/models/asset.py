@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from shopbell.core.clock import get_current_time
 from shopbell.models.base import BusinessRecord
 from shopbell.models.media_file import MediaFile
+from shopbell.models.message import MediaStatus
 
 
 class Asset(BusinessRecord):
@@ -21,8 +22,21 @@ class Asset(BusinessRecord):
     name: Mapped[str]
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     extracted_text: Mapped[str] = mapped_column(default="")
+    read_status: Mapped[MediaStatus] = mapped_column(default=MediaStatus.PENDING)
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
     )
 
     media_file: Mapped[MediaFile] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def url(self) -> str:
+        return self.media_file.url
+
+    @property
+    def mime(self) -> str:
+        return self.media_file.mime
+
+    @property
+    def size_bytes(self) -> int:
+        return self.media_file.size_bytes

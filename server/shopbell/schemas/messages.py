@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, computed_field
 
 from shopbell.core.schema import Schema
 from shopbell.models.message import (
@@ -15,7 +15,7 @@ from shopbell.models.message import (
 )
 from shopbell.models.message_details import MessageContext, ReplyTrace
 from shopbell.schemas.common import CLEAN_TEXT, Page
-from shopbell.schemas.media import MediaFileResponse
+from shopbell.schemas.media import MediaFileResponse, UploadedFile
 
 PREVIEW_LENGTH = 200
 
@@ -23,10 +23,17 @@ MessageText = Annotated[str, Field(min_length=1, max_length=4096), CLEAN_TEXT]
 PreviewText = Annotated[str, AfterValidator(lambda text: text[:PREVIEW_LENGTH])]
 
 
-class MessageRequest(Schema):
+class OwnerSend(Schema):
     conversation_id: UUID
     client_id: UUID = Field(description="Idempotency key: a repeat returns the first message.")
+
+
+class MessageRequest(OwnerSend):
     text: MessageText
+
+
+class AttachmentForm(OwnerSend):
+    file: UploadedFile
 
 
 class MessagePreview(Schema):
@@ -50,9 +57,11 @@ class MessageResponse(Schema):
     type: MessageType
     text: str | None
     context: MessageContext | None
-    media_file: MediaFileResponse | None
+    media_file: MediaFileResponse | None = Field(description="Null until the file is downloaded.")
     media_status: MediaStatus | None
-    transcript: str | None
+    transcript: str | None = Field(
+        description="The speech of audio, a description of an image or video, or a file's summary."
+    )
     trace: ReplyTrace | None
     status: MessageStatus
     failure_reason: FailureReason | None
@@ -61,6 +70,10 @@ class MessageResponse(Schema):
     read_at: datetime | None
     edited_at: datetime | None
     deleted_at: datetime | None
+
+    @computed_field
+    def media_url(self) -> str | None:
+        return self.media_file.url if self.media_file else None
 
 
 class MessagePage(Page[MessageResponse]):
