@@ -1,11 +1,20 @@
 import logging
+from threading import Thread
 
 import requests
 from werkzeug.serving import make_server
 
-from dev.settings import API_PORT, SIMULATOR_ADDRESS, SIMULATOR_PORT, SMTP_PORT
+from dev.settings import (
+    API_PORT,
+    DATABASE_URL,
+    DEV_HOST,
+    SIMULATOR_ADDRESS,
+    SIMULATOR_PORT,
+    SMTP_PORT,
+)
 from dev.simulator.app import Simulator
 from dev.simulator.mail import start_smtp_server
+from dev.simulator.persistence import get_state_path, load_state, save_periodically
 
 
 def send_webhook(path: str, body: bytes, headers: dict[str, str]) -> int:
@@ -15,6 +24,9 @@ def send_webhook(path: str, body: bytes, headers: dict[str, str]) -> int:
 
 if __name__ == "__main__":
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
-    simulator = Simulator(SIMULATOR_ADDRESS, send_webhook)
+    simulator = Simulator(SIMULATOR_ADDRESS, send_webhook, f"http://{DEV_HOST}:{API_PORT}")
+    state_path = get_state_path(DATABASE_URL)
+    load_state(simulator.state, state_path)
+    Thread(target=save_periodically, args=(simulator.state, state_path), daemon=True).start()
     start_smtp_server(simulator.state, SMTP_PORT)
     make_server("0.0.0.0", SIMULATOR_PORT, simulator.app, threaded=True).serve_forever()

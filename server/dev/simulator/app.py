@@ -2,6 +2,7 @@
 
 from flask import Blueprint, Flask
 
+from dev.simulator.console import Console
 from dev.simulator.service import SimulatedService, SimulatorAddress, WebhookSender
 from dev.simulator.state import SimulatorState
 from shopbell.core.modules import import_submodules
@@ -13,7 +14,9 @@ def list_service_classes() -> list[type[SimulatedService]]:
 
 
 class Simulator:
-    def __init__(self, address: SimulatorAddress, send_webhook: WebhookSender) -> None:
+    def __init__(
+        self, address: SimulatorAddress, send_webhook: WebhookSender, server_url: str = ""
+    ) -> None:
         self.address = address
         self.state = SimulatorState()
         self.app = Flask("dev.simulator")
@@ -27,6 +30,8 @@ class Simulator:
             blueprint = Blueprint(name, __name__, url_prefix=f"/{name}")
             service.add_routes(blueprint)
             self.app.register_blueprint(blueprint)
+        console = Console(self.state, self.services, server_url)
+        self.app.register_blueprint(console.create_blueprint())
 
     def reset_state(self) -> None:
         for collection in vars(self.state).values():

@@ -4,6 +4,8 @@ from abc import ABC, abstractmethod
 from collections import deque
 from enum import StrEnum, auto
 
+from werkzeug.utils import secure_filename
+
 from dev.simulator.service import SimulatedService
 from dev.simulator.state import (
     Author,
@@ -14,6 +16,8 @@ from dev.simulator.state import (
 )
 from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.outbound import MediaContent
+
+PROVIDER_TITLES = {"whatsapp": "WhatsApp", "tiktok": "TikTok", "ebay": "eBay"}
 
 
 class SendFault(StrEnum):
@@ -26,6 +30,10 @@ class SendFault(StrEnum):
 
 class SimulatedChannel(SimulatedService):
     """`name` is the channel's Provider value."""
+
+    @property
+    def title(self) -> str:
+        return PROVIDER_TITLES.get(self.name, self.name.replace("_", " ").title())
 
     def reset_state(self) -> None:
         # Each send call consumes one fault, if there is any, and fails with it.
@@ -47,6 +55,17 @@ class SimulatedChannel(SimulatedService):
             for message in self.state.messages
             if message.account is account and author in (None, message.author)
         ]
+
+    def resolve_customer(self, account: SimulatedAccount, name: str) -> SimulatedCustomer:
+        """Return the customer of `account` who is called `name`, or else a new one."""
+        for entry in [*self.state.messages, *self.state.comments]:
+            if entry.account is account and entry.customer and entry.customer.name == name:
+                return entry.customer
+        return SimulatedCustomer(name=name, handle=secure_filename(name).lower() or None)
+
+    def revoke_access(self, account: SimulatedAccount) -> None:
+        """Remove Shopbell's access, as the owner would in the provider's settings."""
+        account.is_revoked = True
 
     def pop_send_fault(self) -> SendFault | None:
         return self.send_faults.popleft() if self.send_faults else None

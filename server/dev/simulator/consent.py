@@ -16,7 +16,7 @@ def handle_consent(
 ) -> ResponseReturnValue:
     """Serve the form on GET. On POST to the same URL, act on `decision` and `account_names`."""
     if request.method == "GET":
-        return render_template("consent.html", channel=channel)
+        return render_template("consent.html", channel=channel, default_name=suggest_name(channel))
     if request.form["decision"] != "allow":
         return on_deny()
     accounts_by_name = {account.name: account for account in channel.list_accounts()}
@@ -30,3 +30,9 @@ def handle_consent(
 def redirect_to_confirmation(account: SimulatedAccount) -> ResponseReturnValue:
     """Open the page that waits for `account.details["confirmation_url"]` and then follows it."""
     return redirect(f"/confirmations/{account.id}")
+
+
+def suggest_name(channel: SimulatedChannel) -> str:
+    """Prefer a revoked account, because the owner is then most likely reconnecting it."""
+    revoked_names = [account.name for account in channel.list_accounts() if account.is_revoked]
+    return revoked_names[-1] if revoked_names else "My shop"

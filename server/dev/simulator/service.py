@@ -22,6 +22,13 @@ class SimulatorAddress:
         return SimulatorAddress(f"{self.api_url}/{name}", f"{self.browser_url}/{name}")
 
 
+@dataclass(frozen=True)
+class ConsoleTable:
+    title: str
+    columns: list[str]
+    rows: list[list[str]]
+
+
 class SimulatedService(ABC):
     """One provider's HTTP API, served under /<name>."""
 
@@ -46,3 +53,7 @@ class SimulatedService(ABC):
     def reset_state(self) -> None:
         """Initialize whatever this service keeps outside SimulatorState."""
         return
+
+    def list_tables(self) -> list[ConsoleTable]:
+        """Return what the console shows for this service, one panel for each table."""
+        return []
