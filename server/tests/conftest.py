@@ -93,6 +93,12 @@ def clock():
         yield traveller
 
 
+@pytest.fixture
+def stopped_clock(clock):
+    clock.move_to(datetime.now(UTC).timestamp(), tick=False)
+    return clock
+
+
 @pytest.fixture(autouse=True)
 def worker(app, clock, monkeypatch):
     worker = InlineWorker(app, clock)

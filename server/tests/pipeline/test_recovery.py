@@ -1,0 +1,86 @@
+from datetime import timedelta
+
+import pytest
+from kombu.exceptions import OperationalError
+
+from shopbell.bot.turns import claim_turn, commit_turn
+from shopbell.core.database import db
+from shopbell.models.message import FailureReason
+from shopbell.models.webhook_event import WebhookEvent
+from shopbell.services.delivery import claim_delivery
+from tests.support.database import list_rows
+
+
+def run_until_task(worker, name):
+    """Run queued tasks until the next one is `name`, then lose the queue."""
+    while worker.queued_tasks[0].name != name:
+        task = worker.queued_tasks.pop(0)
+        worker.clock.shift(timedelta(seconds=2))
+        worker.run_task(task.name, *task.arguments)
+    worker.queued_tasks.clear()
+
+
+def run_recovery(worker):
+    worker.clock.shift(timedelta(minutes=15))
+    worker.run_task("requeue_overdue_work")
+    worker.run_queued_tasks()
+
+
+@pytest.mark.parametrize("name", ["ingest_webhook_event", "generate_reply", "deliver_messages"])
+def test_lost_task_is_requeued(chat, worker, name):
+    chat.post_message("Hello")
+    run_until_task(worker, name)
+
+    run_recovery(worker)
+
+    assert chat.replies == ["Re: Hello"]
+
+
+def test_webhook_received_while_redis_is_down_is_answered(chat, worker, monkeypatch):
+    def refuse_connection(event):
+        raise OperationalError("connection refused")
+
+    with monkeypatch.context() as patch:
+        patch.setattr(worker, "publish_event", refuse_connection)
+        chat.post_message("Hello")
+
+    run_recovery(worker)
+
+    assert chat.replies == ["Re: Hello"]
+
+
+def test_draft_with_an_expired_lease_is_not_sent_after_its_replacement(chat, worker, engine):
+    chat.post_message("Hello")
+    run_until_task(worker, "generate_reply")
+    worker.clock.shift(timedelta(seconds=2))
+    stalled_turn = claim_turn(chat.conversation.id)
+    db.session.commit()
+
+    run_recovery(worker)
+    commit_turn(stalled_turn, engine.draft_reply(stalled_turn.context))
+    db.session.commit()
+    worker.run_queued_tasks()
+
+    assert chat.replies == ["Re: Hello"]
+
+
+def test_crash_during_a_provider_call_is_reported_and_not_resent(chat, worker):
+    chat.post_message("Hello")
+    run_until_task(worker, "deliver_messages")
+    claim_delivery(chat.conversation.id)
+    db.session.commit()
+
+    run_recovery(worker)
+
+    assert (chat.replies, chat.messages[-1].failure_reason) == ([], FailureReason.OUTCOME_UNKNOWN)
+
+
+def test_failing_webhook_event_has_bounded_attempts(chat, worker, monkeypatch):
+    monkeypatch.setattr("shopbell.workers.ingestion.ingest_events", lambda *arguments: False)
+    chat.send_message("Hello")
+
+    for _ in range(10):
+        run_recovery(worker)
+
+    [webhook_event] = list_rows(WebhookEvent)
+    assert (webhook_event.attempt_count, webhook_event.retry_at) == (8, None)
