@@ -39,6 +39,9 @@ def mark_sent(conversation: Conversation, message: Message, external_id: str) ->
 def mark_failed(conversation: Conversation, message: Message, reason: FailureReason) -> None:
     if message.failure_reason is reason:
         return
+    if message.status is MessageStatus.SENT and conversation.consecutive_sent_count > 0:
+        # A message that the provider accepted and then rejected no longer counts against its limit.
+        conversation.consecutive_sent_count -= 1
     message.status = MessageStatus.FAILED
     message.failure_reason = reason
     message.delivery_started_at = None

@@ -69,7 +69,7 @@ def store_event_message(conversation: Conversation, message: Message, event: Mes
         message.media_status = MediaStatus.PENDING
     append_message(conversation, message)
     if message.media_status is MediaStatus.PENDING:
-        request_extraction(message)
+        request_extraction(message, uses_model=is_answerable(event))
 
 
 def record_customer_activity(conversation: Conversation, message: Message) -> None:
@@ -86,11 +86,19 @@ def decide_reply(conversation: Conversation, event: MessageReceived) -> None:
     if get_reply_skip_reason(conversation) is not None:
         cancel_pending_reply(conversation)
         return
-    is_late = get_current_time() - event.sent_at > MAX_ANSWERABLE_AGE
-    if event.expects_reply and not is_late:
+    if is_answerable(event):
         schedule_reply(conversation)
         return
     if event.expects_reply:
         flag_conversation(conversation, AttentionReason.LATE_MESSAGE)
     if conversation.reply_due_at is None:
         conversation.last_answered_sequence = conversation.last_sequence
+
+
+def is_answerable(event: MessageEvent) -> bool:
+    return (
+        isinstance(event, MessageReceived)
+        and event.expects_reply
+        and not event.is_history
+        and get_current_time() - event.sent_at <= MAX_ANSWERABLE_AGE
+    )

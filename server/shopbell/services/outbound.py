@@ -46,6 +46,8 @@ def send_owner_text(conversation: Conversation, client_id: UUID, text: str) -> M
     capabilities = get_capabilities(conversation.channel)
     if capabilities.accepts_single_answer and not capabilities.fits_text(text):
         raise InvalidFieldError("text", f"Use at most {capabilities.text_limit:,} characters.")
+    if len(text) < capabilities.min_text_length:
+        raise InvalidFieldError("text", f"Use at least {capabilities.min_text_length} characters.")
     message = queue_text(conversation, MessageAuthor.OWNER, text, client_id=client_id)
     record_owner_reply(conversation)
     publish_conversation(conversation)
