@@ -1,8 +1,11 @@
+import mimetypes
 from abc import abstractmethod
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable
 from dataclasses import replace
 from datetime import timedelta
+from pathlib import PurePosixPath
 from typing import Any
+from urllib.parse import unquote, urlsplit
 
 from werkzeug import Request, Response
 
@@ -10,15 +13,20 @@ from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.adapter import ChannelAdapter
 from shopbell.channels.errors import ChannelAccessError, PermanentProviderError
 from shopbell.channels.events import ChannelEvent
+from shopbell.channels.file_downloads import download_file
+from shopbell.channels.meta.content import is_web_url
 from shopbell.channels.meta.errors import ErrorRules
 from shopbell.channels.meta.graph import GraphClient
 from shopbell.channels.meta.owner_callbacks import OWNER_CALLBACK_OBJECT, parse_owner_callback
 from shopbell.channels.meta.signatures import verify_body_signature
+from shopbell.channels.outbound import MediaContent
 from shopbell.channels.parsing import parse_entries
 from shopbell.channels.public_http import PublicHttpClient
+from shopbell.channels.response_checks import mark_repeatable
 from shopbell.core.clock import get_current_time
 from shopbell.core.security import compare_secrets
 from shopbell.core.settings import Settings
+from shopbell.models.channel import ChannelErrorReason
 
 MEGABYTE = 1024 * 1024
 # Meta unsubscribes an account after an hour of failed webhooks, so subscriptions are renewed daily.
@@ -88,11 +96,26 @@ class MetaAdapter(ChannelAdapter):
         )
         return str(response["access_token"])
 
+    @mark_repeatable()
+    def download_url(
+        self, url: str, max_bytes: int, headers: dict[str, str] | None = None
+    ) -> MediaContent:
+        if not is_web_url(url):
+            raise PermanentProviderError("media url has no HTTP scheme")
+        path = PurePosixPath(unquote(urlsplit(url).path))
+        media = download_file(
+            self.public_http_client, url, file_name=path.name, max_bytes=max_bytes, headers=headers
+        )
+        if path.suffix:
+            return media
+        return replace(media, file_name=f"file{mimetypes.guess_extension(media.mime) or ''}")
 
-def get_authorization_code(callback_parameters: Mapping[str, str]) -> str:
-    if not callback_parameters.get("code"):
-        raise PermanentProviderError("callback_parameters has no code")
-    return callback_parameters["code"]
+
+def require_scopes(required_scopes: Iterable[str], granted_scopes: Iterable[str]) -> None:
+    if missing_scopes := set(required_scopes) - set(granted_scopes):
+        raise ChannelAccessError(
+            f"token lacks scopes {sorted(missing_scopes)}", ChannelErrorReason.PERMISSION_MISSING
+        )
 
 
 def schedule_refresh(account: ChannelAccount) -> ChannelAccount:

@@ -42,11 +42,14 @@ def parse_message_id(value: Any) -> UUID | None:
         return None
 
 
+def is_web_url(url: str | None) -> bool:
+    return url is not None and url.startswith(("https://", "http://"))
+
+
 def build_context(kind: ContextKind, *lines: str | None, url: str | None = None) -> MessageContext:
     """Join the non-empty `lines`. Keep only a web `url`, because the app opens it."""
-    is_web_url = url is not None and url.startswith(("https://", "http://"))
     text = "\n".join(line for line in lines if line)
-    return MessageContext(kind=kind, text=text or None, url=url if is_web_url else None)
+    return MessageContext(kind=kind, text=text or None, url=url if is_web_url(url) else None)
 
 
 def build_location(latitude: float, longitude: float, *lines: str | None) -> MessageContext:

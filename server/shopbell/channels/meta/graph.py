@@ -8,33 +8,15 @@ from urllib.parse import quote
 
 import structlog
 
-from shopbell.channels.errors import ProviderError, TemporaryProviderError, UnknownOutcomeError
+from shopbell.channels.errors import ProviderError
 from shopbell.channels.http import read_json, send_request
 from shopbell.channels.meta.errors import GRAPH_ERROR_RULES, ErrorRules, convert_graph_error
-from shopbell.channels.parsing import MALFORMED_PAYLOAD_ERRORS
+from shopbell.channels.response_checks import convert_malformed_response, mark_repeatable
 
 PAGE_SIZE = 100
 MAX_PAGE_COUNT = 20
 
 logger = structlog.get_logger()
-
-
-@contextmanager
-def convert_response_errors() -> Iterator[None]:
-    """Report a response of an undocumented shape as a ProviderError. Also works as a decorator."""
-    try:
-        yield
-    except MALFORMED_PAYLOAD_ERRORS as error:
-        raise UnknownOutcomeError(f"Graph API response caused {type(error).__name__}") from error
-
-
-@contextmanager
-def mark_repeatable() -> Iterator[None]:
-    """Allow a retry after an unknown outcome, for a request that no customer can observe."""
-    try:
-        yield
-    except UnknownOutcomeError as error:
-        raise TemporaryProviderError(str(error)) from None
 
 
 @contextmanager
@@ -46,7 +28,7 @@ def log_optional_failure(step: str) -> Iterator[None]:
         logger.warning("meta_optional_step_failed", step=step, error=str(error))
 
 
-@convert_response_errors()
+@convert_malformed_response()
 def send_graph_request(method: str, url: str, error_rules: ErrorRules, **options: Any) -> Any:
     response = send_request(method, url, **options)
     body = read_json(response)
@@ -63,9 +45,13 @@ class GraphClient:
     # Added to GRAPH_ERROR_RULES.
     error_rules: ErrorRules
 
+    @property
+    def authorization_headers(self) -> dict[str, str]:
+        return {"Authorization": f"Bearer {self.access_token}"} if self.access_token else {}
+
     def send_request(self, method: str, path: str, **options: Any) -> Any:
-        headers = {"Authorization": f"Bearer {self.access_token}"} if self.access_token else {}
         url = f"{self.base_url}/{quote(path)}"
+        headers = self.authorization_headers
         return send_graph_request(method, url, self.error_rules, headers=headers, **options)
 
     @mark_repeatable()
@@ -73,7 +59,7 @@ class GraphClient:
         return self.send_request("GET", path, params=parameters)
 
     @mark_repeatable()
-    @convert_response_errors()
+    @convert_malformed_response()
     def fetch_list(self, path: str, **parameters: Any) -> list[Any]:
         items: list[Any] = []
         for _ in range(MAX_PAGE_COUNT):

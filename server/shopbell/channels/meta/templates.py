@@ -8,7 +8,8 @@ from typing import Any
 import yaml
 
 from shopbell.channels.errors import PermanentProviderError
-from shopbell.channels.meta.graph import GraphClient, convert_response_errors, log_optional_failure
+from shopbell.channels.meta.graph import GraphClient, log_optional_failure
+from shopbell.channels.response_checks import convert_malformed_response
 from shopbell.models.message import FailureReason
 from shopbell.models.message_details import MessageTemplate, TemplateName
 
@@ -26,7 +27,7 @@ def load_definitions() -> Any:
 
 
 @log_optional_failure("list_templates")
-@convert_response_errors()
+@convert_malformed_response()
 def create_missing_templates(client: GraphClient, owner_id: str) -> None:
     templates = client.fetch_list(f"{owner_id}/message_templates", fields="name,language")
     existing_keys = {(template["name"], template["language"]) for template in templates}

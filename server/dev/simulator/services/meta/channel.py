@@ -121,6 +121,16 @@ class SimulatedMetaChannel(SimulatedChannel):
             }
         return token
 
+    def build_token_response(
+        self, accounts: list[SimulatedAccount], *, is_long_lived: bool
+    ) -> dict[str, Any]:
+        lifetime = timedelta(days=60) if is_long_lived else timedelta(hours=1)
+        return {
+            "access_token": self.issue_token(accounts, lifetime, is_long_lived=is_long_lived),
+            "token_type": "bearer",
+            "expires_in": int(lifetime.total_seconds()),
+        }
+
     def authenticate_token(self, token: str) -> list[SimulatedAccount]:
         accounts = [
             account
@@ -139,10 +149,10 @@ class SimulatedMetaChannel(SimulatedChannel):
         return self.authenticate_token(token)[0].details["tokens"][token]
 
     def authorize_account(self, account_id: str) -> SimulatedAccount:
-        for account in self.authenticate_token(get_access_token()):
-            if account.id == account_id:
-                return account
-        raise_missing_object(account_id)
+        accounts = {account.id: account for account in self.authenticate_token(get_access_token())}
+        if account_id not in accounts:
+            raise_missing_object(account_id)
+        return accounts[account_id]
 
     def raise_send_fault(self) -> None:
         if fault := self.pop_send_fault():
@@ -160,9 +170,9 @@ class SimulatedMetaChannel(SimulatedChannel):
 
     def post_entry(self, account: SimulatedAccount, field: str, entry: dict[str, Any]) -> None:
         if field in account.details["subscribed_fields"]:
-            self.post_payload({"object": self.webhook_object, "entry": [entry]})
+            self.post_webhook({"object": self.webhook_object, "entry": [entry]})
 
-    def post_payload(self, payload: Any) -> int:
+    def post_webhook(self, payload: Any) -> int:
         """Sign and post any webhook body, and return the response's status code."""
         body = json.dumps(payload).encode()
         signature = hmac.digest(self.get_app_secret().encode(), body, "sha256").hex()

@@ -65,11 +65,11 @@ class WhatsAppMediaApi:
 
     def get_inbound_media(self, media_id: str) -> MediaContent:
         """An inbound file has the id of its message."""
-        for account in self.channel.authenticate_token(get_access_token()):
-            for message in self.channel.list_messages(account):
-                if message.id == media_id and message.media is not None:
-                    return message.media
-        raise_missing_object(media_id)
+        accounts = self.channel.authenticate_token(get_access_token())
+        message = next((item for item in self.channel.state.messages if item.id == media_id), None)
+        if message is None or message.media is None or message.account not in accounts:
+            raise_missing_object(media_id)
+        return message.media
 
     def describe_media(self, media_id: str) -> dict[str, Any]:
         media = self.get_inbound_media(media_id)

@@ -6,10 +6,9 @@ from dataclasses import replace
 from typing import Any
 
 from shopbell.channels.accounts import ChannelAccount
-from shopbell.channels.errors import ChannelAccessError
+from shopbell.channels.meta.adapter import require_scopes
 from shopbell.channels.meta.graph import GraphClient, log_optional_failure
 from shopbell.channels.meta.owner_callbacks import build_owner_state
-from shopbell.models.channel import ChannelErrorReason
 
 MANAGEMENT_SCOPE = "whatsapp_business_management"
 REQUIRED_SCOPES = {MANAGEMENT_SCOPE, "whatsapp_business_messaging"}
@@ -22,10 +21,7 @@ def extract_digits(phone_number: str) -> str:
 
 def list_granted_numbers(client: GraphClient, token_details: Any) -> list[ChannelAccount]:
     """Take the WABA ids from Meta's description of the token, never from the browser."""
-    if missing_scopes := REQUIRED_SCOPES - set(token_details["scopes"]):
-        raise ChannelAccessError(
-            f"token lacks scopes {sorted(missing_scopes)}", ChannelErrorReason.PERMISSION_MISSING
-        )
+    require_scopes(REQUIRED_SCOPES, token_details["scopes"])
     waba_ids = [
         str(target_id)
         for scope in token_details["granular_scopes"]

@@ -9,14 +9,7 @@ from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
 from shopbell.channels.capabilities import ChannelCapabilities
 from shopbell.channels.errors import MediaTooLargeError
 from shopbell.channels.events import ChannelEvent
-from shopbell.channels.meta.adapter import (
-    MEGABYTE,
-    MetaAdapter,
-    get_authorization_code,
-    schedule_refresh,
-)
-from shopbell.channels.meta.downloads import download_file
-from shopbell.channels.meta.graph import convert_response_errors
+from shopbell.channels.meta.adapter import MEGABYTE, MetaAdapter, schedule_refresh
 from shopbell.channels.meta.templates import create_missing_templates
 from shopbell.channels.meta.whatsapp import accounts
 from shopbell.channels.meta.whatsapp.errors import WHATSAPP_ERROR_RULES
@@ -24,6 +17,7 @@ from shopbell.channels.meta.whatsapp.sending import send_whatsapp_message
 from shopbell.channels.meta.whatsapp.webhooks import parse_change
 from shopbell.channels.outbound import MediaContent, OutboundMessage
 from shopbell.channels.parsing import parse_entries
+from shopbell.channels.response_checks import convert_malformed_response
 from shopbell.models.channel import ChannelKind, Provider
 
 SIGNUP_PAGE_PATH = "/meta/whatsapp-signup"
@@ -72,11 +66,11 @@ class WhatsAppAdapter(MetaAdapter):
         query = urlencode({"state": request.state})
         return f"{self.settings.public_url}{SIGNUP_PAGE_PATH}?{query}"
 
-    @convert_response_errors()
+    @convert_malformed_response()
     def list_accounts(
         self, request: ConnectionRequest, callback_parameters: Mapping[str, str]
     ) -> list[ChannelAccount]:
-        access_token = self.fetch_facebook_token(code=get_authorization_code(callback_parameters))
+        access_token = self.fetch_facebook_token(code=callback_parameters["code"])
         app_client = self.create_token_client(f"{self.settings.meta_app_id}|{self.app_secrets[0]}")
         token_details = app_client.fetch_object("debug_token", input_token=access_token)["data"]
         return accounts.list_granted_numbers(self.create_token_client(access_token), token_details)
@@ -108,7 +102,7 @@ class WhatsAppAdapter(MetaAdapter):
         parse_entry_change = partial(parse_change, str(entry.get("id")), self.settings.meta_app_id)
         return parse_entries(entry["changes"], parse_entry_change)
 
-    @convert_response_errors()
+    @convert_malformed_response()
     def download_media(
         self, account: ChannelAccount, media_source: dict[str, Any], max_bytes: int
     ) -> MediaContent:
@@ -117,11 +111,9 @@ class WhatsAppAdapter(MetaAdapter):
         details = client.fetch_object(media_source["media_id"])
         if int(details.get("file_size", 0)) > max_bytes:
             raise MediaTooLargeError(f"file_size exceeds max_bytes={max_bytes}")
-        media = download_file(
-            self.public_http_client, details["url"], max_bytes, client.access_token
-        )
+        media = self.download_url(details["url"], max_bytes, client.authorization_headers)
         return replace(media, file_name=media_source.get("file_name") or media.file_name)
 
-    @convert_response_errors()
+    @convert_malformed_response()
     def send_message(self, account: ChannelAccount, message: OutboundMessage) -> str:
         return send_whatsapp_message(self.create_client(account), account, message)

@@ -2,7 +2,7 @@ from dataclasses import replace
 from typing import Any
 
 from shopbell.channels.accounts import ChannelAccount
-from shopbell.channels.meta.graph import GraphClient, mark_repeatable
+from shopbell.channels.meta.graph import GraphClient
 from shopbell.channels.meta.templates import resolve_template
 from shopbell.channels.meta.whatsapp.customers import build_recipient_fields
 from shopbell.channels.meta.whatsapp.errors import (
@@ -11,6 +11,7 @@ from shopbell.channels.meta.whatsapp.errors import (
     UPLOAD_ERROR_RULES,
 )
 from shopbell.channels.outbound import MediaContent, OutboundMessage
+from shopbell.channels.response_checks import mark_repeatable
 
 INTERACTIVE_BODY_LIMIT = 1024
 

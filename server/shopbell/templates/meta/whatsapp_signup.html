@@ -1,0 +1,59 @@
+{% extends "meta/page.html" %} {% block title %}Connect WhatsApp{% endblock %} {% block content %}
+<h1>Connect WhatsApp</h1>
+<p>Your number keeps working in the WhatsApp Business app.</p>
+<ol class="card">
+  <li>Sign in with Facebook.</li>
+  <li>Choose your business and its number.</li>
+  <li>Confirm the number, then come back here.</li>
+</ol>
+<p id="load-error" role="alert" hidden>
+  Facebook didn't load. Check your connection, turn off any content blocker and try again.
+</p>
+<button id="continue" disabled>Continue with Facebook</button>
+<button id="retry" hidden>Try again</button>
+<button id="cancel" class="secondary">Cancel</button>
+<script id="options" type="application/json">
+  {{ options | tojson }}
+</script>
+<script>
+  const options = JSON.parse(document.getElementById('options').textContent);
+  const continueButton = document.getElementById('continue');
+  const retryButton = document.getElementById('retry');
+
+  function returnToApp(parameters) {
+    continueButton.disabled = true;
+    location.replace(`${options.callbackUrl}&${new URLSearchParams(parameters)}`);
+  }
+
+  // The code expires in 30 seconds. Without one, the page stays open for another attempt.
+  function handleLogin(response) {
+    const code = response.authResponse?.code;
+    if (code) returnToApp({ code });
+  }
+
+  function showLoadError() {
+    document.getElementById('load-error').hidden = false;
+    retryButton.hidden = false;
+    continueButton.hidden = true;
+  }
+
+  continueButton.onclick = () =>
+    FB.login(handleLogin, {
+      config_id: options.configId,
+      response_type: 'code',
+      override_default_response_type: true,
+      extras: { version: 'v5' },
+    });
+  retryButton.onclick = () => location.reload();
+  document.getElementById('cancel').onclick = () => returnToApp({ error: 'access_denied' });
+
+  window.fbAsyncInit = () => {
+    FB.init({ appId: options.appId, version: options.apiVersion });
+    continueButton.disabled = false;
+  };
+  const sdkScript = document.createElement('script');
+  sdkScript.src = options.sdkUrl;
+  sdkScript.onerror = showLoadError;
+  document.head.append(sdkScript);
+</script>
+{% endblock %}
