@@ -1,7 +1,58 @@
-from shopbell.bot.context import ReplyContext
+"""Drafting of one reply: its language, its engine, and the channel's content rules."""
+
+from dataclasses import replace
+
+import structlog
+
+from shopbell.bot.built_in.engine import BuiltInReplyEngine
+from shopbell.bot.content_rules import apply_content_rules
+from shopbell.bot.context import HistoryMessage, ReplyContext
 from shopbell.bot.draft import ReplyDraft
-from shopbell.models.message_details import EngineName
+from shopbell.bot.model_engine.engine import ModelReplyEngine
+from shopbell.bot.reply_language import detect_reply_language
+from shopbell.bot.tools import BotTools
+from shopbell.bot.validation.replies import ReplyRejectedError
+from shopbell.core.settings import get_settings
+from shopbell.integrations.container import get_integrations
+from shopbell.integrations.model_server import ModelError
+from shopbell.models.message_details import ContextKind
+
+logger = structlog.get_logger()
 
 
 def draft_reply(context: ReplyContext) -> ReplyDraft:
-    return ReplyDraft(text="Hello!", language=context.language, engine=EngineName.BUILT_IN)
+    """Return the reply to `context.unanswered`. The caller has no open transaction."""
+    context = replace(context, language=detect_reply_language(context))
+    # Unreadable media gets a fixed request for text, which a model could only guess around.
+    uses_model = get_integrations().model_client.is_configured and any(
+        map(is_readable, context.unanswered)
+    )
+    draft = draft_model_reply(context) if uses_model else draft_built_in_reply(context)
+    return apply_content_rules(draft, context)
+
+
+def is_readable(message: HistoryMessage) -> bool:
+    has_context = (
+        message.context is not None and message.context.kind is not ContextKind.UNSUPPORTED
+    )
+    return bool(message.text or message.transcript or has_context)
+
+
+def draft_built_in_reply(context: ReplyContext) -> ReplyDraft:
+    return BuiltInReplyEngine().generate_reply(context, BotTools(context))
+
+
+def draft_model_reply(context: ReplyContext) -> ReplyDraft:
+    """On failure the built-in engine answers with new tools, so nothing the model staged remains."""
+    engine = ModelReplyEngine(get_integrations().model_client, get_settings())
+    try:
+        return engine.generate_reply(context, BotTools(context))
+    except (ModelError, ReplyRejectedError) as error:
+        reason = (error.failure if isinstance(error, ModelError) else error.reason).value
+        logger.warning(
+            "model_reply_unused",
+            business_id=str(context.business.id),
+            reason=reason,
+            detail=str(error),
+        )
+    return replace(draft_built_in_reply(context), fallback_reason=reason)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ARRAY, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shopbell.models.base import BusinessRecord
@@ -27,5 +27,8 @@ class UnansweredQuestion(BusinessRecord):
         ForeignKey("messages.id", ondelete="CASCADE"), index=True
     )
     text: Mapped[str]
+    # A group has one language, because the built-in engine cannot translate its answer.
+    language: Mapped[str]
+    keywords: Mapped[list[str]] = mapped_column(ARRAY(Text))
 
     conversation: Mapped[Conversation] = relationship()

@@ -1,8 +1,7 @@
 """The figures of the Bot tab."""
 
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 from statistics import median
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, func, select
 
@@ -20,6 +19,7 @@ from shopbell.models.knowledge_item import KnowledgeSource
 from shopbell.models.message import Message, MessageAuthor, MessageStatus
 from shopbell.models.message_details import EngineName
 from shopbell.schemas.bot import BotStatusResponse
+from shopbell.services.inbox import count_bot_replies, get_start_of_today
 from shopbell.services.knowledge_limits import count_items
 from shopbell.services.records import select_owned
 from shopbell.services.unanswered_questions import count_groups
@@ -43,9 +43,7 @@ def build_bot_status(business: Business) -> BotStatusResponse:
             Channel, business, Channel.status == ChannelStatus.CONNECTED, ~Channel.paused
         ),
         last_reply_at=last_reply.created_at if last_reply else None,
-        replies_today=count_rows(
-            Message, business, IS_REPLY, Message.created_at >= get_start_of_today(business)
-        ),
+        replies_today=count_bot_replies(business, since=get_start_of_today(business)),
         handled_share=compute_handled_share(business),
         median_reply_seconds=compute_median_reply_seconds(business),
         unanswered_count=count_groups(business),
@@ -63,11 +61,6 @@ def count_rows(
 ) -> int:
     statement = select(func.count()).where(model.business_id == business.id, *conditions)
     return db.session.scalars(statement).one()
-
-
-def get_start_of_today(business: Business) -> datetime:
-    time_zone = ZoneInfo(business.time_zone)
-    return datetime.combine(get_current_time().astimezone(time_zone), time.min, time_zone)
 
 
 def compute_handled_share(business: Business) -> float | None:

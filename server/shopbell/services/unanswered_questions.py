@@ -1,7 +1,7 @@
 """Questions that the bot could not answer. The owner answers a group of them once."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from itertools import takewhile
 from uuid import UUID, uuid4
 
@@ -13,6 +13,7 @@ from shopbell.core.database import db
 from shopbell.core.errors import NotFoundError
 from shopbell.core.sentences import split_sentences
 from shopbell.models.business import Business
+from shopbell.models.conversation import Conversation
 from shopbell.models.knowledge_item import KnowledgeItem
 from shopbell.models.message import Message, MessageAuthor
 from shopbell.models.unanswered_question import UnansweredQuestion
@@ -40,27 +41,41 @@ QUESTION_MARKS = ("?", "？", "؟")
 NEWEST_FIRST = (UnansweredQuestion.created_at.desc(), UnansweredQuestion.id.desc())
 
 
-def record_question(message: Message, text: str, language: str) -> None:
-    """Add `text`, which the customer asked in the burst ending with `message`, to its group."""
+def record_question(
+    conversation: Conversation, text: str, language: str, keywords: Collection[str]
+) -> None:
+    """Add `text`, which the customer's latest burst asked, to the group that asks the same."""
     wording = format_question(text)
     if not wording:
         return
-    lock_questions(message.business_id)
-    group_id = find_similar_question(wording, get_first_wordings(message.business_id), language)
+    business_id = conversation.business_id
+    # A question made only of stop words is grouped with its exact repeats.
+    keywords = keywords or [wording.casefold()]
+    lock_questions(business_id)
+    group_id = find_similar_question(keywords, get_group_keywords(business_id, language))
     question = UnansweredQuestion(
-        business_id=message.business_id,
+        business_id=business_id,
         group_id=group_id or uuid4(),
-        conversation_id=message.conversation_id,
-        message_id=message.id,
+        conversation_id=conversation.id,
+        message_id=get_last_customer_message_id(conversation),
         text=wording,
+        language=language,
+        keywords=sorted(keywords),
     )
     db.session.add(question)
     db.session.flush()
-    delete_excess_questions(message.business_id)
+    delete_excess_questions(business_id)
+
+
+def get_last_customer_message_id(conversation: Conversation) -> UUID:
+    statement = select(Message.id).filter_by(
+        conversation_id=conversation.id, author=MessageAuthor.CUSTOMER
+    )
+    return db.session.scalars(statement.order_by(Message.sequence.desc()).limit(1)).one()
 
 
 def format_question(text: str) -> str:
-    """Return `text` as one sentence with a question mark, which the bot matches but never quotes."""
+    """Return `text` as a single question, which the bot matches but never quotes."""
     text = text.strip()[:MAX_QUESTION_LENGTH]
     if not any(character.isalpha() for character in text):
         return ""
@@ -75,14 +90,17 @@ def lock_questions(business_id: UUID) -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
-def get_first_wordings(business_id: UUID) -> dict[UUID, str]:
-    """Return each group's oldest wording. Comparing only with it keeps a group on one subject."""
+def get_group_keywords(business_id: UUID, language: str) -> dict[UUID, list[str]]:
+    """Represent each group by its most specific question.
+
+    "Do you deliver?" then joins "Do you deliver to Leeds?" without attracting every other town.
+    """
     rows = db.session.execute(
-        select(UnansweredQuestion.group_id, UnansweredQuestion.text)
-        .filter_by(business_id=business_id)
-        .order_by(*NEWEST_FIRST)
+        select(UnansweredQuestion.group_id, UnansweredQuestion.keywords)
+        .filter_by(business_id=business_id, language=language)
+        .order_by(func.cardinality(UnansweredQuestion.keywords), *NEWEST_FIRST)
     )
-    return {row.group_id: row.text for row in rows}
+    return {row.group_id: row.keywords for row in rows}
 
 
 def delete_excess_questions(business_id: UUID) -> None:

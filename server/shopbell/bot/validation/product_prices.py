@@ -1,0 +1,87 @@
+"""Detection of a sentence that gives a product another price than its row or listing does."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+
+from shopbell.bot.language.lexicon import select_lexicon
+from shopbell.bot.language.words import split_words
+from shopbell.bot.retrieval.products import ProductIndex, ProductInfo
+from shopbell.bot.validation.amounts import find_amounts, normalize_digits
+from shopbell.models.message_details import SourceType
+
+# An amount beside one of these topics is a fee or a threshold, not the product's price.
+FEE_TOPICS = {"delivery", "pickup", "booking", "cancellation", "refund", "voucher", "warranty"}
+
+
+@dataclass(frozen=True)
+class PriceLabel:
+    """What the words beside an amount say it is the price of."""
+
+    products: list[ProductInfo]
+    # True if there are words beyond the products' names and the idiom of stating a price.
+    has_other_words: bool
+    is_fee: bool
+
+    @property
+    def is_blank(self) -> bool:
+        return not self.products and not self.has_other_words
+
+
+def find_contradicted_products(
+    sentence: str,
+    product_index: ProductIndex,
+    *,
+    ignores_other_words: bool,
+    title: str = "",
+    totals: Collection[Decimal] = (),
+) -> list[ProductInfo]:
+    """Return the products whose price `sentence`, from a document named `title`, contradicts.
+
+    Unless `ignores_other_words`, "a slice of lemon tart is $4" is not about "Lemon tart".
+    """
+    text = normalize_digits(sentence)
+    amounts = find_amounts(text)
+    gap_starts = [0, *(amount.end for amount in amounts)]
+    gap_ends = [*(amount.start for amount in amounts), len(text)]
+    gaps = [text[start:end] for start, end in zip(gap_starts, gap_ends, strict=True)]
+
+    contradicted_products = []
+    for index, amount in enumerate(amounts):
+        labels = (parse_label(gap, product_index) for gap in (gaps[index], gaps[index + 1], title))
+        label = next((label for label in labels if not label.is_blank), None)
+        if label is None or label.is_fee or (label.has_other_words and not ignores_other_words):
+            continue
+        prices = [product.price for product in label.products if product.price is not None]
+        if prices and amount.values.isdisjoint(prices) and amount.values.isdisjoint(totals):
+            contradicted_products += label.products
+    return contradicted_products
+
+
+def parse_label(text: str, product_index: ProductIndex) -> PriceLabel:
+    words = split_words(text)
+    lexicon = select_lexicon(words)
+    matches = [
+        match
+        for match in product_index.find_matches(words, lexicon.stop_words)
+        # Nobody repeats a listing's whole title.
+        if match.name_coverage == 1 or match.product.source_type is SourceType.LISTING
+    ]
+    explained_indexes = {index for match in matches for index in match.word_indexes}
+    for phrase in lexicon.intents.find_matches(words):
+        explained_indexes.update(phrase.indexes)
+    other_words = [
+        word
+        for index, word in enumerate(words)
+        if index not in explained_indexes and word not in lexicon.stop_words
+    ]
+    return PriceLabel(
+        products=[match.product for match in matches],
+        has_other_words=bool(other_words),
+        is_fee=not FEE_TOPICS.isdisjoint(lexicon.find_topics(words)),
+    )
+
+
+def list_named_products(text: str, products: Sequence[ProductInfo]) -> list[ProductInfo]:
+    """Return those of `products` whose whole name is in `text`."""
+    return parse_label(text, ProductIndex(products)).products
