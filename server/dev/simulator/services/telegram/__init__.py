@@ -1,0 +1,3 @@
+from dev.simulator.services.telegram.service import SimulatedTelegram
+
+SERVICE_CLASSES = [SimulatedTelegram]

@@ -1,0 +1,81 @@
+"""The content of a Bot API Message, as keyword arguments of MessageEvent."""
+
+from typing import Any
+
+from shopbell.models.message import MessageType
+from shopbell.models.message_details import ContextKind, MessageContext
+
+# The type, default MIME type and default file name of each media key. An animation also has
+# the key `document`, so it comes first.
+MEDIA_KINDS = {
+    "photo": (MessageType.IMAGE, "image/jpeg", "photo.jpg"),
+    "voice": (MessageType.AUDIO, "audio/ogg", "voice.ogg"),
+    "audio": (MessageType.AUDIO, "audio/mpeg", "audio.mp3"),
+    "video": (MessageType.VIDEO, "video/mp4", "video.mp4"),
+    "video_note": (MessageType.VIDEO, "video/mp4", "video.mp4"),
+    "animation": (MessageType.VIDEO, "video/mp4", "animation.mp4"),
+    "document": (MessageType.FILE, "application/octet-stream", "document"),
+}
+# Telegram's own notices in a private chat, which nobody wrote.
+SERVICE_MESSAGE_KEYS = {
+    "chat_background_set",
+    "checklist_tasks_added",
+    "checklist_tasks_done",
+    "gift",
+    "message_auto_delete_timer_changed",
+    "paid_message_price_changed",
+    "pinned_message",
+    "proximity_alert_triggered",
+    "unique_gift",
+}
+
+
+def parse_content(message: dict[str, Any]) -> dict[str, Any]:
+    text = get_text(message)
+    for key, (message_type, default_mime, default_file_name) in MEDIA_KINDS.items():
+        if media := message.get(key):
+            if key == "photo":
+                media = max(media, key=lambda size: size["width"] * size["height"])
+            media_source = {
+                "file_id": media["file_id"],
+                "mime": media.get("mime_type") or default_mime,
+                "file_name": media.get("file_name") or default_file_name,
+            }
+            return {"type": message_type, "text": text, "media_source": media_source}
+    return {"text": text, "context": parse_context(message)}
+
+
+def get_text(message: dict[str, Any]) -> str | None:
+    return message.get("text") or message.get("caption")
+
+
+def format_name(person: dict[str, Any]) -> str:
+    return " ".join(filter(None, [person.get("first_name"), person.get("last_name")]))
+
+
+def parse_context(message: dict[str, Any]) -> MessageContext | None:
+    if sticker := message.get("sticker"):
+        return MessageContext(kind=ContextKind.STICKER, text=sticker.get("emoji"))
+    if dice := message.get("dice"):
+        return MessageContext(kind=ContextKind.STICKER, text=dice["emoji"])
+    if venue := message.get("venue"):
+        return build_location(venue["location"], f"{venue['title']}, {venue['address']}")
+    if location := message.get("location"):
+        return build_location(location)
+    if contact := message.get("contact"):
+        text = f"{format_name(contact)}, {contact['phone_number']}"
+        return MessageContext(kind=ContextKind.CONTACT_CARD, text=text)
+    if "story" in message:
+        return MessageContext(kind=ContextKind.SHARED_POST)
+    if "reply_to_story" in message:
+        return MessageContext(kind=ContextKind.STORY_REPLY)
+    return None if get_text(message) else MessageContext(kind=ContextKind.UNSUPPORTED)
+
+
+def build_location(location: dict[str, Any], name: str | None = None) -> MessageContext:
+    coordinates = f"{float(location['latitude'])},{float(location['longitude'])}"
+    return MessageContext(
+        kind=ContextKind.LOCATION,
+        text=name or coordinates,
+        url=f"https://www.google.com/maps/search/?api=1&query={coordinates}",
+    )
