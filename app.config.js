@@ -27,6 +27,7 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSPhotoLibraryUsageDescription:
         'Shopbell uses the photos and videos you choose to send to customers or to train your bot.',
     },
@@ -63,7 +64,8 @@ module.exports = {
     ],
     'expo-asset',
     'expo-image',
-    'expo-localization',
+    // The interface is English, so it must not be mirrored on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     'expo-video',
     'expo-web-browser',
     ...listGoogleSignInPlugins(),

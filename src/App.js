@@ -2,7 +2,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 
-import { subscribeToRefetchTriggers } from './api/refetchTriggers';
 import { AppProviders } from './AppProviders';
 import { linking } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -18,7 +17,6 @@ export function App({ services }) {
 
   useEffect(() => {
     store.dispatch(restoreSession());
-    return subscribeToRefetchTriggers(store.dispatch);
   }, [store]);
 
   return (

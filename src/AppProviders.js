@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -7,6 +8,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { subscribeToRefetchTriggers } from './api/refetchTriggers';
 import { ConfirmProvider } from './components/overlays/ConfirmProvider';
 import { SnackbarProvider } from './components/overlays/SnackbarProvider';
 import './i18n';
@@ -15,6 +17,8 @@ import { colors, navigationTheme, paperTheme } from './theme';
 
 /** Every context that a screen can use. Further props go to the NavigationContainer. */
 export function AppProviders({ services, store, children, ...navigationProps }) {
+  useEffect(() => subscribeToRefetchTriggers(store.dispatch), [store]);
+
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>

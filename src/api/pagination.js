@@ -1,6 +1,10 @@
 import { api } from './generated/endpoints';
 
 function getEndpointDefinition(operationId) {
+  if (!api.endpoints[operationId]) {
+    throw new Error(`operationId "${operationId}" is not a generated endpoint`);
+  }
+  // This callback is RTK Query's only public access to an endpoint's definition.
   let endpointDefinition;
   api.enhanceEndpoints({
     endpoints: {
@@ -9,9 +13,6 @@ function getEndpointDefinition(operationId) {
       },
     },
   });
-  if (!endpointDefinition) {
-    throw new Error(`operationId "${operationId}" is not a generated endpoint`);
-  }
   return endpointDefinition;
 }
 

@@ -1,4 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { setIsConnected } from './fakes/netInfo';
 
@@ -16,6 +17,14 @@ export async function pressDialogButton(user, name) {
 /** Replaces the text of the field labelled `label`. */
 export async function fillField(user, label, text) {
   await user.paste(await screen.findByLabelText(label), text);
+}
+
+/** Pulls the most recently mounted list or scroll view. */
+export async function pullToRefresh() {
+  const refreshControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+  await act(async () => {
+    refreshControl.props.onRefresh();
+  });
 }
 
 export async function setNetworkConnected(isConnected) {
