@@ -7,7 +7,6 @@ from uuid import UUID
 from shopbell.bot.context import MAX_CUSTOMER_TEXT_LENGTH, ReplyContext
 from shopbell.bot.draft import Action, ReplyDraft, RequestHandoff, SendAsset, SendCatalog
 from shopbell.bot.language.lexicon import load_lexicon
-from shopbell.bot.language.words import split_words
 from shopbell.bot.retrieval.assets import AssetInfo, load_sendable_assets
 from shopbell.bot.retrieval.documents import build_listing_document
 from shopbell.bot.retrieval.knowledge import (
@@ -24,6 +23,7 @@ from shopbell.bot.retrieval.products import (
 )
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message_details import EngineName, ReplySource, ToolCall
+from shopbell.services.words import split_words
 
 MAX_PRODUCT_COUNT = 8
 # From the weakest to the strongest.
@@ -140,7 +140,8 @@ class BotTools:
         handoffs = [action for action in self.actions if isinstance(action, RequestHandoff)]
         self.actions = [action for action in self.actions if action not in handoffs]
         handoffs.append(RequestHandoff(reason, question))
-        self.stage_action(max(handoffs, key=lambda action: HANDOFF_REASONS.index(action.reason)))
+        strongest_reason = max((handoff.reason for handoff in handoffs), key=HANDOFF_REASONS.index)
+        self.stage_action(RequestHandoff(strongest_reason, handoffs[0].question or question))
 
     def stage_action(self, action: Action) -> None:
         if action not in self.actions:

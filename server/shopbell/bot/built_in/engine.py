@@ -1,17 +1,98 @@
-from shopbell.bot.context import ReplyContext
+"""The reply engine that needs no model."""
+
+from dataclasses import replace
+
+from shopbell.bot.built_in.attachments import answer_attachment, has_unreadable_media
+from shopbell.bot.built_in.clauses import split_requests
+from shopbell.bot.built_in.dialogs import REQUEST_HANDLERS
+from shopbell.bot.built_in.dialogs.handoff import HANDOFF_KEY, answer_unsure
+from shopbell.bot.built_in.dialogs.small_talk import build_small_talk
+from shopbell.bot.built_in.labels import SENSITIVE_TOPICS, Intent
+from shopbell.bot.built_in.request import CustomerRequest, parse_request
+from shopbell.bot.built_in.turn import STATE_KEY, Answer, DialogTurn, join_answers
+from shopbell.bot.context import ReplyContext, truncate_middle
 from shopbell.bot.draft import ReplyDraft
 from shopbell.bot.tools import BotTools
-from shopbell.models.conversation import AttentionReason
+from shopbell.core.sentences import has_question_mark, split_sentences
 from shopbell.models.message_details import EngineName
+from shopbell.services.words import split_words
+
+# Further requests in one burst go to the owner.
+MAX_ANSWER_COUNT = 6
+MAX_REQUEST_COUNT = 20
+# The number of replies without a closing sentence between two that have one.
+CLOSING_INTERVAL = 2
 
 
 class BuiltInReplyEngine:
     def generate_reply(self, context: ReplyContext, tools: BotTools) -> ReplyDraft:
-        hits = tools.search_knowledge(context.customer_text)
-        if hits and hits[0].is_relevant:
-            answer = hits[0].build_excerpt(400)
+        turn = DialogTurn(context, tools)
+        greeting = turn.render_reply("greeting") if is_greeting_due(turn) else ""
+        answers = select_answers(answer_messages(turn)) or [build_small_talk("help_offer", turn)]
+        disclosure = "" if turn.is_disclosed else context.disclosure
+        closing = render_closing(answers, turn)
+        reply = join_answers([Answer(greeting), Answer(disclosure), *answers, Answer(closing)])
+        tools.dialog_state[STATE_KEY] = turn.state.model_dump()
+        # The tools record every relevant hit. The draft cites only those that it quotes.
+        return replace(tools.build_draft(reply.text, EngineName.BUILT_IN), sources=reply.sources)
+
+
+def is_greeting_due(turn: DialogTurn) -> bool:
+    matches = turn.lexicon.intents.find_matches(split_words(turn.context.customer_text))
+    return turn.is_opening or any(match.label == Intent.GREETING for match in matches)
+
+
+def answer_messages(turn: DialogTurn) -> list[Answer]:
+    messages = turn.context.unanswered
+    answers = [answer for message in messages if (answer := answer_attachment(message, turn))]
+    is_media_unreadable = any(map(has_unreadable_media, messages))
+    open_requests: list[CustomerRequest] = []
+    text = turn.context.customer_text or extract_media_questions(turn.context)
+    for request_text in split_requests(text, turn.lexicon)[-MAX_REQUEST_COUNT:]:
+        request = parse_request(request_text, turn)
+        if is_media_unreadable and request.is_about_referent:
+            continue
+        if len(answers) < MAX_ANSWER_COUNT and (answer := answer_request(request, turn)):
+            answers.append(answer)
         else:
-            tools.request_handoff(AttentionReason.UNSURE, context.customer_text)
-            answer = context.localizer.render_text("replies.unsure")
-        parts = [context.localizer.render_text("replies.greeting"), context.disclosure, answer]
-        return tools.build_draft(" ".join(filter(None, parts)), EngineName.BUILT_IN)
+            open_requests.append(request)
+    return answers + hand_off_requests(open_requests, answers, turn)
+
+
+def extract_media_questions(context: ReplyContext) -> str:
+    """Return the questions written in the customer's files and images."""
+    text = truncate_middle("\n".join(message.transcript or "" for message in context.unanswered))
+    return "".join(filter(has_question_mark, split_sentences(text)))
+
+
+def answer_request(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
+    return next(filter(None, (handler(request, turn) for handler in REQUEST_HANDLERS)), None)
+
+
+def hand_off_requests(
+    requests: list[CustomerRequest], answers: list[Answer], turn: DialogTurn
+) -> list[Answer]:
+    if any(answer.key == HANDOFF_KEY for answer in answers):
+        return []
+    is_partial = not all(answer.is_small_talk for answer in answers)
+    if is_partial:
+        # A remark beside an answered question needs no answer of its own.
+        requests = [item for item in requests if item.is_question or item.topics & SENSITIVE_TOPICS]
+    return [answer_unsure(requests, turn, is_partial)] if requests else []
+
+
+def select_answers(answers: list[Answer]) -> list[Answer]:
+    substantial_answers = [answer for answer in answers if not answer.is_small_talk]
+    unique_answers = {
+        answer.key or answer.text: answer for answer in substantial_answers or answers
+    }
+    return list(unique_answers.values())
+
+
+def render_closing(answers: list[Answer], turn: DialogTurn) -> str:
+    """Return the character's closing sentence after some of the replies that inform."""
+    state = turn.state
+    is_informative = answers[-1].sources and not (turn.tools.actions or turn.context.is_public)
+    closing = turn.render_reply("closing") if is_informative and not state.closing_delay else ""
+    state.closing_delay = CLOSING_INTERVAL if closing else max(state.closing_delay - 1, 0)
+    return closing

@@ -7,8 +7,8 @@ import regex
 from lingua import Language, LanguageDetector, LanguageDetectorBuilder
 
 from shopbell.bot.language.lexicon import load_lexicon
-from shopbell.bot.language.words import split_words
 from shopbell.services.localization import list_languages
+from shopbell.services.words import split_words
 
 LANGUAGES_BY_CODE = {language.iso_code_639_1.name.lower(): language for language in Language.all()}
 # Detected although they have no locale files. All but Vietnamese have a script of their own.

@@ -8,8 +8,8 @@ from functools import cache
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from shopbell.bot.language.words import is_misspelling, split_words
 from shopbell.services.localization import LOCALES_DIRECTORY, list_languages, load_topic
+from shopbell.services.words import is_misspelling, load_stop_words, load_word_list, split_words
 
 # Ends a word of a phrase that matches any suffix: "deliver*".
 WILDCARD = "*"
@@ -71,9 +71,8 @@ class Lexicon:
         files = [load_topic(language, path.stem) for path in paths]
         self.intents = PhraseMatcher(file.get("intents", {}) for file in files)
         self.topics = PhraseMatcher(file.get("topics", {}) for file in files)
-        vocabulary = load_topic(language, "vocabulary")
-        self.conjunctions = frozenset(split_words(vocabulary.get("conjunctions", "")))
-        self.stop_words = self.conjunctions.union(split_words(vocabulary.get("stop_words", "")))
+        self.conjunctions = load_word_list(language, "conjunctions")
+        self.stop_words = load_stop_words(language)
         self.known_words = self.stop_words | self.intents.words | self.topics.words
         self.spellings = sorted(word.removesuffix(WILDCARD) for word in self.known_words)
 
@@ -85,6 +84,9 @@ class Lexicon:
             return word
         candidates = process.extract(word, self.spellings, scorer=OSA.distance, score_cutoff=1)
         return next((known for known, _, _ in candidates if is_misspelling(word, known)), word)
+
+    def correct_words(self, words: Iterable[str]) -> list[str]:
+        return [self.correct_spelling(word) for word in words]
 
     def find_topics(self, words: Sequence[str]) -> set[str]:
         return {match.label for match in self.topics.find_matches(words)}

@@ -7,7 +7,6 @@ from uuid import UUID
 import numpy as np
 
 from shopbell.bot.language.lexicon import load_lexicon, select_lexicon
-from shopbell.bot.language.words import split_words
 from shopbell.bot.retrieval.documents import (
     Document,
     SourcePriority,
@@ -21,6 +20,7 @@ from shopbell.models.asset import Asset
 from shopbell.models.channel import ChannelKind
 from shopbell.models.knowledge_item import KnowledgeItem
 from shopbell.models.message_details import ReplySource
+from shopbell.services.words import split_words
 
 MAX_HIT_COUNT = 8
 RELEVANCE_THRESHOLD = 0.3
@@ -48,12 +48,15 @@ class KnowledgeHit:
     def is_relevant(self) -> bool:
         return self.score >= RELEVANCE_THRESHOLD
 
+    def rank_sentences(self) -> list[int]:
+        return list(np.argsort(-self.sentence_scores, kind="stable").tolist())
+
     def build_excerpt(self, max_length: int) -> str:
         """Return the best sentences that fit `max_length`, in the document's order."""
         sentences = self.document.sentences
         indexes: list[int] = []
         length = 0
-        for index in np.argsort(-self.sentence_scores, kind="stable").tolist():
+        for index in self.rank_sentences():
             length += len(sentences[index])
             if indexes and length > max_length:
                 break
@@ -82,7 +85,7 @@ class KnowledgeIndex:
         if self.vectors is None:
             return []
         lexicon = load_lexicon(language)
-        words = [lexicon.correct_spelling(word) for word in split_words(query)]
+        words = lexicon.correct_words(split_words(query))
         similarities = self.vectors.compute_similarities(extract_terms(words, lexicon))
         offsets = self.vectors.offsets
         best_passage_scores = np.maximum.reduceat(similarities.passages, offsets[:-1])

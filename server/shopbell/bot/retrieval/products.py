@@ -1,25 +1,32 @@
 """Matching of a customer's words to product names."""
 
 from collections import Counter, defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence, Set
 from dataclasses import dataclass
 from decimal import Decimal
+from heapq import nsmallest
+from itertools import chain
 from uuid import UUID
 
 from rapidfuzz import process
-from rapidfuzz.distance import OSA, Prefix
+from rapidfuzz.distance import OSA
 from sqlalchemy import select
 
-from shopbell.bot.language.words import is_misspelling, is_unspaced, split_words
 from shopbell.bot.retrieval.index_cache import IndexCache, fetch_rows
 from shopbell.models.listing import Listing
 from shopbell.models.message_details import ReplySource, SourceType
 from shopbell.models.product import Product
+from shopbell.services.words import (
+    MAX_SUFFIX_LENGTH,
+    is_inflection,
+    is_misspelling,
+    is_unspaced,
+    split_words,
+)
 
 MAX_CACHED_PRODUCTS = 50_000
 MAX_CANDIDATE_COUNT = 60
-MIN_STEM_LENGTH = 3
-MAX_SUFFIX_LENGTH = 3
+MAX_QUERY_WORD_COUNT = 100
 
 
 @dataclass(frozen=True, slots=True)
@@ -52,17 +59,6 @@ class ProductMatch:
     name_coverage: float
 
 
-def is_inflection(word: str, other_word: str) -> bool:
-    """Return whether two words share a stem: "tart" and "tarts", "pequeño" and "pequeña"."""
-    stem_length = Prefix.similarity(word, other_word)
-    suffix_lengths = (len(word) - stem_length, len(other_word) - stem_length)
-    return (
-        stem_length >= MIN_STEM_LENGTH
-        and max(suffix_lengths) <= MAX_SUFFIX_LENGTH
-        and 2 * sum(suffix_lengths) <= stem_length
-    )
-
-
 class ProductIndex:
     def __init__(self, products: Sequence[ProductInfo]) -> None:
         self.products = products
@@ -88,24 +84,27 @@ class ProductIndex:
             if is_inflection(word, spelling) or (not is_exact and is_misspelling(word, spelling))
         }
 
-    def find_matches(self, words: Sequence[str], stop_words: Collection[str]) -> list[ProductMatch]:
+    def find_matches(self, words: Sequence[str], stop_words: Set[str]) -> list[ProductMatch]:
         """Return the products that `words` name in full or in part, best first."""
-        spellings = [self.find_spellings(word) for word in words]
-        word_counts: Counter[int] = Counter()
-        for spelling in sorted(set().union(*spellings)):
-            word_counts.update(self.postings[spelling])
+        indexes_by_spelling: dict[str, set[int]] = defaultdict(set)
+        for index, word in enumerate(words[:MAX_QUERY_WORD_COUNT]):
+            for spelling in () if word in stop_words else sorted(self.find_spellings(word)):
+                indexes_by_spelling[spelling].add(index)
+        word_counts = Counter(chain(*(self.postings[word] for word in indexes_by_spelling)))
+        candidates = nsmallest(
+            MAX_CANDIDATE_COUNT,
+            word_counts,
+            key=lambda index: (-word_counts[index], len(self.name_words[index])),
+        )
 
         matches = []
-        for product_index, _ in word_counts.most_common(MAX_CANDIDATE_COUNT):
-            name_words = set(self.name_words[product_index])
-            indexes = [index for index, found in enumerate(spellings) if found & name_words]
-            content_words = {word for word in name_words if word not in stop_words} or name_words
-            matched_words = content_words & set().union(*(spellings[index] for index in indexes))
-            coverage = len(matched_words) / len(content_words)
-            query_words = [words[index] for index in indexes if words[index] not in stop_words]
-            if is_identifying(query_words, coverage):
-                product = self.products[product_index]
-                matches.append(ProductMatch(product, frozenset(indexes), coverage))
+        for product_index in candidates:
+            name_words = set(self.name_words[product_index]) - stop_words
+            matched_words = name_words & indexes_by_spelling.keys()
+            indexes = frozenset(chain(*(indexes_by_spelling[word] for word in matched_words)))
+            coverage = len(matched_words) / max(len(name_words), 1)
+            if is_identifying([words[index] for index in indexes], coverage):
+                matches.append(ProductMatch(self.products[product_index], indexes, coverage))
         return sorted(matches, key=lambda match: (-len(match.word_indexes), -match.name_coverage))
 
 

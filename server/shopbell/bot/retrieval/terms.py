@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from shopbell.bot.language.lexicon import Lexicon
-from shopbell.bot.language.words import is_unspaced
+from shopbell.services.words import is_unspaced
 
 STOP_WORD_WEIGHT = 0.3
 TOPIC_PREFIX = "#"

@@ -15,10 +15,11 @@ help_offer:
   playful: 'What can I do for you today?'
   seller: 'What are you looking for today?'
 closing:
-  friendly: ''
-  formal: 'Please let me know if you need anything further.'
-  playful: 'Ask away if you need more! 😊'
-  seller: 'What else can I help you find?'
+  friendly: '[Hope that helps, {name}!]'
+  brief: ''
+  formal: 'Please let me know if you need anything further[, {name}].'
+  playful: 'Ask away if you need more[, {name}]! 😊'
+  seller: 'What else can I help you find[, {name}]?'
 thanks:
   friendly: "You're welcome[, {name}]!"
   formal: 'You are most welcome[, {name}].'
@@ -45,19 +46,19 @@ identity:
   friendly: "I'm the virtual assistant[ at {business}], not a person. Just ask if you'd like to talk to someone on the team."
   formal: 'I am the virtual assistant[ of {business}], not a person. You may ask for a member of our team at any time.'
 unsure:
-  friendly: "I'm not sure about that, so I've asked a person on our team to reply here."
+  friendly: "I'm not sure about that[, {name}], so I've asked a person on our team to reply here."
   formal: 'I do not have that information. I have passed your question to a member of our team, who will reply here.'
   brief: 'Not sure. A person will reply here.'
   playful: "Ooh, you've got me there! 🤔 I've asked a person on the team to reply here."
   seller: "I want to get that right for you, so I've asked a person on our team to reply here."
 partly_unsure: 'As for “{question}”, I have asked a person on our team to reply here.'
 person_requested:
-  friendly: "Of course. I've let the team know, and a person will reply here."
+  friendly: "Of course[, {name}]. I've let the team know, and a person will reply here."
   formal: 'Certainly. A member of our team will reply here.'
   brief: 'A person will reply here.'
   playful: 'On it! 🙋 A person from the team will reply here.'
 complaint:
-  friendly: "I'm really sorry about that. I've told the team, and a person will reply here."
+  friendly: "I'm really sorry about that[, {name}]. I've told the team, and a person will reply here."
   formal: 'Please accept our apologies. A member of our team will look into this and reply here.'
   brief: 'Sorry about that. A person will reply here.'
 forwarded:

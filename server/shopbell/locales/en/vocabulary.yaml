@@ -1,83 +1,117 @@
-conjunctions: and also plus
+# Phrases are separated by commas, and compared without letter case or accents.
+# A word that ends with * matches any suffix. A phrase inside a longer one is ignored.
+contractions: s m d ll re ve
+conjunctions: and also plus or but
 stop_words: >-
-  a about actually after again all am an any anything are as at be because been before being but by
-  can could d dear did do does doing don dont else for from get give go going got guys had has have
-  having he her here him his how i id if im in into is isn it its just kindly know let like ll looking
-  m ma madam many may maybe me might mine more much must my need no not now of oh on one ones only or
-  our out please pls plz possible question quick r re really right s say see send share she should
-  show sir so some something sorry still t take tell than that the their them then there these they
-  this those to today too u up ur us ve very wanna want wanted was we well were what whats when where
-  which who why will with wondering would y ya yet you your yours ask check offer provide use make
+  a about accept actually after again all allowed already am an any anything anywhere are around as
+  ask at be because been before being bring by can check come coming contain contains could
+  currently dear did didn do does doesn doing don dont each else exactly for from get give go going
+  got guys had has have having he her here him his how i id if im in into is isn it its just kind
+  kinds kindly know let like looking ma madam make many may maybe me might mine more much must my
+  near nearby need no not now of off offer oh on one ones only our out please pls plz possible
+  provide question quick r really right say see send share she should show sir so some something
+  somewhere sorry still t take tell than that the their them then there these they this those to
+  today tomorrow too u up ur us use very wanna want wanted was wasn we well were what whats when
+  where which who why will with wondering would ya yet you your yours two three four five six ten
+  dozen couple few
 intents:
   greeting: >-
-    hi, hii, hello, helo, hey, heya, hiya, howdy, yo, greetings, good morning, good afternoon, good
-    evening, good day, morning, how are you, how is it going, what's up, anyone there, are you there,
-    help, have a question, info, information
-  thanks: thanks, thank, thx, thanx, tnx, ty, cheers, appreciate*, thanks a lot, many thanks
+    hi, hii, hello, helo, hey, heya, hiya, howdy, greetings, good morning, good afternoon, good
+    evening, good day, how are you, how is it going, what's up, anyone there, are you there, help,
+    can you help, have a question
+  thanks: >-
+    thanks, thank, thx, thanx, tnx, ty, cheers, appreciate*, thanks a lot, thanks for your help,
+    thank you for your help, thanks for the info, helpful
   praise: >-
-    love, loved, delicious, amazing, beautiful, gorgeous, yummy, wonderful, fantastic, so good, looks
-    great, looks good, looks amazing, looks delicious, well done, the best, was great
+    love, loved, delicious, amazing, beautiful, gorgeous, yummy, wonderful, fantastic, so good,
+    looks great, looks good, well done, you are the best, was great, were great, great job, great
+    service
   goodbye: >-
-    bye, goodbye, good night, see you, see you soon, see you later, see you tomorrow, take care, have
-    a nice day, have a good day, have a great day, that's all, that is all, nothing else
+    bye, goodbye, good night, see you, see ya, take care, have a nice day, have a good day, have a
+    great day, that's all, that is all, nothing else
   acknowledgement: >-
-    ok, okay, k, alright, got it, i see, great, cool, nice, perfect, fine, good, awesome, sounds good,
-    understood, no, nope, no thanks, no thank you, never mind, no problem, no worries, think about it,
-    lol, haha, hmm, wow
+    ok, okay, k, alright, got it, i see, great, cool, nice, perfect, fine, good, awesome, sounds
+    good, understood, no, nope, no thanks, no thank you, never mind, no problem, no worries, think
+    about it, lol, haha, hmm, wow
   affirmation: yes, yeah, yep, yup, sure, of course
+  negation: not, don't, dont, didn't, didnt, wasn't, isn't, never
+  condition: what if, what happens if, in case, if it, if my, if the
+  question: >-
+    what, whats, when, where, which, why, how, who, do you, do u, do i, does, can i, can you, can u,
+    can we, could you, is there, is it, are there, are you, r u
   identity: >-
     bot, robot, chatbot, ai, automated, who are you, who is this, your name, are you real, are you
-    human, are you a human, are you a person, are you a real person, is this a real person, is this a
-    human, am i talking to, am i speaking to, am i talking to a real person, am i talking to a human
+    human, are you a human, are you a person, are you a real person, is this a real person, is this
+    a human, is this a person, am i talking, am i speaking, am i chatting
   person: >-
-    human, real person, live person, actual person, agent, operator, representative, manager, to a
-    person, with a person, to someone, with someone, to somebody, to the owner, with the owner, to
-    staff, call me, want a person, need a person
+    human, person, real person, live person, actual person, agent, live agent, operator,
+    representative, manager, someone, somebody, owner, staff, customer service, customer support,
+    call me, call me back
+  talk: talk, speak, chat, connect me, transfer me, put me through
   complaint: >-
     complain*, terrible, awful, horrible, disgusting, unacceptable, disappoint*, worst, rude, angry,
-    scam, fraud, stale, moldy, mouldy, ruined, unhappy, not happy, useless, ridiculous, never arrived,
-    never came, hasn't arrived, not arrived, didn't arrive, not received, haven't received, still
-    waiting, arrived broken, arrived damaged, came broken, came damaged, is broken, was broken, is
-    damaged, was damaged, was cold, was late, is late, was burnt, was dry, was bad, very bad, is
-    missing, was missing, wrong item, wrong order, wrong size, is wrong, was wrong, charged twice,
-    overcharged, not working, doesn't work, stopped working, made me sick, got sick
-  price: price, prices, pricing, priced, cost, costs, how much, rate, rates, charge, charges, fee, fees
+    scam, fraud, stale, moldy, mouldy, ruined, unhappy, not happy, not good, useless, ridiculous,
+    never arrived, never came, hasn't arrived, not arrived, didn't arrive, still waiting, arrived
+    broken, arrived damaged, came broken, came damaged, is broken, was broken, was damaged, was
+    cold, was late, is late, was burnt, was dry, was bad, very bad, is missing, was missing, wrong
+    item, wrong order, the wrong, is wrong, was wrong, charged twice, charged me twice, overcharged,
+    not working, doesn't work, stopped working, made me sick, got sick, hate
+  price: &price >-
+    price, prices, pricing, priced, cost, costs, how much, rates, charge, charges, fee, fees, what's
+    the price, what is the price, how much is it, how much does
   stock: >-
-    in stock, stock, available, availability, do you have, do u have, have you got, got any, sell,
-    carry, sold out, left
-  quantity: how many, quantity
-  buy: buy, order, purchase, i'll take, i'll have, i'd like, i would like, i want, can i get, can i have
-  price_list: >-
-    price list, pricelist, list of prices, menu, catalog, catalogue, products, services, what do you
-    sell, what do you have, what do you offer
-  file: file, pdf, brochure, document, photo, photos, picture, pictures, pic, pics
+    in stock, stock, available, availability, do you have, do u have, you have, have you got, got
+    any, sell, do you sell, carry, sold out, left, are there any, is there any
+  quantity: how many, quantity, units
+  buy: >-
+    buy, order, place an order, purchase, i'll take, i'll have, i'd like, i'd love, i would like, i
+    want, i need, can i get, can i have, can i order, can i buy
   details: >-
-    tell me about, tell me more, more about, details, describe, description, what's in, what is in,
-    come with, made of, made with, ingredients, flavor*, flavour*, how big
+    tell me about, tell me more, more about, details, describe, description, info, information,
+    what's in, what is in, made of
+  price_list: >-
+    price list, pricelist, list of prices, menu, full menu, products, services, what do you sell,
+    what do you have, what do you offer, what else do you have, your prices, all prices
+  catalog: catalog, catalogue
+  file: file, pdf, brochure, document, photo, photos, picture, pictures, pic, pics, send me
 topics:
+  price: *price
+  currency: dollar, dollars, euro, euros, pounds, rupees, rs
   hours: >-
-    hours, open, opens, opening, close, closes, closed, closing, timing, timings, shut, opening times
+    hours, open, opens, opening, close, closes, closed, closing, timing, timings, shut, opening
+    times, what time
   address: >-
-    address, located, location, directions, where are you, where r u, where is the shop, where is your
-    shop, where is the store, where is your store, find you, find us, get there, whereabouts
-  delivery: deliver*, ship, ships, shipping, shipped, postage, courier, dispatch*
-  pickup: pickup, pick up, collect, collection, takeaway, takeout
-  payment: pay, paying, payment, payments, cash, card, cards, credit, debit, visa, mastercard
-  parking: parking, park, car, garage
-  contact: phone number, telephone, email, e-mail, contact, call you, your number
+    address, located, location, directions, where are you, where r u, where is the shop, where is
+    your, where is the store, find you, find us, get there, get to you, whereabouts, based
+  delivery: >-
+    deliver*, ship, ships, shipping, shipped, postage, courier, dispatch*, to my house, to my home,
+    to my door
+  order_status: my order, my package, my parcel, where is my, track, tracking, order status
+  pickup: pickup, pick up, pick it up, collect, takeaway, takeout
+  payment: >-
+    pay, paying, payment, payments, cash, card, cards, credit, debit, visa, mastercard, amex,
+    paypal, contactless
+  deposit: deposit, extra, surcharge
+  parking: parking, park, my car, the car, garage
+  contact: phone number, telephone, email, e-mail, contact, call you, call us, your number
   booking: book, booking, bookings, appointment*, reservation*, reserve, walk in, walk ins
   cancellation: cancel*, reschedul*
   warranty: warranty, warranties, guarantee*
   pets: pet, pets, dog, dogs, puppy, cat, cats, animals
-  children: kid, kids, child, children, toddler*, son, daughter
+  children: kid, kids, child, children, toddler*
+  accessibility: wheelchair*, accessib*, step free, disabled
   wifi: wifi, wi-fi, internet
   voucher: gift card, gift cards, voucher*, gift certificate*
-  jobs: job, jobs, hiring, vacanc*, career*
+  jobs: jobs, a job, hiring, vacanc*, career*
   refund: refund*, return, returns, returned, returning, money back, exchange*, send it back
-  discount: discount*, coupon*, promo, promos, promotion*, deal, deals, offers, sale, cheaper
+  discount: >-
+    discount*, coupon*, promo, promos, promotion*, deal, deals, offers, on sale, cheaper, best
+    price, lowest price, negotiable
   allergy: allerg*, intoleran*
   gluten: gluten, wheat, celiac*, coeliac*
   nuts: nut, nuts, peanut*, walnut*, hazelnut*
-  dairy: dairy, lactose
+  dairy: dairy, lactose, milk
+  egg: egg, eggs, eggless
   vegan: vegan*, plant based
+  halal: halal
   health: pregnan*, diabet*, breastfeeding, medication*, side effect*, safe

@@ -12,10 +12,11 @@ help_offer:
   playful: '¡Cuéntame qué puedo hacer por ti!'
   seller: '¿Qué estás buscando hoy?'
 closing:
-  friendly: ''
-  formal: 'Quedo a su disposición para cualquier otra consulta.'
-  playful: '¡Pregúntame lo que quieras! 😊'
-  seller: '¿Qué más te ayudo a encontrar?'
+  friendly: '[¡Espero que te sirva, {name}!]'
+  brief: ''
+  formal: 'Quedo a su disposición para cualquier otra consulta[, {name}].'
+  playful: '¡Pregúntame lo que quieras[, {name}]! 😊'
+  seller: '¿Qué más te ayudo a encontrar[, {name}]?'
 thanks:
   friendly: '¡De nada[, {name}]!'
   formal: 'Ha sido un placer atenderle[, {name}].'
@@ -42,19 +43,19 @@ identity:
   friendly: 'Soy el asistente virtual[ de {business}], no una persona. Si quieres hablar con alguien del equipo, dímelo.'
   formal: 'Soy el asistente virtual[ de {business}], no una persona. Puede pedir hablar con alguien del equipo cuando lo desee.'
 unsure:
-  friendly: 'No tengo ese dato, así que le pedí a una persona del equipo que te responda por aquí.'
+  friendly: 'No tengo ese dato[, {name}], así que le pedí a una persona del equipo que te responda por aquí.'
   formal: 'No dispongo de esa información. He trasladado su consulta a una persona del equipo, que le responderá por aquí.'
   brief: 'No lo sé. Te responderá una persona.'
   playful: '¡Uy, esa no me la sé! 🤔 Ya le pedí a una persona del equipo que te responda.'
   seller: 'Quiero darte el dato exacto, así que le pedí a una persona del equipo que te responda por aquí.'
 partly_unsure: 'Sobre «{question}», una persona del equipo responderá por aquí.'
 person_requested:
-  friendly: 'Claro. Ya avisé al equipo y una persona te responderá por aquí.'
+  friendly: 'Claro[, {name}]. Ya avisé al equipo y una persona te responderá por aquí.'
   formal: 'Por supuesto. Una persona de nuestro equipo le responderá por aquí.'
   brief: 'Te responderá una persona.'
   playful: '¡Marchando! 🙋 Una persona del equipo te responderá por aquí.'
 complaint:
-  friendly: 'Lo siento mucho. Ya avisé al equipo y una persona te responderá por aquí.'
+  friendly: 'Lo siento mucho[, {name}]. Ya avisé al equipo y una persona te responderá por aquí.'
   formal: 'Le pedimos disculpas. Una persona de nuestro equipo revisará el caso y le responderá por aquí.'
   brief: 'Lo siento. Te responderá una persona.'
 forwarded:

@@ -1,0 +1,52 @@
+"""Checks that a text speaks of what the customer asked."""
+
+from collections.abc import Iterable
+
+from shopbell.bot.built_in.labels import SENSITIVE_TOPICS
+from shopbell.bot.built_in.request import CustomerRequest
+from shopbell.bot.language.detection import detect_language
+from shopbell.bot.language.lexicon import Lexicon
+from shopbell.services.words import contains_word_form, split_words
+
+
+class TextCoverage:
+    def __init__(self, texts: Iterable[str], request: CustomerRequest, lexicon: Lexicon) -> None:
+        words = split_words("\n".join(texts))
+        unique_words = set(words)
+        self.request = request
+        self.topics = request.topics & lexicon.find_topics(words) if request.topics else frozenset()
+        synonyms = {
+            request.words[index]
+            for match in lexicon.topics.find_matches(request.words)
+            if match.label in self.topics
+            for index in match.indexes
+        }
+        self.missing_words = [
+            word
+            for word in request.subject_words
+            if word not in synonyms and not contains_word_form(unique_words, word)
+        ]
+
+    @property
+    def has_sensitive_topics(self) -> bool:
+        required_topics = self.request.topics & SENSITIVE_TOPICS
+        # A text about nuts answers "nut allergy" without the word "allergy".
+        return (required_topics - {"allergy"} or required_topics) <= self.topics
+
+    @property
+    def has_any_subject(self) -> bool:
+        return bool(self.topics) or len(self.missing_words) < len(self.request.subject_words)
+
+    @property
+    def has_most_subjects(self) -> bool:
+        has_most_words = 2 * len(self.missing_words) <= len(self.request.subject_words)
+        return has_most_words and self.topics == self.request.topics
+
+    @property
+    def has_all_subjects(self) -> bool:
+        return not self.missing_words and self.topics == self.request.topics
+
+
+def is_in_language(text: str, language: str) -> bool:
+    """The engine cannot translate. A text too short to identify suits every language."""
+    return detect_language(text, prior=language) == language

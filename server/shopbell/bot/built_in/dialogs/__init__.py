@@ -1,0 +1,32 @@
+"""The handlers that can answer a request. The first to return an answer wins."""
+
+from collections.abc import Callable, Sequence
+
+from shopbell.bot.built_in.dialogs import (
+    files,
+    handoff,
+    knowledge,
+    price_list,
+    products,
+    small_talk,
+)
+from shopbell.bot.built_in.request import CustomerRequest
+from shopbell.bot.built_in.turn import Answer, DialogTurn
+
+RequestHandler = Callable[[CustomerRequest, DialogTurn], Answer | None]
+
+REQUEST_HANDLERS: Sequence[RequestHandler] = (
+    handoff.answer_person_request,
+    handoff.answer_complaint,
+    small_talk.answer_identity_question,
+    small_talk.answer_small_talk,
+    files.answer_file_request,
+    price_list.answer_list_request,
+    products.answer_product_question,
+    products.answer_from_description,
+    knowledge.answer_follow_up,
+    price_list.answer_general_price_question,
+    knowledge.answer_from_knowledge,
+    products.answer_category_question,
+    price_list.ask_for_product,
+)

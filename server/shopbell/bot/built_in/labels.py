@@ -1,0 +1,54 @@
+"""The labels of locales/<language>/vocabulary.yaml that the code refers to."""
+
+from enum import StrEnum, auto
+
+
+class Intent(StrEnum):
+    GREETING = auto()
+    THANKS = auto()
+    PRAISE = auto()
+    GOODBYE = auto()
+    ACKNOWLEDGEMENT = auto()
+    AFFIRMATION = auto()
+    NEGATION = auto()
+    CONDITION = auto()
+    QUESTION = auto()
+    IDENTITY = auto()
+    PERSON = auto()
+    TALK = auto()
+    COMPLAINT = auto()
+    PRICE = auto()
+    STOCK = auto()
+    QUANTITY = auto()
+    BUY = auto()
+    DETAILS = auto()
+    PRICE_LIST = auto()
+    CATALOG = auto()
+    FILE = auto()
+
+
+# Every other intent, including one that a dialog's own locale file adds, marks a request.
+SMALL_TALK_INTENTS = frozenset(
+    {
+        Intent.GREETING,
+        Intent.THANKS,
+        Intent.PRAISE,
+        Intent.GOODBYE,
+        Intent.ACKNOWLEDGEMENT,
+        Intent.AFFIRMATION,
+        Intent.NEGATION,
+    }
+)
+PRODUCT_INTENTS = frozenset(
+    {Intent.PRICE, Intent.STOCK, Intent.QUANTITY, Intent.BUY, Intent.DETAILS}
+)
+LIST_INTENTS = frozenset({Intent.PRICE_LIST, Intent.CATALOG})
+
+PRICE_TOPIC = "price"
+CURRENCY_TOPIC = "currency"
+# An amount in a sentence on one of these topics is not the price of a product that it names.
+FEE_TOPICS = frozenset({"delivery", "discount", "refund", "cancellation", "deposit"})
+# A text answers a question on one of these topics only if it has the same topic.
+SENSITIVE_TOPICS = frozenset(
+    {"allergy", "gluten", "nuts", "dairy", "egg", "vegan", "halal", "health", "refund", "discount"}
+)

@@ -1,0 +1,89 @@
+conjunctions: y también además o pero
+stop_words: >-
+  a aceptan ahí ahora al algo algún alguna aquí así aún bien cada como con contiene cual cuales
+  cuando de decir del desde disculpa donde dos el él ella ellos en era eres es esa ese eso esta está
+  estaba estamos están estás este esto estos estoy favor fue gustaría ha hace hacen hacer hacéis han
+  has hasta hay he hoy ir la las le les lleva llevan llevar lo los mañana más me mi mis mucho muy
+  nada necesito ni no nos nosotros nuestra nuestro otra otro para podría por porfa porque posible
+  puede pueden puedes puedo que qué quien quiero quisiera saber se sé ser sería si sin sobre solo
+  somos son soy su sus te tenemos tengo ti tiene tienen tienes tipo todavía todo todos tres tu tus
+  un una unas uno unos usted ustedes va vamos ver vez voy ya yo q x
+intents:
+  greeting: >-
+    hola, ola, holi, buenas, buenos días, buen día, buenas tardes, buenas noches, qué tal, cómo
+    estás, cómo están, saludos, ayuda, una pregunta, una consulta
+  thanks: gracias, muchas gracias, mil gracias, agradezco, muy amable
+  praise: me encanta*, encantó, delicios*, riquísim*, buenísim*, hermos*, precioso, preciosa
+  goodbye: >-
+    adiós, chao, chau, hasta luego, hasta pronto, hasta mañana, nos vemos, eso es todo, nada más
+  acknowledgement: >-
+    ok, vale, bueno, listo, dale, perfecto, genial, entendido, de acuerdo, está bien, muy bien, no,
+    no gracias, jaja
+  affirmation: sí, claro, por supuesto
+  negation: no, nunca
+  condition: qué pasa si, en caso de, y si
+  question: >-
+    qué, cuándo, dónde, cuál, cuáles, cómo, puedo, se puede, hacen, aceptan, cuánto tarda*, cuánto
+    tiempo, cuánto demora*, cuánto dura*
+  identity: >-
+    bot, robot, chatbot, ia, máquina, quién eres, eres humano, eres una persona, eres real, es una
+    persona, con quién hablo, estoy hablando, cómo te llamas
+  person: >-
+    humano, persona, persona real, agente, asesor*, operador*, encargad*, dueñ*, gerente, alguien,
+    atención al cliente, llámame
+  talk: hablar, comunicar*, pásame con, atienda
+  complaint: >-
+    queja*, reclam*, pésim*, terrible, horrible, fatal, inaceptable, decepcion*, estafa, asco,
+    molest*, enojad*, no llegó, no ha llegado, no me ha llegado, nunca llegó, no me llegó, sigo
+    esperando, llegó rot*, llegó dañad*, llegó tarde, llegó mal, llegó frí*, está rot*, mal estado,
+    equivocad*, no funciona, muy mal*, cobraron dos veces
+  price: &price >-
+    precio, precios, cuánto, cuesta, cuestan, cuánto vale*, cuánto sale*, qué vale, costo, coste,
+    valor, tarifa*, cobran, qué precio, qué precio tiene*, cuál es el precio
+  stock: >-
+    disponible*, disponibilidad, stock, tienen, tienes, tenéis, hay, queda, quedan, venden, vendes,
+    agotad*
+  quantity: cuántos, cuántas, cantidad, unidades
+  buy: >-
+    comprar*, pedir, ordenar, encargar, hacer un pedido, quiero, quisiera, necesito, me llevo, me
+    das, dame
+  details: detalles, descripción, info, información, qué lleva, qué trae, cómo es
+  price_list: >-
+    lista de precios, menú, carta, productos, servicios, qué venden, qué tienen, qué ofrecen, sus
+    precios
+  catalog: catálogo
+  file: >-
+    archivo, pdf, folleto, documento, foto, fotos, envíame, mándame, me mandas, me envías, me pasas
+topics:
+  price: *price
+  currency: pesos, euros, dólares, soles
+  hours: >-
+    horario*, abren, abre, abrís, abrimos, abiert*, cierran, cierra, cerráis, cerramos, cerrad*, qué
+    hora, atienden
+  address: >-
+    dirección, ubicación, ubicad*, dónde están, dónde estáis, dónde queda*, dónde se encuentra*,
+    cómo llego, cómo llegar, estamos en
+  delivery: envío, envíos, envían, enviamos, entreg*, domicilio, repart*, delivery
+  order_status: mi pedido, mi paquete, mi orden, mi compra, seguimiento, rastre*
+  pickup: recog*, retir*, para llevar
+  payment: pago, pagos, pagar, efectivo, tarjeta*, transferencia*, crédito, débito, visa
+  deposit: anticipo, seña, depósito, recargo, extra
+  parking: estacion*, aparca*, parking, parquea*, cochera
+  contact: teléfono, correo, email, contacto
+  booking: cita, citas, turno, turnos, reserv*, agendar
+  cancellation: cancel*, anular, reprogramar
+  warranty: garantía*
+  pets: mascota*, perr*, gato, gatos
+  children: niño, niños, niña, niñas, infantil*
+  wifi: wifi, internet
+  voucher: tarjeta de regalo, tarjetas de regalo, tarjeta regalo
+  refund: reembols*, devol*, devuelv*, cambio, cambios
+  discount: descuento*, cupón, promo, promoción, promociones, oferta*, rebaja*, más barato
+  allergy: alerg*, intoleran*
+  gluten: gluten, trigo, celíac*, tacc
+  nuts: nuez, nueces, frutos secos, maní, cacahu*, avellana*
+  dairy: lácteos, lactosa, leche
+  egg: huevo*
+  vegan: vegan*
+  halal: halal
+  health: embaraz*, diabét*, lactancia, medicament*, efectos secundarios

@@ -1,0 +1,90 @@
+"""Tokenization that ignores letter case, accents and spelling variants."""
+
+import unicodedata
+from collections.abc import Collection
+from functools import cache
+
+import regex
+from rapidfuzz.distance import OSA, Prefix
+
+from shopbell.services.localization import list_languages, load_topic
+
+# Accents, Arabic vowel marks and tatweel, the Devanagari nukta, and emoji variation selectors.
+OPTIONAL_MARKS = regex.compile("[\u0300-\u036f\u064b-\u065f\u0670\u0640\u093c\ufe0f]")
+LETTER_VARIANTS = str.maketrans("ıةىँ", "iهيं")
+STRETCHED_LETTER = regex.compile(r"(\p{L})\1{2,}")
+UNSPACED_SCRIPTS = r"\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}"
+UNSPACED_CHARACTER = regex.compile(f"[{UNSPACED_SCRIPTS}]")
+WORD = regex.compile(
+    rf"[{UNSPACED_SCRIPTS}]|\p{{N}}+|[[\p{{L}}\p{{M}}]--[{UNSPACED_SCRIPTS}]]+", regex.V1
+)
+MIN_STEM_LENGTH = 3
+MAX_SUFFIX_LENGTH = 3
+MIN_TYPO_LENGTH = 5
+# In a shorter word, a replaced letter usually gives another word: "packing" and "parking".
+MIN_SUBSTITUTION_LENGTH = 8
+
+
+def normalize_text(text: str) -> str:
+    unmarked_text = OPTIONAL_MARKS.sub("", unicodedata.normalize("NFKD", text).casefold())
+    return STRETCHED_LETTER.sub(r"\1", unmarked_text.translate(LETTER_VARIANTS))
+
+
+def list_affixes(key: str) -> list[str]:
+    vocabularies = (load_topic(language, "vocabulary") for language in list_languages())
+    return [affix for vocabulary in vocabularies for affix in vocabulary.get(key, "").split()]
+
+
+@cache
+def compile_clitic_pattern() -> regex.Pattern[str]:
+    """Match the articles and contractions that a language writes as part of another word."""
+    return regex.compile(
+        r"\b\L<prefixes>(?=\p{L}{3})|\b['’]\L<contractions>\b",
+        prefixes=list_affixes("word_prefixes"),
+        contractions=list_affixes("contractions"),
+    )
+
+
+@cache
+def load_word_list(language: str, key: str) -> frozenset[str]:
+    return frozenset(split_words(load_topic(language, "vocabulary").get(key, "")))
+
+
+def load_stop_words(language: str) -> frozenset[str]:
+    return load_word_list(language, "stop_words") | load_word_list(language, "conjunctions")
+
+
+def split_words(text: str) -> list[str]:
+    """Return normalized words. In a script without spaces, each character is a word."""
+    return WORD.findall(compile_clitic_pattern().sub("", normalize_text(text)))
+
+
+def is_unspaced(word: str) -> bool:
+    return not word.isascii() and UNSPACED_CHARACTER.match(word) is not None
+
+
+def is_misspelling(word: str, expected_word: str) -> bool:
+    if len(expected_word) < MIN_TYPO_LENGTH or word[0] != expected_word[0]:
+        return False
+    is_substitution = len(word) == len(expected_word) and sorted(word) != sorted(expected_word)
+    if is_substitution and len(word) < MIN_SUBSTITUTION_LENGTH:
+        return False
+    return OSA.distance(word, expected_word, score_cutoff=1) <= 1
+
+
+def is_inflection(word: str, other_word: str) -> bool:
+    """Return whether two words share a stem: "tart" and "tarts", "pequeño" and "pequeña"."""
+    stem_length = Prefix.similarity(word, other_word)
+    suffix_lengths = (len(word) - stem_length, len(other_word) - stem_length)
+    return (
+        stem_length >= MIN_STEM_LENGTH
+        and max(suffix_lengths) <= MAX_SUFFIX_LENGTH
+        and 2 * sum(suffix_lengths) <= stem_length
+    )
+
+
+def contains_word_form(words: Collection[str], word: str) -> bool:
+    """Return whether `words` has `word`, an inflection of it or its correct spelling."""
+    return word in words or any(
+        is_inflection(word, other_word) or is_misspelling(word, other_word) for other_word in words
+    )
