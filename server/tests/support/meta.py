@@ -1,11 +1,16 @@
 """Meta's connection flows without a browser, and webhook content that the simulator lacks."""
 
+import time
 from urllib.parse import parse_qsl, urlencode, urlsplit
+from uuid import uuid4
 
 import requests
 
 from dev.simulator.state import SimulatedMessage
+from shopbell.core.database import db
 from shopbell.core.settings import get_settings
+from shopbell.models.message import Message, MessageAuthor
+from shopbell.services.outbound import queue_message
 
 
 def get_query_parameters(url):
@@ -52,3 +57,22 @@ def send_whatsapp_change(chat, field, value):
 def send_messaging_event(chat, field, event):
     chat.service.publish_event(chat.account, chat.customer, field, event)
     chat.worker.run_queued_tasks()
+
+
+def build_whatsapp_text(text, sender="34600000001", **fields):
+    return {
+        "id": f"wamid.{uuid4().hex}",
+        "from": sender,
+        "timestamp": str(int(time.time())),
+        "type": "text",
+        "text": {"body": text},
+        **fields,
+    }
+
+
+def send_bot_message(chat, **fields):
+    message = Message(author=MessageAuthor.BOT, **fields)
+    queue_message(chat.conversation, message)
+    db.session.commit()
+    chat.worker.run_queued_tasks()
+    return message

@@ -44,8 +44,9 @@ class MissingObjectError(PermanentProviderError):
 
 
 def convert_graph_error(
-    status_code: int, error: Mapping[str, Any], rules: ErrorRules
+    status_code: int, error: Mapping[str, Any], provider_rules: ErrorRules
 ) -> ProviderError:
+    rules = {**GRAPH_ERROR_RULES, **provider_rules}
     code, subcode = error.get("code", -1), error.get("error_subcode", 0)
     # The error's own message is omitted, because it can quote the token or the customer's text.
     description = f"Graph API returned status {status_code}, code {code}, subcode {subcode}"

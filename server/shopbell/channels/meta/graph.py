@@ -10,7 +10,7 @@ import structlog
 
 from shopbell.channels.errors import ProviderError
 from shopbell.channels.http import read_json, send_request
-from shopbell.channels.meta.errors import GRAPH_ERROR_RULES, ErrorRules, convert_graph_error
+from shopbell.channels.meta.errors import ErrorRules, convert_graph_error
 from shopbell.channels.response_checks import convert_malformed_response, mark_repeatable
 
 PAGE_SIZE = 100
@@ -33,8 +33,7 @@ def send_graph_request(method: str, url: str, error_rules: ErrorRules, **options
     response = send_request(method, url, **options)
     body = read_json(response)
     if not response.ok or "error" in body:
-        rules = {**GRAPH_ERROR_RULES, **error_rules}
-        raise convert_graph_error(response.status_code, body.get("error", body), rules)
+        raise convert_graph_error(response.status_code, body.get("error", body), error_rules)
     return body
 
 

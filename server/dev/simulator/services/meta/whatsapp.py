@@ -100,6 +100,11 @@ class SimulatedWhatsApp(SimulatedMetaChannel):
             refresh_due_at=get_current_time() + timedelta(hours=25),
         )
 
+    def revoke_access(self, account: SimulatedAccount) -> None:
+        super().revoke_access(account)
+        update = {"event": "PARTNER_REMOVED", "phone_number": account.details["phone_number"]}
+        self.publish_change(account, "account_update", update)
+
     def publish_message(self, message: SimulatedMessage) -> None:
         if message.author == "api":
             statuses = [payloads.build_status(message, status) for status in ("sent", "delivered")]

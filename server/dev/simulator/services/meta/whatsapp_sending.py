@@ -49,11 +49,13 @@ class WhatsAppSendApi:
             details={"callback_data": callback_data},
         )
         self.read_content(message, body)
-        if is_window_open or body["type"] == "template":
-            self.channel.deliver_message(message)
+        is_allowed = is_window_open or body["type"] == "template"
+        # WhatsApp accepts the request and reports these failures as a status.
+        error_code = account.details.get("delivery_error_code") if is_allowed else 131047
+        if error_code:
+            self.channel.publish_status(message, "failed", error_code)
         else:
-            # WhatsApp accepts the request and reports the closed window afterwards.
-            self.channel.publish_status(message, "failed", error_code=131047)
+            self.channel.deliver_message(message)
         return {
             "messaging_product": "whatsapp",
             "contacts": [{"input": recipient, "user_id": get_user_id(customer)}],

@@ -1,6 +1,6 @@
 """The `messaging` and `standby` events that Instagram and Messenger share."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from functools import partial
 from typing import Any
@@ -67,7 +67,9 @@ class MessagingEventParser:
                 **content,
             )
 
-    def get_event_factory(self, message: Any, content: MessageContent) -> partial[MessageEvent]:
+    def get_event_factory(
+        self, message: Any, content: MessageContent
+    ) -> Callable[..., MessageEvent]:
         if not message.get("is_echo"):
             expects_reply = not self.is_standby and is_answerable(content)
             return partial(MessageReceived, expects_reply=expects_reply)

@@ -1,0 +1,157 @@
+from datetime import timedelta
+
+import pytest
+
+from shopbell.channels.errors import ChannelAccessError, PermanentProviderError
+from shopbell.channels.meta import graph
+from shopbell.integrations.container import get_adapter
+from shopbell.services.channels import load_account
+from shopbell.services.connection_requests import build_connection_request
+from tests.support.meta import get_query_parameters, submit_meta_consent
+
+
+@pytest.fixture
+def whatsapp(simulator):
+    return simulator.services["whatsapp"]
+
+
+def authorize_accounts(service, account_names):
+    adapter = get_adapter(service.name)
+    request = build_connection_request(adapter, {})
+    url = submit_meta_consent(service, adapter.build_authorization_url(request), account_names)
+    return request, get_query_parameters(url)
+
+
+def list_accounts(service, account_names="Bakery"):
+    return get_adapter(service.name).list_accounts(*authorize_accounts(service, account_names))
+
+
+def connect_account(service):
+    return get_adapter(service.name).activate_account(list_accounts(service)[0])
+
+
+def test_business_app_number_requests_contacts_and_history(whatsapp):
+    account = whatsapp.create_account("Bakery")
+
+    connect_account(whatsapp)
+
+    assert account.details["sync_types"] == ["smb_app_state_sync", "history"]
+
+
+def test_reconnection_succeeds_although_the_sync_cannot_be_repeated(whatsapp):
+    first_account = connect_account(whatsapp)
+
+    assert connect_account(whatsapp).external_account_id == first_account.external_account_id
+
+
+def test_new_cloud_api_number_is_registered_with_a_stored_pin(whatsapp):
+    account = whatsapp.create_account("Bakery")
+    account.details.update(is_on_biz_app=False, is_registered=False)
+
+    credentials = connect_account(whatsapp).credentials
+
+    assert credentials["registration_pin"] == account.details["pin"]
+
+
+def test_registered_cloud_api_number_keeps_its_pin(whatsapp):
+    whatsapp.create_account("Bakery").details.update(is_on_biz_app=False, pin="123456")
+
+    assert "registration_pin" not in connect_account(whatsapp).credentials
+
+
+def test_signup_code_expires_after_thirty_seconds(whatsapp, clock):
+    request, callback_parameters = authorize_accounts(whatsapp, "Bakery")
+    clock.shift(timedelta(seconds=31))
+
+    with pytest.raises(PermanentProviderError):
+        get_adapter("whatsapp").list_accounts(request, callback_parameters)
+
+
+def test_disconnecting_one_number_keeps_the_others_of_its_waba_subscribed(chat):
+    other_number = chat.service.create_account("Second shop")
+    other_number.details["waba_id"] = chat.account.details["waba_id"]
+    chat.service.grant_access(other_number)
+
+    get_adapter("whatsapp").deactivate_account(load_account(chat.channel))
+
+    assert "messages" in other_number.details["subscribed_fields"]
+
+
+def test_deactivation_unsubscribes_the_account(meta_chat):
+    get_adapter(meta_chat.service.name).deactivate_account(load_account(meta_chat.channel))
+
+    assert meta_chat.account.details["subscribed_fields"] == []
+
+
+def test_refresh_restores_a_subscription_that_meta_removed(meta_chat):
+    meta_chat.account.details["subscribed_fields"] = []
+
+    get_adapter(meta_chat.service.name).refresh_account(load_account(meta_chat.channel))
+
+    assert "messages" in meta_chat.account.details["subscribed_fields"]
+
+
+def test_pages_are_listed_across_result_pages(simulator, monkeypatch):
+    monkeypatch.setattr(graph, "PAGE_SIZE", 2)
+
+    accounts = list_accounts(simulator.services["messenger"], "North, South, West")
+
+    assert [account.display_name for account in accounts] == ["North", "South", "West"]
+
+
+def test_page_without_the_messaging_task_is_not_offered(simulator):
+    messenger = simulator.services["messenger"]
+    messenger.create_account("Client's page").details["tasks"] = ["ANALYZE"]
+
+    accounts = list_accounts(messenger, "Bakery, Client's page")
+
+    assert [account.display_name for account in accounts] == ["Bakery"]
+
+
+def test_page_token_does_not_expire(simulator, clock):
+    account = connect_account(simulator.services["messenger"])
+    clock.shift(timedelta(days=400))
+
+    assert get_adapter("messenger").refresh_account(account).credentials == account.credentials
+
+
+@pytest.mark.parametrize(
+    ("provider", "scope"),
+    [("messenger", "pages_messaging"), ("instagram", "instagram_business_manage_messages")],
+)
+def test_declined_messaging_permission_refuses_the_connection(simulator, provider, scope):
+    service = simulator.services[provider]
+    service.create_account("Bakery").details["declined_scopes"] = [scope]
+
+    with pytest.raises(ChannelAccessError) as raised:
+        list_accounts(service)
+
+    assert raised.value.reason == "permission_missing"
+
+
+def test_page_connects_without_the_template_permission(simulator):
+    account = simulator.services["messenger"].create_account("Bakery")
+    account.details["declined_scopes"] = ["pages_utility_messaging"]
+
+    connect_account(simulator.services["messenger"])
+
+    assert "messages" in account.details["subscribed_fields"]
+
+
+@pytest.mark.parametrize("provider", ["whatsapp", "messenger"])
+def test_connection_creates_three_templates_in_eight_languages(simulator, provider):
+    account = simulator.services[provider].create_account("Bakery")
+
+    connect_account(simulator.services[provider])
+
+    assert len(account.details["templates"]) == 3 * 8
+
+
+def test_refreshed_instagram_token_works_after_the_first_expires(instagram_chat, worker, clock):
+    clock.shift(timedelta(days=40))
+    worker.run_task("refresh_account", instagram_chat.channel.id)
+    clock.shift(timedelta(days=40))
+
+    instagram_chat.send_message("Hello")
+
+    assert len(instagram_chat.replies) == 1

@@ -1,0 +1,74 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from shopbell.channels.errors import MediaTooLargeError, PermanentProviderError
+from shopbell.channels.events import Customer
+from shopbell.channels.outbound import MediaContent, OutboundMessage
+from shopbell.channels.public_http import PrivateAddressError
+from shopbell.integrations.container import get_adapter
+from shopbell.services.channels import load_account
+
+DOCUMENT = MediaContent(data=b"%PDF-1.7 menu", mime="application/pdf", file_name="Menú.pdf")
+
+
+def download_media(chat, max_bytes=1000, **media_source):
+    adapter = get_adapter(chat.service.name)
+    return adapter.download_media(load_account(chat.channel), media_source, max_bytes)
+
+
+def upload_media(chat, media, text=""):
+    chat.send_message("Hello")
+    recipient = Customer(external_user_id=chat.conversation.contact.external_user_id)
+    message = OutboundMessage(id=uuid4(), recipient=recipient, media=media, text=text)
+    get_adapter(chat.service.name).send_message(load_account(chat.channel), message)
+    return chat.service.list_messages(chat.account)[-1]
+
+
+def test_whatsapp_file_downloads_after_its_first_url_expired(chat, clock):
+    message = chat.post_message(media=DOCUMENT)
+    clock.shift(timedelta(hours=1))
+
+    assert download_media(chat, media_id=message.id, file_name="Menú.pdf") == DOCUMENT
+
+
+def test_oversized_whatsapp_file_is_refused(chat):
+    message = chat.post_message(media=DOCUMENT)
+
+    with pytest.raises(MediaTooLargeError):
+        download_media(chat, max_bytes=5, media_id=message.id)
+
+
+def test_whatsapp_document_keeps_its_name_and_caption(chat):
+    message = upload_media(chat, DOCUMENT, "Our menu")
+
+    assert (message.media, message.text) == (DOCUMENT, "Our menu")
+
+
+def test_file_type_that_whatsapp_refuses_is_reported_as_rejected_media(chat):
+    with pytest.raises(PermanentProviderError) as raised:
+        upload_media(chat, MediaContent(data=b"GIF89a", mime="image/gif", file_name="cake.gif"))
+
+    assert raised.value.reason == "media_rejected"
+
+
+def test_messenger_file_is_uploaded_with_its_name(messenger_chat):
+    assert upload_media(messenger_chat, DOCUMENT).media == DOCUMENT
+
+
+def test_attachment_takes_its_name_from_the_url(messaging_chat):
+    message = messaging_chat.post_message(media=DOCUMENT)
+    [attachment] = messaging_chat.service.build_content(message)["attachments"]
+
+    assert download_media(messaging_chat, url=attachment["payload"]["url"]) == DOCUMENT
+
+
+def test_attachment_url_on_a_private_address_is_refused(messaging_chat, server_url):
+    with pytest.raises(PrivateAddressError):
+        download_media(messaging_chat, url=f"{server_url}/health")
+
+
+def test_attachment_url_without_a_scheme_is_not_retried(messenger_chat):
+    with pytest.raises(PermanentProviderError):
+        download_media(messenger_chat, url="photo.jpg")
