@@ -1,0 +1,62 @@
+import base64
+import hashlib
+from uuid import uuid4
+
+import pytest
+
+from dev.simulator.services.marketplaces.ebay_accounts import VERIFICATION_TOKEN
+from dev.simulator.services.marketplaces.ebay_notifications import build_signature
+from shopbell.channels.marketplaces.ebay.client import EbayClient
+from shopbell.channels.marketplaces.ebay.signatures import (
+    MAX_UNKNOWN_KEY_LOOKUPS,
+    SignatureVerifier,
+)
+
+BODY = '{"text":"¿Cuánto?"}'.encode()
+
+
+@pytest.fixture
+def verifier(settings):
+    return SignatureVerifier(EbayClient(settings))
+
+
+def test_challenge_response_hashes_code_token_and_endpoint(client):
+    response = client.get("/webhooks/ebay?challenge_code=abc")
+
+    expected = hashlib.sha256(f"abc{VERIFICATION_TOKEN}http://localhost/webhooks/ebay".encode())
+    assert response.json == {"challengeResponse": expected.hexdigest()}
+
+
+def test_signature_of_the_compact_body_covers_an_indented_body(verifier):
+    assert verifier.verify_signature(build_signature(BODY), '{\n "text": "¿Cuánto?"}'.encode())
+
+
+def test_changed_body_is_refused(verifier):
+    assert not verifier.verify_signature(build_signature(BODY), b'{"text":"Other"}')
+
+
+@pytest.mark.parametrize(
+    "header",
+    ["", "not base64 ü", base64.b64encode(b"[]").decode(), build_signature(BODY, "../config")],
+    ids=["missing", "not base64", "not an object", "path as key id"],
+)
+def test_malformed_header_is_refused_without_a_key_lookup(verifier, simulator, header):
+    assert not verifier.verify_signature(header, BODY)
+    assert simulator.services["ebay"].key_lookup_count == 0
+
+
+def test_public_key_is_fetched_once(verifier, simulator):
+    for _ in range(3):
+        verifier.verify_signature(build_signature(BODY), BODY)
+
+    assert simulator.services["ebay"].key_lookup_count == 1
+
+
+def test_lookups_of_unknown_keys_are_limited_and_spare_a_known_key(verifier, simulator):
+    verifier.verify_signature(build_signature(BODY), BODY)
+
+    for _ in range(MAX_UNKNOWN_KEY_LOOKUPS + 5):
+        verifier.verify_signature(build_signature(BODY, str(uuid4())), BODY)
+
+    assert simulator.services["ebay"].key_lookup_count == MAX_UNKNOWN_KEY_LOOKUPS
+    assert verifier.verify_signature(build_signature(BODY), BODY)
