@@ -1,0 +1,37 @@
+"""The bubble's Socket.IO namespace. Each browser tab joins the room of its visitor."""
+
+from typing import Any
+
+import limits
+from flask_limiter.util import get_remote_address
+from flask_socketio import ConnectionRefusedError, emit, join_room
+
+from shopbell.api.support.rate_limits import limiter
+from shopbell.api.support.socket_server import get_handshake_token, socketio
+from shopbell.api.widget_access import authorize_visitor_token
+from shopbell.core.errors import ApiError
+from shopbell.core.events import VISITOR_NAMESPACE
+from shopbell.services.visitor_chats import get_typing_state
+
+VISITOR_CONNECTION_LIMIT = limits.parse("60 per minute")
+ADDRESS_CONNECTION_LIMIT = limits.parse("300 per minute")
+
+
+def connect_visitor(auth: Any = None) -> None:
+    limit_connections(ADDRESS_CONNECTION_LIMIT, get_remote_address())
+    try:
+        visitor = authorize_visitor_token(get_handshake_token(auth))
+    except ApiError as error:
+        raise ConnectionRefusedError(error.code) from error
+    limit_connections(VISITOR_CONNECTION_LIMIT, visitor.id)
+    join_room(visitor.id)
+    emit("typing", get_typing_state(visitor).model_dump(mode="json"), ignore_queue=True)
+
+
+def limit_connections(limit: limits.RateLimitItem, key: str) -> None:
+    """Count the handshake directly: Flask-Limiter's decorators apply only to routes."""
+    if limiter.enabled and not limiter.limiter.hit(limit, "widget_socket", key):
+        raise ConnectionRefusedError("rate_limited")
+
+
+socketio.on_event("connect", connect_visitor, VISITOR_NAMESPACE)

@@ -1,0 +1,130 @@
+import { createApi } from './api';
+import { createHistory } from './history';
+import { createOutbox } from './outbox';
+import { createSocket } from './socket';
+
+const POLL_INTERVAL_MS = 10_000;
+// Hides the typing indicator if the event that ends it is lost.
+const TYPING_TIMEOUT_MS = 45_000;
+
+/** The chat's state and actions. `onChange` is called after every change of the state. */
+export function createChat(context, onChange) {
+  const { storage } = context;
+  const flags = { isTyping: false, isLoadingOlder: false, isOffline: false };
+  const api = createApi(context, handleSessionChange);
+  const outbox = createOutbox({ api, storage, onSent: receiveMessage, onChange });
+  const socket = createSocket(context, {
+    connect: syncMessages,
+    disconnect: () => setTyping(false),
+    'message.new': receiveMessage,
+    'messages.read': ({ sequence }) => setReadSequence(sequence),
+    typing: ({ isTyping }) => setTyping(isTyping),
+  });
+  let history = createHistory(api);
+  let readSequence = 0;
+  let typingTimeoutId;
+
+  const hasSession = () => Boolean(storage.getValue('token'));
+
+  function publishChange(changedFlags) {
+    Object.assign(flags, changedFlags);
+    history.listMessages().forEach((message) => outbox.removeEntry(message.clientId));
+    onChange();
+  }
+
+  function handleSessionChange() {
+    if (!hasSession()) {
+      history = createHistory(api);
+      readSequence = 0;
+    }
+    socket.syncConnection();
+    publishChange();
+  }
+
+  function receiveMessage(message) {
+    history.addMessage(message);
+    publishChange({ isOffline: false });
+  }
+
+  function setTyping(isTyping) {
+    clearTimeout(typingTimeoutId);
+    if (isTyping) typingTimeoutId = setTimeout(() => setTyping(false), TYPING_TIMEOUT_MS);
+    publishChange({ isTyping });
+  }
+
+  function setReadSequence(sequence) {
+    readSequence = Math.max(readSequence, sequence);
+    publishChange();
+  }
+
+  /** Runs a request that the visitor did not type, and shows its failure as a lost connection. */
+  async function trackConnection(requestPromise) {
+    const isOffline = await requestPromise.then(() => false, hasSession);
+    publishChange({ isOffline });
+  }
+
+  async function syncMessages() {
+    if (hasSession()) await trackConnection(history.fetchNewMessages());
+  }
+
+  function syncIfVisible() {
+    if (!document.hidden) syncMessages();
+  }
+
+  function listUnreadMessages() {
+    return history
+      .listMessages()
+      .filter(({ author, readAt }) => author !== 'customer' && !readAt)
+      .filter(({ sequence }) => sequence > readSequence);
+  }
+
+  return {
+    sendText: outbox.addText,
+    sendFile: outbox.addFile,
+    retryMessage: outbox.retryEntry,
+    setDisplayName: api.setDisplayName,
+    syncMessages,
+
+    startSync() {
+      socket.syncConnection();
+      syncMessages();
+      document.addEventListener('visibilitychange', syncIfVisible);
+      window.addEventListener('online', syncMessages);
+      window.addEventListener('offline', () => publishChange({ isOffline: hasSession() }));
+      window.addEventListener('storage', handleSessionChange);
+      setInterval(() => {
+        if (flags.isOffline || !socket.isConnected()) syncIfVisible();
+      }, POLL_INTERVAL_MS);
+    },
+
+    getState() {
+      const messages = [...history.listMessages(), ...outbox.listEntries()];
+      return {
+        ...flags,
+        messages,
+        isLoading: hasSession() && !history.isLoaded() && messages.length === 0,
+        hasOlderMessages: history.hasOlderMessages(),
+        unreadCount: listUnreadMessages().length,
+      };
+    },
+
+    async loadOlderMessages() {
+      if (flags.isLoadingOlder || !history.hasOlderMessages()) return;
+      publishChange({ isLoadingOlder: true });
+      await trackConnection(history.fetchOlderMessages());
+      publishChange({ isLoadingOlder: false });
+    },
+
+    discardMessage(message) {
+      outbox.removeEntry(message.clientId);
+      publishChange();
+    },
+
+    markMessagesRead() {
+      const sequence = listUnreadMessages().at(-1)?.sequence;
+      if (!sequence) return;
+      setReadSequence(sequence);
+      trackConnection(api.markRead(sequence));
+    },
+  };
+}

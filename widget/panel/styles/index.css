@@ -1,0 +1,5 @@
+@import './controls.css';
+@import './panel.css';
+@import './thread.css';
+@import './message.css';
+@import './forms.css';
