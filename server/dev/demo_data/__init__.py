@@ -4,8 +4,10 @@ import json
 from pathlib import Path
 
 from dev.demo_data.catalog import seed_knowledge, seed_products
-from dev.demo_data.channels import seed_channels
+from dev.demo_data.channels import copy_conversations_to_providers, seed_channels
+from dev.demo_data.comments import seed_comments
 from dev.demo_data.conversations import seed_conversations
+from dev.demo_data.providers import DemoProviders
 from shopbell.core.database import db
 from shopbell.services.records import apply_changes
 from shopbell.services.users import create_password_user, find_user
@@ -29,5 +31,10 @@ def seed_demo_business() -> None:
     apply_changes(business, BUSINESS_VALUES)
     seed_products(business)
     seed_knowledge(business)
-    seed_conversations(business, seed_channels(business))
+    providers = DemoProviders()
+    channels = seed_channels(business, providers)
+    seed_conversations(business, channels)
+    copy_conversations_to_providers(business, providers)
+    seed_comments(channels, providers)
+    providers.save_state()
     db.session.commit()

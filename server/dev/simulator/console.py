@@ -5,10 +5,11 @@ from dataclasses import asdict
 from io import BytesIO
 from typing import Any, Literal
 
-from flask import Blueprint, abort, redirect, render_template, request, send_file
+from flask import Blueprint, redirect, render_template, request, send_file
 from flask.typing import ResponseReturnValue
 from flask_cors import CORS
 from pydantic import Field, ValidationError
+from werkzeug.exceptions import NotFound, UnprocessableEntity
 
 from dev.simulator import console_state
 from dev.simulator.channel import SAMPLE_POSTS, SimulatedChannel, SimulatedCommentChannel
@@ -87,13 +88,13 @@ class Console:
                     as_attachment=True,
                     download_name=media.file_name,
                 )
-        abort(404)
+        raise NotFound
 
     def create_account(self) -> dict[str, Any]:
         body = AccountRequest.model_validate(read_body())
         channel = self.services.get(body.provider)
         if not isinstance(channel, SimulatedChannel):
-            abort(404)
+            raise NotFound
         return console_state.serialize_account(channel.create_account(body.name), channel)
 
     def send_message(self, account_id: str) -> dict[str, Any]:
@@ -102,7 +103,7 @@ class Console:
         channel = self.services[account.provider]
         media = read_uploaded_file()
         if not body.text and media is None:
-            abort(422, "text or file is required")
+            raise UnprocessableEntity("text or file is required")
         customer = channel.resolve_customer(account, body.customer_name)
         message = channel.send_message(
             account, customer, body.text, media=media, author=body.author
@@ -114,7 +115,7 @@ class Console:
         account = self.get_account(account_id)
         channel = self.services[account.provider]
         if not isinstance(channel, SimulatedCommentChannel):
-            abort(404)
+            raise NotFound
         customer = channel.resolve_customer(account, body.customer_name)
         comment = channel.post_comment(account, customer, body.text, body.post_id)
         return console_state.serialize_comment(comment)
@@ -129,7 +130,7 @@ class Console:
         for account in self.state.accounts:
             if account.id == account_id:
                 return account
-        abort(404)
+        raise NotFound
 
 
 def read_body() -> Any:

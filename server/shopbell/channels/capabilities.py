@@ -1,6 +1,7 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import timedelta
+from fnmatch import fnmatch
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -32,3 +33,8 @@ class ChannelCapabilities:
 
     def fits_text(self, text: str) -> bool:
         return len(text.encode() if self.limits_text_in_bytes else text) <= self.text_limit
+
+    def get_media_limit(self, mime: str) -> int:
+        """Return the limit of the first pattern that matches `mime`, or 0 if it cannot be sent."""
+        limits = (limit for pattern, limit in self.media_limits.items() if fnmatch(mime, pattern))
+        return next(limits, 0)

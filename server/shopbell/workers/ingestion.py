@@ -44,12 +44,18 @@ def ingest_webhook_event(event_id: UUID) -> None:
         db.session.commit()
 
 
-def ingest_events(provider: Provider, events: Iterable[ChannelEvent]) -> bool:
+def ingest_events(
+    provider: Provider,
+    events: Iterable[ChannelEvent],
+    ignored_errors: tuple[type[Exception], ...] = (),
+) -> bool:
     """Apply each event in its own transaction. Return whether all of them succeeded."""
     is_complete = True
     for event in events:
         try:
             ingest_event(provider, event)
+        except ignored_errors:
+            db.session.rollback()
         except Exception as error:
             db.session.rollback()
             is_complete = False

@@ -7,6 +7,7 @@ from shopbell.channels.errors import ProviderError, TemporaryProviderError
 from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
 from shopbell.services import polling
+from shopbell.services.message_edits import MessageNotStoredError
 from shopbell.workers.accounts import use_account
 from shopbell.workers.ingestion import ingest_events
 
@@ -34,7 +35,8 @@ def poll_channel(channel_id: UUID) -> None:
         delay = error.retry_after_seconds if isinstance(error, TemporaryProviderError) else None
         polling.record_failed_poll(channel, delay)
     else:
-        if ingest_events(channel.provider, result.events):
+        # A poll lists events in order, so a message that is missing now will never be stored.
+        if ingest_events(channel.provider, result.events, ignored_errors=(MessageNotStoredError,)):
             polling.record_poll(channel, result.provider_state)
         else:
             # The cursor stays, so the next poll returns the events that were not stored.

@@ -1,14 +1,17 @@
 from dataclasses import asdict, dataclass
 
-from dev.simulator.channel import SimulatedChannel
+from dev.simulator.channel import SAMPLE_POSTS, SimulatedChannel
 from dev.simulator.state import SimulatedAccount, SimulatedCustomer
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Channel, Provider
+from shopbell.models.comment import CommentReply
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message
 from tests.support.database import list_rows
 from tests.support.factories import ChannelFactory
 from tests.support.worker import InlineWorker
+
+POST_IDS = list(SAMPLE_POSTS)
 
 
 @dataclass
@@ -28,8 +31,35 @@ class Chat:
     def send_message(self, text="", **options):
         """Deliver the provider's webhook and run the pipeline to its end."""
         message = self.post_message(text, **options)
-        self.worker.run_queued_tasks()
+        self.run_pipeline()
         return message
+
+    def send_comment(self, text, post_id=POST_IDS[0]):
+        comment = self.service.post_comment(self.account, self.customer, text, post_id)
+        self.run_pipeline()
+        return comment
+
+    def run_pipeline(self):
+        """Run the queued tasks. If no webhook arrived, wait for the provider's next poll."""
+        poll_interval = get_adapter(self.service.name).poll_interval
+        if poll_interval and not self.worker.queued_tasks:
+            self.worker.clock.shift(poll_interval)
+            self.worker.run_task("enqueue_due_polls")
+        self.worker.run_queued_tasks()
+
+    @property
+    def comment_replies(self):
+        """The texts of the server's comments that are public at the provider."""
+        return [
+            comment.text
+            for comment in self.service.state.comments
+            if comment.account is self.account and comment.author == "api" and not comment.is_hidden
+        ]
+
+    @property
+    def comment(self):
+        [comment] = list_rows(CommentReply, channel_id=self.channel.id)
+        return comment
 
     @property
     def replies(self):

@@ -1,0 +1,30 @@
+import pytest
+
+from tests.pipeline.conftest import EchoEngine
+from tests.support.chats import create_chat
+from tests.support.connections import ConnectionFlow
+
+
+@pytest.fixture
+def provider():
+    """Parametrize this name to run a test on other providers."""
+    return "messenger"
+
+
+@pytest.fixture
+def chat(provider, business, simulator, worker):
+    return create_chat(business, simulator.services[provider], worker)
+
+
+@pytest.fixture
+def flow(provider, owner_client, simulator, worker):
+    service = simulator.services[provider]
+    return ConnectionFlow(owner_client, service, service.create_account("Lemon Tree"), worker)
+
+
+@pytest.fixture(autouse=True)
+def engine(monkeypatch):
+    engine = EchoEngine()
+    monkeypatch.setattr("shopbell.workers.replies.draft_reply", engine.draft_reply)
+    monkeypatch.setattr("shopbell.workers.comments.draft_reply", engine.draft_reply)
+    return engine
