@@ -43,7 +43,7 @@ def draft_built_in_reply(context: ReplyContext) -> ReplyDraft:
 
 
 def draft_model_reply(context: ReplyContext) -> ReplyDraft:
-    """On failure the built-in engine answers with new tools, so nothing the model staged remains."""
+    """The fallback gets new tools, so nothing that the model staged remains."""
     engine = ModelReplyEngine(get_integrations().model_client, get_settings())
     try:
         return engine.generate_reply(context, BotTools(context))
