@@ -20,6 +20,11 @@ body {
   scrollbar-width: none;
 }
 
+/* Otherwise, focusing a field while its sheet slides in scrolls the sheet's container. */
+[aria-modal='true'] > div {
+  overflow: clip !important;
+}
+
 /* Fields draw their own focus border. */
 input,
 textarea {

@@ -65,7 +65,7 @@ export async function sendRequest({ url, method, params, body }, queryApi) {
       transitional: { clarifyTimeoutError: true },
       ...bodyOptions,
     });
-    if (response.headers['content-type']?.startsWith('text/html')) {
+    if (response.data && response.headers['content-type']?.startsWith('text/html')) {
       // The API never responds with HTML, but a Wi-Fi captive portal does.
       throw new AxiosError(`${url} responded with HTML`, AxiosError.ERR_NETWORK);
     }

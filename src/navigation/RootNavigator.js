@@ -6,6 +6,7 @@ import { authRoutes } from '../screens/auth/routes';
 import { onboardingRoute } from '../screens/business/routes';
 import { useRealtime } from '../services/realtime/useRealtime';
 import { stackRoutes } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -36,7 +37,10 @@ export function RootNavigator() {
   return (
     <>
       {session.token && <RealtimeConnection />}
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      >
         {listAvailableRoutes(session).map(({ name, component, options, getId }) => (
           <Stack.Screen
             key={name}

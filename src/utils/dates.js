@@ -16,16 +16,27 @@ export function formatRelativeTime(timestamp) {
   return formatDistanceToNowStrict(timestamp, { addSuffix: true, roundingMethod: 'floor' });
 }
 
-/** Creates functions that format an ISO 8601 timestamp in `timeZone`. */
+/** An old phone's time zone database can lack a zone that the server has. */
+function isTimeZoneSupported(timeZone) {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Creates functions that format an ISO 8601 timestamp in `timeZone`, or else the phone's. */
 export function createDateFormatter({ timeZone, uses24HourClock }) {
+  const supportedTimeZone = isTimeZoneSupported(timeZone) ? timeZone : undefined;
   const dayFormat = new Intl.DateTimeFormat('en-US', {
-    timeZone,
+    timeZone: supportedTimeZone,
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',
   });
   const timeFormat = new Intl.DateTimeFormat(i18n.language, {
-    timeZone,
+    timeZone: supportedTimeZone,
     hour: 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',

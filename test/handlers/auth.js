@@ -8,7 +8,9 @@ export const RESET_CODE = '042917';
 
 const createTokenResponse = (status = 200) =>
   HttpResponse.json({ token: createToken() }, { status });
-const createEmptyResponse = () => new HttpResponse(null, { status: 204 });
+// Flask labels even an empty response as HTML.
+const createEmptyResponse = () =>
+  new HttpResponse(null, { status: 204, headers: { 'Content-Type': 'text/html' } });
 
 function createFieldErrorResponse(status, code, field, message) {
   return createErrorResponse(status, code, message, [{ field, message }]);

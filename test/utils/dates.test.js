@@ -35,3 +35,9 @@ test.each([
 ])('formatRelativeTime shows %s as %s', (timestamp, expected) => {
   expect(formatRelativeTime(timestamp)).toBe(expected);
 });
+
+test("a time zone that the phone lacks falls back to the phone's own", () => {
+  const { formatTime } = createDateFormatter({ timeZone: 'Mars/Olympus', uses24HourClock: true });
+
+  expect(formatTime(new Date(2027, 0, 8, 14, 30).toISOString())).toBe('14:30');
+});

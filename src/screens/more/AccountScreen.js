@@ -28,10 +28,8 @@ function SignedInAccount() {
     <RowGroup>
       <Row
         icon={account.hasPassword ? MailIcon : GoogleIcon}
-        title={account.email}
-        subtitle={t(
-          account.hasPassword ? 'account.signsInWithPassword' : 'account.signsInWithGoogle',
-        )}
+        subtitle={account.email}
+        title={t(account.hasPassword ? 'account.signsInWithPassword' : 'account.signsInWithGoogle')}
       />
     </RowGroup>
   );
