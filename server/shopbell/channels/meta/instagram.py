@@ -1,4 +1,5 @@
 from collections.abc import Iterator, Mapping
+from contextlib import suppress
 from dataclasses import replace
 from datetime import datetime, timedelta
 from typing import Any
@@ -7,6 +8,7 @@ from urllib.parse import urlencode
 from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
 from shopbell.channels.capabilities import ChannelCapabilities
 from shopbell.channels.comments import CommentCapabilities
+from shopbell.channels.errors import PermanentProviderError
 from shopbell.channels.events import ChannelEvent, CommentReceived, Customer
 from shopbell.channels.meta.adapter import MEGABYTE, require_scopes, schedule_refresh
 from shopbell.channels.meta.content import parse_timestamp
@@ -127,9 +129,15 @@ class InstagramAdapter(MessagingAdapter):
         issued_at = get_current_time().isoformat()
         return {"access_token": response["access_token"], "issued_at": issued_at}
 
+    def activate_account(self, account: ChannelAccount) -> ChannelAccount:
+        self.subscribe_account(account)
+        return schedule_refresh(account)
+
     @convert_malformed_response()
     def refresh_account(self, account: ChannelAccount) -> ChannelAccount:
-        self.subscribe_account(account)
+        # A refused resubscription, such as to a retired field, must not let the token expire.
+        with suppress(PermanentProviderError):
+            self.subscribe_account(account)
         token_age = get_current_time() - datetime.fromisoformat(account.credentials["issued_at"])
         if token_age > MIN_REFRESHABLE_TOKEN_AGE:
             credentials = self.fetch_credentials(

@@ -100,6 +100,9 @@ class MessengerAdapter(MessagingAdapter):
             if "access_token" in page and "MESSAGING" in page.get("tasks", [])
         ]
 
+    def activate_account(self, account: ChannelAccount) -> ChannelAccount:
+        return self.refresh_account(account)
+
     def refresh_account(self, account: ChannelAccount) -> ChannelAccount:
         self.subscribe_account(account)
         create_missing_templates(self.create_feature_client(account), account.external_account_id)

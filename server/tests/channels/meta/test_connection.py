@@ -155,3 +155,15 @@ def test_refreshed_instagram_token_works_after_the_first_expires(instagram_chat,
     instagram_chat.send_message("Hello")
 
     assert len(instagram_chat.replies) == 1
+
+
+def test_instagram_token_is_refreshed_although_a_field_is_refused(
+    instagram_chat, clock, monkeypatch
+):
+    account = load_account(instagram_chat.channel)
+    monkeypatch.setattr(instagram_chat.service, "webhook_fields", ("messages",))
+    clock.shift(timedelta(days=2))
+
+    refreshed_account = get_adapter("instagram").refresh_account(account)
+
+    assert refreshed_account.credentials["access_token"] != account.credentials["access_token"]

@@ -42,9 +42,6 @@ class MessagingAdapter(MetaAdapter, CommentAdapter):
             params={"subscribed_fields": ",".join(self.subscribed_fields)},
         )
 
-    def activate_account(self, account: ChannelAccount) -> ChannelAccount:
-        return self.refresh_account(account)
-
     def deactivate_account(self, account: ChannelAccount) -> None:
         path = f"{account.external_account_id}/subscribed_apps"
         self.create_client(account).send_request("DELETE", path)
