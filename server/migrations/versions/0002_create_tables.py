@@ -500,6 +500,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_contacts_business_id"), "contacts", ["business_id"], unique=False)
+    op.create_index(
+        op.f("ix_contacts_channel_id_phone"), "contacts", ["channel_id", "phone"], unique=False
+    )
     op.create_table(
         "storage_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1022,6 +1025,7 @@ def downgrade() -> None:
     op.drop_table("comment_replies")
     op.drop_index(op.f("ix_storage_entries_media_file_id"), table_name="storage_entries")
     op.drop_table("storage_entries")
+    op.drop_index(op.f("ix_contacts_channel_id_phone"), table_name="contacts")
     op.drop_index(op.f("ix_contacts_business_id"), table_name="contacts")
     op.drop_table("contacts")
     op.drop_index(op.f("ix_connection_attempts_expires_at"), table_name="connection_attempts")
