@@ -105,6 +105,12 @@ def create_pdf(text: str = MENU_TEXT, page_count: int = 1) -> MediaContent:
     return save_file(writer.write, PDF, "menu.pdf")
 
 
+def create_scanned_pdf(page_count: int = 1) -> MediaContent:
+    """Photographed pages with no text layer."""
+    page = draw_tart((400, 300))
+    return encode_image(page, "scan.pdf", save_all=True, append_images=[page] * (page_count - 1))
+
+
 def create_word_document(text: str = MENU_TEXT, table_rows: Rows = ()) -> MediaContent:
     document = docx.Document()
     for line in text.splitlines():

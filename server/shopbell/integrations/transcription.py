@@ -52,14 +52,13 @@ class TranscriptionClient:
     def post_audio(self, wav_data: bytes) -> requests.Response:
         settings = self.settings
         api_key = settings.transcription_api_key
+        headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
         with requests.Session() as session:
             for scheme in ("http://", "https://"):
                 session.mount(scheme, HTTPAdapter(max_retries=RETRY_POLICY))
             return session.post(
                 str(settings.transcription_url),
-                headers={"Authorization": f"Bearer {api_key.get_secret_value()}"}
-                if api_key
-                else {},
+                headers=headers,
                 data={"model": settings.transcription_model, "response_format": "json"},
                 files={"file": ("audio.wav", wav_data, "audio/wav")},
                 timeout=(CONNECT_TIMEOUT_SECONDS, settings.media_model_timeout_seconds),

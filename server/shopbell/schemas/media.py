@@ -20,6 +20,11 @@ UploadedFile = Annotated[
 ]
 
 
+class MediaFileSummary(Schema):
+    file_name: str
+    duration_seconds: float | None
+
+
 class MediaFileResponse(Schema):
     """Each URL needs no token, is identical for a day and is valid for 24 to 48 hours."""
 

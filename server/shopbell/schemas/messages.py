@@ -15,7 +15,7 @@ from shopbell.models.message import (
 )
 from shopbell.models.message_details import MessageContext, ReplyTrace
 from shopbell.schemas.common import CLEAN_TEXT, Page
-from shopbell.schemas.media import MediaFileResponse, UploadedFile
+from shopbell.schemas.media import MediaFileResponse, MediaFileSummary, UploadedFile
 
 PREVIEW_LENGTH = 200
 
@@ -42,6 +42,7 @@ class MessagePreview(Schema):
     type: MessageType
     text: PreviewText | None
     context: MessageContext | None
+    media_file: MediaFileSummary | None
     status: MessageStatus
     deleted_at: datetime | None
 

@@ -1,6 +1,5 @@
 """Files that the owner sends in a chat."""
 
-from fnmatch import fnmatch
 from uuid import UUID
 
 from werkzeug.datastructures import FileStorage
@@ -30,7 +29,7 @@ def store_attachment(conversation: Conversation, upload: FileStorage) -> MediaFi
     if not capabilities.media_limits:
         raise InvalidFieldError("file", "This channel can only send text.")
     converted = convert_upload(
-        upload, lambda mime, size_bytes: size_bytes <= get_media_limit(capabilities, mime)
+        upload, lambda mime, size_bytes: size_bytes <= capabilities.get_media_limit(mime)
     )
     check_media_limit(capabilities, converted.content)
     return store_media(conversation.business_id, converted.content, converted.preview)
@@ -58,13 +57,8 @@ def send_owner_file(conversation: Conversation, client_id: UUID, media_file: Med
     return message
 
 
-def get_media_limit(capabilities: ChannelCapabilities, mime: str) -> int:
-    limits = capabilities.media_limits.items()
-    return next((limit for pattern, limit in limits if fnmatch(mime, pattern)), 0)
-
-
 def check_media_limit(capabilities: ChannelCapabilities, content: MediaContent) -> None:
-    max_bytes = get_media_limit(capabilities, content.mime)
+    max_bytes = capabilities.get_media_limit(content.mime)
     if max_bytes == 0:
         raise InvalidFieldError("file", "This channel can't send this type of file.")
     if len(content.data) > max_bytes:

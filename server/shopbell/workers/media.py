@@ -20,7 +20,6 @@ from shopbell.models.extraction_job import ExtractionJob
 from shopbell.models.media_file import MediaFile
 from shopbell.models.message import MediaStatus, Message, MessageType
 from shopbell.services.assets import record_asset_text
-from shopbell.services.channels import set_channel_error
 from shopbell.services.media import extraction, jobs
 from shopbell.services.media.errors import (
     MediaError,
@@ -31,7 +30,7 @@ from shopbell.services.media.errors import (
 from shopbell.services.media.file_types import identify_content
 from shopbell.services.media.files import load_content, store_media
 from shopbell.services.media.limits import MAX_FILE_BYTES
-from shopbell.workers.accounts import prepare_account
+from shopbell.workers.accounts import use_account
 from shopbell.workers.celery_app import BACKGROUND_QUEUE, MEDIA_QUEUE
 
 if TYPE_CHECKING:
@@ -124,16 +123,13 @@ def extract_full_text(job: ExtractionJob, media_file: MediaFile) -> str:
 def download_file(message: Message) -> MediaFile:
     channel = db.session.get_one(Channel, message.channel_id)
     try:
-        download = get_adapter(channel.provider).download_media(
-            prepare_account(channel), message.media_source or {}, MAX_FILE_BYTES
-        )
+        with use_account(channel) as account:
+            download = get_adapter(channel.provider).download_media(
+                account, message.media_source or {}, MAX_FILE_BYTES
+            )
     except MediaTooLargeError as error:
         raise MediaLimitError(str(error)) from error
-    except PermanentProviderError as error:
-        raise MediaError(str(error)) from error
-    except ChannelAccessError as error:
-        set_channel_error(channel, error.reason)
-        db.session.commit()
+    except (PermanentProviderError, ChannelAccessError) as error:
         raise MediaError(str(error)) from error
     content = identify_content(download.data, download.file_name)
     media_file = store_media(message.business_id, content)
@@ -147,7 +143,8 @@ def decode_file(media_file: MediaFile) -> "DecodedMedia":
     from shopbell.services.media.decoding import decode_media
 
     media = decode_media(load_content(media_file))
-    if media.preview is not None:
+    # A stored preview is never rewritten, since a client may be downloading it.
+    if media.preview is not None and not (media_file.has_thumbnail or media_file.has_playback):
         extraction.store_preview(media_file, media.content, media.preview)
         db.session.commit()
     return media

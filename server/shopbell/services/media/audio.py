@@ -1,12 +1,15 @@
 """Decoding of audio to mono 16-bit samples, and encoding for transcription and playback."""
 
 import wave
+from collections.abc import Iterator
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 from itertools import chain
 
 import av
 import numpy as np
+from av.container import InputContainer
 from numpy.typing import NDArray
 
 from shopbell.core.media_urls import MediaVariant
@@ -44,13 +47,20 @@ def decode_audio(
             raise UnreadableMediaError("container has no audio stream")
         check_limit("declared duration", (container.duration or 0) / av.time_base, max_seconds)
         # None flushes the resampler.
-        for frame in chain(container.decode(container.streams.audio[0]), [None]):
+        for frame in chain(decode_frames(container), [None]):
             for resampled_frame in resampler.resample(frame):
                 buffer += resampled_frame.to_ndarray().tobytes()
             check_limit("decoded duration", len(buffer) / 2 / sample_rate, max_seconds)
     if not buffer:
         raise UnreadableMediaError("audio stream has no samples")
     return DecodedAudio(np.frombuffer(buffer, np.int16), sample_rate)
+
+
+def decode_frames(container: InputContainer) -> Iterator[av.AudioFrame]:
+    """Skip an invalid packet, as players do: many MP3 files end in one."""
+    for packet in container.demux(container.streams.audio[0]):
+        with suppress(av.InvalidDataError):
+            yield from packet.decode()
 
 
 def encode_wav(audio: DecodedAudio) -> bytes:

@@ -60,8 +60,8 @@ def generate_candidates(content: MediaContent) -> Iterator[ConvertedFile]:
 
 def generate_image_candidates(content: MediaContent) -> Iterator[ConvertedFile]:
     pixels = images.decode_image(content.data, PHOTO_SIDES[0]).pixels
-    if content.mime == GIF:
-        # Encoding it again would stop its animation, and the format has no EXIF.
+    # Encoding a GIF again would stop its animation. Only its XMP block can hold a location.
+    if content.mime == GIF and b"XMP DataXMP" not in content.data:
         yield build_image_file(content, pixels)
     if content.mime == PNG:
         yield build_image_file(replace_data(content, images.encode_png(pixels), PNG), pixels)

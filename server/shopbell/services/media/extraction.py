@@ -19,11 +19,11 @@ from shopbell.services.reply_scheduling import enqueue_pending_reply
 
 
 def record_download(message: Message, media_file: MediaFile) -> None:
-    lock_undeleted_message(message)
+    conversation = lock_undeleted_message(message)
     message.media_file = media_file
     # The provider's address can hold a credential.
     message.media_source = None
-    publish_message_change(message)
+    publish_file_change(conversation, message)
 
 
 def store_preview(media_file: MediaFile, content: MediaContent, preview: MediaPreview) -> None:
@@ -41,11 +41,8 @@ def store_preview(media_file: MediaFile, content: MediaContent, preview: MediaPr
 def record_preview(message: Message, media_file: MediaFile) -> None:
     """Show the preview while the model works. A photo sent as a document becomes an image."""
     conversation = lock_undeleted_message(message)
-    message_type = get_message_type(media_file.mime)
-    if message.type is not message_type:
-        message.type = message_type
-        publish_conversation(conversation)
-    publish_message_change(message)
+    message.type = get_message_type(media_file.mime)
+    publish_file_change(conversation, message)
 
 
 def record_result(
@@ -61,6 +58,12 @@ def record_result(
     message.media_source = None
     publish_message_change(message)
     enqueue_pending_reply(conversation)
+
+
+def publish_file_change(conversation: Conversation, message: Message) -> None:
+    publish_message_change(message)
+    if message.sequence == conversation.last_sequence:
+        publish_conversation(conversation)
 
 
 def lock_undeleted_message(message: Message) -> Conversation:

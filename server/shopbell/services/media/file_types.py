@@ -4,7 +4,6 @@ import codecs
 import mimetypes
 import re
 from io import BytesIO
-from pathlib import PurePosixPath
 from zipfile import BadZipFile, ZipFile
 
 import filetype
@@ -12,6 +11,7 @@ import regex
 
 from shopbell.channels.outbound import MediaContent
 from shopbell.models.message import MessageType
+from shopbell.services.media.limits import MAX_ARCHIVE_MEMBERS
 
 JPEG = "image/jpeg"
 PNG = "image/png"
@@ -21,6 +21,9 @@ MP4 = "video/mp4"
 PDF = "application/pdf"
 DOCX = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
 XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+XLS = "application/vnd.ms-excel"
+ODT = "application/vnd.oasis.opendocument.text"
+ODS = "application/vnd.oasis.opendocument.spreadsheet"
 RTF = "application/rtf"
 TEXT = "text/plain"
 BINARY = "application/octet-stream"
@@ -37,14 +40,23 @@ PILLOW_FORMATS = {
     "image/webp": "WEBP",
 }
 OFFICE_TYPES_BY_DIRECTORY = {"word": DOCX, "xl": XLSX}
+# Workbook is last, since the other documents can embed one.
+LEGACY_OFFICE_TYPES_BY_STREAM = {
+    "WordDocument": "application/msword",
+    "PowerPoint Document": "application/vnd.ms-powerpoint",
+    "Workbook": XLS,
+}
 
 HEADER_BYTES = 8192
+ZIP_INDEX_ENTRY_SIGNATURE = b"PK\x01\x02"
+COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 # The "binary data bytes" of the WHATWG MIME Sniffing standard.
 BINARY_BYTES = re.compile(rb"[\x00-\x08\x0b\x0e-\x1a\x1c-\x1f]")
 # Bidirectional controls can make "photo<U+202E>gpj.exe" look like a JPEG.
 UNSAFE_NAME_CHARACTERS = regex.compile(r'[\p{Cc}\p{Cs}\p{Bidi_Control}<>:"|?*]')
 MAX_STEM_BYTES = 200
-MAX_SUFFIX_LENGTH = 10
+# Digits alone, as in "Prices 01.2027", are part of the name.
+FILE_EXTENSION = re.compile(r"\.(?!\d+$)[A-Za-z\d]{1,10}$")
 
 
 def identify_content(data: bytes, claimed_name: str | None) -> MediaContent:
@@ -63,12 +75,14 @@ def detect_mime(data: bytes) -> str:
     is_utf16 = header.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
     if is_utf16 or not BINARY_BYTES.search(header):
         return TEXT
-    office_mime = detect_office_mime(data) if header.startswith(b"PK") else None
+    office_mime = detect_office_mime(data) or detect_legacy_office_mime(data)
     return office_mime or filetype.guess_mime(header) or BINARY
 
 
 def detect_office_mime(data: bytes) -> str | None:
     """Read the archive's index, since each office suite orders the members differently."""
+    if not data.startswith(b"PK") or data.count(ZIP_INDEX_ENTRY_SIGNATURE) > MAX_ARCHIVE_MEMBERS:
+        return None
     try:
         with ZipFile(BytesIO(data)) as archive:
             directories = {name.partition("/")[0] for name in archive.namelist()}
@@ -80,12 +94,21 @@ def detect_office_mime(data: bytes) -> str | None:
     return next((mime for directory, mime in types if directory in directories), None)
 
 
+def detect_legacy_office_mime(data: bytes) -> str | None:
+    """The formats before Office 2007 share one signature, and differ in their streams' names."""
+    if not data.startswith(COMPOUND_FILE_SIGNATURE):
+        return None
+    types = LEGACY_OFFICE_TYPES_BY_STREAM.items()
+    return next((mime for stream, mime in types if stream.encode("utf-16-le") in data), None)
+
+
 def build_file_name(claimed_name: str, mime: str) -> str:
     """Return a name without a path or control characters, whose extension agrees with `mime`."""
     base_name = re.split(r"[/\\]", claimed_name)[-1]
-    path = PurePosixPath(" ".join(UNSAFE_NAME_CHARACTERS.sub("", base_name).split()).strip(". "))
-    stem = path.stem.encode()[:MAX_STEM_BYTES].decode(errors="ignore") or "file"
-    return stem + choose_suffix(path.suffix[:MAX_SUFFIX_LENGTH], mime)
+    name = " ".join(UNSAFE_NAME_CHARACTERS.sub("", base_name).split()).strip(". ")
+    stem = FILE_EXTENSION.sub("", name)
+    short_stem = stem.encode()[:MAX_STEM_BYTES].decode(errors="ignore") or "file"
+    return short_stem + choose_suffix(name.removeprefix(stem), mime)
 
 
 def choose_suffix(claimed_suffix: str, mime: str) -> str:

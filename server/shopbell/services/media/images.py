@@ -7,7 +7,7 @@ from PIL import ExifTags, Image, ImageOps
 from pillow_heif import register_heif_opener
 
 from shopbell.core.media_urls import MediaVariant
-from shopbell.services.media.errors import MediaLimitError, UnreadableMediaError
+from shopbell.services.media.errors import convert_parser_errors
 from shopbell.services.media.file_types import PILLOW_FORMATS
 from shopbell.services.media.files import MediaPreview
 from shopbell.services.media.limits import MAX_IMAGE_PIXELS, check_limit
@@ -28,24 +28,22 @@ class DecodedImage:
 
 
 def decode_image(data: bytes, max_side: int) -> DecodedImage:
-    try:
-        with Image.open(BytesIO(data), formats=list(PILLOW_FORMATS.values())) as image:
-            width, height = image.size
-            if image.getexif().get(ExifTags.Base.Orientation) in QUARTER_TURN_ORIENTATIONS:
-                width, height = height, width
-            # A JPEG can be decoded at a fraction of its size, and only those pixels count.
-            scale = min(1, max_side / max(image.size))
-            image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
-            check_limit("pixel count", image.width * image.height, MAX_IMAGE_PIXELS)
-            pixels = convert_color_mode(image)
-            pixels.thumbnail((max_side, max_side))
-            pixels = ImageOps.exif_transpose(pixels)
-            has_rgb_profile = image.mode in ("RGB", "RGBA") and "icc_profile" in image.info
-            pixels.info = {"icc_profile": image.info["icc_profile"]} if has_rgb_profile else {}
-    except Image.DecompressionBombError as error:
-        raise MediaLimitError(str(error)) from error
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
-        raise UnreadableMediaError(f"image decoding raised {type(error).__name__}") from error
+    with (
+        convert_parser_errors(limit_error=Image.DecompressionBombError),
+        Image.open(BytesIO(data), formats=list(PILLOW_FORMATS.values())) as image,
+    ):
+        width, height = image.size
+        if image.getexif().get(ExifTags.Base.Orientation) in QUARTER_TURN_ORIENTATIONS:
+            width, height = height, width
+        # A JPEG can be decoded at a fraction of its size, and only those pixels count.
+        scale = min(1, max_side / max(image.size))
+        image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
+        check_limit("pixel count", image.width * image.height, MAX_IMAGE_PIXELS)
+        pixels = convert_color_mode(image)
+        pixels.thumbnail((max_side, max_side))
+        pixels = ImageOps.exif_transpose(pixels)
+        has_rgb_profile = image.mode in ("RGB", "RGBA") and "icc_profile" in image.info
+        pixels.info = {"icc_profile": image.info["icc_profile"]} if has_rgb_profile else {}
     return DecodedImage(pixels, (width, height))
 
 

@@ -4,7 +4,7 @@ import csv
 from collections import Counter
 from collections.abc import Iterable, Iterator
 from io import StringIO
-from itertools import chain, islice, zip_longest
+from itertools import chain, islice, pairwise, zip_longest
 
 import regex
 
@@ -34,35 +34,50 @@ def count_aligned_rows(rows: Iterable[Row]) -> int:
 
 
 def format_table(rows: Iterable[Row]) -> Iterator[str]:
-    cleaned_rows = filter(any, ([" ".join(cell.split()) for cell in row] for row in rows))
+    cleaned_rows = ([" ".join(cell.split()) for cell in row] for row in rows)
     sample = list(islice(cleaned_rows, SAMPLE_ROW_COUNT))
     header = find_header(sample)
-    for row in chain(sample, cleaned_rows):
-        if row != header:
-            yield format_row(row, header)
+    labels: Row = []
+    for previous_row, row in pairwise(chain([[]], sample, cleaned_rows)):
+        if not any(row):
+            continue
+        if row == header:
+            labels = header
+            continue
+        if count_values(previous_row) <= 1 and resembles_header(row):
+            # Another table may start here, and the labels above would misstate it.
+            labels = []
+        yield format_row(row, labels)
 
 
 def find_header(rows: list[Row]) -> Row:
     """Return the column labels, or none if in doubt: a data row as labels would misstate the rest.
 
-    Labels are the first of the widest rows, distinct, and above at least one column of amounts.
+    They are the first full row, if that is above a column of amounts. Two columns need none.
     """
-    width = max(map(count_values, rows), default=0)
-    # The first column's label may be empty.
-    wide_rows = [row for row in rows if count_values(row) >= max(2, width - 1)]
-    if width < 3 or len(wide_rows) < 2:
+    widest_row = max(rows, key=count_values, default=[])
+    # The first column names each row, so its label may be empty.
+    columns = [index for index, cell in enumerate(widest_row) if cell][1:]
+    if len(columns) < 2:
         return []
-    candidate = wide_rows[0]
-    labels = [cell for cell in candidate if cell]
-    if len(set(labels)) < len(labels) or any(map(AMOUNT.fullmatch, labels)):
-        return []
-    columns = zip_longest(*(row for row in wide_rows if row != candidate), fillvalue="")
-    labelled_columns = (column for label, column in zip(candidate, columns, strict=False) if label)
-    return candidate if any(map(is_amount_column, labelled_columns)) else []
+    candidate = next(row for row in rows if all(get_cell(row, index) for index in columns))
+    data_rows = rows[rows.index(candidate) + 1 :]
+    has_amounts = any(is_amount_column(data_rows, index) for index in columns)
+    return candidate if has_amounts and resembles_header(candidate) else []
 
 
-def is_amount_column(column: tuple[str, ...]) -> bool:
-    return any(column) and all(AMOUNT.fullmatch(cell) for cell in column if cell)
+def resembles_header(row: Row) -> bool:
+    values = [cell for cell in row if cell]
+    return 1 < len(values) == len(set(values)) and not any(map(AMOUNT.fullmatch, values))
+
+
+def is_amount_column(rows: list[Row], index: int) -> bool:
+    values = [value for row in rows if (value := get_cell(row, index))]
+    return sum(bool(AMOUNT.fullmatch(value)) for value in values) > len(values) / 2
+
+
+def get_cell(row: Row, index: int) -> str:
+    return row[index] if index < len(row) else ""
 
 
 def count_values(row: Row) -> int:

@@ -20,7 +20,7 @@ from shopbell.models.message import MessageType
 from shopbell.services.media import prompts
 from shopbell.services.media.audio import DecodedAudio, encode_wav, is_silent
 from shopbell.services.media.decoding import DecodedMedia
-from shopbell.services.media.documents import read_document
+from shopbell.services.media.documents import read_document, read_page_images
 from shopbell.services.media.errors import (
     MediaError,
     ModelCallError,
@@ -59,11 +59,17 @@ def read_asset_text(media: DecodedMedia, language: str) -> str:
         case MessageType.FILE:
             text = read_document(media.content, MAX_TEXT_LENGTH)
             check_limit("text length", len(text), MAX_TEXT_LENGTH)
-            return text
+            return text or transcribe_images(read_page_images(media.content), language)
         case MessageType.IMAGE:
-            return call_model(prompts.ASSET_IMAGE_PROMPT, language, "Image:", media.jpeg_images)
+            return transcribe_images(media.jpeg_images, language)
         case _:
             return create_transcript(media, language)
+
+
+def transcribe_images(jpeg_images: Sequence[bytes], language: str) -> str:
+    """Make one call per image, so that each has the whole output limit."""
+    prompt = prompts.ASSET_IMAGE_PROMPT
+    return "\n".join(call_model(prompt, language, "Image:", [image]) for image in jpeg_images)
 
 
 def transcribe_audio(audio: DecodedAudio | None) -> str:
@@ -102,6 +108,9 @@ def describe_video(media: DecodedMedia, language: str) -> str:
 
 def summarize_document(media: DecodedMedia, language: str) -> str:
     text = shorten_text(read_document(media.content, SUMMARY_INPUT_LENGTH), SUMMARY_INPUT_LENGTH)
+    if not text:
+        jpeg_pages = read_page_images(media.content)
+        return call_model(prompts.DOCUMENT_PROMPT, language, "Pages:", jpeg_pages)
     try:
         return call_model(prompts.DOCUMENT_PROMPT, language, text)
     except MediaError as error:

@@ -89,7 +89,7 @@ def remux_to_mp4(data: bytes) -> bytes:
             copies[audio_stream.index] = target.add_stream_from_template(audio_stream)
         target.start_encoding()
         for packet in source.demux():
-            if packet.size and packet.stream.index in copies:
-                packet.stream = copies[packet.stream.index]
+            if packet.size and packet.stream_index in copies:
+                packet.stream = copies[packet.stream_index]
                 target.mux(packet)
     return output.getvalue()

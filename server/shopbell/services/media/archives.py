@@ -1,0 +1,21 @@
+from io import BytesIO
+from zipfile import ZipFile
+
+from shopbell.services.media.limits import (
+    MAX_DECOMPRESSED_BYTES,
+    MAX_DECOMPRESSED_XML_BYTES,
+    check_limit,
+)
+
+MEDIA_DIRECTORIES = ("word/media/", "xl/media/", "Pictures/")
+
+
+def check_decompressed_size(data: bytes) -> None:
+    """The declared sizes are reliable: zipfile stops reading a member at its declared size."""
+    with ZipFile(BytesIO(data)) as archive:
+        members = archive.infolist()
+    xml_members = [item for item in members if not item.filename.startswith(MEDIA_DIRECTORIES)]
+    total_size = sum(member.file_size for member in members)
+    xml_size = sum(member.file_size for member in xml_members)
+    check_limit("decompressed size", total_size, MAX_DECOMPRESSED_BYTES)
+    check_limit("decompressed size without media", xml_size, MAX_DECOMPRESSED_XML_BYTES)
