@@ -8,6 +8,7 @@ from urllib.parse import urlsplit
 
 import requests
 import urllib3
+from requests.adapters import BaseAdapter
 from requests_hardened import Config, Manager
 from requests_hardened.ip_filter import InvalidIPAddress
 
@@ -22,10 +23,12 @@ READ_TIMEOUT_SECONDS = 10
 BODY_DEADLINE_SECONDS = 30
 MAX_REDIRECTS = 5
 CHUNK_BYTES = 64 * 1024
+# None is the default port of the scheme.
+ALLOWED_PORTS = (None, 80, 443)
 
 
 class PrivateAddressError(PermanentProviderError):
-    pass
+    """The address is not on the public internet, or its port is not in ALLOWED_PORTS."""
 
 
 @dataclass(frozen=True)
@@ -35,6 +38,24 @@ class BoundedResponse:
     status_code: int
     headers: Mapping[str, str]
     body: bytes = field(repr=False)
+
+
+class PortFilterAdapter(BaseAdapter):
+    """Checks the port in the transport, so that the check also applies to redirects."""
+
+    def __init__(self, adapter: BaseAdapter) -> None:
+        self.adapter = adapter
+
+    def send(
+        self, request: requests.PreparedRequest, *arguments: Any, **options: Any
+    ) -> requests.Response:
+        url = urllib3.util.parse_url(request.url or "")
+        if url.port not in ALLOWED_PORTS:
+            raise PrivateAddressError(f"port {url.port} of host {url.host} is not 80 or 443")
+        return self.adapter.send(request, *arguments, **options)
+
+    def close(self) -> None:
+        self.adapter.close()
 
 
 class PublicHttpClient:
@@ -48,6 +69,8 @@ class PublicHttpClient:
             default_timeout=None,
         )
         session: requests.Session = Manager(config).get_session()
+        for prefix in ("http://", "https://"):
+            session.mount(prefix, PortFilterAdapter(session.get_adapter(prefix)))
         return session
 
     def send_request(
@@ -61,12 +84,13 @@ class PublicHttpClient:
                 session.hooks["response"].append(discard_redirect_body)
                 timeout = (CONNECT_TIMEOUT_SECONDS, READ_TIMEOUT_SECONDS)
                 with session.request(method, url, stream=True, timeout=timeout, **options) as reply:
-                    body = read_body(reply, max_bytes)
+                    body = b"" if reply.is_redirect else read_body(reply, max_bytes)
                     return BoundedResponse(reply.url, reply.status_code, reply.headers, body)
         except InvalidIPAddress:
             host = urlsplit(url).hostname
             raise PrivateAddressError(f"host {host} leads to a private address") from None
-        except (requests.RequestException, urllib3.exceptions.HTTPError) as error:
+        # requests raises ValueError for a malformed Location header.
+        except (requests.RequestException, urllib3.exceptions.HTTPError, ValueError) as error:
             raise convert_transport_error(error, method, url) from None
 
 
