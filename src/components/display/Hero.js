@@ -12,7 +12,7 @@ export function Hero({ icon, title, subtitle, isLarge = false, style }) {
   const markSize = isLarge ? 104 : 76;
 
   return (
-    <View style={[styles.hero, isShortWindow && styles.short, style]}>
+    <View style={[styles.hero, isLarge && styles.large, isShortWindow && styles.short, style]}>
       <BrandMark icon={icon} size={isShortWindow ? 56 : markSize} />
       <View style={styles.texts}>
         <Text role="heading" variant={isLarge ? 'display' : 'figure'} align="center">
@@ -28,6 +28,7 @@ export function Hero({ icon, title, subtitle, isLarge = false, style }) {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.xl, paddingBottom: spacing.lg },
-  short: { gap: spacing.sm, paddingBottom: 0 },
+  large: { paddingTop: 56 },
+  short: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: 0 },
   texts: { alignSelf: 'stretch', gap: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 
 import { colors } from '../../theme';
 
@@ -8,6 +8,8 @@ export function Spinner({ size = 22, color = 'accent', label, ...indicatorProps 
 
   return (
     <ActivityIndicator
+      accessible
+      role="progressbar"
       size={size}
       color={colors[color]}
       aria-label={label ?? t('loading')}

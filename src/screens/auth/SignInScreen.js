@@ -80,7 +80,7 @@ export function SignInScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingTop: 2 * spacing.xxl, paddingHorizontal: spacing.xl },
+  content: { paddingTop: spacing.xxl, paddingHorizontal: spacing.xl },
   forgotPassword: { alignSelf: 'flex-end' },
   actions: { gap: spacing.md },
 });
