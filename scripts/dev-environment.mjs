@@ -16,7 +16,7 @@ function findPythonBinDirectory() {
     encoding: 'utf8',
   });
   if (result.error) exitWithMessage('Poetry is not installed: run `pipx install poetry`.');
-  const binDirectory = path.join(result.stdout.trim(), 'bin');
+  const binDirectory = path.resolve('server', result.stdout.trim(), 'bin');
   if (!existsSync(path.join(binDirectory, 'gunicorn'))) {
     exitWithMessage("The server's packages are not installed: run `poetry -C server install`.");
   }
