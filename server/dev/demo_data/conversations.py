@@ -5,6 +5,8 @@ from typing import Any
 import yaml
 
 from dev.simulator.state import generate_numeric_id
+from shopbell.bot.actions import apply_handoff
+from shopbell.bot.draft import RequestHandoff
 from shopbell.channels.events import Customer
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
@@ -16,7 +18,7 @@ from shopbell.models.message import Message, MessageAuthor, MessageStatus
 from shopbell.models.message_details import EngineName, ReplySource, ReplyTrace, SourceType
 from shopbell.models.product import Product
 from shopbell.services.contacts import upsert_contact
-from shopbell.services.conversations import flag_conversation, lock_or_create_conversation
+from shopbell.services.conversations import lock_or_create_conversation
 from shopbell.services.messages import append_message
 from shopbell.services.records import select_owned
 from shopbell.services.takeover import start_takeover
@@ -36,8 +38,9 @@ def seed_conversations(business: Business, channels: dict[Provider, Channel]) ->
         conversation = lock_or_create_conversation(contact, external_thread_id="")
         seed_messages(conversation, script, sources)
         conversation.unread = script.get("unread", False)
-        if "attention_reason" in script:
-            flag_conversation(conversation, AttentionReason(script["attention_reason"]))
+        if question := script.get("unanswered_question"):
+            handoff = RequestHandoff(AttentionReason.UNSURE, question)
+            apply_handoff(conversation, handoff, contact.language)
         if script.get("taken_over"):
             start_takeover(conversation)
 

@@ -13,7 +13,7 @@
   customer: { display_name: Daniel Okafor, handle: dan.okafor }
   minutes_ago: 14
   unread: true
-  attention_reason: unsure
+  unanswered_question: Is it safe for a sesame allergy?
   messages:
     - [customer, 'How much is the sourdough?']
     - [bot, "Hi Daniel! I'm the assistant at Lemon Tree Bakery. A sourdough loaf is $9.00.", Sourdough loaf]
@@ -74,3 +74,10 @@
   messages:
     - [customer, 'Can I pay by card?']
     - [bot, 'Hi! You can pay by bank transfer, or by card or cash in the shop.', Payment methods]
+- provider: messenger
+  customer: { display_name: Hannah Lindqvist }
+  minutes_ago: 260
+  unanswered_question: Do you make wedding cakes?
+  messages:
+    - [customer, 'Do you make wedding cakes?']
+    - [bot, "Hi Hannah! I'm not sure about that, so I've asked the team to answer you here."]

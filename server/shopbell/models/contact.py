@@ -14,6 +14,7 @@ class Contact(BusinessRecord):
     __table_args__ = (
         UniqueConstraint("channel_id", "external_user_id"),
         Index(None, "business_id"),
+        Index(None, "channel_id", "phone"),
     )
 
     channel_id: Mapped[UUID] = mapped_column(ForeignKey("channels.id", ondelete="CASCADE"))

@@ -15,7 +15,8 @@ class WebhookEvent(Record):
 
     provider: Mapped[Provider]
     body: Mapped[bytes]
-    attempt_count: Mapped[int] = mapped_column(default=0)
+    # How many times its task was enqueued.
+    attempt_count: Mapped[int] = mapped_column(default=1)
     # When recovery requeues the event. None once it is processed or out of attempts.
     retry_at: Mapped[datetime | None]
     processed_at: Mapped[datetime | None]

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from dataclasses import replace
 from typing import Any
 
 from sqlalchemy import select
@@ -30,6 +31,7 @@ def find_contact(channel: Channel, customer: Customer) -> Contact | None:
 
 def upsert_contact(channel: Channel, customer: Customer) -> Contact:
     """Create or update the contact and lock its row. Lock a contact before its conversations."""
+    customer = resolve_phone_only_customer(channel, customer)
     if customer.previous_user_ids and (contact := find_contact(channel, customer)):
         contact.external_user_id = customer.external_user_id
     profile = {
@@ -48,6 +50,20 @@ def upsert_contact(channel: Channel, customer: Customer) -> Contact:
         .returning(Contact)
         .execution_options(populate_existing=True)
     ).one()
+
+
+def resolve_phone_only_customer(channel: Channel, customer: Customer) -> Customer:
+    """Some events identify a customer by phone number alone, though the contact has another id."""
+    if customer.phone != f"+{customer.external_user_id}":
+        return customer
+    known_user_id = db.session.scalar(
+        select(Contact.external_user_id)
+        .filter_by(channel_id=channel.id, phone=customer.phone)
+        .order_by(Contact.last_seen.desc())
+    )
+    if known_user_id is None:
+        return customer
+    return replace(customer, external_user_id=known_user_id, previous_user_ids=())
 
 
 def update_contact(contact: Contact, changes: dict[str, Any]) -> None:

@@ -23,7 +23,6 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.events import enqueue_task
 from shopbell.integrations.container import get_adapter
-from shopbell.models.channel import Channel
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import FailureReason, Message, MessageStatus
 from shopbell.models.message_details import ContextKind
@@ -43,7 +42,7 @@ IN_FLIGHT_TIMEOUT = timedelta(seconds=90)
 
 @dataclass(frozen=True)
 class Delivery:
-    channel: Channel
+    conversation: Conversation
     message: Message
     outbound_message: OutboundMessage
 
@@ -74,7 +73,7 @@ def claim_delivery(conversation_id: UUID) -> Delivery | None:
         message.delivery_started_at = now
         message.delivery_due_at = now + IN_FLIGHT_TIMEOUT
         outbound_message = build_outbound_message(conversation, message, uses_template)
-        return Delivery(conversation.channel, message, outbound_message)
+        return Delivery(conversation, message, outbound_message)
     return None
 
 
@@ -82,7 +81,8 @@ def send_delivery(delivery: Delivery, account: ChannelAccount) -> str:
     outbound_message = delivery.outbound_message
     if delivery.message.media_file is not None:
         outbound_message = attach_outbound_media(outbound_message, delivery.message.media_file)
-    return get_adapter(delivery.channel.provider).send_message(account, outbound_message)
+    adapter = get_adapter(delivery.conversation.channel.provider)
+    return adapter.send_message(account, outbound_message)
 
 
 def record_success(message: Message, external_id: str) -> None:

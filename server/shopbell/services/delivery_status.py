@@ -57,12 +57,12 @@ def apply_delivery_update(channel: Channel, event: DeliveryUpdated) -> None:
         message = db.session.scalar(statement)
     if message is None or message.author is MessageAuthor.CUSTOMER:
         return
-    conversation = lock_message_conversation(message)
-    mark_sent(conversation, message, event.external_id)
+    if message.external_id is None:
+        mark_sent(lock_message_conversation(message), message, event.external_id)
     if event.state is not DeliveryState.FAILED:
-        record_receipt(message, event.state, event.occurred_at)
+        record_delivery_state(message, event.state, event.occurred_at)
     elif message.delivered_at is None:
-        mark_failed(conversation, message, event.failure_reason)
+        mark_failed(lock_message_conversation(message), message, event.failure_reason)
 
 
 def apply_delivery_watermark(channel: Channel, event: DeliveryWatermark) -> None:
@@ -78,10 +78,10 @@ def apply_delivery_watermark(channel: Channel, event: DeliveryWatermark) -> None
         Message.sent_at <= event.watermark,
     )
     for message in db.session.scalars(statement):
-        record_receipt(message, event.state, event.watermark)
+        record_delivery_state(message, event.state, event.watermark)
 
 
-def record_receipt(message: Message, state: DeliveryState, occurred_at: datetime) -> None:
+def record_delivery_state(message: Message, state: DeliveryState, occurred_at: datetime) -> None:
     """Only ever advance, because statuses repeat and arrive out of order."""
     if state is DeliveryState.READ and message.read_at is None:
         message.read_at = occurred_at

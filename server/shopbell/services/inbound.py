@@ -1,6 +1,6 @@
 """Storage of a customer's message, and the decision whether the bot answers it."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from shopbell.channels.events import MessageEvent, MessageReceived
@@ -40,9 +40,11 @@ def receive_message(
     if existing_message := find_by_external_id(channel, event.external_id):
         return existing_message
     message = Message(author=MessageAuthor.CUSTOMER, client_id=client_id, media_file=media_file)
-    store_event_message(conversation, message, event)
-    if not event.is_history:
-        record_customer_activity(conversation, message)
+    if event.is_history:
+        store_event_message(conversation, message, event)
+    else:
+        record_customer_activity(conversation, get_sent_time(event))
+        store_event_message(conversation, message, event)
         publish_visitor_message(conversation, message)
         decide_reply(conversation, event)
     publish_conversation(conversation)
@@ -52,7 +54,8 @@ def receive_message(
 def lock_event_conversation(channel: Channel, event: MessageEvent) -> Conversation:
     contact = upsert_contact(channel, event.customer)
     conversation = lock_or_create_conversation(contact, event.external_thread_id)
-    conversation.listing = event.listing or conversation.listing
+    if event.listing is not None:
+        conversation.listing = event.listing
     return conversation
 
 
@@ -62,7 +65,7 @@ def store_event_message(conversation: Conversation, message: Message, event: Mes
     message.text = event.text
     message.context = resolve_context(conversation, event)
     message.external_id = event.external_id
-    message.sent_at = min(event.sent_at, get_current_time())
+    message.sent_at = get_sent_time(event)
     message.status = MessageStatus.SENT
     message.media_source = event.media_source
     if event.media_source is not None or message.media_file is not None:
@@ -72,12 +75,17 @@ def store_event_message(conversation: Conversation, message: Message, event: Mes
         request_extraction(message, uses_model=is_answerable(event))
 
 
-def record_customer_activity(conversation: Conversation, message: Message) -> None:
+def get_sent_time(event: MessageEvent) -> datetime:
+    """A provider's clock can be ahead of ours."""
+    return min(event.sent_at, get_current_time())
+
+
+def record_customer_activity(conversation: Conversation, sent_at: datetime) -> None:
     conversation.unread = True
     conversation.consecutive_sent_count = 0
-    if conversation.last_inbound_at is None or message.sent_at > conversation.last_inbound_at:
-        conversation.last_inbound_at = message.sent_at
-        conversation.contact.last_seen = message.sent_at
+    if conversation.last_inbound_at is None or sent_at > conversation.last_inbound_at:
+        conversation.last_inbound_at = sent_at
+        conversation.contact.last_seen = sent_at
 
 
 def decide_reply(conversation: Conversation, event: MessageReceived) -> None:

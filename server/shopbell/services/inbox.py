@@ -32,7 +32,7 @@ NEEDS_ATTENTION = Conversation.attention_reason.is_not(None)
 
 def list_conversations(business: Business, query: ConversationQuery) -> RowPage[Conversation]:
     statement = select_owned(Conversation, business).options(
-        joinedload(Conversation.last_message).lazyload(Message.media_file)
+        joinedload(Conversation.last_message).joinedload(Message.media_file)
     )
     if query.channel_kind is not None:
         channel_ids = select(Channel.id).filter_by(business_id=business.id, kind=query.channel_kind)

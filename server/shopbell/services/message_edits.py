@@ -17,6 +17,7 @@ from shopbell.services.messages import (
     publish_message_change,
 )
 from shopbell.services.reply_scheduling import schedule_reply
+from shopbell.services.unanswered_questions import delete_message_question
 
 
 class MessageNotStoredError(Exception):
@@ -33,15 +34,26 @@ def apply_edit(channel: Channel, event: MessageEdited) -> None:
 
 
 def apply_deletion(channel: Channel, event: MessageDeleted) -> None:
-    message = get_referenced_message(channel, event.external_id)
-    conversation = lock_message_conversation(message)
-    if message.deleted_at is None:
-        message.deleted_at = get_current_time()
-        message.text = message.transcript = None
-        message.context = message.media_source = message.media_status = None
-        delete_message_media(message)
-        remove_quotes(message)
-        publish_content_change(conversation, message)
+    first_message = get_referenced_message(channel, event.external_id)
+    conversation = lock_message_conversation(first_message)
+    # Adapters report each further file of an album as "<external_id>#<index>".
+    album_messages = select(Message).where(
+        Message.conversation_id == conversation.id,
+        Message.external_id.startswith(f"{event.external_id}#", autoescape=True),
+    )
+    for message in [first_message, *db.session.scalars(album_messages)]:
+        if message.deleted_at is None:
+            erase_content(message)
+            publish_content_change(conversation, message)
+
+
+def erase_content(message: Message) -> None:
+    message.deleted_at = get_current_time()
+    message.text = message.transcript = None
+    message.context = message.media_source = message.media_status = None
+    delete_message_media(message)
+    delete_message_question(message)
+    remove_quotes(message)
 
 
 def get_referenced_message(channel: Channel, external_id: str) -> Message:

@@ -22,10 +22,10 @@ def append_message(conversation: Conversation, message: Message) -> None:
     message.conversation_id = conversation.id
     message.channel_id = conversation.channel_id
     message.business_id = conversation.business_id
-    db.session.add(message)
-    db.session.flush()
     if message.sequence == 1 or message.sent_at > conversation.last_message_at:
         conversation.last_message_at = message.sent_at
+    db.session.add(message)
+    db.session.flush()
     set_committed_value(conversation, "last_message", message)
     emit_to_owner(message.business_id, "message.new", MessageResponse.model_validate(message))
 
@@ -40,6 +40,8 @@ def lock_message_conversation(message: Message) -> Conversation:
     if conversation is None:
         raise NotFoundError
     db.session.refresh(message)
+    if message.sequence == conversation.last_sequence:
+        set_committed_value(conversation, "last_message", message)
     return conversation
 
 

@@ -17,6 +17,7 @@ from shopbell.services.text_splitting import split_text
 
 def queue_message(conversation: Conversation, message: Message) -> None:
     """Store `message` as pending and request its delivery."""
+    message.sent_at = get_current_time()
     reset_delivery(message)
     append_message(conversation, message)
     enqueue_task("deliver_messages", conversation.id)

@@ -10,7 +10,7 @@ from shopbell.core.database import db
 from shopbell.core.events import enqueue_task
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message, MessageStatus
-from shopbell.models.webhook_event import WebhookEvent
+from shopbell.services.webhook_events import requeue_unprocessed_events
 
 # How long due work may wait for its own task.
 GRACE_PERIOD = timedelta(seconds=2)
@@ -19,10 +19,7 @@ BATCH_SIZE = 500
 
 def requeue_overdue_work() -> None:
     now = get_current_time()
-    requeue_rows(
-        "ingest_webhook_event",
-        select(WebhookEvent.id).where(WebhookEvent.retry_at <= now).order_by(WebhookEvent.retry_at),
-    )
+    requeue_unprocessed_events(BATCH_SIZE)
     requeue_rows(
         "generate_reply",
         select(Conversation.id)

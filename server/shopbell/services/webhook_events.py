@@ -3,7 +3,8 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import structlog
-from sqlalchemy import insert, update
+from sqlalchemy import insert, select
+from sqlalchemy.orm import defer
 
 from shopbell.channels.events import ChannelEvent
 from shopbell.channels.parsing import parse_entries
@@ -15,9 +16,9 @@ from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Provider
 from shopbell.models.webhook_event import WebhookEvent
 
-# Delays double from here, so the attempts span about twenty minutes.
+# Delays double from here, so the attempts span about two days.
 FIRST_RETRY_DELAY = timedelta(seconds=5)
-MAX_INGEST_ATTEMPTS = 8
+MAX_INGEST_ATTEMPTS = 16
 
 logger = structlog.get_logger()
 
@@ -32,23 +33,27 @@ def store_webhook_event(provider: Provider, body: bytes) -> None:
     enqueue_task("ingest_webhook_event", event_id)
 
 
-def start_ingest_attempt(event_id: UUID) -> WebhookEvent | None:
-    """Count an attempt and schedule the next. Return None if no attempt is needed or left."""
-    webhook_event = db.session.scalar(
-        update(WebhookEvent)
-        .where(WebhookEvent.id == event_id, WebhookEvent.retry_at.is_not(None))
-        .values(attempt_count=WebhookEvent.attempt_count + 1)
-        .returning(WebhookEvent)
+def find_unprocessed_event(event_id: UUID) -> WebhookEvent | None:
+    return db.session.scalar(select(WebhookEvent).filter_by(id=event_id, processed_at=None))
+
+
+def requeue_unprocessed_events(batch_size: int) -> None:
+    now = get_current_time()
+    webhook_events = db.session.scalars(
+        select(WebhookEvent)
+        .options(defer(WebhookEvent.body))
+        .where(WebhookEvent.retry_at <= now)
+        .order_by(WebhookEvent.retry_at)
+        .limit(batch_size)
+        .with_for_update(skip_locked=True)
     )
-    if webhook_event is None:
-        return None
-    if webhook_event.attempt_count < MAX_INGEST_ATTEMPTS:
-        delay = FIRST_RETRY_DELAY * 2**webhook_event.attempt_count
-        webhook_event.retry_at = get_current_time() + delay
-    else:
-        logger.warning("webhook_event_last_attempt", event_id=str(event_id))
-        webhook_event.retry_at = None
-    return webhook_event
+    for webhook_event in webhook_events:
+        enqueue_task("ingest_webhook_event", webhook_event.id)
+        webhook_event.retry_at = now + FIRST_RETRY_DELAY * 2**webhook_event.attempt_count
+        webhook_event.attempt_count += 1
+        if webhook_event.attempt_count == MAX_INGEST_ATTEMPTS:
+            logger.warning("webhook_event_last_attempt", event_id=str(webhook_event.id))
+            webhook_event.retry_at = None
 
 
 def parse_webhook_event(webhook_event: WebhookEvent) -> list[ChannelEvent]:

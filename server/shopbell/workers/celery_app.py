@@ -1,8 +1,10 @@
 """The Celery application. It registers every module of this package.
 
-A module adds periodic tasks by defining PERIODIC_TASKS, a mapping of task name to seconds.
+A module can define two mappings by task name: PERIODIC_TASKS gives an interval in seconds, and
+TASK_QUEUES a queue other than the default.
 """
 
+from collections import ChainMap
 from typing import Any
 
 from celery import Celery, Task
@@ -45,6 +47,9 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
             "max_retries": 0,
         },
         task_default_queue=REPLIES_QUEUE,
+        task_routes={
+            name: {"queue": queue} for name, queue in collect_mapping("TASK_QUEUES").items()
+        },
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         beat_schedule=build_schedule(),
@@ -58,6 +63,10 @@ def build_schedule() -> dict[str, dict[str, Any]]:
     return {
         # A run that is still queued when the next is due is dropped.
         name: {"task": name, "schedule": seconds, "options": {"expires": seconds}}
-        for module in import_submodules("shopbell.workers")
-        for name, seconds in getattr(module, "PERIODIC_TASKS", {}).items()
+        for name, seconds in collect_mapping("PERIODIC_TASKS").items()
     }
+
+
+def collect_mapping(attribute_name: str) -> dict[str, Any]:
+    modules = import_submodules("shopbell.workers")
+    return dict(ChainMap(*(getattr(module, attribute_name, {}) for module in modules)))

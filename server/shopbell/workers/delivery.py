@@ -16,11 +16,13 @@ def deliver_messages(conversation_id: UUID) -> None:
     while delivery := claim_delivery(conversation_id):
         db.session.commit()
         try:
-            external_id = send_delivery(delivery, prepare_account(delivery.channel))
+            external_id = send_delivery(delivery, prepare_account(delivery.conversation.channel))
         except ProviderError as error:
             logger.warning("send_failed", message_id=str(delivery.message.id), error=repr(error))
             record_failure(delivery.message, error)
         else:
             record_success(delivery.message, external_id)
         db.session.commit()
+        if delivery.message.sequence == delivery.conversation.last_sequence:
+            return
     db.session.commit()

@@ -35,8 +35,7 @@ class ChannelNotStoredError(Exception):
 
 @shared_task(name="ingest_webhook_event")
 def ingest_webhook_event(event_id: UUID) -> None:
-    webhook_event = webhook_events.start_ingest_attempt(event_id)
-    db.session.commit()
+    webhook_event = webhook_events.find_unprocessed_event(event_id)
     if webhook_event is None:
         return
     if ingest_events(webhook_event.provider, webhook_events.parse_webhook_event(webhook_event)):

@@ -79,8 +79,9 @@ def test_failing_webhook_event_has_bounded_attempts(chat, worker, monkeypatch):
     monkeypatch.setattr("shopbell.workers.ingestion.ingest_events", lambda *arguments: False)
     chat.send_message("Hello")
 
-    for _ in range(10):
+    for _ in range(20):
+        worker.clock.shift(timedelta(days=1))
         run_recovery(worker)
 
     [webhook_event] = list_rows(WebhookEvent)
-    assert (webhook_event.attempt_count, webhook_event.retry_at) == (8, None)
+    assert (webhook_event.attempt_count, webhook_event.retry_at) == (16, None)
