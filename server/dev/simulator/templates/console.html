@@ -7,12 +7,12 @@
     <h1>Shopbell</h1>
     <small>Provider simulator</small>
   </header>
-  <nav id="navigation" aria-label="Accounts and output"></nav>
   <form action="/shop" target="_blank">
     <h2>Website bubble</h2>
     <input name="widgetKey" aria-label="Widget key" placeholder="Widget key (default: demo)" />
     <button>Open the sample shop</button>
   </form>
+  <nav id="navigation" aria-label="Accounts and output"></nav>
   <details>
     <summary>New account</summary>
     <form id="account-form">
