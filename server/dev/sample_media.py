@@ -76,7 +76,7 @@ def create_video(
     with av.open(output, "w", format="mp4") as container:
         container.metadata.update(metadata or {})
         stream = container.add_stream("h264", VIDEO_FRAME_RATE, {"preset": "ultrafast"})
-        stream.width, stream.height = size
+        stream.codec_context.width, stream.codec_context.height = size
         if speech is not None:
             add_audio_stream(container, "aac", tone_speech.encode_text(speech))
         for index in range(2 * VIDEO_FRAME_RATE):

@@ -37,6 +37,7 @@ if TYPE_CHECKING:
     from shopbell.services.media.decoding import DecodedMedia
 
 PERIODIC_TASKS = {"requeue_extraction_jobs": 10}
+TASK_QUEUES = {"extract_message_media": MEDIA_QUEUE, "extract_asset_text": BACKGROUND_QUEUE}
 
 logger = structlog.get_logger()
 define_extraction_task = partial(
@@ -46,14 +47,14 @@ define_extraction_task = partial(
 )
 
 
-@define_extraction_task(name="extract_message_media", queue=MEDIA_QUEUE)
+@define_extraction_task(name="extract_message_media")
 def extract_message_media(job_id: UUID) -> None:
     if (job := jobs.claim_job(job_id)) and (message := job.message):
         record_result = partial(extraction.record_result, job_id, message.id)
         run_attempt(job, partial(extract_transcript, job, message), record_result)
 
 
-@define_extraction_task(name="extract_asset_text", queue=BACKGROUND_QUEUE)
+@define_extraction_task(name="extract_asset_text")
 def extract_asset_text(job_id: UUID) -> None:
     if (job := jobs.claim_job(job_id)) and (asset := job.asset):
         record_result = partial(record_asset_text, job_id, asset.id)

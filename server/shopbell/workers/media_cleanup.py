@@ -8,11 +8,12 @@ from shopbell.services.media import cleanup
 from shopbell.workers.celery_app import BACKGROUND_QUEUE
 
 PERIODIC_TASKS = {"purge_media_storage": 60, "delete_unreferenced_media": 3600}
+TASK_QUEUES = dict.fromkeys(PERIODIC_TASKS, BACKGROUND_QUEUE)
 
 logger = structlog.get_logger()
 
 
-@shared_task(name="purge_media_storage", queue=BACKGROUND_QUEUE, time_limit=600)
+@shared_task(name="purge_media_storage", time_limit=600)
 def purge_media_storage() -> None:
     """Delete the bytes of deleted files. An entry is kept until its directory is gone."""
     entries = cleanup.list_orphaned_entries()
@@ -30,7 +31,7 @@ def purge_media_storage() -> None:
     db.session.commit()
 
 
-@shared_task(name="delete_unreferenced_media", queue=BACKGROUND_QUEUE, time_limit=600)
+@shared_task(name="delete_unreferenced_media", time_limit=600)
 def delete_unreferenced_media() -> None:
     while file_ids := cleanup.list_unreferenced_file_ids():
         cleanup.release_files(file_ids)

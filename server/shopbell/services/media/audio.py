@@ -82,7 +82,7 @@ def encode_aac(audio: DecodedAudio) -> bytes:
         stream = container.add_stream(
             "aac", rate=audio.sample_rate, layout="mono", options={"aac_coder": "fast"}
         )
-        stream.bit_rate = audio.sample_rate * AAC_BITS_PER_SAMPLE
+        stream.codec_context.bit_rate = audio.sample_rate * AAC_BITS_PER_SAMPLE
         container.mux(stream.encode(frame) + stream.encode(None))
     return output.getvalue()
 

@@ -27,7 +27,7 @@ def convert_upload(upload: FileStorage, is_accepted: "FilePredicate") -> "Conver
     with conversion_semaphore:
         # The thread returns an expected error, since gevent would print one that it raised.
         result: ConvertedFile | UnreadableMediaError = gevent.get_hub().threadpool.apply(
-            wrap_errors(UnreadableMediaError, convert_file), (content, is_accepted)
+            wrap_errors((UnreadableMediaError,), convert_file), (content, is_accepted)
         )
     if isinstance(result, MediaLimitError):
         raise InvalidFieldError("file", "The resolution is too high. Choose a smaller version.")

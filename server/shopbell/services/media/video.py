@@ -58,7 +58,8 @@ def get_video_stream(container: InputContainer) -> av.VideoStream:
     stream = find_video_stream(container)
     if stream is None or stream.codec_context is None:
         raise UnreadableMediaError("container has no decodable video stream")
-    check_limit("frame pixel count", stream.width * stream.height, MAX_VIDEO_FRAME_PIXELS)
+    pixel_count = stream.codec_context.width * stream.codec_context.height
+    check_limit("frame pixel count", pixel_count, MAX_VIDEO_FRAME_PIXELS)
     return stream
 
 
