@@ -9,6 +9,7 @@ from typing import Any, Literal
 
 import regex
 import yaml
+from babel import localedata
 from babel.lists import format_list
 from babel.numbers import format_currency
 
@@ -78,7 +79,11 @@ class Localizer:
         return str(template.format_map(values))
 
     def format_money(self, amount: Decimal, currency: str) -> str:
-        return format_currency(amount, currency, locale=self.template_language)
+        """Prefer the conventions of the currency's country: MXN is "$250.00" in Spanish."""
+        regional_locale = f"{self.template_language}_{currency[:2]}"
+        is_known = regional_locale in localedata.locale_identifiers()
+        locale = regional_locale if is_known else self.template_language
+        return format_currency(amount, currency, locale=locale)
 
     def format_list(
         self, items: Sequence[str], style: Literal["standard", "or"] = "standard"

@@ -23,6 +23,7 @@ MAX_SUFFIX_LENGTH = 3
 MIN_TYPO_LENGTH = 5
 # In a shorter word, a replaced letter usually gives another word: "packing" and "parking".
 MIN_SUBSTITUTION_LENGTH = 8
+HOMOPHONE_LETTERS = str.maketrans("czvy", "ssbi")
 
 
 def normalize_text(text: str) -> str:
@@ -68,7 +69,7 @@ def is_misspelling(word: str, expected_word: str) -> bool:
         return False
     is_substitution = len(word) == len(expected_word) and sorted(word) != sorted(expected_word)
     if is_substitution and len(word) < MIN_SUBSTITUTION_LENGTH:
-        return False
+        return word.translate(HOMOPHONE_LETTERS) == expected_word.translate(HOMOPHONE_LETTERS)
     return OSA.distance(word, expected_word, score_cutoff=1) <= 1
 
 
@@ -79,7 +80,7 @@ def is_inflection(word: str, other_word: str) -> bool:
     return (
         stem_length >= MIN_STEM_LENGTH
         and max(suffix_lengths) <= MAX_SUFFIX_LENGTH
-        and 2 * sum(suffix_lengths) <= stem_length
+        and 2 * sum(suffix_lengths) <= stem_length + (stem_length > MIN_STEM_LENGTH)
     )
 
 

@@ -1,8 +1,8 @@
 """Replies to what a message carries besides its text: media, a cart, a location or a quote."""
 
-from shopbell.bot.built_in.dialogs.knowledge import find_named_products
 from shopbell.bot.built_in.dialogs.small_talk import build_small_talk
 from shopbell.bot.built_in.product_text import describe_products
+from shopbell.bot.built_in.quoting import find_named_products
 from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent, join_answers
 from shopbell.bot.context import HistoryMessage, truncate_middle
 from shopbell.models.message import MediaStatus, MessageType

@@ -4,9 +4,13 @@ from collections.abc import Iterable
 
 from shopbell.bot.built_in.labels import SENSITIVE_TOPICS
 from shopbell.bot.built_in.request import CustomerRequest
+from shopbell.bot.context import ReplyContext
 from shopbell.bot.language.detection import detect_language
 from shopbell.bot.language.lexicon import Lexicon
 from shopbell.services.words import contains_word_form, split_words
+
+# An owner's text is rarely in another language than the business's, however many brands it names.
+OWNER_LANGUAGE_WEIGHT = 6.0
 
 
 class TextCoverage:
@@ -47,6 +51,8 @@ class TextCoverage:
         return not self.missing_words and self.topics == self.request.topics
 
 
-def is_in_language(text: str, language: str) -> bool:
+def is_in_reply_language(text: str, context: ReplyContext) -> bool:
     """The engine cannot translate. A text too short to identify suits every language."""
-    return detect_language(text, prior=language) == language
+    is_owner_language = context.language == context.business.language
+    prior_weight = OWNER_LANGUAGE_WEIGHT if is_owner_language else 0
+    return detect_language(text, context.language, prior_weight) == context.language

@@ -21,17 +21,23 @@ def select_sentences(hit: KnowledgeHit, is_title_sufficient: bool) -> list[str]:
     """`is_title_sufficient` means that the question asks for nothing beyond the hit's title."""
     sentences = hit.document.sentences
     statements = [index for index, text in enumerate(sentences) if not has_question_mark(text)]
-    is_short = (
-        len(statements) <= MAX_SHORT_BODY_SENTENCE_COUNT
-        and sum(len(sentences[index]) for index in statements) <= MAX_SHORT_BODY_LENGTH
-    )
-    indexes = [] if is_short or is_title_sufficient else find_matching_indexes(hit)
+    indexes = [] if is_title_sufficient or is_short_entry(hit) else find_matching_indexes(hit)
     excerpt: list[str] = []
     for index in indexes or statements or range(len(sentences)):
         if excerpt and sum(map(len, excerpt)) + len(sentences[index]) > MAX_EXCERPT_LENGTH:
             break
         excerpt.append(sentences[index])
     return excerpt
+
+
+def is_short_entry(hit: KnowledgeHit) -> bool:
+    statements = [text for text in hit.document.sentences if not has_question_mark(text)]
+    return (
+        len(statements) <= MAX_SHORT_BODY_SENTENCE_COUNT
+        and sum(map(len, statements)) <= MAX_SHORT_BODY_LENGTH
+        # A question after a statement starts another subject.
+        and hit.document.sentences[-len(statements) :] == statements
+    )
 
 
 def find_matching_indexes(hit: KnowledgeHit) -> list[int]:

@@ -21,12 +21,14 @@ def describe_products(products: Sequence[ProductInfo], template: str, turn: Dial
     available = [product for product in products if product.is_available]
     sold_out = [product for product in products if not product.is_available]
     sold_out = [] if len(available) > MAX_LIST_LENGTH else sold_out[:MAX_ALTERNATIVE_COUNT]
-    lines = []
-    if len(available) == 1:
-        price = format_price(available[0], turn)
-        lines.append(turn.render_reply(template, product=available[0].name, price=price))
-    elif available:
-        lines.append(render_product_list(available, turn))
+    lines = (
+        [render_product_list(available, turn)]
+        if len(available) > 1
+        else [
+            turn.render_reply(template, product=product.name, price=format_price(product, turn))
+            for product in available
+        ]
+    )
     lines += [turn.render_reply("sold_out", product=product.name) for product in sold_out]
 
     described_products = available[:MAX_LIST_LENGTH] + sold_out

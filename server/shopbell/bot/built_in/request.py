@@ -74,6 +74,14 @@ def parse_request(request_text: RequestText, turn: DialogTurn) -> CustomerReques
         if word.isdecimal() and name_indexes.isdisjoint({index - 1, index})
     }
     known_indexes = intent_indexes | name_indexes | quantities.keys()
+    if not intents.isdisjoint({Intent.PRICE, Intent.QUANTITY}):
+        # In "price per person", the word for a person is the subject.
+        known_indexes -= (
+            collect_phrase_indexes(
+                match for match in intent_matches if match.label == Intent.PERSON
+            )
+            - name_indexes
+        )
     subject_indexes = [
         index
         for index, word in enumerate(words)
@@ -98,7 +106,7 @@ def parse_request(request_text: RequestText, turn: DialogTurn) -> CustomerReques
 def resolve_products(
     mentions: list[ProductMatch], words: list[str], intents: Set[str], turn: DialogTurn
 ) -> list[ProductInfo]:
-    """Read a partial name in a follow-up ("and the large one?") as a variant of the last product."""
+    """Read a partial name ("and the large one?") as a variant of the previous product."""
     products = [mention.product for mention in mentions]
     is_ambiguous = len(products) > 1 and all(mention.name_coverage < 1 for mention in mentions)
     asks_for_range = {Intent.QUESTION, Intent.STOCK} <= intents

@@ -1,12 +1,15 @@
 """Language identification from character statistics, known words and the contact's language."""
 
 import math
+from collections import Counter
+from collections.abc import Set
 from functools import lru_cache
 
 import regex
 from lingua import Language, LanguageDetector, LanguageDetectorBuilder
 
 from shopbell.bot.language.lexicon import load_lexicon
+from shopbell.core.text import sanitize_text
 from shopbell.services.localization import list_languages
 from shopbell.services.words import split_words
 
@@ -20,10 +23,14 @@ NEUTRAL_TEXT = regex.compile(
     r"|\b(?:o*k+|oka?e?[yi]|lol|wow|h?m+|(?:[hj][ae]){2,}h?|x+[sl]|pdf|wi-?fi|whatsapp)\b",
     regex.IGNORECASE,
 )
-# The three terms of a language's score, in natural-log units.
-MIN_CONFIDENCE = 0.01
+SPECIAL_CHARACTER = regex.compile(r"[[\p{Latin}¿¡]--[a-zªº]]", regex.V1)
+# The terms of a language's score, in natural-log units.
+MIN_CONFIDENCE = 0.001
 KNOWN_WORD_WEIGHT = 2.0
-PRIOR_WEIGHT = 1.0
+FOREIGN_CHARACTER_WEIGHT = 3.0
+PRIOR_WEIGHT = 1.9
+# Trigram statistics of fewer unaccented letters count proportionally less.
+RELIABLE_LETTER_COUNT = 15
 
 
 @lru_cache(maxsize=16)
@@ -33,22 +40,56 @@ def build_detector(codes: frozenset[str]) -> LanguageDetector:
     return LanguageDetectorBuilder.from_languages(*languages).with_low_accuracy_mode().build()
 
 
-def detect_language(text: str, prior: str) -> str:
-    """Return the ISO 639-1 code of `text`, or `prior` if `text` is too short to identify."""
-    sample = NEUTRAL_TEXT.sub(" ", text[:MAX_SAMPLE_LENGTH])
+def detect_language(
+    text: str,
+    prior: str,
+    prior_weight: float = PRIOR_WEIGHT,
+    prior_words: Set[str] = frozenset(),
+) -> str:
+    """Return the ISO 639-1 code of `text`, or `prior` if `text` is too short to identify.
+
+    `prior_words` are words of the `prior` language that its lexicon may lack.
+    """
+    sample = NEUTRAL_TEXT.sub(" ", sanitize_text(text[:MAX_SAMPLE_LENGTH]))
     words = set(split_words(sample))
+    letters = "".join(filter(str.isalpha, sample))
+    known_word_counts = Counter(
+        {code: sum(map(load_lexicon(code).contains_word, words)) for code in list_languages()}
+    )
+    known_word_counts[prior] += sum(
+        not load_lexicon(prior).contains_word(word) for word in words & prior_words
+    )
+    is_unknown_word = len(words) == 1 and letters.isascii() and not known_word_counts.total()
+    is_single_letter = len(letters) == 1 and letters.isascii()
+    if is_unknown_word or is_single_letter or known_word_counts[prior] == len(words):
+        return prior
+
+    confidences = compute_confidences(sample, prior)
+    reliability = min(len(letters) / RELIABLE_LETTER_COUNT, 1) if letters.isascii() else 1
+
+    special_characters = set(SPECIAL_CHARACTER.findall(sample.lower()))
+
+    def score_language(code: str) -> float:
+        return (
+            reliability * math.log(max(confidences[code], MIN_CONFIDENCE))
+            + KNOWN_WORD_WEIGHT * known_word_counts[code]
+            - FOREIGN_CHARACTER_WEIGHT * count_foreign_characters(special_characters, code)
+            + prior_weight * (code == prior)
+        )
+
+    candidates = [code for code in confidences if confidences[code] or known_word_counts[code]]
+    return max([prior, *candidates], key=score_language)
+
+
+def count_foreign_characters(characters: set[str], language: str) -> int:
+    if language not in list_languages():
+        return 0
+    return len(characters.difference(load_lexicon(language).special_characters))
+
+
+def compute_confidences(sample: str, prior: str) -> dict[str, float]:
     detector = build_detector(frozenset({*list_languages(), *EXTRA_LANGUAGES, prior}))
-    confidences = {prior: 0.0} | {
+    return {prior: 0.0} | {
         result.language.iso_code_639_1.name.lower(): result.value
         for result in detector.compute_language_confidence_values(sample)
     }
-
-    def score_language(code: str) -> float:
-        known_word_count = sum(map(load_lexicon(code).contains_word, words))
-        return (
-            math.log(max(confidences[code], MIN_CONFIDENCE))
-            + KNOWN_WORD_WEIGHT * known_word_count
-            + PRIOR_WEIGHT * (code == prior)
-        )
-
-    return max(confidences, key=score_language)

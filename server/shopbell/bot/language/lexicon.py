@@ -67,13 +67,17 @@ class PhraseMatcher:
 
 class Lexicon:
     def __init__(self, language: str) -> None:
+        self.language = language
         paths = sorted((LOCALES_DIRECTORY / language).glob("*.yaml"))
         files = [load_topic(language, path.stem) for path in paths]
         self.intents = PhraseMatcher(file.get("intents", {}) for file in files)
         self.topics = PhraseMatcher(file.get("topics", {}) for file in files)
         self.conjunctions = load_word_list(language, "conjunctions")
         self.stop_words = load_stop_words(language)
-        self.known_words = self.stop_words | self.intents.words | self.topics.words
+        self.special_characters = load_topic(language, "vocabulary").get("special_characters", "")
+        self.known_words = self.stop_words.union(
+            self.intents.words, self.topics.words, load_word_list(language, "common_words")
+        )
         self.spellings = sorted(word.removesuffix(WILDCARD) for word in self.known_words)
 
     def contains_word(self, word: str) -> bool:

@@ -1,5 +1,4 @@
 from dataclasses import dataclass
-from fnmatch import fnmatch
 from uuid import UUID
 
 from sqlalchemy import select
@@ -35,8 +34,5 @@ def load_sendable_assets(business_id: UUID, capabilities: ChannelCapabilities) -
     return [
         AssetInfo(*row)
         for row in fetch_rows(statement)
-        if any(
-            fnmatch(row.mime, pattern) and row.size_bytes <= max_bytes
-            for pattern, max_bytes in capabilities.media_limits.items()
-        )
+        if row.size_bytes <= capabilities.get_media_limit(row.mime)
     ]

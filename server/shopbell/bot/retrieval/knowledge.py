@@ -1,7 +1,8 @@
 """Ranking of a business's documents for a question."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import chain
 from uuid import UUID
 
 import numpy as np
@@ -14,7 +15,7 @@ from shopbell.bot.retrieval.documents import (
     load_item_documents,
 )
 from shopbell.bot.retrieval.index_cache import IndexCache
-from shopbell.bot.retrieval.terms import Terms, extract_terms
+from shopbell.bot.retrieval.terms import TOPIC_PREFIX, Terms, extract_terms
 from shopbell.bot.retrieval.vector_index import Scores, VectorIndex
 from shopbell.models.asset import Asset
 from shopbell.models.channel import ChannelKind
@@ -22,8 +23,9 @@ from shopbell.models.knowledge_item import KnowledgeItem
 from shopbell.models.message_details import ReplySource
 from shopbell.services.words import split_words
 
-MAX_HIT_COUNT = 8
-RELEVANCE_THRESHOLD = 0.3
+MAX_HIT_COUNT = 10
+RELEVANCE_THRESHOLD = 0.27
+AMBIGUITY_WEIGHT = 0.3
 # A relevant hit with this share of the best score answers the same question, so priority decides.
 EQUIVALENT_SCORE_RATIO = 0.6
 MAX_CACHED_CHARACTERS = 15_000_000
@@ -33,6 +35,8 @@ MAX_CACHED_CHARACTERS = 15_000_000
 class KnowledgeHit:
     document: Document
     score: float
+    # `score` less a share of the search's second-best score, so that ambiguity lowers it.
+    confidence: float
     title_score: float
     sentence_scores: Scores
 
@@ -46,7 +50,7 @@ class KnowledgeHit:
 
     @property
     def is_relevant(self) -> bool:
-        return self.score >= RELEVANCE_THRESHOLD
+        return self.confidence >= RELEVANCE_THRESHOLD
 
     def rank_sentences(self) -> list[int]:
         return list(np.argsort(-self.sentence_scores, kind="stable").tolist())
@@ -64,13 +68,24 @@ class KnowledgeHit:
         return "".join(sentences[index] for index in sorted(indexes)).strip()[:max_length]
 
 
-def iterate_passages(documents: Sequence[Document]) -> Iterator[Terms]:
-    """Yield the terms of each document's title, then of each of its sentences."""
-    for document in documents:
-        passages = [split_words(text) for text in (document.source.title, *document.sentences)]
-        lexicon = select_lexicon(word for words in passages for word in words)
-        for words in passages:
-            yield extract_terms(words, lexicon)
+def build_query(text: str, language: str, vectors: VectorIndex) -> Terms:
+    """A stop word or a synonym that no document uses is no sign of an uncovered question."""
+    lexicon = load_lexicon(language)
+    words = [
+        word if vectors.contains_term(word) else lexicon.correct_spelling(word)
+        for word in split_words(text)
+    ]
+    optional_words = lexicon.stop_words | {
+        words[index]
+        for match in lexicon.topics.find_matches(words)
+        if vectors.contains_term(TOPIC_PREFIX + match.label)
+        for index in match.indexes
+    }
+    return {
+        term: weight
+        for term, weight in extract_terms(words, lexicon).items()
+        if term not in optional_words or vectors.contains_term(term)
+    }
 
 
 class KnowledgeIndex:
@@ -79,27 +94,38 @@ class KnowledgeIndex:
         self.size = sum(len(sentence) for document in documents for sentence in document.sentences)
         self.channel_kinds = np.array([document.channel_kind or "" for document in documents])
         counts = [1 + len(document.sentences) for document in documents]
-        self.vectors = VectorIndex(iterate_passages(documents), counts) if documents else None
+        self.words_by_language: dict[str, set[str]] = {}
+        passages = chain.from_iterable(map(self.index_document, documents))
+        self.vectors = VectorIndex(passages, counts) if documents else None
+
+    def index_document(self, document: Document) -> list[Terms]:
+        """Record the document's words. Return the terms of its title and of each sentence."""
+        passages = [split_words(text) for text in (document.source.title, *document.sentences)]
+        unique_words = set(chain.from_iterable(passages))
+        lexicon = select_lexicon(unique_words)
+        self.words_by_language.setdefault(lexicon.language, set()).update(unique_words)
+        return [extract_terms(words, lexicon) for words in passages]
 
     def find_hits(self, query: str, language: str, channel_kind: ChannelKind) -> list[KnowledgeHit]:
         if self.vectors is None:
             return []
-        lexicon = load_lexicon(language)
-        words = lexicon.correct_words(split_words(query))
-        similarities = self.vectors.compute_similarities(extract_terms(words, lexicon))
+        similarities = self.vectors.compute_similarities(build_query(query, language, self.vectors))
         offsets = self.vectors.offsets
         best_passage_scores = np.maximum.reduceat(similarities.passages, offsets[:-1])
         scores = (similarities.documents + best_passage_scores) / 2
 
         in_scope = np.flatnonzero(np.isin(self.channel_kinds, ["", channel_kind.value]))
+        best_indexes = in_scope[np.argsort(-scores[in_scope], kind="stable")[:MAX_HIT_COUNT]]
+        second_score = scores[best_indexes[1]] if len(best_indexes) > 1 else 0
         return [
             KnowledgeHit(
                 document=self.documents[index],
                 score=float(scores[index]),
+                confidence=float(scores[index] - AMBIGUITY_WEIGHT * second_score),
                 title_score=float(similarities.passages[offsets[index]]),
                 sentence_scores=similarities.passages[offsets[index] + 1 : offsets[index + 1]],
             )
-            for index in in_scope[np.argsort(-scores[in_scope], kind="stable")[:MAX_HIT_COUNT]]
+            for index in best_indexes
         ]
 
 

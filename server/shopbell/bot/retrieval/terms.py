@@ -6,9 +6,9 @@ from itertools import pairwise
 from shopbell.bot.language.lexicon import Lexicon
 from shopbell.services.words import is_unspaced
 
-STOP_WORD_WEIGHT = 0.3
+STOP_WORD_WEIGHT = 0.7
 TOPIC_PREFIX = "#"
-TOPIC_WEIGHT = 1.0
+TOPIC_WEIGHT = 0.8
 NGRAM_LENGTHS = (3, 4)
 
 Terms = dict[str, float]

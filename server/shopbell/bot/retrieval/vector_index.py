@@ -69,6 +69,9 @@ class VectorIndex:
         norms = np.sqrt(np.concatenate(squares)).clip(min=1e-6)
         return row_terms.multiply(1 / norms[:, np.newaxis]).tocsr()
 
+    def contains_term(self, term: str) -> bool:
+        return all(feature in self.feature_columns for feature in extract_features(term))
+
     def compute_similarities(self, query: Terms) -> Similarities:
         features: Terms = {}
         for term, term_weight in query.items():

@@ -8,6 +8,15 @@ stop_words: >-
   mitbringen möchte möglich morgen muss nach nicht nichts noch nur ob ohne sagen schon sehr seid
   sein sich sie sind so soll über um uns unser unsere viel vom von vor wann war warum was welche
   welchen welcher wenn wer werden wie will wir wird wissen wo würde zu zum zur zwei
+special_characters: äöüß
+common_words: >-
+  abend also andere arbeit bald besser bisschen bleiben brauche damit dort durch einfach einmal erst
+  essen finde frau freund früh ganz geben gehen geld gerade gestern gib glaube gleich groß gute
+  hatte haus hause heißt jahr jahre jeden kaum keinen klein komm komme kommen kommt lange lass leben
+  leid leider leute lieber mag mann meiner minuten monat müssen nacht name natürlich neu neue nie
+  niemand nun oft schön schnell sehen sein seine seit selbst spät später stunde tag tage tun tut uhr
+  unter viele vielleicht wäre weil weiß weiter wenig wieder wirklich woche wollen zeit zurück montag
+  dienstag mittwoch donnerstag freitag samstag sonntag
 intents:
   greeting: >-
     hallo, hi, hey, moin, servus, guten tag, guten morgen, guten abend, grüß gott, wie geht es,
@@ -21,7 +30,7 @@ intents:
   affirmation: ja, natürlich, genau
   negation: nicht, nie, kein
   condition: was wenn, was passiert wenn, falls
-  question: was, wann, wo, welche*, wie, warum, kann ich, kann man, darf ich
+  question: wie viel uhr, was, wann, wo, welche*, wie, warum, kann ich, kann man, darf ich
   identity: >-
     bot, roboter, chatbot, ki, wer bist du, bist du ein mensch, sind sie ein mensch, bist du echt,
     spreche ich, schreibe ich
@@ -50,8 +59,7 @@ topics:
   price: *price
   currency: euro, franken
   hours: >-
-    öffnungszeit*, geöffnet, offen, öffne*, schließ*, geschlossen, wie viel uhr, wann habt ihr, wann
-    macht ihr
+    öffnungszeit*, geöffnet, offen, öffne*, schließ*, geschlossen, wann habt ihr, wann macht ihr
   address: >-
     adresse, standort, anfahrt, wo seid ihr, wo sind sie, wo finde ich, wo befinde*, finden uns
   delivery: liefer*, geliefert, versand*, versend*, verschick*

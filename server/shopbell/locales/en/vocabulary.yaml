@@ -14,6 +14,15 @@ stop_words: >-
   today tomorrow too u up ur us use very wanna want wanted was wasn we well were what whats when
   where which who why will with wondering would ya yet you your yours two three four five six ten
   dozen couple few
+special_characters: é
+common_words: >-
+  always another answer back bad best better big call change day days different done down early easy
+  enough even evening ever every everything feel find first free friend full happy home house keep
+  last late later leave less life little long look lot love mean minutes money month morning most
+  name never new next night nothing number off old other over people person place put ready said
+  same shop should since size small soon start stop store such sure thing things think through time
+  try under until wait way week weekend went while without work year years yesterday monday tuesday
+  wednesday thursday friday saturday sunday
 intents:
   greeting: >-
     hi, hii, hello, helo, hey, heya, hiya, howdy, greetings, good morning, good afternoon, good
@@ -37,8 +46,9 @@ intents:
   negation: not, don't, dont, didn't, didnt, wasn't, isn't, never
   condition: what if, what happens if, in case, if it, if my, if the
   question: >-
-    what, whats, when, where, which, why, how, who, do you, do u, do i, does, can i, can you, can u,
-    can we, could you, is there, is it, are there, are you, r u
+    what time, what, whats, when, where, which, why, how, who, do you, do u, do i, does, can i, can
+    you, can u, can we, could you, is there, is it, is the, is this, are the, any, are there, are
+    you, r u
   identity: >-
     bot, robot, chatbot, ai, automated, who are you, who is this, your name, are you real, are you
     human, are you a human, are you a person, are you a real person, is this a real person, is this
@@ -57,11 +67,11 @@ intents:
     item, wrong order, the wrong, is wrong, was wrong, charged twice, charged me twice, overcharged,
     not working, doesn't work, stopped working, made me sick, got sick, hate
   price: &price >-
-    price, prices, pricing, priced, cost, costs, how much, rates, charge, charges, fee, fees, what's
-    the price, what is the price, how much is it, how much does
+    price, prices, pricing, priced, cost, costs, how much, hw much, rates, charge, charges, fee,
+    fees, what's the price, what is the price, how much is it, how much does
   stock: >-
     in stock, stock, available, availability, do you have, do u have, you have, have you got, got
-    any, sell, do you sell, carry, sold out, left, are there any, is there any
+    any, anything for, sell, do you sell, carry, sold out, left, are there any, is there any
   quantity: how many, quantity, units
   buy: >-
     buy, order, place an order, purchase, i'll take, i'll have, i'd like, i'd love, i would like, i
@@ -79,7 +89,7 @@ topics:
   currency: dollar, dollars, euro, euros, pounds, rupees, rs
   hours: >-
     hours, open, opens, opening, close, closes, closed, closing, timing, timings, shut, opening
-    times, what time
+    times
   address: >-
     address, located, location, directions, where are you, where r u, where is the shop, where is
     your, where is the store, find you, find us, get there, get to you, whereabouts, based
@@ -94,7 +104,8 @@ topics:
   deposit: deposit, extra, surcharge
   parking: parking, park, my car, the car, garage
   contact: phone number, telephone, email, e-mail, contact, call you, call us, your number
-  booking: book, booking, bookings, appointment*, reservation*, reserve, walk in, walk ins
+  booking: book, booking, bookings, appointment*, reservation*, reserve
+  walk_in: walk in, walk ins, without an appointment, drop in
   cancellation: cancel*, reschedul*
   warranty: warranty, warranties, guarantee*
   pets: pet, pets, dog, dogs, puppy, cat, cats, animals

@@ -8,6 +8,16 @@ stop_words: >-
   puede pueden puedes puedo que qué quien quiero quisiera saber se sé ser sería si sin sobre solo
   somos son soy su sus te tenemos tengo ti tiene tienen tienes tipo todavía todo todos tres tu tus
   un una unas uno unos usted ustedes va vamos ver vez voy ya yo q x
+special_characters: áéíóúñü¿¡
+common_words: >-
+  agua alguien allí amigo antes año años ayer buen buena buenos casa cerca cómo conmigo contigo cosa
+  creo cuál dar debo déjame demasiado después día días dice dijo dime dinero entiendo entonces entre
+  esas esos espera estar estas feliz gente gran grande gusta gusto haber había habla hablo hacia
+  haciendo hago hecho hemos hijo hombre hora horas llama llamo lugar luego madre mal mejor menos mes
+  mientras mío mira mismo mujer nadie noche nombre nueva nuevo nunca padre parece pasa pequeño poco
+  podemos poder pronto pues quién quiere quieres sabe sabes semana señor siempre siento tal tampoco
+  tan tanto tarde tener tenía tiempo toda trabajo vas veces ven venir veo verdad vida viene lunes
+  martes miércoles jueves viernes sábado domingo
 intents:
   greeting: >-
     hola, ola, holi, buenas, buenos días, buen día, buenas tardes, buenas noches, qué tal, cómo
@@ -23,8 +33,8 @@ intents:
   negation: no, nunca
   condition: qué pasa si, en caso de, y si
   question: >-
-    qué, cuándo, dónde, cuál, cuáles, cómo, puedo, se puede, hacen, aceptan, cuánto tarda*, cuánto
-    tiempo, cuánto demora*, cuánto dura*
+    qué hora, qué, cuándo, dónde, cuál, cuáles, cómo, puedo, se puede, hacen, aceptan, cuánto
+    tarda*, cuánto tiempo, cuánto demora*, cuánto dura*
   identity: >-
     bot, robot, chatbot, ia, máquina, quién eres, eres humano, eres una persona, eres real, es una
     persona, con quién hablo, estoy hablando, cómo te llamas
@@ -58,8 +68,8 @@ topics:
   price: *price
   currency: pesos, euros, dólares, soles
   hours: >-
-    horario*, abren, abre, abrís, abrimos, abiert*, cierran, cierra, cerráis, cerramos, cerrad*, qué
-    hora, atienden
+    horario*, abren, abre, abrís, abrimos, abiert*, cierran, cierra, cerráis, cerramos, cerrad*,
+    atienden
   address: >-
     dirección, ubicación, ubicad*, dónde están, dónde estáis, dónde queda*, dónde se encuentra*,
     cómo llego, cómo llegar, estamos en

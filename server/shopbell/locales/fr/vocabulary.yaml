@@ -7,6 +7,15 @@ stop_words: >-
   possible pour pourquoi pourriez pouvez proposez puis qu quand que quel quelle quelles quels qui
   quoi rien s sa sais sans savoir se ses si sommes son sont stp suis sur svp t ta te toi ton
   toujours tous tout très trois trop tu un une va vais veut veux voir vos votre voudrais vous y
+special_characters: àâæçéèêëîïôœùû
+common_words: >-
+  aime aller allez ami an ans appelle après assez aucun autre avais avait avant beau beaucoup besoin
+  bientôt bon bonne cherche chose combien comprends crois depuis devez dit doit eau entre été eu
+  fais femme fois gens grand heure heures hier homme jour jours juste maintenant maison mal matin
+  même mieux moins mois monde nom nouveau nuit parce parle pardon pendant pense petit peu place
+  pourrais prendre près sait semaine sera seul seulement soir sous souhaite tard temps tes tôt toute
+  trouver vas venir vers veuillez vie viens voici voilà voulez vrai vraiment lundi mardi mercredi
+  jeudi vendredi samedi dimanche
 intents:
   greeting: bonjour, bonsoir, salut, coucou, bjr, ça va, comment allez-vous, aide, une question
   thanks: merci, merci beaucoup, remercie
@@ -18,8 +27,8 @@ intents:
   negation: pas, jamais
   condition: et si, en cas de
   question: >-
-    quand, quel, quelle, quels, quelles, comment, pourquoi, est-ce que, puis-je, peut-on,
-    faites-vous, combien de temps
+    quelle heure, quand, quel, quelle, quels, quelles, comment, pourquoi, est-ce que, puis-je,
+    peut-on, faites-vous, combien de temps
   identity: >-
     bot, robot, chatbot, ia, qui êtes-vous, êtes-vous humain, êtes un humain, es un humain, êtes une
     vraie personne, je parle à
@@ -46,8 +55,7 @@ intents:
 topics:
   price: *price
   currency: euro, euros, francs, dirhams
-  hours: >-
-    horaire*, ouvert*, ouvre*, ouvrons, ferme, fermez, fermés, fermons, fermeture, quelle heure
+  hours: horaire*, ouvert*, ouvre*, ouvrons, ferme, fermez, fermés, fermons, fermeture
   address: adresse, situé*, où êtes-vous, vous êtes où, où se trouve, vous trouver, nous trouver
   delivery: livraison*, livrez, livrer, livrons, expédi*, envoi, frais de port
   order_status: ma commande, mon colis, suivi

@@ -6,6 +6,14 @@ stop_words: >-
   lebih mana mas masih mau mbak mereka min minta mohon nggak nih nya oleh pada pak pakai pake perlu
   punya saat saja sama sampai sana sangat satu saya sebuah sedang sekarang semua seperti siapa sih
   sini sis sudah tahu tak tanya telah tentang tidak tiga tolong udah untuk ya yang yg
+common_words: >-
+  agak air antara atas bagus bahwa banget baru beberapa benar berada besar biasa bulan cari coba
+  cukup cuma dapat datang dekat depan dulu empat hal hanya hingga ingat jalan jam jika karena kecil
+  kemarin kembali kerja lain lalu lama lihat lima makan malam masalah melihat memang membuat
+  memiliki mengapa menit menjadi minggu mungkin nama nanti orang paling pergi pernah pukul rumah
+  salah sebelum sedikit sekali selalu selamat sendiri seorang sesuatu setelah setiap siang silakan
+  sore suka tadi tahun tanpa teman tempat terlalu tetapi uang waktu senin selasa rabu kamis jumat
+  sabtu
 intents:
   greeting: >-
     halo, hai, hallo, permisi, selamat pagi, selamat siang, selamat sore, selamat malam, pagi,

@@ -7,6 +7,16 @@ stop_words: >-
   posso potete potrei può puoi qual qualche qualcosa quale quali quando quella quello questa questo
   qui sapere sarà se sei senza si sia siamo siete so solo sono sta stato sto su sua sul suo te ti
   tra tre tu tua tuo tutti tutto un una uno va vedere vi voglio voi vorrei vostra vostri vostro vuoi
+special_characters: àèéìòù
+common_words: >-
+  acqua agli allora altro amico andare andiamo anni anno avevo bella bello bisogno buon buona buono
+  capisco casa cerco ciò credo dai davvero degli dello detto deve devi dispiace dopo donna ecco
+  faccio fai fatto felice fino forse fuori gente giorno giorni grande ieri insieme lavoro lì male
+  mattina meglio meno mese minuti molti nessuno nome notte nulla nuovo ore parla parlo penso però
+  piace piacere piccolo poco poi possiamo posto presto prima proprio quel quelli questi sai scusa
+  scusi sembra sempre sera settimana soldi sotto stai stasera stesso subito sulla tanto tardi tempo
+  troppo uomo vado vai venire vero vicino vieni vita volta vuole lunedì martedì mercoledì giovedì
+  venerdì sabato domenica
 intents:
   greeting: >-
     ciao, salve, buongiorno, buonasera, buon pomeriggio, come va, come stai, aiuto, una domanda
@@ -18,7 +28,8 @@ intents:
   negation: non, mai
   condition: e se, in caso di
   question: >-
-    cosa, quando, dove, quale, quali, come, posso, si può, fate, quanto tempo, quanto ci vuole
+    che ora, cosa, quando, dove, quale, quali, come, posso, si può, fate, quanto tempo, quanto ci
+    vuole
   identity: bot, robot, chatbot, chi sei, sei umano, sei una persona, sto parlando, come ti chiami
   person: >-
     umano, persona, persona vera, operatore, operatrice, responsabile, titolare, qualcuno, servizio
@@ -41,7 +52,7 @@ intents:
 topics:
   price: *price
   currency: euro
-  hours: orari, orario, apert*, aprite, apre, apriamo, chius*, chiud*, che ora
+  hours: orari, orario, apert*, aprite, apre, apriamo, chius*, chiud*
   address: indirizzo, dove siete, dove siamo, dove si trova, dove vi trov*, posizione, siamo in
   delivery: consegn*, spedi*, domicilio
   order_status: mio ordine, mio pacco, tracciamento

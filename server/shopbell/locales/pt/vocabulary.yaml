@@ -8,6 +8,15 @@ stop_words: >-
   quais qual quando que quem queria quero saber são se sei sem ser seu seus só sobre somos sou sua
   suas tá te tem têm temos tenho ter tipo todo todos três tu tudo um uma vai vamos vc vcs ver você
   vocês vou pfv
+special_characters: áàâãçéêíóôõú
+common_words: >-
+  acho água alguém ali amigo ano anos antes aquele assim bem boa bom casa cedo coisa comigo consigo
+  dar demais desculpa deve dia dias dinheiro disse disso diz embora entre essas esses estar falo
+  faço feito feliz fez fica ficar filho gente gosta gosto grande homem hora horas ir lugar mãe mal
+  manhã meio melhor menos mês mesmo minhas muita muitos mulher ninguém noite nome nova novo numa
+  nunca ontem pai parece pequeno perto pois pouco precisa quer sabe seja semana sempre senhor
+  senhora será sinto tão tarde tempo tens teu tinha toda trabalho tua vem verdade vez vezes vida vir
+  segunda terça quarta quinta sexta feira sábado domingo
 intents:
   greeting: >-
     olá, oi, oie, opa, bom dia, boa tarde, boa noite, tudo bem, tudo bom, e aí, ajuda, uma dúvida,
@@ -20,7 +29,7 @@ intents:
   affirmation: sim, claro, com certeza
   negation: não, nunca
   condition: e se, caso
-  question: o que, quando, onde, qual, quais, como, posso, fazem, aceitam, quanto tempo
+  question: que horas, o que, quando, onde, qual, quais, como, posso, fazem, aceitam, quanto tempo
   identity: >-
     bot, robô, chatbot, quem é você, você é humano, você é uma pessoa, é uma pessoa, estou falando,
     seu nome
@@ -49,8 +58,8 @@ topics:
   price: *price
   currency: reais, euros
   hours: >-
-    horário*, abre, abrem, abrimos, abert*, fecha, fecham, fechamos, fechad*, que horas,
-    funcionamento, funcionam
+    horário*, abre, abrem, abrimos, abert*, fecha, fecham, fechamos, fechad*, funcionamento,
+    funcionam
   address: >-
     endereço, morada, localiza*, onde fica*, onde vocês ficam, onde vocês estão, como chego,
     ficamos, estamos na

@@ -6,6 +6,14 @@ stop_words: >-
   o olan olarak olabilir oluyor olur olsun on ona onu onun öğrenebilir sadece sana sen seni senin
   siz size sizde sizin sonra şey şimdi şu tane üç var ya yapıyor yarın yok alabilir ediyor kabul
   geçiyor nin nın in un ye yi
+special_characters: âçğıöşü
+common_words: >-
+  adam akşam al ancak arkadaş aynı az başka bazı belki beş bile biliyorum bilmiyorum birlikte bizi
+  bizim böyle bunlar buraya bütün büyük çünkü demek doğru dört dün eğer en et ev eve fazla gece geç
+  gel geldi gerçekten gerek git göre gün güzel hafta hemen henüz hep herkes hiçbir ilk istiyor iş
+  iyi kendi kimse kişi küçük misiniz niye olacak olduğunu olmak onlar orada önce öyle para sabah
+  saat son su tam tek tekrar tüm uzun vardı yap yani yeni yer yıl yine zaman zaten pazartesi salı
+  çarşamba perşembe cuma cumartesi pazar
 intents:
   greeting: >-
     merhaba*, selam*, slm, mrb, günaydın, iyi günler, iyi akşamlar, nasılsın*, kolay gelsin, yardım*

@@ -27,6 +27,7 @@ REQUEST_HANDLERS: Sequence[RequestHandler] = (
     knowledge.answer_follow_up,
     price_list.answer_general_price_question,
     knowledge.answer_from_knowledge,
+    knowledge.answer_main_clause,
     products.answer_category_question,
     price_list.ask_for_product,
 )

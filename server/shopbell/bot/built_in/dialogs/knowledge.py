@@ -1,33 +1,88 @@
 """Answers quoted from the owner's entries, files and website."""
 
-import regex
-from price_parser import Price
+from collections.abc import Iterator
 
-from shopbell.bot.built_in.coverage import TextCoverage, is_in_language
-from shopbell.bot.built_in.excerpts import select_sentences
-from shopbell.bot.built_in.labels import CURRENCY_TOPIC, FEE_TOPICS, PRICE_TOPIC, Intent
-from shopbell.bot.built_in.mentions import find_mentions
-from shopbell.bot.built_in.product_text import describe_products
-from shopbell.bot.built_in.request import CustomerRequest
-from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent, join_answers
+from shopbell.bot.built_in.clauses import RequestText
+from shopbell.bot.built_in.coverage import TextCoverage
+from shopbell.bot.built_in.excerpts import is_short_entry
+from shopbell.bot.built_in.labels import Intent
+from shopbell.bot.built_in.quoting import quote_hit
+from shopbell.bot.built_in.request import CustomerRequest, parse_request
+from shopbell.bot.built_in.turn import Answer, DialogTurn
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
-from shopbell.bot.retrieval.products import ProductInfo
-from shopbell.services.words import split_words
 
-AMOUNT = regex.compile(r"\p{Sc}\s?\d[\d.,]*|\d[\d.,]*\s?(?:\p{Sc}|\p{Lu}{2,3}\b)|\d+[.,]\d\d\b")
-NUMBER = regex.compile(r"\d[\d.,]*")
 MAX_CANDIDATE_COUNT = 3
 MAX_CHECKED_LENGTH = 3000
-MIN_NAME_COVERAGE = 0.6
+MAX_MISSING_WORD_COUNT = 2
 
 
 def answer_from_knowledge(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
-    # Remarks around the main clause can add detail, or only dilute the query.
-    for query in dict.fromkeys(filter(None, [request.text, request.main_clause])):
-        for hit in turn.tools.search_knowledge(query)[:MAX_CANDIDATE_COUNT]:
-            if is_answer(hit, request, turn) and (answer := quote_hit(hit, request, turn)):
-                return answer
-    return None
+    answers = (quote_hit(hit, request, turn) for hit in find_answering_hits(request, turn))
+    return next(filter(None, answers), None)
+
+
+def answer_main_clause(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
+    """Retry without the remarks around the question, which dilute its similarity."""
+    if not request.main_clause:
+        return None
+    clause_request = parse_request(RequestText(request.main_clause), turn)
+    if not clause_request.topics or clause_request.subject_words == request.subject_words:
+        return None
+    return answer_from_knowledge(clause_request, turn)
+
+
+def find_answering_hits(request: CustomerRequest, turn: DialogTurn) -> Iterator[KnowledgeHit]:
+    """Yield the hits that can answer `request`, from the strongest evidence to the weakest."""
+    hits = turn.tools.search_knowledge(request.text)
+    candidates = hits[:MAX_CANDIDATE_COUNT]
+    topic_entries = [hit for hit in candidates if is_entry_on_topic(hit, request, turn)]
+    topic_entries.sort(key=lambda hit: hit.priority)
+    for hit in candidates:
+        if is_similar_answer(hit, request, turn):
+            yield from (
+                entry
+                for entry in topic_entries
+                if entry.priority < hit.priority and covers_as_much(entry, hit, request, turn)
+            )
+            yield hit
+    yield from topic_entries
+    if request.subject_words and request.is_question:
+        # A rare word has little weight in a long sentence, but may occur in only one document.
+        literal_hits = [
+            hit for hit in candidates if check_coverage(hit, request, turn).has_any_subject
+        ]
+        if len(literal_hits) == 1 and has_literal_answer(literal_hits[0], request, turn):
+            yield literal_hits[0]
+
+
+def is_similar_answer(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
+    """A hit that shares only a product's name or "how much" with the question is no answer."""
+    if not hit.is_relevant:
+        return False
+    coverage = check_coverage(hit, request, turn)
+    return coverage.has_sensitive_topics and (coverage.has_any_subject or not request.has_subject)
+
+
+def is_entry_on_topic(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
+    """An entry such as "Hours: 9-5" has too few words to resemble the questions that it answers."""
+    if not request.topics or not is_short_entry(hit):
+        return False
+    coverage = check_coverage(hit, request, turn)
+    has_topic_title = TextCoverage([hit.source.title], request, turn.lexicon).topics
+    max_missing_count = MAX_MISSING_WORD_COUNT if has_topic_title else 0
+    return coverage.topics == request.topics and len(coverage.missing_words) <= max_missing_count
+
+
+def has_literal_answer(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
+    texts = [hit.source.title, hit.document.sentences[hit.rank_sentences()[0]]]
+    return TextCoverage(texts, request, turn.lexicon).has_all_subjects
+
+
+def covers_as_much(
+    hit: KnowledgeHit, other_hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn
+) -> bool:
+    missing_words = check_coverage(hit, request, turn).missing_words
+    return set(missing_words) <= set(check_coverage(other_hit, request, turn).missing_words)
 
 
 def answer_follow_up(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
@@ -46,65 +101,14 @@ def answer_follow_up(request: CustomerRequest, turn: DialogTurn) -> Answer | Non
             and check_coverage(hit, request, turn).has_all_subjects
         ):
             answer = quote_hit(hit, request, turn)
-            return answer if answer and (not asks_for_price or AMOUNT.search(answer.text)) else None
+            return (
+                answer
+                if answer and (not asks_for_price or any(map(str.isdigit, answer.text)))
+                else None
+            )
     return None
 
 
 def check_coverage(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> TextCoverage:
     texts = [hit.source.title, hit.build_excerpt(MAX_CHECKED_LENGTH)]
     return TextCoverage(texts, request, turn.lexicon)
-
-
-def is_answer(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
-    """A hit that shares only a product's name or "how much" with the question is no answer."""
-    if not hit.is_relevant:
-        return False
-    coverage = check_coverage(hit, request, turn)
-    return coverage.has_sensitive_topics and (coverage.has_any_subject or not request.has_subject)
-
-
-def quote_hit(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> Answer | None:
-    is_title_sufficient = (
-        TextCoverage([hit.source.title], request, turn.lexicon).has_all_subjects
-        if request.has_subject
-        else hit.title_score >= hit.sentence_scores.max()
-    )
-    sentences = select_sentences(hit, is_title_sufficient)
-    if not is_in_language("".join(sentences), turn.context.language):
-        return None
-
-    # Product rows outrank any text: an old price is replaced, and a sold-out product is marked.
-    quoted_text = ""
-    corrected_products: list[ProductInfo] = []
-    for sentence in sentences:
-        products = find_named_products(sentence, turn)
-        if has_outdated_price(sentence, products, turn):
-            corrected_products += products
-        else:
-            quoted_text += sentence
-            corrected_products += [product for product in products if not product.is_available]
-    answers = [Answer(quoted_text.strip(), [hit.source])] if quoted_text.strip() else []
-    turn.state.referent = Referent(
-        product_ids=[product.id for product in request.products if request.has_full_names],
-        question=request.text,
-        source_id=hit.source.id,
-    )
-    if corrected_products:
-        answers.append(describe_products(list(dict.fromkeys(corrected_products)), "price", turn))
-    return join_answers(answers) if answers else None
-
-
-def find_named_products(sentence: str, turn: DialogTurn) -> list[ProductInfo]:
-    mentions = find_mentions(split_words(sentence), turn.tools.product_index, turn.lexicon)
-    return [mention.product for mention in mentions if mention.name_coverage >= MIN_NAME_COVERAGE]
-
-
-def has_outdated_price(sentence: str, products: list[ProductInfo], turn: DialogTurn) -> bool:
-    topics = turn.lexicon.find_topics(split_words(sentence))
-    if not products or topics & FEE_TOPICS:
-        return False
-    pattern = NUMBER if PRICE_TOPIC in topics or CURRENCY_TOPIC in topics else AMOUNT
-    amounts = {Price.fromstring(text).amount for text in pattern.findall(sentence)}
-    return bool(amounts) and not all(
-        product.is_available and product.price in amounts for product in products
-    )

@@ -1,7 +1,7 @@
 """Questions about the price, stock or description of particular products."""
 
-from shopbell.bot.built_in.coverage import TextCoverage, is_in_language
-from shopbell.bot.built_in.excerpts import MAX_EXCERPT_LENGTH
+from shopbell.bot.built_in.coverage import TextCoverage, is_in_reply_language
+from shopbell.bot.built_in.excerpts import MAX_EXCERPT_LENGTH, MAX_SHORT_BODY_LENGTH
 from shopbell.bot.built_in.labels import PRODUCT_INTENTS, SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.product_text import (
     MAX_ALTERNATIVE_COUNT,
@@ -59,10 +59,7 @@ def offer_products(
     is_price_only = asks_for_price and not request.has_intent(Intent.STOCK)
     answers = [describe_products(products, "price" if is_price_only else "in_stock", turn)]
     if request.has_intent(Intent.DETAILS):
-        description = quote_descriptions(products, request, turn)
-        if description is None and not request.has_intent(*OFFER_INTENTS) and len(products) == 1:
-            description = turn.forward_to_owner()
-        answers += [description] if description else []
+        answers.append(describe_details(products, request, turn))
     if len(products) > 1 and not request.has_full_names:
         return join_answers(answers)
 
@@ -75,6 +72,14 @@ def offer_products(
     if is_order and turn.context.capabilities.allows_orders:
         answers.append(turn.forward_to_owner())
     return join_answers(answers)
+
+
+def describe_details(
+    products: list[ProductInfo], request: CustomerRequest, turn: DialogTurn
+) -> Answer:
+    if len(products) > 1:
+        return quote_descriptions(products, request, turn) or Answer("")
+    return Answer(select_description_excerpt(products[0], request, turn))
 
 
 def is_count_relevant(product: ProductInfo, request: CustomerRequest) -> bool:
@@ -107,8 +112,7 @@ def quote_descriptions(
 ) -> Answer | None:
     lines, sources = [], []
     for product in products[:MAX_ALTERNATIVE_COUNT]:
-        excerpt = select_description_excerpt(product, request, turn)
-        if excerpt and is_in_language(excerpt, turn.context.language):
+        if excerpt := select_description_excerpt(product, request, turn):
             lines.append(f"{product.name}: {excerpt}")
             sources.append(product.source)
     return Answer("\n".join(lines), sources) if lines else None
@@ -117,12 +121,15 @@ def quote_descriptions(
 def select_description_excerpt(
     product: ProductInfo, request: CustomerRequest, turn: DialogTurn
 ) -> str:
-    description = product.description.strip()
-    if len(description) <= MAX_EXCERPT_LENGTH:
-        return description
-    relevant_text = "".join(
-        sentence
-        for sentence in split_prose(description)
-        if TextCoverage([sentence], request, turn.lexicon).has_any_subject
-    )
-    return split_text(relevant_text or description, lambda text: len(text) <= MAX_EXCERPT_LENGTH)[0]
+    """Return "" if the description is in another language than the reply."""
+    excerpt = product.description.strip()
+    if len(excerpt) > MAX_SHORT_BODY_LENGTH:
+        relevant_text = "".join(
+            sentence
+            for sentence in split_prose(excerpt)
+            if TextCoverage([sentence], request, turn.lexicon).has_any_subject
+        )
+        excerpt, *_ = split_text(
+            relevant_text or excerpt, lambda text: len(text) <= MAX_EXCERPT_LENGTH
+        )
+    return excerpt if is_in_reply_language(excerpt, turn.context) else ""

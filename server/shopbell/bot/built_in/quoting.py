@@ -1,0 +1,68 @@
+"""Conversion of a knowledge hit to an answer that agrees with the product rows."""
+
+import regex
+from price_parser import Price
+
+from shopbell.bot.built_in.coverage import TextCoverage, is_in_reply_language
+from shopbell.bot.built_in.excerpts import select_sentences
+from shopbell.bot.built_in.labels import CURRENCY_TOPIC, FEE_TOPICS, PRICE_TOPIC
+from shopbell.bot.built_in.mentions import find_mentions
+from shopbell.bot.built_in.product_text import describe_products
+from shopbell.bot.built_in.request import CustomerRequest
+from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent, join_answers
+from shopbell.bot.retrieval.knowledge import KnowledgeHit
+from shopbell.bot.retrieval.products import ProductInfo
+from shopbell.services.words import split_words
+
+AMOUNT = regex.compile(r"\p{Sc}\s?\d[\d.,]*|\d[\d.,]*\s?(?:\p{Sc}|\p{Lu}{2,3}\b)|\d+[.,]\d\d\b")
+NUMBER = regex.compile(r"\d[\d.,]*")
+MIN_NAME_COVERAGE = 0.6
+
+
+def quote_hit(
+    hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn, is_whole_entry: bool = False
+) -> Answer | None:
+    is_title_sufficient = is_whole_entry or (
+        TextCoverage([hit.source.title], request, turn.lexicon).has_all_subjects
+        if request.has_subject
+        else hit.title_score >= hit.sentence_scores.max()
+    )
+    sentences = select_sentences(hit, is_title_sufficient)
+    if not is_in_reply_language("".join(sentences), turn.context):
+        return None
+
+    # Product rows outrank any text: an old price is replaced, and a sold-out product is marked.
+    quoted_text = ""
+    corrected_products: list[ProductInfo] = []
+    for sentence in sentences:
+        products = find_named_products(sentence, turn)
+        if has_outdated_price(sentence, products, turn):
+            corrected_products += products
+        else:
+            quoted_text += sentence
+            corrected_products += [product for product in products if not product.is_available]
+    answers = [Answer(quoted_text.strip(), [hit.source])] if quoted_text.strip() else []
+    turn.state.referent = Referent(
+        product_ids=[product.id for product in request.products if request.has_full_names],
+        question=request.text,
+        source_id=hit.source.id,
+    )
+    if corrected_products:
+        answers.append(describe_products(list(dict.fromkeys(corrected_products)), "price", turn))
+    return join_answers(answers) if answers else None
+
+
+def find_named_products(sentence: str, turn: DialogTurn) -> list[ProductInfo]:
+    mentions = find_mentions(split_words(sentence), turn.tools.product_index, turn.lexicon)
+    return [mention.product for mention in mentions if mention.name_coverage >= MIN_NAME_COVERAGE]
+
+
+def has_outdated_price(sentence: str, products: list[ProductInfo], turn: DialogTurn) -> bool:
+    topics = turn.lexicon.find_topics(split_words(sentence))
+    if not products or topics & FEE_TOPICS:
+        return False
+    pattern = NUMBER if PRICE_TOPIC in topics or CURRENCY_TOPIC in topics else AMOUNT
+    amounts = {Price.fromstring(text).amount for text in pattern.findall(sentence)}
+    return bool(amounts) and not all(
+        product.is_available and product.price in amounts for product in products
+    )
