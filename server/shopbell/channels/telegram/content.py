@@ -22,12 +22,18 @@ SERVICE_MESSAGE_KEYS = {
     "checklist_tasks_added",
     "checklist_tasks_done",
     "gift",
+    "gift_upgrade_sent",
     "message_auto_delete_timer_changed",
     "paid_message_price_changed",
+    "paid_messages_waived",
     "pinned_message",
+    "poll_option_added",
+    "poll_option_deleted",
     "proximity_alert_triggered",
     "unique_gift",
 }
+# The keys under which a rich message nests its text, and what separates the parts of each.
+RICH_TEXT_SEPARATORS = {"text": "", "blocks": "\n", "items": "\n", "cells": "\n", "caption": ""}
 
 
 def parse_content(message: dict[str, Any]) -> dict[str, Any]:
@@ -46,7 +52,22 @@ def parse_content(message: dict[str, Any]) -> dict[str, Any]:
 
 
 def get_text(message: dict[str, Any]) -> str | None:
+    if rich_message := message.get("rich_message"):
+        return flatten_rich_text(rich_message).strip() or None
     return message.get("text") or message.get("caption")
+
+
+def flatten_rich_text(node: Any, separator: str = "") -> str:
+    """Return the words of a RichMessage, RichBlock or RichText, with one line per block."""
+    if isinstance(node, str):
+        return node
+    if isinstance(node, list):
+        return separator.join(flatten_rich_text(child, separator) for child in node)
+    return "\n".join(
+        flatten_rich_text(node[key], child_separator)
+        for key, child_separator in RICH_TEXT_SEPARATORS.items()
+        if node.get(key)
+    )
 
 
 def format_name(person: dict[str, Any]) -> str:

@@ -24,6 +24,7 @@ RATE_LIMIT_CODES = {40016, 40100}
 ACCESS_TOKEN_CODES = {40102, 40104, 40105}
 REFRESH_TOKEN_CODES = {40103, 40107}
 FIRST_SERVER_ERROR_CODE = 50000
+OPTIONAL_PATH_PREFIXES = ("/business/comment/", "/business/video/")
 FAILURE_REASONS = {
     # "Blocked by direct message rules". The window and the cap are checked before sending.
     40064: FailureReason.RECIPIENT_UNAVAILABLE,
@@ -91,7 +92,8 @@ def convert_error(code: int, path: str, account: ChannelAccount | None) -> Provi
         return build_token_error(account, description)
     if code in ACCESS_TOKEN_CODES | REFRESH_TOKEN_CODES:
         return ChannelAccessError(description)
-    if code == PERMISSION_MISSING_CODE:
+    # The comment and video scopes are optional, and their absence must not stop direct messages.
+    if code == PERMISSION_MISSING_CODE and not path.startswith(OPTIONAL_PATH_PREFIXES):
         return ChannelAccessError(description, ChannelErrorReason.PERMISSION_MISSING)
     if code == OBJECT_NOT_FOUND_CODE:
         return ObjectNotFoundError(description, FailureReason.RECIPIENT_UNAVAILABLE)

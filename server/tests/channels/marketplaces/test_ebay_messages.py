@@ -49,6 +49,22 @@ def test_notified_message_is_stored_before_ebay_lists_it(chat, worker):
     assert [message.text for message in chat.messages] == ["How much is it?"]
 
 
+def test_notification_with_an_empty_attachment_and_no_date_is_one_message(chat, worker):
+    chat.service.post_notification(
+        "NEW_MESSAGE",
+        conversationId="1",
+        conversationType="FROM_MEMBERS",
+        messageId="2",
+        messageBody="Hello",
+        senderUserName="buyer",
+        recipientUserName=chat.account.name,
+        messageMedia=[{"mediaName": "", "mediaType": "", "mediaUrl": ""}],
+    )
+    worker.run_queued_tasks()
+
+    assert [message.text for message in chat.messages] == ["Hello"]
+
+
 def test_reply_written_on_ebay_is_a_takeover_before_the_next_poll(chat):
     chat.send_message("How much is it?")
     chat.post_message("Let me check", author="owner")

@@ -68,6 +68,15 @@ def test_content_without_a_file_becomes_context(content, expected):
     assert (context.kind, context.text) == expected
 
 
+def test_rich_message_becomes_plain_text():
+    heading = {"type": "paragraph", "text": ["I want ", {"type": "bold", "text": "two"}]}
+    item = {"label": "1.", "blocks": [{"type": "paragraph", "text": "Lemon tart"}]}
+
+    event = parse_message(rich_message={"blocks": [heading, {"type": "list", "items": [item]}]})
+
+    assert event.text == "I want two\nLemon tart"
+
+
 def test_sticker_expects_no_reply():
     assert not parse_message(sticker={"file_id": "file-1", "emoji": "👍"}).expects_reply
 

@@ -11,6 +11,7 @@ from shopbell.channels.errors import (
     TemporaryProviderError,
 )
 from shopbell.channels.outbound import MediaContent
+from shopbell.channels.tiktok.client import convert_error
 from shopbell.core.clock import get_current_time
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import ChannelErrorReason, Provider
@@ -73,6 +74,17 @@ def test_refused_token_is_temporary_while_its_refresh_is_overdue(chat):
 
     with pytest.raises(TemporaryProviderError):
         send_through_adapter(chat)
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_class"),
+    [
+        ("/business/message/send/", ChannelAccessError),
+        ("/business/video/list/", PermanentProviderError),
+    ],
+)
+def test_missing_permission_stops_the_channel_only_for_messages(path, expected_class):
+    assert type(convert_error(40001, path, None)) is expected_class
 
 
 def test_own_comment_is_not_reported(chat, adapter):

@@ -85,7 +85,9 @@ def parse_message(
     is_from_seller = sender.lower() in account.provider_state["identifiers"]
     buyer = get_username(message, "recipient") if is_from_seller else sender
     parts: list[dict[str, Any]] = [{"text": text}] if (text := message.get("messageBody")) else []
-    parts += map(parse_attachment, message.get("messageMedia") or [])
+    # A notification without an attachment can still have an entry with empty values.
+    attachments = message.get("messageMedia") or []
+    parts += [parse_attachment(media) for media in attachments if media.get("mediaUrl")]
     # Where the sender sells the listing, the owner is the buyer and the bot has nothing to say.
     create_received = partial(MessageReceived, expects_reply=sender != subject.seller_username)
     create_event = MessageEchoed if is_from_seller else create_received

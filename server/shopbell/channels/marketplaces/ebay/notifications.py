@@ -9,10 +9,12 @@ DELETION_TOPIC = "MARKETPLACE_ACCOUNT_DELETION"
 
 
 def parse_notification(payload: dict[str, Any]) -> list[events.ChannelEvent]:
-    topic, data = payload["metadata"]["topic"], payload["notification"]["data"]
+    topic, notification = payload["metadata"]["topic"], payload["notification"]
+    data = notification["data"]
     if topic == MESSAGE_TOPIC and data["conversationType"] == MEMBER_CONVERSATION_TYPE:
         state_match = {"identifiers": [data["recipientUserName"].lower()]}
-        return [events.ResourceChanged(state_match=state_match, resource=data)]
+        message = {"createdDate": notification["eventDate"]} | data
+        return [events.ResourceChanged(state_match=state_match, resource=message)]
     if topic == REVOCATION_TOPIC:
         reason = ChannelErrorReason.ACCESS_REVOKED
         return [events.AccessChanged(external_account_id=data["userId"], error_reason=reason)]
