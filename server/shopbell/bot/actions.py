@@ -10,7 +10,6 @@ from shopbell.models.business import Character
 from shopbell.models.conversation import AttentionReason, Conversation
 from shopbell.models.message import MediaStatus, Message, MessageAuthor
 from shopbell.models.message_details import ContextKind, MessageContext, ReplyTrace
-from shopbell.services.attachments import get_media_limit
 from shopbell.services.channels import get_capabilities
 from shopbell.services.conversations import flag_conversation
 from shopbell.services.localization import Localizer
@@ -62,9 +61,8 @@ def build_asset_message(conversation: Conversation, action: SendAsset) -> Messag
     if asset is None:
         raise ActionRefusedError(f"asset {action.asset_id} does not exist")
     media_file = asset.media_file
-    if media_file.size_bytes > get_media_limit(
-        get_capabilities(conversation.channel), media_file.mime
-    ):
+    max_bytes = get_capabilities(conversation.channel).get_media_limit(media_file.mime)
+    if media_file.size_bytes > max_bytes:
         raise ActionRefusedError(f"channel {conversation.channel_id} cannot send asset {asset.id}")
     return Message(
         author=MessageAuthor.BOT,

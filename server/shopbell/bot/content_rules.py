@@ -9,15 +9,15 @@ from shopbell.bot.context import ReplyContext
 from shopbell.bot.draft import ReplyDraft, RequestHandoff
 from shopbell.bot.keywords import extract_keywords
 from shopbell.bot.language.lexicon import load_lexicon
-from shopbell.bot.language.words import normalize_text, split_words
 from shopbell.bot.retrieval.products import ProductIndex, build_listing_product
 from shopbell.bot.validation.identifiers import find_addresses, find_links, find_long_numbers
 from shopbell.bot.validation.product_prices import find_contradicted_products
-from shopbell.core.sentences import split_sentences
+from shopbell.core.sentences import split_prose
 from shopbell.models.business import Character
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message_details import EngineName
 from shopbell.services.text_splitting import split_text
+from shopbell.services.words import normalize_text, split_words
 
 MAX_PUBLIC_SENTENCES = 4
 MIN_QUOTE_LENGTH = 15
@@ -68,7 +68,7 @@ class ContentRules:
             find_long_numbers(sentence)
             or find_links(sentence) & find_links(instructions)
             or find_addresses(sentence) & find_addresses(instructions)
-            or any(is_quotation(sentence, part) for part in split_sentences(instructions))
+            or any(is_quotation(sentence, part) for part in split_prose(instructions))
         )
 
 
@@ -83,7 +83,7 @@ def apply_content_rules(draft: ReplyDraft, context: ReplyContext) -> ReplyDraft:
     rules = ContentRules(context)
     text = "".join(
         sentence
-        for sentence in split_sentences(draft.text)
+        for sentence in split_prose(draft.text)
         if rules.allows_sentence(sentence) and not contradicts_listing(sentence, draft, context)
     ).strip()
     if text != draft.text.strip() and not has_answer(text, context):
@@ -117,7 +117,7 @@ def has_answer(text: str, context: ReplyContext) -> bool:
 
 def fit_single_message(text: str, context: ReplyContext) -> str:
     if context.is_public:
-        text = "".join(split_sentences(text)[:MAX_PUBLIC_SENTENCES])
+        text = "".join(split_prose(text)[:MAX_PUBLIC_SENTENCES])
     if len(text) < context.capabilities.min_text_length:
         localizer = replace(context.localizer, character=Character.FORMAL)
         text = f"{text} {localizer.render_text('replies.closing')}"

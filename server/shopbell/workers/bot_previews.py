@@ -6,7 +6,7 @@ from shopbell.services import bot_previews
 PERIODIC_TASKS = {"delete_expired_previews": 3600}
 
 
-@shared_task(name="delete_expired_previews", queue="background")
+@shared_task(name="delete_expired_previews")
 def delete_expired_previews() -> None:
     bot_previews.delete_expired_previews()
     db.session.commit()

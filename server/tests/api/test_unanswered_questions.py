@@ -95,7 +95,7 @@ def test_blank_answer_is_refused(owner_client, group_url):
 
 
 def test_group_remains_at_knowledge_limit(owner_client, group_url, monkeypatch):
-    monkeypatch.setattr("shopbell.services.knowledge.MAX_KNOWLEDGE_ITEMS", 0)
+    monkeypatch.setattr("shopbell.services.knowledge_limits.MAX_KNOWLEDGE_ITEMS", 0)
 
     response = owner_client.post(f"{group_url}/answer", json={"answer": ANSWER})
 

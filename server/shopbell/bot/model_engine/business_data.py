@@ -9,10 +9,9 @@ from shopbell.bot.retrieval.documents import SourcePriority
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
 from shopbell.bot.retrieval.products import ProductInfo
 from shopbell.bot.tools import BotTools
-from shopbell.bot.validation.claims import is_question
 from shopbell.bot.validation.evidence import Evidence
 from shopbell.bot.validation.product_prices import find_contradicted_products
-from shopbell.core.sentences import split_sentences
+from shopbell.core.sentences import has_question_mark, split_prose, split_sentences
 from shopbell.models.message_details import ReplySource
 from shopbell.services.text_splitting import split_text
 
@@ -75,12 +74,12 @@ class BusinessData:
 
     def build_passage_text(self, hit: KnowledgeHit) -> str:
         """Of consecutive questions, keep the last: the others are wordings of the same one."""
-        question_length = sum(map(len, filter(is_question, hit.document.sentences)))
+        question_length = sum(map(len, filter(has_question_mark, hit.document.sentences)))
         sentences = split_sentences(hit.build_excerpt(MAX_EXCERPT_LENGTH + question_length))
         text = "".join(
             sentence
             for sentence, next_sentence in zip_longest(sentences, sentences[1:], fillvalue="")
-            if not (is_question(sentence) and is_question(next_sentence))
+            if not (has_question_mark(sentence) and has_question_mark(next_sentence))
         )
         # On a marketplace, even the owner's entries describe another shop's prices.
         is_owner_text = hit.priority <= SourcePriority.MANUAL and self.tools.context.listing is None
@@ -90,7 +89,7 @@ class BusinessData:
 
     def remove_outdated_prices(self, text: str, title: str, is_owner_text: bool) -> str:
         sentences = []
-        for sentence in split_sentences(text):
+        for sentence in split_prose(text):
             products = find_contradicted_products(
                 sentence,
                 self.tools.product_index,

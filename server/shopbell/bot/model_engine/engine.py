@@ -1,9 +1,10 @@
 from dataclasses import replace
 
+from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.context import ReplyContext
 from shopbell.bot.draft import ReplyDraft
+from shopbell.bot.keywords import extract_keywords
 from shopbell.bot.language.lexicon import load_lexicon
-from shopbell.bot.language.words import split_words
 from shopbell.bot.model_engine.business_data import BusinessData
 from shopbell.bot.model_engine.encoding import TokenBudget, encode_data, estimate_tokens
 from shopbell.bot.model_engine.output import extract_reply_text
@@ -25,6 +26,7 @@ from shopbell.integrations.model_server import (
 )
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message_details import EngineName
+from shopbell.services.words import split_words
 
 MAX_MODEL_CALLS = 5
 MAX_TOOL_CALLS_PER_STEP = 5
@@ -86,6 +88,7 @@ def infer_handoff_reason(context: ReplyContext) -> AttentionReason:
         split_words(context.customer_text)
     )
     intents = {match.label for match in matches}
-    if "person" in intents:
+    has_subject = bool(extract_keywords(context.customer_text, context.language))
+    if Intent.PERSON in intents and (Intent.TALK in intents or not has_subject):
         return AttentionReason.PERSON_REQUESTED
-    return AttentionReason.COMPLAINT if "complaint" in intents else AttentionReason.UNSURE
+    return AttentionReason.COMPLAINT if Intent.COMPLAINT in intents else AttentionReason.UNSURE

@@ -5,7 +5,6 @@ from typing import Any
 from shopbell.bot.content_rules import ContentRules
 from shopbell.bot.context import HistoryMessage, ReplyContext, truncate_middle
 from shopbell.bot.language.lexicon import load_lexicon
-from shopbell.bot.language.words import split_words
 from shopbell.bot.model_engine.business_data import BusinessData
 from shopbell.bot.model_engine.encoding import TokenBudget, encode_section, estimate_tokens
 from shopbell.bot.model_engine.history import (
@@ -21,6 +20,7 @@ from shopbell.bot.retrieval.products import ProductInfo
 from shopbell.bot.tools import MAX_PRODUCT_COUNT, BotTools
 from shopbell.integrations.model_server import ChatMessage, build_system_message, build_user_message
 from shopbell.models.message import MessageAuthor
+from shopbell.services.words import split_words
 
 # Shares of the tokens that the instructions and the customer's last message leave.
 KNOWLEDGE_SHARE = 0.4

@@ -4,37 +4,42 @@ from collections.abc import Sequence
 
 import regex
 
-from shopbell.bot.language.words import split_words
 from shopbell.bot.validation.phrases import find_phrases
-from shopbell.core.sentences import split_sentences
+from shopbell.core.sentences import has_question_mark, split_sentences
 from shopbell.services.localization import list_languages
+from shopbell.services.words import split_words
 
 CLAUSE_BOUNDARY = regex.compile(r"[,;:،，；：—–]| - ")
-QUESTION_END = regex.compile(r"[?？؟][^\p{L}\p{N}]*$")
 # How many words before a claim a qualifier can be: "has NOT yet been confirmed".
 QUALIFIER_DISTANCE = 3
-
-
-def is_question(sentence: str) -> bool:
-    return QUESTION_END.search(sentence) is not None
 
 
 def split_clauses(sentence: str) -> list[list[str]]:
     """Return the words of each clause, except a final clause that asks a question."""
     clauses = [split_words(clause) for clause in CLAUSE_BOUNDARY.split(sentence)]
-    return clauses[:-1] if is_question(sentence) else clauses
+    return clauses[:-1] if has_question_mark(sentence) else clauses
 
 
 def has_confirmation_claim(text: str, reply_language: str) -> bool:
     """Check the phrases of every language, because a model can ignore `reply_language`."""
-    return any(
-        has_assertion(text, "confirmation_claims", language, reply_language)
-        for language in list_languages()
-    )
+    for language in list_languages():
+        completions = find_asserting_clauses(text, "completion_words", language, reply_language)
+        if find_asserting_clauses(text, "confirmation_claims", language, reply_language) or any(
+            find_phrases(words, language, "transactions") for words in completions
+        ):
+            return True
+    return False
 
 
-def has_assertion(text: str, key: str, language: str, reply_language: str) -> bool:
-    """Return whether `text` states a phrase of the list `key` as a present fact."""
+def has_assertion(text: str, key: str, language: str) -> bool:
+    return bool(find_asserting_clauses(text, key, language, language))
+
+
+def find_asserting_clauses(
+    text: str, key: str, language: str, reply_language: str
+) -> list[list[str]]:
+    """Return the clauses that state a phrase of the list `key` as a present fact."""
+    clauses = []
     for sentence in split_sentences(text):
         earlier_words: list[str] = []
         for words in split_clauses(sentence):
@@ -44,9 +49,9 @@ def has_assertion(text: str, key: str, language: str, reply_language: str) -> bo
                     or is_conditional(earlier_words, words, claim, code)
                     for code in {language, reply_language}
                 ):
-                    return True
+                    clauses.append(words)
             earlier_words += words
-    return False
+    return clauses
 
 
 def is_qualified(words: Sequence[str], claim: range, language: str) -> bool:

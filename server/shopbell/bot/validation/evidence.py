@@ -3,8 +3,7 @@
 from dataclasses import dataclass, field
 
 from shopbell.bot.retrieval.products import ProductInfo
-from shopbell.bot.validation.claims import is_question
-from shopbell.core.sentences import split_sentences
+from shopbell.core.sentences import has_question_mark, split_sentences
 
 
 @dataclass
@@ -17,6 +16,8 @@ class Evidence:
     def join_statements(self) -> str:
         """Omit questions: an entry titled "Can I get 50% off?" grants no discount."""
         return "\n".join(
-            "".join(sentence for sentence in split_sentences(text) if not is_question(sentence))
+            "".join(
+                sentence for sentence in split_sentences(text) if not has_question_mark(sentence)
+            )
             for text in self.texts
         )

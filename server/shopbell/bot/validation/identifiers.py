@@ -11,7 +11,8 @@ LINK = regex.compile(
     r"|(?<![\p{Latin}\d-])"
     r"(?:(?:[A-Za-z\d-]{2,63}\.){1,8}|[a-z]\.(?=[a-z]+/))"
     # A file's name is not a link, and neither is a missing space after a full stop.
-    r"(?!(?:pdf|docx?|xlsx?|csv|txt|jpe?g|png|webp|mp[34])\b)(?:[a-z]{2,24}|[A-Z]{2,6})"
+    r"(?!(?:pdf|docx?|xlsx?|csv|txt|jpe?g|png|webp|mp[34])\b)"
+    r"(?:[a-z]{2,24}|[A-Z]{2,6}|[A-Za-z]{2,24}(?=/))"
     rf"(?![\p{{Latin}}\d@])(?:[/?]{URL_CHARACTERS})?",
     regex.V1,
 )
@@ -22,7 +23,7 @@ DATE_OR_TIME_RANGE = regex.compile(
     rf"(?<!\d[ .-]?)(?:\d{{4}}-\d\d-\d\d|\d\d?[./-]\d\d?[./-]20\d\d|{TIME} ?- ?{TIME})(?![.-]?\d)"
 )
 DIGIT_GROUPS = regex.compile(r"\d(?:(?:\) ?| \(|[ .-])?\d)*")
-MIN_LONG_NUMBER_DIGITS = 7
+MIN_PHONE_NUMBER_DIGITS = 7
 
 
 def find_links(text: str) -> set[str]:
@@ -37,12 +38,12 @@ def find_addresses(text: str) -> set[str]:
     return set(ADDRESS.findall(normalize_digits(text).casefold()))
 
 
-def find_long_numbers(text: str) -> set[str]:
+def find_long_numbers(text: str, min_digit_count: int = MIN_PHONE_NUMBER_DIGITS) -> set[str]:
     """Return the digits of each account, card or phone number."""
     text = compile_amount_pattern().sub(";", normalize_digits(text))
     groups = DIGIT_GROUPS.findall(DATE_OR_TIME_RANGE.sub(";", text))
     numbers = {regex.sub(r"\D", "", group) for group in groups}
-    return {number for number in numbers if len(number) >= MIN_LONG_NUMBER_DIGITS}
+    return {number for number in numbers if len(number) >= min_digit_count}
 
 
 def find_national_numbers(text: str) -> set[str]:

@@ -4,14 +4,12 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
+from shopbell.bot.built_in.labels import CURRENCY_TOPIC, FEE_TOPICS, PRICE_TOPIC
 from shopbell.bot.language.lexicon import select_lexicon
-from shopbell.bot.language.words import split_words
 from shopbell.bot.retrieval.products import ProductIndex, ProductInfo
 from shopbell.bot.validation.amounts import find_amounts, normalize_digits
 from shopbell.models.message_details import SourceType
-
-# An amount beside one of these topics is a fee or a threshold, not the product's price.
-FEE_TOPICS = {"delivery", "pickup", "booking", "cancellation", "refund", "voucher", "warranty"}
+from shopbell.services.words import split_words
 
 
 @dataclass(frozen=True)
@@ -42,15 +40,21 @@ def find_contradicted_products(
     """
     text = normalize_digits(sentence)
     amounts = find_amounts(text)
+    if not amounts:
+        return []
     gap_starts = [0, *(amount.end for amount in amounts)]
     gap_ends = [*(amount.start for amount in amounts), len(text)]
-    gaps = [text[start:end] for start, end in zip(gap_starts, gap_ends, strict=True)]
+    labels = [
+        parse_label(text[start:end], product_index)
+        for start, end in zip(gap_starts, gap_ends, strict=True)
+    ]
+    # Either "tart $28, coffee $3" or "$28 for a tart, $3 for a coffee".
+    labels = labels[1:] if labels[0].is_blank else labels[:-1]
 
     contradicted_products = []
-    for index, amount in enumerate(amounts):
-        labels = (parse_label(gap, product_index) for gap in (gaps[index], gaps[index + 1], title))
-        label = next((label for label in labels if not label.is_blank), None)
-        if label is None or label.is_fee or (label.has_other_words and not ignores_other_words):
+    for amount, own_label in zip(amounts, labels, strict=True):
+        label = parse_label(title, product_index) if own_label.is_blank else own_label
+        if label.is_fee or (label.has_other_words and not ignores_other_words):
             continue
         prices = [product.price for product in label.products if product.price is not None]
         if prices and amount.values.isdisjoint(prices) and amount.values.isdisjoint(totals):
@@ -60,6 +64,8 @@ def find_contradicted_products(
 
 def parse_label(text: str, product_index: ProductIndex) -> PriceLabel:
     words = split_words(text)
+    if not words:
+        return PriceLabel(products=[], has_other_words=False, is_fee=False)
     lexicon = select_lexicon(words)
     matches = [
         match
@@ -68,7 +74,9 @@ def parse_label(text: str, product_index: ProductIndex) -> PriceLabel:
         if match.name_coverage == 1 or match.product.source_type is SourceType.LISTING
     ]
     explained_indexes = {index for match in matches for index in match.word_indexes}
-    for phrase in lexicon.intents.find_matches(words):
+    topics = lexicon.topics.find_matches(words)
+    price_phrases = [match for match in topics if match.label in (PRICE_TOPIC, CURRENCY_TOPIC)]
+    for phrase in (*price_phrases, *lexicon.intents.find_matches(words)):
         explained_indexes.update(phrase.indexes)
     other_words = [
         word
@@ -78,7 +86,7 @@ def parse_label(text: str, product_index: ProductIndex) -> PriceLabel:
     return PriceLabel(
         products=[match.product for match in matches],
         has_other_words=bool(other_words),
-        is_fee=not FEE_TOPICS.isdisjoint(lexicon.find_topics(words)),
+        is_fee=any(match.label in FEE_TOPICS for match in topics),
     )
 
 

@@ -5,7 +5,6 @@ from unicodedata import name as get_character_name
 
 from shopbell.bot.context import ReplyContext
 from shopbell.bot.draft import ReplyDraft
-from shopbell.bot.language.words import split_words
 from shopbell.bot.validation.amounts import find_percentages
 from shopbell.bot.validation.claims import has_assertion, has_confirmation_claim
 from shopbell.bot.validation.evidence import Evidence
@@ -16,9 +15,11 @@ from shopbell.bot.validation.identifiers import (
     find_national_numbers,
 )
 from shopbell.bot.validation.phrases import has_phrase_in_any_language
-from shopbell.bot.validation.prices import has_unsupported_amount
+from shopbell.bot.validation.prices import PriceCheck
 from shopbell.bot.validation.sensitive_topics import find_uncovered_topics, has_statement_on_topics
+from shopbell.services.words import split_words
 
+MIN_ACCOUNT_NUMBER_DIGITS = 6
 # Low, because product names and links keep their own script.
 MIN_CUSTOMER_SCRIPT_SHARE = 0.15
 
@@ -46,11 +47,11 @@ def validate_reply(draft: ReplyDraft, context: ReplyContext, evidence: Evidence)
     statements = evidence.join_statements()
     if has_confirmation_claim(text, context.language):
         raise ReplyRejectedError(RejectionReason.CONFIRMATION_CLAIM)
-    if has_assertion(text, "person_claims", context.language, context.language):
+    if has_assertion(text, "person_claims", context.language):
         raise ReplyRejectedError(RejectionReason.PERSON_CLAIM)
     if has_unsupported_discount(text, statements, context.language):
         raise ReplyRejectedError(RejectionReason.UNSUPPORTED_DISCOUNT)
-    if has_unsupported_amount(text, context, evidence):
+    if PriceCheck(text, context, evidence).has_unsupported_amount():
         raise ReplyRejectedError(RejectionReason.UNSUPPORTED_AMOUNT)
     if has_unsupported_number(text, statements):
         raise ReplyRejectedError(RejectionReason.UNSUPPORTED_NUMBER)
@@ -66,16 +67,17 @@ def has_unsupported_discount(text: str, statements: str, language: str) -> bool:
     stated_percentages = find_percentages(statements)
     if not find_percentages(text) <= stated_percentages:
         return True
-    if stated_percentages or not has_assertion(text, "discount_claims", language, language):
+    if stated_percentages or not has_assertion(text, "discount_claims", language):
         return False
     return not has_phrase_in_any_language(split_words(statements), "discount_words")
 
 
 def has_unsupported_number(text: str, statements: str) -> bool:
-    numbers = find_long_numbers(text)
-    return bool(
-        numbers and numbers - find_long_numbers(statements) - find_national_numbers(statements)
-    )
+    numbers = find_long_numbers(text, MIN_ACCOUNT_NUMBER_DIGITS)
+    if not numbers:
+        return False
+    known_numbers = find_long_numbers(statements, MIN_ACCOUNT_NUMBER_DIGITS)
+    return bool(numbers - known_numbers - find_national_numbers(statements))
 
 
 def has_unsupported_link(text: str, statements: str) -> bool:

@@ -2,10 +2,12 @@
 
 from collections.abc import Collection
 from decimal import ROUND_HALF_UP, Decimal
+from itertools import product
+from operator import mul
 
-from shopbell.bot.language.words import split_words
 from shopbell.bot.validation.amounts import compile_amount_pattern, normalize_digits
 from shopbell.bot.validation.phrases import list_phrases
+from shopbell.services.words import split_words
 
 # Each further line or quantity multiplies the totals, until any amount is among them.
 MAX_LINE_COUNT = 4
@@ -36,17 +38,20 @@ def compute_totals(
     fees: Collection[Decimal],
     percentages: Collection[Decimal],
 ) -> set[Decimal]:
-    """Return every sum of lines, with at most one percentage applied and one fee added."""
-    totals = {Decimal(0)}
-    for price in unit_prices[:MAX_LINE_COUNT]:
-        totals |= {total + quantity * price for total in totals for quantity in (1, *quantities)}
-    totals.remove(Decimal(0))
-    rates = {
-        rate
-        for percentage in percentages
-        for rate in (percentage, 100 - percentage, 100 + percentage)
+    """Return every sum of lines, with at most one percentage applied and one fee added.
+
+    A unit price alone is no total, so that it cannot pass as the price of another item.
+    """
+    prices = unit_prices[:MAX_LINE_COUNT]
+    totals = {
+        Decimal(sum(map(mul, counts, prices)))
+        for counts in product((0, 1, *quantities), repeat=len(prices))
+        if sum(counts) > 1
     }
+    rates = {rate for value in percentages for rate in (value, 100 - value, 100 + value)}
     totals |= {
-        (total * rate / 100).quantize(CENT, ROUND_HALF_UP) for total in totals for rate in rates
+        (base * rate / 100).quantize(CENT, ROUND_HALF_UP)
+        for base in (*prices, *totals)
+        for rate in rates
     }
-    return totals | {total + fee for total in totals for fee in fees}
+    return totals | {base + fee for base in (*prices, *totals) for fee in fees if fee != base}

@@ -10,7 +10,7 @@ class ModelSettings(BaseSettings):
     model_name: str | None = None
     model_api_key: SecretStr | None = None
     model_deadline_seconds: float = Field(default=7.0, gt=0)
-    model_context_tokens: int = Field(default=16_384, ge=8192)
+    model_context_tokens: int = Field(default=16_384, ge=16_384)
     model_max_output_tokens: int = Field(default=600, ge=100, le=4000)
     model_temperature: float = Field(default=0.3, ge=0, le=2)
     model_reasoning_effort: str = "none"

@@ -24,3 +24,12 @@ quantities: zwei, drei, vier, fünf, sechs, sieben, acht, neun, zehn, elf, zwöl
 discount_claims: >-
   ihnen einen rabatt, dir einen rabatt, sonderrabatt, mit dem code, halben preis, kostenlos*,
   gratis, versandkostenfrei
+transactions: >-
+  ihre bestellung, deine bestellung, ihr termin, dein termin, ihre reservierung, deine
+  reservierung, ihre zahlung, deine zahlung
+completion_words: >-
+  eingegangen, angenommen, aufgenommen, gebucht, reserviert, eingetragen, bezahlt, abgeschlossen,
+  erfolgreich
+large_numbers: >-
+  fünfzehn, zwanzig, dreißig, vierzig, fünfzig, sechzig, siebzig, achtzig, neunzig, hundert,
+  tausend

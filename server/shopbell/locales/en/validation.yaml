@@ -7,7 +7,8 @@ confirmation_claims: >-
   confirm your order is, i confirm your, confirming your, payment received, payment approved,
   received your payment, got your payment, payment has been received, payment was received,
   payment has been approved, payment is approved, payment went through, payment was successful,
-  appointment is scheduled, appointment is set, scheduled your, you're all set, you are all set
+  appointment is scheduled, appointment is set, scheduled your, you're all set, you are all set,
+  happy to confirm your, pleased to confirm your
 # Shortly before a claim, these make it negative, future or general.
 qualifiers: >-
   not, isn't, aren't, hasn't, haven't, wasn't, never, be, get, gets, nothing, orders are, bookings
@@ -34,11 +35,11 @@ uncertainty: >-
   have that information, don't have information, don't have any information, i can't confirm, i
   cannot confirm, i can't say, get back to you
 discount_words: >-
-  discount*, coupon*, promo, code, half price, half off, on the house, for free, is free, are
+  discount*, coupon*, promo, use code, half price, half off, on the house, for free, is free, are
   free, free of charge, free delivery, free shipping, free over, complimentary, no charge, no cost
 currencies: >-
   dollar*, buck, bucks, euro, euros, quid, peso*, rupee*, rs, naira, shilling*, dirham*, yen,
-  yuan, cent, cents
+  yuan, cent, cents, usd, eur, gbp, inr
 percent_words: percent, per cent
 # A number directly after these is an amount, even without a currency.
 price_words: >-
@@ -50,4 +51,15 @@ discount_claims: >-
   give you a discount, offer you a discount, you get a discount, a special discount, applied a
   discount, use code, use the code, use promo code, use coupon, half price, half off, on the
   house, for free, free of charge, free delivery, free shipping, delivery is free, shipping is
-  free
+  free, get one free, two for one
+# A clause with one of `transactions` and one of `completion_words` is a confirmation too.
+transactions: >-
+  your order, your booking, your appointment, your reservation, your payment, your transfer, your
+  table, your slot, your purchase
+completion_words: >-
+  placed, received, accepted, approved, paid, booked, reserved, scheduled, secured, verified,
+  processed, completed, complete, successful, locked in, all set
+# With `quantities`, these reveal an amount that is written in words.
+large_numbers: >-
+  thirteen, fourteen, fifteen, sixteen, seventeen, eighteen, nineteen, twenty, thirty, forty,
+  fifty, sixty, seventy, eighty, ninety, hundred, thousand

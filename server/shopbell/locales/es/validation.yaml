@@ -28,3 +28,12 @@ discount_claims: >-
   hago un descuento, damos un descuento, darte un descuento, hacerte un descuento, ofrecerte un
   descuento, descuento especial, usa el código, mitad de precio, gratis, gratuit*, sin costo, sin
   coste
+transactions: >-
+  tu pedido, su pedido, tu orden, su orden, tu cita, su cita, tu reserva, su reserva, tu pago, su
+  pago, tu compra, su compra
+completion_words: >-
+  recibid*, aceptad*, aprobad*, pagad*, reservad*, agendad*, programad*, registrad*, realizad*,
+  verificad*, procesad*
+large_numbers: >-
+  quince, veint*, treinta, cuarenta, cincuenta, sesenta, setenta, ochenta, noventa, cien,
+  quinientos, mil

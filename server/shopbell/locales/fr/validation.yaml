@@ -22,3 +22,10 @@ quantities: deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze d
 discount_claims: >-
   offre une réduction, offrir une réduction, faire une remise, remise spéciale, utilisez le code,
   moitié prix, gratuit*, livraison offerte
+transactions: >-
+  votre commande, ta commande, votre réservation, ta réservation, votre rendez-vous, ton
+  rendez-vous, votre paiement, ton paiement
+completion_words: >-
+  été reçu*, bien reçu*, accepté, acceptée, validé, validée, enregistré, enregistrée, réservé,
+  réservée, payée, fixé
+large_numbers: quinze, vingt, vingts, trente, quarante, cinquante, soixante, mille

@@ -21,3 +21,10 @@ quantities: >-
   dua, tiga, empat, lima, enam, tujuh, delapan, sembilan, sepuluh, sebelas, lusin selusin
 discount_claims: >-
   beri diskon, berikan diskon, kasih diskon, diskon khusus, gunakan kode, setengah harga, gratis
+transactions: >-
+  pesanan anda, pesananmu, pesanan kakak, pembayaran anda, pembayaranmu, pembayaran kakak,
+  reservasi anda, jadwal anda
+completion_words: >-
+  berhasil, sudah diterima, telah diterima, sudah kami terima, telah kami terima, tercatat, lunas,
+  disetujui
+large_numbers: belas, puluh, ratus, seratus, seribu

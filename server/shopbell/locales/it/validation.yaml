@@ -20,3 +20,10 @@ quantities: due, tre, quattro, cinque, sei, sette, otto, nove, dieci, undici, do
 discount_claims: >-
   faccio uno sconto, farti uno sconto, offrirti uno sconto, sconto speciale, usa il codice, metà
   prezzo, gratis, gratuit*, in omaggio
+transactions: >-
+  tuo ordine, suo ordine, tua prenotazione, sua prenotazione, tuo appuntamento, suo appuntamento,
+  tuo pagamento, suo pagamento
+completion_words: >-
+  ricevuto, accettat*, approvat*, pagat*, prenotat*, fissat*, registrat*, effettuat*, completat*
+large_numbers: >-
+  quindici, venti, trenta, quaranta, cinquanta, sessanta, settanta, ottanta, novanta, cento, mille

@@ -24,3 +24,12 @@ quantities: dois duas, três, quatro, cinco, seis, sete, oito, nove, dez, onze, 
 discount_claims: >-
   dar um desconto, dou um desconto, faço um desconto, desconto especial, use o cupom, use o
   código, metade do preço, grátis, de graça, gratuit*
+transactions: >-
+  seu pedido, sua encomenda, sua reserva, seu horário, seu agendamento, sua consulta, seu
+  pagamento, sua compra
+completion_words: >-
+  recebid*, aceito, aprovad*, pago, reservad*, agendad*, marcad*, registrad*, realizad*,
+  concluíd*, garantid*
+large_numbers: >-
+  quinze, vinte, trinta, quarenta, cinquenta, sessenta, setenta, oitenta, noventa, cem,
+  quinhentos, mil

@@ -20,3 +20,7 @@ quantities: iki, üç, dört, beş, altı, yedi, sekiz, dokuz, on
 discount_claims: >-
   indirim yapabilirim, indirim yapabiliriz, indirim yaptım, size özel indirim, yarı fiyatına,
   ücretsizdir, ücretsiz kargo, ücretsiz teslimat, bedava
+transactions: siparişin*, randevun*, rezervasyonun*, ödemen*
+completion_words: >-
+  alındı, alınmıştır, aldık, oluşturuldu, tamamlandı, kaydedildi, yapıldı, ayarlandı, kabul edildi
+large_numbers: yirmi, otuz, kırk, elli, altmış, yetmiş, seksen, doksan, yüz, bin

@@ -18,3 +18,7 @@ price_words: 价格, 价格是, 价格为, 售价, 售价为, 总价
 quantities: 两 二, 三, 四, 五, 六, 七, 八, 九, 十
 discount_claims: >-
   给您打折, 给您优惠, 特别优惠, 半价, 免费, 包邮, 五折, 六折, 七折, 八折, 九折
+transactions: >-
+  您的订单, 你的订单, 您的预约, 你的预约, 您的付款, 你的付款
+completion_words: 已收到, 已接受, 已完成, 已生效, 已成功, 已安排
+large_numbers: 百, 千

@@ -61,7 +61,7 @@ def test_model_timeout_falls_back(chat, model, settings, monkeypatch):
     [
         ([Response("not JSON")], "invalid_output"),
         ([build_message_response("", finish_reason="length")], "invalid_output"),
-        ([build_message_response("We deliver to", finish_reason="length")], "invalid_output"),
+        ([build_message_response("We deliver to", finish_reason="length")] * 2, "invalid_output"),
         (["<think>The customer wants"], "invalid_output"),
         ([RAW_TOOL_CALL] * 2, "invalid_output"),
         ([build_error_response(503)] * 3, "unavailable"),

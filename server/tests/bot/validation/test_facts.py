@@ -41,6 +41,8 @@ def test_correct_reply_is_accepted(get_rejection, text):
         ("en", "Hi Maya, the lemon tart is $3.50."),
         ("en", "Two lemon tarts are $50."),
         ("en", "Delivery is $9."),
+        ("en", "Delivery is $10."),
+        ("en", "Only twenty dollars!"),
         ("es", "Son 19 euros."),
         ("pt", "Fica R$ 19,90."),
         ("tr", "Sadece 190 TL."),
@@ -61,6 +63,7 @@ def test_unsupported_amount_is_rejected(get_rejection, language, text):
         ("La tarta nupcial cuesta 1.250,50 €.", "It is €1,250.50."),
         ("Торт: 1 500 руб.", "It is 1500 RUB."),
         ("Haircut: 25\nShave: 12", "A haircut is $25."),
+        ("Cupcakes are $2.50 each.", "Four cupcakes are $10.00."),
         ("Delivery is Rs. 500.", "Delivery is ₹500."),
         ("A slice of lemon tart is $4.", "A slice of lemon tart is $4."),
         ("Students get 10% off.", "With 10% off, the lemon tart is $25.20."),
@@ -85,6 +88,13 @@ def test_amount_from_knowledge_is_accepted_in_any_format(get_rejection, knowledg
 )
 def test_unsupported_discount_is_rejected(get_rejection, language, text):
     assert get_rejection(text, language) == "unsupported_discount"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("It's 28.", None), ("It's 20.", "unsupported_amount")]
+)
+def test_bare_number_after_price_question_is_an_amount(get_rejection, text, expected):
+    assert get_rejection(text, question="How much is the tart?") == expected
 
 
 def test_question_in_knowledge_supports_no_discount(get_rejection):
