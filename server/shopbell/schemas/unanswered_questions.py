@@ -21,6 +21,7 @@ class UnansweredExample(Schema):
 class UnansweredGroupResponse(Schema):
     id: UUID
     text: str = Field(description="The most frequent wording.")
+    language: str = Field(description="Without a model, the answer has to be in this language.")
     count: int = Field(description="How many times it was asked.")
     last_asked_at: datetime
     wordings: list[str] = Field(description="Every distinct wording that an answer will cover.")

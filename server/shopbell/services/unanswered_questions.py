@@ -168,6 +168,7 @@ def serialize_group(questions: Sequence[UnansweredQuestion]) -> UnansweredGroupR
     return UnansweredGroupResponse(
         id=questions[0].group_id,
         text=wordings[0],
+        language=questions[0].language,
         count=len(questions),
         last_asked_at=questions[0].created_at,
         wordings=wordings,
