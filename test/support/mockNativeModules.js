@@ -37,3 +37,7 @@ jest.mock('expo-localization', () => {
   const getCalendars = jest.fn(() => [{ timeZone: 'Europe/Madrid', uses24hourClock: true }]);
   return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
 });
+jest.mock('expo-web-browser', () => ({
+  openAuthSessionAsync: jest.fn(async () => ({ type: 'cancel' })),
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+}));

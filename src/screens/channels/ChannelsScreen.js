@@ -1,9 +1,32 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenHeader } from '../../components';
+import { ErrorState, ScreenHeader, ScrollScreen, Section, Text } from '../../components';
+import { buildChannelSections } from './channelSections';
+import { ChannelCard, ChannelCardsSkeleton } from './components/ChannelCard';
+import { useChannelsWithProviders } from './hooks/useChannelsWithProviders';
 
 export function ChannelsScreen() {
   const { t } = useTranslation('channels');
+  const { channels, providersById, isLoaded, error, refetch } = useChannelsWithProviders();
 
-  return <Screen header={<ScreenHeader title={t('title')} />} />;
+  return (
+    <ScrollScreen header={<ScreenHeader title={t('title')} />} onRefresh={refetch}>
+      {error && <ErrorState error={error} onRetry={refetch} />}
+      {!isLoaded && !error && <ChannelCardsSkeleton />}
+      {isLoaded && (
+        <>
+          {buildChannelSections(providersById, channels).map(({ name, entries }) => (
+            <Section key={name} title={t(`sections.${name}`)}>
+              {entries.map(({ key, provider, channel }) => (
+                <ChannelCard key={key} provider={provider} channel={channel} />
+              ))}
+            </Section>
+          ))}
+          <Text variant="secondary" color="textSecondary" align="center">
+            {t('independenceNote')}
+          </Text>
+        </>
+      )}
+    </ScrollScreen>
+  );
 }

@@ -1,3 +1,14 @@
+import { BubbleDomainScreen } from './BubbleDomainScreen';
+import { ChannelScreen } from './ChannelScreen';
 import { ChannelsScreen } from './ChannelsScreen';
+import { ConnectionResultScreen } from './ConnectionResultScreen';
+import { CONNECTION_RETURN_PATH } from './connectionReturnPath';
+import { ConnectProviderScreen } from './ConnectProviderScreen';
 
-export const stackRoutes = [{ name: 'Channels', component: ChannelsScreen, path: 'channels' }];
+export const stackRoutes = [
+  { name: 'Channels', component: ChannelsScreen, path: 'channels' },
+  { name: 'Channel', component: ChannelScreen, path: 'channels/:channelId' },
+  { name: 'ConnectProvider', component: ConnectProviderScreen, path: 'connect/:providerId' },
+  { name: 'ConnectionResult', component: ConnectionResultScreen, path: CONNECTION_RETURN_PATH },
+  { name: 'BubbleDomain', component: BubbleDomainScreen, path: 'chat-bubble' },
+];

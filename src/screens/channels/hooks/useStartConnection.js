@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { createURL, openURL, parse } from 'expo-linking';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { useTranslation } from 'react-i18next';
+
+import { useStartConnectionMutation } from '../../../api/generated/endpoints';
+import { useSnackbar } from '../../../components';
+import { CONNECTION_RETURN_PATH } from '../connectionReturnPath';
+import { useShowConnectedChannel } from './useShowConnectedChannel';
+
+/**
+ * Returns a function that verifies `fields` or opens the provider's authorization. It rejects with
+ * the API error if the server refuses.
+ */
+export function useStartConnection() {
+  const { t } = useTranslation('channels');
+  const navigation = useNavigation();
+  const { showSnackbar } = useSnackbar();
+  const [requestConnection] = useStartConnectionMutation();
+  const showConnectedChannel = useShowConnectedChannel();
+
+  async function openAuthorization(provider, authorizationUrl, returnUrl) {
+    if (provider.authorizesInProviderApp) {
+      await openURL(authorizationUrl);
+      return;
+    }
+    const result = await openAuthSessionAsync(authorizationUrl, returnUrl);
+    // A dismissed attempt is left to expire: on Android the deep link can follow the dismissal.
+    if (result.type === 'success') {
+      navigation.navigate('ConnectionResult', parse(result.url).queryParams);
+    }
+  }
+
+  return async function startConnection(provider, fields = {}) {
+    const returnUrl = createURL(CONNECTION_RETURN_PATH);
+    const body = { provider: provider.provider, fields, returnUrl };
+    const { channel, authorizationUrl } = await requestConnection({ body }).unwrap();
+    if (channel) {
+      showConnectedChannel(channel);
+    } else if (navigation.isFocused()) {
+      await openAuthorization(provider, authorizationUrl, returnUrl).catch((error) => {
+        console.warn(`Opening the authorization URL of ${provider.provider} failed.`, error);
+        showSnackbar(t('connect.openFailed', { name: t(`providers.${provider.provider}.name`) }));
+      });
+    }
+  };
+}
