@@ -12,12 +12,13 @@ from shopbell.services.crawler.site_crawler import crawl_site
 from shopbell.services.crawler.start_page import CrawlError
 from shopbell.workers.celery_app import BACKGROUND_QUEUE
 
+TASK_QUEUES = {"crawl_website": BACKGROUND_QUEUE}
 PERIODIC_TASKS = {"requeue_overdue_crawls": 30}
 
 logger = structlog.get_logger()
 
 
-@shared_task(name="crawl_website", queue=BACKGROUND_QUEUE, time_limit=LEASE_DURATION.seconds)
+@shared_task(name="crawl_website", time_limit=LEASE_DURATION.seconds)
 def crawl_website(business_id: UUID) -> None:
     attempt = crawl_attempts.claim_crawl(business_id)
     db.session.commit()

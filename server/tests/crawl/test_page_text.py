@@ -53,7 +53,8 @@ def test_non_content_is_dropped(html):
             '<div><button aria-expanded="false">Parking?</button><p hidden>For 2 cars</p></div>',
             "Parking?\nFor 2 cars",
         ),
-        ("<p>Open\x0b7 days</p>", "Open 7 days"),
+        ("<p>Open<script></script>\x0b7 days</p>", "Open 7 days"),
+        ("<details><summary>Dogs?</summary>On the patio</details>", "Dogs?\nOn the patio"),
     ],
 )
 def test_business_details_are_kept(html, expected_text):

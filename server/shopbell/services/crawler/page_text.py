@@ -1,8 +1,8 @@
 """Extraction of a page's title and text.
 
-trafilatura selects the main content. It is tuned for articles and discards footers and product
-grids, so short blocks with a digit or an email address are kept as well: they hold a business's
-hours, address and prices.
+trafilatura selects the main content. It is tuned for articles and discards FAQ sections, footers
+and product grids. So elements that declare themselves as content are kept as well, and so are
+short blocks with a digit or an email address: they hold a business's hours, address and prices.
 """
 
 import re
@@ -15,8 +15,8 @@ from lxml.html import HtmlElement, HTMLParser, document_fromstring
 
 MAX_DETAIL_BLOCK_LENGTH = 400
 DETAIL_CHARACTER = re.compile(r"[\d@]")
-# lxml refuses to assign text that contains these characters.
-NON_XML_CHARACTERS = re.compile("[\x00-\x1f\ud800-\udfff\ufffe\uffff]")
+# The source's line breaks, and the characters that lxml refuses when it moves text.
+CONTROL_CHARACTERS = re.compile("[\x00-\x1f\ud800-\udfff\ufffe\uffff]")
 LINE_TAGS = frozenset(
     {"address", "article", "aside", "blockquote", "br", "caption", "div", "dl", "figcaption"}
     | {"footer", "h1", "h2", "h3", "h4", "h5", "h6", "header", "li", "main", "p", "pre"}
@@ -46,6 +46,9 @@ select_non_content = compile_selector(
 select_menus = compile_selector(
     ["self::nav", "@role='navigation'", r"@class[re:test(., '(^|\s)(nav|breadcrumbs?)(\s|$)')]"]
 )
+select_declared_content = compile_selector(
+    ["self::main", "@role='main'", "self::section", "self::details"]
+)
 select_layout_blocks = compile_selector(
     [
         *(f"self::{tag}" for tag in ("header", "footer", "aside")),
@@ -58,9 +61,13 @@ def parse_html(html: str) -> HtmlElement | None:
     """Return None for a document without elements."""
     parser = HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
     try:
-        return document_fromstring(html.encode(errors="replace"), parser, ensure_head_body=True)
+        document = document_fromstring(html.encode(errors="replace"), parser, ensure_head_body=True)
     except etree.ParserError:
         return None
+    for element in document.iter(etree.Element):
+        element.text = CONTROL_CHARACTERS.sub(" ", element.text or "") or None
+        element.tail = CONTROL_CHARACTERS.sub(" ", element.tail or "") or None
+    return document
 
 
 def extract_title(document: HtmlElement) -> str:
@@ -117,17 +124,18 @@ def select_content_lines(document: HtmlElement, body: HtmlElement) -> list[str]:
     insert_line_breaks(body)
     main_text = trafilatura.extract(document, fast=True, favor_recall=True, include_comments=False)
     main_characters = keep_alphanumeric(main_text or "")
-    detail_lines = {line for block in find_detail_blocks(body) for line in split_lines(block)}
+    kept_blocks = [*select_declared_content(body), *find_detail_blocks(body)]
+    kept_lines = {line for block in kept_blocks for line in split_lines(block)}
     return [
         line
         for line in split_lines(body)
         if (characters := keep_alphanumeric(line))
-        and (line in detail_lines or DETAIL_CHARACTER.search(line) or characters in main_characters)
+        and (line in kept_lines or DETAIL_CHARACTER.search(line) or characters in main_characters)
     ]
 
 
 def insert_line_breaks(body: HtmlElement) -> None:
-    """Replace the source's line breaks with the ones that a browser renders."""
+    """Write the line breaks and gaps that a browser renders into the text."""
     for element in body.iter(etree.Element):
         prefix = suffix = ""
         if element.tag in LINE_TAGS:
@@ -140,8 +148,8 @@ def insert_line_breaks(body: HtmlElement) -> None:
             prefix = "."
         elif is_adjacent_label(element):
             suffix = " "
-        element.text = prefix + NON_XML_CHARACTERS.sub(" ", element.text or "")
-        element.tail = suffix + NON_XML_CHARACTERS.sub(" ", element.tail or "")
+        element.text = prefix + (element.text or "")
+        element.tail = suffix + (element.tail or "")
 
 
 def is_adjacent_label(element: HtmlElement) -> bool:
@@ -156,7 +164,8 @@ def is_superscript_cents(element: HtmlElement) -> bool:
     """Detect "28<sup>50</sup>", whose text would otherwise read as 2850."""
     if element.tag != "sup" or not re.fullmatch(r"\d\d", element.text or ""):
         return False
-    return str(element.xpath("string(preceding::text()[string()][1])"))[-1:].isdigit()
+    previous_text = element.xpath("string(preceding-sibling::node()[string()][1])")
+    return str(previous_text)[-1:].isdigit()
 
 
 def find_detail_blocks(element: HtmlElement) -> list[HtmlElement]:
@@ -174,7 +183,7 @@ def strip_common_prefix(lines: list[str], other_lines: list[str]) -> list[str]:
 
 
 def get_text(element: HtmlElement) -> str:
-    return " ".join(NON_XML_CHARACTERS.sub(" ", element.text_content()).split())
+    return " ".join(element.text_content().split())
 
 
 def split_lines(element: HtmlElement) -> list[str]:
