@@ -6,11 +6,14 @@ import { createSocket } from './socket';
 const POLL_INTERVAL_MS = 10_000;
 // Hides the typing indicator if the event that ends it is lost.
 const TYPING_TIMEOUT_MS = 45_000;
+// The channel was disconnected, or no longer allows this domain.
+const UNAVAILABLE_STATUSES = [403, 404];
 
 /** The chat's state and actions. `onChange` is called after every change of the state. */
 export function createChat(context, onChange) {
   const { storage } = context;
-  const flags = { isTyping: false, isLoadingOlder: false, isOffline: false };
+  // `connectionError` is null, 'offline' or 'unavailable'.
+  const status = { isTyping: false, isLoadingOlder: false, connectionError: null };
   const api = createApi(context, handleSessionChange);
   const outbox = createOutbox({ api, storage, onSent: receiveMessage, onChange });
   const socket = createSocket(context, {
@@ -26,8 +29,8 @@ export function createChat(context, onChange) {
 
   const hasSession = () => Boolean(storage.getValue('token'));
 
-  function publishChange(changedFlags) {
-    Object.assign(flags, changedFlags);
+  function publishChange(changes) {
+    Object.assign(status, changes);
     history.listMessages().forEach((message) => outbox.removeEntry(message.clientId));
     onChange();
   }
@@ -43,7 +46,7 @@ export function createChat(context, onChange) {
 
   function receiveMessage(message) {
     history.addMessage(message);
-    publishChange({ isOffline: false });
+    publishChange({ connectionError: null });
   }
 
   function setTyping(isTyping) {
@@ -57,10 +60,21 @@ export function createChat(context, onChange) {
     publishChange();
   }
 
-  /** Runs a request that the visitor did not type, and shows its failure as a lost connection. */
+  /** Runs a request that the visitor did not type, and records its outcome in the state. */
   async function trackConnection(requestPromise) {
-    const isOffline = await requestPromise.then(() => false, hasSession);
-    publishChange({ isOffline });
+    try {
+      await requestPromise;
+      publishChange({ connectionError: null });
+    } catch (error) {
+      reportConnectionError(
+        UNAVAILABLE_STATUSES.includes(error.status) ? 'unavailable' : 'offline',
+      );
+    }
+  }
+
+  function reportConnectionError(connectionError) {
+    // Without a session there is no later request that would clear the error.
+    publishChange({ connectionError: hasSession() ? connectionError : null });
   }
 
   async function syncMessages() {
@@ -90,17 +104,17 @@ export function createChat(context, onChange) {
       syncMessages();
       document.addEventListener('visibilitychange', syncIfVisible);
       window.addEventListener('online', syncMessages);
-      window.addEventListener('offline', () => publishChange({ isOffline: hasSession() }));
+      window.addEventListener('offline', () => reportConnectionError('offline'));
       window.addEventListener('storage', handleSessionChange);
       setInterval(() => {
-        if (flags.isOffline || !socket.isConnected()) syncIfVisible();
+        if (status.connectionError || !socket.isConnected()) syncIfVisible();
       }, POLL_INTERVAL_MS);
     },
 
     getState() {
       const messages = [...history.listMessages(), ...outbox.listEntries()];
       return {
-        ...flags,
+        ...status,
         messages,
         isLoading: hasSession() && !history.isLoaded() && messages.length === 0,
         hasOlderMessages: history.hasOlderMessages(),
@@ -109,7 +123,7 @@ export function createChat(context, onChange) {
     },
 
     async loadOlderMessages() {
-      if (flags.isLoadingOlder || !history.hasOlderMessages()) return;
+      if (status.isLoadingOlder || !history.hasOlderMessages()) return;
       publishChange({ isLoadingOlder: true });
       await trackConnection(history.fetchOlderMessages());
       publishChange({ isLoadingOlder: false });

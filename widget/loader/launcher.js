@@ -22,7 +22,8 @@ export function createLauncher(texts, onToggle) {
     errorNotice.textContent = '';
     try {
       await onToggle();
-    } catch {
+    } catch (error) {
+      console.warn('Shopbell: the panel failed to load.', error);
       errorNotice.textContent = texts.openFailed;
     }
     button.removeAttribute('aria-busy');

@@ -31,6 +31,7 @@ export const panel = {
   retry: 'Wiederholen',
   remove: 'Entfernen',
   offline: 'Keine Verbindung. Neuer Versuch…',
+  unavailable: 'Dieser Chat ist gerade nicht verfügbar.',
   loadOlder: 'Frühere Nachrichten anzeigen',
   jumpToEnd: 'Zur neuesten Nachricht',
 };

@@ -31,6 +31,7 @@ export const panel = {
   retry: 'Retry',
   remove: 'Remove',
   offline: 'No connection. Reconnecting…',
+  unavailable: 'This chat isn’t available right now.',
   loadOlder: 'Show earlier messages',
   jumpToEnd: 'Go to the newest message',
 };

@@ -31,6 +31,7 @@ export const panel = {
   retry: 'Reintentar',
   remove: 'Quitar',
   offline: 'Sin conexión. Reconectando…',
+  unavailable: 'Este chat no está disponible ahora.',
   loadOlder: 'Ver mensajes anteriores',
   jumpToEnd: 'Ir al último mensaje',
 };

@@ -31,6 +31,7 @@ export const panel = {
   retry: 'Réessayer',
   remove: 'Retirer',
   offline: 'Pas de connexion. Reconnexion…',
+  unavailable: 'Ce chat est indisponible pour le moment.',
   loadOlder: 'Voir les messages précédents',
   jumpToEnd: 'Aller au dernier message',
 };

@@ -31,6 +31,7 @@ export const panel = {
   retry: 'फिर कोशिश करें',
   remove: 'हटाएँ',
   offline: 'कनेक्शन नहीं है। फिर जुड़ रहे हैं…',
+  unavailable: 'यह चैट अभी उपलब्ध नहीं है।',
   loadOlder: 'पुराने संदेश देखें',
   jumpToEnd: 'सबसे नए संदेश पर जाएँ',
 };

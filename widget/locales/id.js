@@ -31,6 +31,7 @@ export const panel = {
   retry: 'Coba lagi',
   remove: 'Hapus',
   offline: 'Tidak ada koneksi. Menyambung ulang…',
+  unavailable: 'Chat ini sedang tidak tersedia.',
   loadOlder: 'Lihat pesan sebelumnya',
   jumpToEnd: 'Ke pesan terbaru',
 };

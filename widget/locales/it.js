@@ -31,6 +31,7 @@ export const panel = {
   retry: 'Riprova',
   remove: 'Rimuovi',
   offline: 'Nessuna connessione. Riconnessione…',
+  unavailable: 'Questa chat non è disponibile ora.',
   loadOlder: 'Mostra i messaggi precedenti',
   jumpToEnd: 'Vai all’ultimo messaggio',
 };

@@ -31,6 +31,7 @@ export const panel = {
   retry: 'Repetir',
   remove: 'Remover',
   offline: 'Sem conexão. Reconectando…',
+  unavailable: 'Este chat não está disponível agora.',
   loadOlder: 'Ver mensagens anteriores',
   jumpToEnd: 'Ir para a última mensagem',
 };

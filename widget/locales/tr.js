@@ -31,6 +31,7 @@ export const panel = {
   retry: 'Tekrar dene',
   remove: 'Kaldır',
   offline: 'Bağlantı yok. Yeniden bağlanıyor…',
+  unavailable: 'Bu sohbet şu anda kullanılamıyor.',
   loadOlder: 'Önceki mesajları göster',
   jumpToEnd: 'Son mesaja git',
 };

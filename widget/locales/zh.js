@@ -31,6 +31,7 @@ export const panel = {
   retry: '重试',
   remove: '删除',
   offline: '连接已断开，正在重连…',
+  unavailable: '聊天暂时不可用。',
   loadOlder: '查看更早的消息',
   jumpToEnd: '跳到最新消息',
 };

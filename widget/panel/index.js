@@ -1,8 +1,7 @@
 import { createChat } from '../chat';
 import { PANEL_TEXTS } from '../locales/panel';
-import { adoptStyles, createElement } from '../shared/dom';
+import { adoptStyles, createElement, updateText } from '../shared/dom';
 import { createComposer } from './composer';
-import { createTextButton } from './controls';
 import { createPanelDialog } from './dialog';
 import { createFormatters } from './formatters';
 import { createHeader } from './header';
@@ -23,19 +22,14 @@ export function mountPanel(context) {
     nameForm.submitName();
     messageList.scrollToEnd();
   });
-  const offlineNotice = createElement(
-    'div',
-    { class: 'notice', role: 'alert' },
-    texts.offline,
-    createTextButton(texts.retry, chat.syncMessages),
-  );
+  const notice = createElement('p', { class: 'notice', role: 'alert' });
   const dialog = createPanelDialog(config.businessName || texts.title, (isOpen) => {
     launcher.setExpanded(isOpen);
     renderState();
   });
   dialog.element.append(
     createHeader(view, { onEditName: nameForm.toggleForm, onClose: dialog.closeDialog }),
-    offlineNotice,
+    notice,
     messageList.element,
     nameForm.element,
     composer.element,
@@ -45,8 +39,9 @@ export function mountPanel(context) {
   function renderState() {
     if (dialog.element.open && !document.hidden) chat.markMessagesRead();
     const state = chat.getState();
-    offlineNotice.hidden = !state.isOffline;
-    messageList.renderState(state);
+    updateText(notice, texts[state.connectionError] ?? '');
+    // While the panel is closed, its audio and video must not start to download.
+    if (dialog.element.open) messageList.renderState(state);
     launcher.setUnreadCount(state.unreadCount);
   }
 

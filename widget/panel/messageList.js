@@ -42,6 +42,7 @@ export function createMessageList(view) {
     hidden: true,
     onClick: scrollToEnd,
   });
+  const rowView = { ...view, focusMessages: () => scroller.focus() };
   let rowsByKey = new Map();
   let wasLoading = true;
 
@@ -55,8 +56,9 @@ export function createMessageList(view) {
     const previousRows = rowsByKey;
     rowsByKey = new Map();
     for (const message of messages) {
-      const key = message.id ?? message.clientId;
-      rowsByKey.set(key, previousRows.get(key) ?? createMessageRow(view, message));
+      // A file's URL expires, so its row is rebuilt when the server issues a new one.
+      const key = `${message.id ?? message.clientId} ${message.mediaFile?.url}`;
+      rowsByKey.set(key, previousRows.get(key) ?? createMessageRow(rowView, message));
       previousRows.delete(key);
     }
     previousRows.forEach((row) => row.element.remove());

@@ -1,4 +1,4 @@
-import { createElement } from '../shared/dom';
+import { createElement, updateText } from '../shared/dom';
 import { createAttachment, createFileCard } from './attachment';
 import { createTextButton } from './controls';
 import { isSameDay } from './formatters';
@@ -10,6 +10,7 @@ const FILE_REJECTION_STATUSES = [413, 415, 422];
 function isSameGroup(message, nextMessage) {
   return (
     message?.author === nextMessage?.author &&
+    (message.status === 'failed') === (nextMessage.status === 'failed') &&
     isSameDay(message.sentAt, nextMessage.sentAt) &&
     Math.abs(new Date(nextMessage.sentAt) - new Date(message.sentAt)) < GROUP_INTERVAL_MS
   );
@@ -49,11 +50,6 @@ function createBubble(view, message) {
   );
 }
 
-/** Assigning equal text would make a screen reader announce it again. */
-function updateText(element, text) {
-  if (element.textContent !== text) element.textContent = text;
-}
-
 /** The bubble is built once, so that an update does not interrupt playback or a selection. */
 export function createMessageRow(view, message) {
   const { chat, texts } = view;
@@ -61,7 +57,8 @@ export function createMessageRow(view, message) {
   const caption = createElement('span');
   const actions = createElement(
     'span',
-    { class: 'actions' },
+    // Either action removes its own button, which would move the focus out of the panel.
+    { class: 'actions', onClick: view.focusMessages },
     createTextButton(texts.retry, () => chat.retryMessage(message)),
     createTextButton(texts.remove, () => chat.discardMessage(message)),
   );

@@ -10,6 +10,11 @@ export function createElement(tagName, attributes = {}, ...children) {
   return element;
 }
 
+/** Assigning equal text would make a screen reader announce it again. */
+export function updateText(element, text) {
+  if (element.textContent !== text) element.textContent = text;
+}
+
 export function createIcon(pathData) {
   const [icon, path] = ['svg', 'path'].map((tagName) =>
     document.createElementNS('http://www.w3.org/2000/svg', tagName),

@@ -90,9 +90,19 @@ def send_visitor_message(json: VisitorMessageRequest) -> VisitorMessageResponse:
     return VisitorMessageResponse.model_validate(message)
 
 
-@blueprint.post("/attachments")
-@define_upload_operation(tags=["Widget"], authenticate=authenticate_visitor)
 @limit_rate(per_visitor="10 per minute;30 per day", per_address="20 per minute;100 per day")
+def count_upload() -> None:
+    """The decorator counts the call, and raises past a limit."""
+
+
+def authorize_upload() -> None:
+    """Apply the rate limits before the body is read. A limit on the view applies after it."""
+    authenticate_visitor()
+    count_upload()
+
+
+@blueprint.post("/attachments")
+@define_upload_operation(tags=["Widget"], authenticate=authorize_upload)
 def send_visitor_attachment(form: VisitorAttachmentForm) -> VisitorMessageResponse:
     """Send the visitor's file, of at most 25 MB."""
     visitor = get_current_visitor()

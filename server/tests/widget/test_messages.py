@@ -141,7 +141,9 @@ def test_repeated_upload_stores_one_file(visitor):
 
 
 def test_oversized_file_is_refused(visitor):
-    response = visitor.send_file(MediaContent(bytes(26 * 1024 * 1024), "video/mp4", "tour.mp4"))
+    content = MediaContent(data=bytes(26 * 1024 * 1024), mime="video/mp4", file_name="tour.mp4")
+
+    response = visitor.send_file(content)
 
     assert response.status_code == 413
     assert list_rows(Message) == []
@@ -173,6 +175,14 @@ def test_rate_limit_applies_per_address(channel, visitor):
     assert {response.status_code for response in responses} == {201}
     assert visitor.send_text().status_code == 429
     assert visitor.send_text(environ_overrides={"REMOTE_ADDR": "192.0.2.7"}).status_code == 201
+
+
+def test_uploads_are_rate_limited(visitor):
+    content = create_pdf("Receipt")
+
+    status_codes = [visitor.send_file(content).status_code for _ in range(11)]
+
+    assert status_codes == [201] * 10 + [429]
 
 
 def test_sessions_are_limited_per_address(channel):

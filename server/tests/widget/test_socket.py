@@ -35,7 +35,8 @@ def connect_socket(server_url):
             transports=["websocket"],
             wait=False,
         )
-        cleanup.callback(client.disconnect)
+        # A graceful disconnect waits 3 s for a close frame that the test server never sends.
+        cleanup.callback(client.eio.ws.abort)
         return lambda: events.get(timeout=TIMEOUT_SECONDS)
 
     with ExitStack() as cleanup:

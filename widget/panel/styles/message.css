@@ -133,7 +133,7 @@
 .image {
   display: block;
   max-width: 100%;
-  padding: 3px;
+  padding: 2px;
   border-radius: inherit;
   cursor: zoom-in;
 
@@ -144,7 +144,7 @@
     height: auto;
     min-height: 60px;
     max-height: 280px;
-    border-radius: 17px;
+    border-radius: inherit;
     object-fit: cover;
   }
 }

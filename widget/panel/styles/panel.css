@@ -100,15 +100,21 @@
 }
 
 .notice {
-  --link: #f8fafc;
+  padding: 6px 16px;
+  background: #fff3d6;
+  color: #6b4700;
+  font-size: 13px;
+  font-weight: 600;
+  text-align: center;
 
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  padding-inline: 16px 4px;
-  background: #33260c;
-  color: #fbbf4d;
-  font-size: 14px;
+  &:empty {
+    display: none;
+  }
+
+  @media (prefers-color-scheme: dark) {
+    background: #33260c;
+    color: #fbbf4d;
+  }
 }
 
 .viewer {
