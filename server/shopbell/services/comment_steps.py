@@ -1,7 +1,6 @@
 """The pending step of a comment: claim it, run it outside any transaction, record the outcome."""
 
 from dataclasses import dataclass
-from datetime import timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -25,10 +24,10 @@ from shopbell.services.comments import finish_step, flag_comment, get_comment_ad
 from shopbell.services.delivery import (
     IN_FLIGHT_TIMEOUT,
     MAX_DELIVERY_ATTEMPTS,
-    MAX_RETRY_DELAY_SECONDS,
 )
 from shopbell.services.records import lock_record
 from shopbell.services.recovery import GRACE_PERIOD, requeue_rows
+from shopbell.services.retries import compute_retry_time
 
 
 @dataclass(frozen=True)
@@ -132,11 +131,8 @@ def record_failure(lease: StepLease, error: Exception) -> None:
 
 
 def schedule_retry(comment: CommentReply, retry_after_seconds: float | None) -> None:
-    seconds = min(
-        max(retry_after_seconds or 0, 2**comment.step_attempt_count), MAX_RETRY_DELAY_SECONDS
-    )
     comment.lease_token = None
-    comment.step_due_at = get_current_time() + timedelta(seconds=seconds)
+    comment.step_due_at = compute_retry_time(comment.step_attempt_count, retry_after_seconds)
     enqueue_task("process_comment", comment.id, due_at=comment.step_due_at)
 
 

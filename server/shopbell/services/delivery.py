@@ -26,16 +26,16 @@ from shopbell.integrations.container import get_adapter
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import FailureReason, Message, MessageStatus
 from shopbell.models.message_details import ContextKind
-from shopbell.services.channels import get_capabilities, set_channel_error
+from shopbell.services.channels import get_capabilities
 from shopbell.services.delivery_status import mark_failed, mark_sent
 from shopbell.services.message_media import attach_outbound_media
 from shopbell.services.messages import lock_message_conversation
 from shopbell.services.records import lock_record
+from shopbell.services.retries import compute_retry_time
 from shopbell.services.send_rules import get_send_refusal_reason
 
 # Delays double from 2 s, so the attempts span about eight minutes.
 MAX_DELIVERY_ATTEMPTS = 9
-MAX_RETRY_DELAY_SECONDS = 600
 # Longer than an upload and a send that both reach their timeouts.
 IN_FLIGHT_TIMEOUT = timedelta(seconds=90)
 
@@ -102,17 +102,16 @@ def record_failure(message: Message, error: ProviderError) -> None:
         case PermanentProviderError():
             mark_failed(conversation, message, error.reason)
         case ChannelAccessError():
-            set_channel_error(conversation.channel, error.reason)
             mark_failed(conversation, message, FailureReason.CHANNEL_UNAVAILABLE)
         case _:
             mark_failed(conversation, message, FailureReason.OUTCOME_UNKNOWN)
 
 
 def schedule_retry(message: Message, retry_after_seconds: float | None) -> None:
-    delay_seconds = max(retry_after_seconds or 0, 2**message.delivery_attempt_count)
-    delay = timedelta(seconds=min(delay_seconds, MAX_RETRY_DELAY_SECONDS))
     message.delivery_started_at = None
-    message.delivery_due_at = get_current_time() + delay
+    message.delivery_due_at = compute_retry_time(
+        message.delivery_attempt_count, retry_after_seconds
+    )
     enqueue_task("deliver_messages", message.conversation_id, due_at=message.delivery_due_at)
 
 

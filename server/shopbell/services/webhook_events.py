@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import structlog
-from sqlalchemy import insert, select
+from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import defer
 
 from shopbell.channels.events import ChannelEvent
@@ -19,6 +19,7 @@ from shopbell.models.webhook_event import WebhookEvent
 # Delays double from here, so the attempts span about two days.
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_INGEST_ATTEMPTS = 16
+RETENTION_PERIOD = timedelta(days=3)
 
 logger = structlog.get_logger()
 
@@ -68,3 +69,8 @@ def mark_processed(webhook_event: WebhookEvent) -> None:
     webhook_event.retry_at = None
     webhook_event.processed_at = get_current_time()
     webhook_event.body = b""
+
+
+def delete_old_events() -> None:
+    is_old = WebhookEvent.created_at < get_current_time() - RETENTION_PERIOD
+    db.session.execute(delete(WebhookEvent).where(is_old, WebhookEvent.retry_at.is_(None)))

@@ -6,7 +6,7 @@ from celery import shared_task
 from shopbell.channels.errors import ProviderError
 from shopbell.core.database import db
 from shopbell.services.delivery import claim_delivery, record_failure, record_success, send_delivery
-from shopbell.workers.accounts import prepare_account
+from shopbell.workers.accounts import use_account
 
 logger = structlog.get_logger()
 
@@ -16,7 +16,8 @@ def deliver_messages(conversation_id: UUID) -> None:
     while delivery := claim_delivery(conversation_id):
         db.session.commit()
         try:
-            external_id = send_delivery(delivery, prepare_account(delivery.conversation.channel))
+            with use_account(delivery.conversation.channel) as account:
+                external_id = send_delivery(delivery, account)
         except ProviderError as error:
             logger.warning("send_failed", message_id=str(delivery.message.id), error=repr(error))
             record_failure(delivery.message, error)

@@ -1,9 +1,13 @@
 from celery import shared_task
 
 from shopbell.core.database import db
-from shopbell.services import recovery, takeover
+from shopbell.services import recovery, takeover, webhook_events
 
-PERIODIC_TASKS = {"requeue_overdue_work": 3, "end_timed_out_takeovers": 30}
+PERIODIC_TASKS = {
+    "requeue_overdue_work": 3,
+    "end_timed_out_takeovers": 30,
+    "delete_old_webhook_events": 600,
+}
 
 
 @shared_task(name="requeue_overdue_work")
@@ -15,4 +19,10 @@ def requeue_overdue_work() -> None:
 @shared_task(name="end_timed_out_takeovers")
 def end_timed_out_takeovers() -> None:
     takeover.end_timed_out_takeovers()
+    db.session.commit()
+
+
+@shared_task(name="delete_old_webhook_events")
+def delete_old_webhook_events() -> None:
+    webhook_events.delete_old_events()
     db.session.commit()

@@ -97,3 +97,13 @@ def test_owner_is_sent_the_final_conversation_state(chat, worker):
     event = worker.get_payloads("conversation.updated")[-1]
 
     assert (event["unread"], event["lastMessage"]["status"]) == (True, "sent")
+
+
+def test_retention_deletes_old_events_except_those_awaiting_an_attempt(chat, worker, clock):
+    chat.send_message("Processed")
+    chat.post_message("Waiting")
+    clock.shift(timedelta(days=4))
+
+    worker.run_task("delete_old_webhook_events")
+
+    assert [b"Waiting" in row.body for row in list_rows(WebhookEvent)] == [True]

@@ -1,8 +1,8 @@
 import pytest
 
-from tests.pipeline.conftest import EchoEngine
 from tests.support.chats import create_chat
 from tests.support.connections import ConnectionFlow
+from tests.support.echo_engine import EchoEngine
 
 
 @pytest.fixture
