@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { isRunningInExpoGo, registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { io } from 'socket.io-client';
 
@@ -34,5 +35,8 @@ function createDeviceServices() {
 }
 
 const services = { apiUrl, createSocket: io, ...createDeviceServices() };
+
+// In a browser, a channel's authorization returns to a popup, which hands its result to the app.
+maybeCompleteAuthSession();
 
 registerRootComponent(() => <App services={services} />);

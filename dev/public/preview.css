@@ -31,6 +31,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* Where neither phone's system font is installed, Inter is the closest match. */
 @font-face {
   font-family: Roboto;

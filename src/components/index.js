@@ -14,6 +14,8 @@ export { Pill } from './display/Pill';
 export { Text } from './display/Text';
 export { FormError } from './form/FormError';
 export { FormField } from './form/FormField';
+export { FormFooter } from './form/FormFooter';
+export { FormSkeleton } from './form/FormSkeleton';
 export { PasswordField } from './form/PasswordField';
 export { SearchField } from './form/SearchField';
 export { SelectField } from './form/SelectField';

@@ -2,10 +2,11 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { baseApi } from '../api/baseApi';
 import { chatSlice } from './chatSlice';
+import { outboxSlice } from './outboxSlice';
 import { createSessionMiddleware } from './sessionEffects';
 import { sessionEnded, sessionSlice } from './sessionSlice';
 
-const combinedReducer = combineSlices(baseApi, chatSlice, sessionSlice);
+const combinedReducer = combineSlices(baseApi, chatSlice, outboxSlice, sessionSlice);
 
 /** Resets every slice when the session ends, so that no data reaches the next account. */
 function reduceRootState(state, action) {

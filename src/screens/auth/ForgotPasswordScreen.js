@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestResetCodeMutation } from '../../api/generated/endpoints';
-import { Button, FormError } from '../../components';
+import { FormFooter } from '../../components';
 import { KeyRoundIcon } from '../../components/icons';
 import { useFormSubmit } from '../../hooks';
 import { AuthStepScreen } from './components/AuthStepScreen';
@@ -31,12 +31,11 @@ export function ForgotPasswordScreen({ navigation, route }) {
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} onRetry={submitForm} />
-      <Button
+      <FormFooter
         hasGlow
+        control={form.control}
         label={t('forgotPassword.submit')}
-        isLoading={form.formState.isSubmitting}
-        onPress={submitForm}
+        onSubmit={submitForm}
       />
     </AuthStepScreen>
   );

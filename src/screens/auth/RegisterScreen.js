@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useRegisterUserMutation } from '../../api/generated/endpoints';
-import { Button, FormError } from '../../components';
+import { FormFooter } from '../../components';
 import { useFormSubmit } from '../../hooks';
 import { sessionStarted } from '../../redux/sessionSlice';
 import { spacing } from '../../theme';
@@ -41,12 +41,11 @@ export function RegisterScreen({ navigation, route }) {
         onSubmitEditing={submitForm}
       />
       <View style={styles.actions}>
-        <FormError control={form.control} onRetry={submitForm} />
-        <Button
+        <FormFooter
           hasGlow
+          control={form.control}
           label={t('register.submit')}
-          isLoading={isSubmitting}
-          onPress={submitForm}
+          onSubmit={submitForm}
         />
         <GoogleButton disabled={isSubmitting} />
         <PromptLink

@@ -7,7 +7,7 @@ import {
   useRequestResetCodeMutation,
   useResetPasswordMutation,
 } from '../../api/generated/endpoints';
-import { Button, FormError, TextField, useSnackbar } from '../../components';
+import { FormFooter, TextField, useSnackbar } from '../../components';
 import { HashIcon, MailCheckIcon } from '../../components/icons';
 import { useFormSubmit } from '../../hooks';
 import { sessionStarted } from '../../redux/sessionSlice';
@@ -75,12 +75,11 @@ export function ResetPasswordScreen({ route }) {
         label={t('newPassword.label')}
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} onRetry={submitForm} />
-      <Button
+      <FormFooter
         hasGlow
+        control={form.control}
         label={t('resetPassword.submit')}
-        isLoading={form.formState.isSubmitting}
-        onPress={submitForm}
+        onSubmit={submitForm}
       />
       <PromptLink
         prompt={t('resetPassword.resendPrompt')}

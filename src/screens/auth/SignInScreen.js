@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { getFieldRules } from '../../api/fieldRules';
 import { useLogInWithPasswordMutation } from '../../api/generated/endpoints';
-import { Banner, Button, FormError, Hero, PasswordField, ScrollScreen } from '../../components';
+import { Banner, Button, FormFooter, Hero, PasswordField, ScrollScreen } from '../../components';
 import { useFormSubmit } from '../../hooks';
 import { selectSession, sessionStarted } from '../../redux/sessionSlice';
 import { spacing } from '../../theme';
@@ -60,12 +60,11 @@ export function SignInScreen({ navigation }) {
           style={styles.forgotPassword}
         />
         <View style={styles.actions}>
-          <FormError control={form.control} onRetry={submitForm} />
-          <Button
+          <FormFooter
             hasGlow
+            control={form.control}
             label={t('signIn.submit')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
+            onSubmit={submitForm}
           />
           <GoogleButton disabled={isSubmitting} />
           <PromptLink

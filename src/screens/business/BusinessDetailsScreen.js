@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpdateBusinessMutation } from '../../api/generated/endpoints';
 import {
-  Button,
   ErrorState,
-  FormError,
+  FormFooter,
+  FormSkeleton,
   ScreenHeader,
   ScrollScreen,
   useSnackbar,
 } from '../../components';
 import { useDiscardPrompt, useFormSubmit } from '../../hooks';
 import { playSuccessHaptic } from '../../services/device/haptics';
-import { BusinessFields, BusinessFieldsSkeleton } from './components/BusinessFields';
+import { sizes } from '../../theme';
+import { BusinessFields } from './components/BusinessFields';
 import { useBusinessWithOptions } from './hooks/useBusinessWithOptions';
+
+const SKELETON_FIELD_HEIGHTS = Array(4).fill(sizes.field);
 
 function BusinessDetailsForm({ header, business, localeOptions }) {
   const { t } = useTranslation();
@@ -25,7 +28,7 @@ function BusinessDetailsForm({ header, business, localeOptions }) {
     values: { name, language, timeZone, currency },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
   const { goBackWithoutPrompt } = useDiscardPrompt(isDirty);
 
   const submitForm = useFormSubmit(form, async (values) => {
@@ -38,17 +41,7 @@ function BusinessDetailsForm({ header, business, localeOptions }) {
   return (
     <ScrollScreen
       header={header}
-      footer={
-        <>
-          <FormError control={form.control} onRetry={submitForm} />
-          <Button
-            label={t('actions.save')}
-            isLoading={isSubmitting}
-            disabled={!isDirty}
-            onPress={submitForm}
-          />
-        </>
-      }
+      footer={<FormFooter control={form.control} disabled={!isDirty} onSubmit={submitForm} />}
     >
       <BusinessFields control={form.control} localeOptions={localeOptions} />
     </ScrollScreen>
@@ -67,7 +60,11 @@ export function BusinessDetailsScreen() {
   }
   return (
     <ScrollScreen header={header}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <BusinessFieldsSkeleton />}
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <FormSkeleton fieldHeights={SKELETON_FIELD_HEIGHTS} />
+      )}
     </ScrollScreen>
   );
 }

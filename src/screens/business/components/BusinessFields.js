@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getFieldRules } from '../../../api/fieldRules';
-import { SelectField, Skeleton, SkeletonGroup, TextField } from '../../../components';
+import { SelectField, TextField } from '../../../components';
 import { ClockIcon, CoinsIcon, LanguagesIcon, StoreIcon } from '../../../components/icons';
-import { radii, sizes, spacing } from '../../../theme';
-
-const SKELETON_LABEL_WIDTHS = [110, 72, 76, 66];
 
 export function BusinessFields({ control, localeOptions }) {
   const { t } = useTranslation('business');
@@ -49,21 +45,3 @@ export function BusinessFields({ control, localeOptions }) {
     </>
   );
 }
-
-export function BusinessFieldsSkeleton() {
-  return (
-    <SkeletonGroup style={styles.fields}>
-      {SKELETON_LABEL_WIDTHS.map((labelWidth) => (
-        <View key={labelWidth} style={styles.field}>
-          <Skeleton width={labelWidth} />
-          <Skeleton height={sizes.field} radius={radii.field} />
-        </View>
-      ))}
-    </SkeletonGroup>
-  );
-}
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.lg },
-  field: { gap: spacing.sm, paddingTop: spacing.xs },
-});

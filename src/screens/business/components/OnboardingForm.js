@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useUpdateBusinessMutation } from '../../../api/generated/endpoints';
-import { Button, FormError, Hero, ScrollScreen, useSnackbar } from '../../../components';
+import { Button, FormFooter, Hero, ScrollScreen, useSnackbar } from '../../../components';
 import { StoreIcon } from '../../../components/icons';
 import { useFormSubmit } from '../../../hooks';
 import { onboardingCompleted } from '../../../redux/sessionSlice';
@@ -43,15 +43,12 @@ export function OnboardingForm({ business, localeOptions }) {
   return (
     <ScrollScreen
       footer={
-        <>
-          <FormError control={form.control} onRetry={submitForm} />
-          <Button
-            label={t('onboarding.submit')}
-            isLoading={isSubmitting}
-            disabled={isSkipping}
-            onPress={submitForm}
-          />
-        </>
+        <FormFooter
+          control={form.control}
+          label={t('onboarding.submit')}
+          disabled={isSkipping}
+          onSubmit={submitForm}
+        />
       }
     >
       <Button
