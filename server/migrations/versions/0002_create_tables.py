@@ -73,6 +73,8 @@ def upgrade() -> None:
         sa.Column("follow_up_text", sa.Text(), nullable=False),
         sa.Column("reminder_lead_minutes", sa.Integer(), nullable=False),
         sa.Column("payment_instructions", sa.Text(), nullable=False),
+        sa.Column("delivery_enabled", sa.Boolean(), nullable=False),
+        sa.Column("delivery_fee", sa.Numeric(), nullable=False),
         sa.Column("sheet_id", sa.Text(), nullable=True),
         sa.Column("calendar_id", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -256,41 +258,6 @@ def upgrade() -> None:
         op.f("ix_media_files_business_id_sha256"),
         "media_files",
         ["business_id", "sha256"],
-        unique=False,
-    )
-    op.create_table(
-        "products",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("price", sa.Numeric(), nullable=False),
-        sa.Column("currency", sa.Text(), nullable=False),
-        sa.Column("stock", sa.Integer(), nullable=False),
-        sa.Column("unlimited", sa.Boolean(), nullable=False),
-        sa.Column("active", sa.Boolean(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("price >= 0", name=op.f("ck_products_price")),
-        sa.CheckConstraint("stock >= 0", name=op.f("ck_products_stock")),
-        sa.ForeignKeyConstraint(
-            ["business_id"],
-            ["businesses.id"],
-            name=op.f("fk_products_business_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
-    )
-    op.create_index(
-        op.f("ix_products_business_id_name_id"),
-        "products",
-        ["business_id", "name", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_products_business_id_updated_at"),
-        "products",
-        ["business_id", "updated_at"],
         unique=False,
     )
     op.create_table(
@@ -504,6 +471,72 @@ def upgrade() -> None:
         op.f("ix_contacts_channel_id_phone"), "contacts", ["channel_id", "phone"], unique=False
     )
     op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(normalize(name, NFKD), '[̀-ͯ]', '', 'g'))", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("price", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("stock", sa.Integer(), nullable=False),
+        sa.Column("reserved", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("unlimited", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("price >= 0", name=op.f("ck_products_price")),
+        sa.CheckConstraint(
+            "reserved >= 0 AND (unlimited OR reserved <= stock)", name=op.f("ck_products_reserved")
+        ),
+        sa.CheckConstraint("stock >= 0", name=op.f("ck_products_stock")),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_products_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["media_files.id"], name=op.f("fk_products_image_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_business_id_search_name_id"),
+        "products",
+        ["business_id", "search_name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_business_id_updated_at"),
+        "products",
+        ["business_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_image_id"),
+        "products",
+        ["image_id"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_search_name"),
+        "products",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_table(
         "storage_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("storage_key", sa.Text(), nullable=False),
@@ -623,6 +656,7 @@ def upgrade() -> None:
         sa.Column("human_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("unread", sa.Boolean(), nullable=False),
         sa.Column("attention_reason", sa.String(40), nullable=True),
+        sa.Column("receipt_to_check", postgresql.JSONB(), nullable=True),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_inbound_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("follow_up_sent_at", sa.DateTime(timezone=True), nullable=True),
@@ -727,6 +761,8 @@ def upgrade() -> None:
         sa.Column("context", postgresql.JSONB(), nullable=True),
         sa.Column("template", postgresql.JSONB(), nullable=True),
         sa.Column("trace", postgresql.JSONB(), nullable=True),
+        sa.Column("is_notice", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("is_receipt", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=True),
         sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
@@ -849,6 +885,48 @@ def upgrade() -> None:
         op.f("ix_notifications_conversation_id"), "notifications", ["conversation_id"], unique=False
     )
     op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(40), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("max_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount >= 0", name=op.f("ck_payments_amount")),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_payments_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_payments_conversation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_business_id"), "payments", ["business_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_conversation_id"), "payments", ["conversation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payments_due_at"),
+        "payments",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'due'"),
+    )
+    op.create_table(
         "extraction_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -886,6 +964,128 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_extraction_jobs_requeue_at"), "extraction_jobs", ["requeue_at"], unique=False
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("is_manual", sa.Boolean(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("delivery_fee", sa.Numeric(), nullable=False),
+        sa.Column("total", sa.Numeric(), nullable=False),
+        sa.Column("delivery_address", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fulfilled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancel_reason", sa.String(40), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("confirmation_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sheet_synced", sa.Boolean(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("walk_in_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status NOT IN ('paid', 'fulfilled') OR paid_at IS NOT NULL",
+            name=op.f("ck_orders_paid"),
+        ),
+        sa.CheckConstraint("delivery_fee BETWEEN 0 AND total", name=op.f("ck_orders_total")),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_orders_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_orders_contact_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_orders_conversation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_orders_payment_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_orders_business_id_client_id")
+        ),
+        sa.UniqueConstraint("business_id", "number", name=op.f("uq_orders_business_id_number")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_orders_payment_id")),
+    )
+    op.create_index(
+        op.f("ix_orders_business_id_paid_at"), "orders", ["business_id", "paid_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_business_id_status_number"),
+        "orders",
+        ["business_id", "status", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_confirmation_due_at"),
+        "orders",
+        ["confirmation_due_at"],
+        unique=False,
+        postgresql_where=sa.text("confirmation_due_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_orders_contact_id"), "orders", ["contact_id"], unique=False)
+    op.create_index(op.f("ix_orders_conversation_id"), "orders", ["conversation_id"], unique=False)
+    op.create_table(
+        "receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sha256", sa.Text(), nullable=True),
+        sa.Column("reused_from_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_receipts_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_receipts_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_receipts_payment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reused_from_id"],
+            ["payments.id"],
+            name=op.f("fk_receipts_reused_from_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_receipts")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_receipts_message_id")),
+    )
+    op.create_index(
+        op.f("ix_receipts_business_id_sha256"), "receipts", ["business_id", "sha256"], unique=False
+    )
+    op.create_index(op.f("ix_receipts_payment_id"), "receipts", ["payment_id"], unique=False)
+    op.create_index(
+        "ix_receipts_pending",
+        "receipts",
+        ["business_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_receipts_reused_from_id"), "receipts", ["reused_from_id"], unique=False
     )
     op.create_table(
         "unanswered_questions",
@@ -942,9 +1142,34 @@ def upgrade() -> None:
         ["message_id"],
         unique=False,
     )
+    op.create_table(
+        "order_items",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(), nullable=False),
+        sa.Column("is_stock_deducted", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("qty > 0", name=op.f("ck_order_items_qty")),
+        sa.CheckConstraint("unit_price >= 0", name=op.f("ck_order_items_unit_price")),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_items_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_order_items_product_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("order_id", "position", name=op.f("pk_order_items")),
+    )
+    op.create_index(op.f("ix_order_items_product_id"), "order_items", ["product_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_order_items_product_id"), table_name="order_items")
+    op.drop_table("order_items")
     op.drop_index(op.f("ix_unanswered_questions_message_id"), table_name="unanswered_questions")
     op.drop_index(
         op.f("ix_unanswered_questions_group_id_created_at_id"), table_name="unanswered_questions"
@@ -956,8 +1181,33 @@ def downgrade() -> None:
         op.f("ix_unanswered_questions_business_id_created_at_id"), table_name="unanswered_questions"
     )
     op.drop_table("unanswered_questions")
+    op.drop_index(op.f("ix_receipts_reused_from_id"), table_name="receipts")
+    op.drop_index(
+        "ix_receipts_pending", table_name="receipts", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_index(op.f("ix_receipts_payment_id"), table_name="receipts")
+    op.drop_index(op.f("ix_receipts_business_id_sha256"), table_name="receipts")
+    op.drop_table("receipts")
+    op.drop_index(op.f("ix_orders_conversation_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_contact_id"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_confirmation_due_at"),
+        table_name="orders",
+        postgresql_where=sa.text("confirmation_due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_orders_business_id_status_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_business_id_paid_at"), table_name="orders")
+    op.drop_table("orders")
     op.drop_index(op.f("ix_extraction_jobs_requeue_at"), table_name="extraction_jobs")
     op.drop_table("extraction_jobs")
+    op.drop_index(
+        op.f("ix_payments_due_at"),
+        table_name="payments",
+        postgresql_where=sa.text("status = 'due'"),
+    )
+    op.drop_index(op.f("ix_payments_conversation_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_business_id"), table_name="payments")
+    op.drop_table("payments")
     op.drop_index(op.f("ix_notifications_conversation_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_business_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
@@ -1025,6 +1275,20 @@ def downgrade() -> None:
     op.drop_table("comment_replies")
     op.drop_index(op.f("ix_storage_entries_media_file_id"), table_name="storage_entries")
     op.drop_table("storage_entries")
+    op.drop_index(
+        op.f("ix_products_search_name"),
+        table_name="products",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        op.f("ix_products_image_id"),
+        table_name="products",
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_products_business_id_updated_at"), table_name="products")
+    op.drop_index(op.f("ix_products_business_id_search_name_id"), table_name="products")
+    op.drop_table("products")
     op.drop_index(op.f("ix_contacts_channel_id_phone"), table_name="contacts")
     op.drop_index(op.f("ix_contacts_business_id"), table_name="contacts")
     op.drop_table("contacts")
@@ -1047,9 +1311,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_table("saved_identifiers")
-    op.drop_index(op.f("ix_products_business_id_updated_at"), table_name="products")
-    op.drop_index(op.f("ix_products_business_id_name_id"), table_name="products")
-    op.drop_table("products")
     op.drop_index(op.f("ix_media_files_business_id_sha256"), table_name="media_files")
     op.drop_table("media_files")
     op.drop_index(
