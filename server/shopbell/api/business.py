@@ -7,6 +7,7 @@ from shopbell.core.database import db
 from shopbell.schemas.business import BusinessResponse, BusinessUpdateRequest
 from shopbell.schemas.locale import LocaleOptionsResponse
 from shopbell.services.locale_options import build_locale_options
+from shopbell.services.money import normalize_amount
 from shopbell.services.records import apply_changes
 
 blueprint = Blueprint("business", __name__, url_prefix="/api/v1")
@@ -25,6 +26,9 @@ def update_business(json: BusinessUpdateRequest) -> BusinessResponse:
     """Change the given fields."""
     business = get_current_business()
     apply_changes(business, json.get_changes())
+    business.delivery_fee = normalize_amount(
+        business.delivery_fee, business.currency, "deliveryFee", "Delivery fees"
+    )
     db.session.commit()
     return BusinessResponse.model_validate(business)
 

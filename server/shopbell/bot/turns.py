@@ -135,6 +135,7 @@ def load_context_messages(conversation: Conversation) -> tuple[list[Message], li
         is_unanswered = (
             message.author is MessageAuthor.CUSTOMER
             and message.sequence > conversation.last_answered_sequence
+            and not message.is_receipt
         )
         (unanswered if is_unanswered else history).append(message)
     return history, unanswered

@@ -1,3 +1,4 @@
+from decimal import Decimal
 from enum import IntEnum
 from uuid import UUID
 
@@ -40,5 +41,7 @@ class Business(Record):
     reminder_lead_minutes: Mapped[int] = mapped_column(default=1440)
 
     payment_instructions: Mapped[str] = mapped_column(default="")
+    delivery_enabled: Mapped[bool] = mapped_column(default=False)
+    delivery_fee: Mapped[Decimal] = mapped_column(default=Decimal("0.00"))
     sheet_id: Mapped[str | None]
     calendar_id: Mapped[str | None]

@@ -1,4 +1,5 @@
 from datetime import datetime, timedelta
+from decimal import Decimal
 from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
@@ -7,6 +8,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shopbell.core.clock import get_current_time
+from shopbell.core.schema import Schema
 from shopbell.models.base import BusinessRecord
 from shopbell.models.business import Business
 from shopbell.models.channel import Channel
@@ -29,6 +31,13 @@ class AttentionReason(StrEnum):
     REPLY_FAILED = auto()
     SEND_FAILED = auto()
     LATE_MESSAGE = auto()
+
+
+class ReceiptToCheck(Schema):
+    id: UUID
+    message_id: UUID | None
+    amount: Decimal
+    currency: str
 
 
 def create_inbox_index(name: str, condition: str) -> Index:
@@ -58,6 +67,8 @@ class Conversation(BusinessRecord):
     human_since: Mapped[datetime | None]
     unread: Mapped[bool] = mapped_column(default=False)
     attention_reason: Mapped[AttentionReason | None]
+    # A copy of the newest pending receipt, so that serializing a conversation needs no query.
+    receipt_to_check: Mapped[ReceiptToCheck | None] = mapped_column(PydanticJson(ReceiptToCheck))
     last_message_at: Mapped[datetime] = mapped_column(default=get_current_time)
     last_inbound_at: Mapped[datetime | None]
     follow_up_sent_at: Mapped[datetime | None]

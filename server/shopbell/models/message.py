@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import Any
+from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -12,6 +12,9 @@ from shopbell.models.base import BusinessRecord
 from shopbell.models.column_types import PydanticJson
 from shopbell.models.media_file import MediaFile
 from shopbell.models.message_details import MessageContext, MessageTemplate, ReplyTrace
+
+if TYPE_CHECKING:
+    from shopbell.models.payment import Receipt
 
 
 class MessageDirection(StrEnum):
@@ -97,6 +100,9 @@ class Message(BusinessRecord):
     context: Mapped[MessageContext | None] = mapped_column(PydanticJson(MessageContext))
     template: Mapped[MessageTemplate | None] = mapped_column(PydanticJson(MessageTemplate))
     trace: Mapped[ReplyTrace | None] = mapped_column(PydanticJson(ReplyTrace))
+    # A bot message that is not a reply, such as a confirmation. It starts no follow-up period.
+    is_notice: Mapped[bool] = mapped_column(default=False, server_default=sa.false())
+    is_receipt: Mapped[bool] = mapped_column(default=False, server_default=sa.false())
     external_id: Mapped[str | None]
     client_id: Mapped[UUID | None]
     sent_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -122,6 +128,14 @@ class Message(BusinessRecord):
     read_at: Mapped[datetime | None]
 
     media_file: Mapped[MediaFile | None] = relationship(lazy="selectin")
+    stored_receipt: Mapped["Receipt | None"] = relationship(
+        back_populates="message", passive_deletes=True
+    )
+
+    @property
+    def receipt(self) -> "Receipt | None":
+        """Unlike stored_receipt, this makes no query for any other message."""
+        return self.stored_receipt if self.is_receipt else None
 
     @property
     def direction(self) -> MessageDirection:

@@ -13,6 +13,8 @@ class NotificationType(StrEnum):
     SEND_FAILED = auto()
     CHANNEL_ERROR = auto()
     COMMENT_FLAGGED = auto()
+    NEW_ORDER = auto()
+    RECEIPT_TO_CHECK = auto()
 
 
 class Notification(BusinessRecord):

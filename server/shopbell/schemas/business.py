@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from pydantic import Field
 from shopbell.core.schema import Schema
 from shopbell.schemas.common import CLEAN_TEXT, UNSET, UpdateRequest
 from shopbell.schemas.locale import CurrencyCode, LanguageCode, TimeZoneName
+from shopbell.schemas.products import Amount
 
 MINUTES_PER_WEEK = 10_080
 
@@ -28,6 +30,8 @@ class BusinessUpdateRequest(UpdateRequest):
     follow_up_text: Annotated[str, Field(max_length=500), CLEAN_TEXT] = UNSET
     reminder_lead_minutes: Annotated[int, Field(ge=1, le=MINUTES_PER_WEEK)] = UNSET
     payment_instructions: Annotated[str, Field(max_length=1000), CLEAN_TEXT] = UNSET
+    delivery_enabled: bool = UNSET
+    delivery_fee: Amount = UNSET
 
 
 class BusinessResponse(Schema):
@@ -49,6 +53,8 @@ class BusinessResponse(Schema):
     follow_up_text: str
     reminder_lead_minutes: int
     payment_instructions: str
+    delivery_enabled: bool
+    delivery_fee: Decimal
     sheet_id: str | None
     calendar_id: str | None
     created_at: datetime

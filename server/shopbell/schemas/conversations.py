@@ -7,7 +7,7 @@ from pydantic import AwareDatetime, Field
 
 from shopbell.core.schema import Schema
 from shopbell.models.channel import ChannelKind
-from shopbell.models.conversation import AttentionReason, ConversationMode
+from shopbell.models.conversation import AttentionReason, ConversationMode, ReceiptToCheck
 from shopbell.models.listing import Listing
 from shopbell.models.message import FailureReason
 from shopbell.schemas.channels import ChannelSummary
@@ -53,6 +53,7 @@ class ConversationResponse(Schema):
     unread: bool
     needs_attention: bool
     attention_reason: AttentionReason | None
+    receipt_to_check: ReceiptToCheck | None = None
     last_message: MessagePreview | None
     last_message_at: datetime
     last_inbound_at: datetime | None

@@ -16,6 +16,7 @@ from shopbell.models.message import (
 from shopbell.models.message_details import MessageContext, ReplyTrace
 from shopbell.schemas.common import CLEAN_TEXT, Page
 from shopbell.schemas.media import MediaFileResponse, MediaFileSummary, UploadedFile
+from shopbell.schemas.payments import ReceiptResponse
 
 PREVIEW_LENGTH = 200
 
@@ -64,6 +65,8 @@ class MessageResponse(Schema):
         description="The speech of audio, a description of an image or video, or a file's summary."
     )
     trace: ReplyTrace | None
+    is_notice: bool = Field(default=False, description="Such as a confirmation: not a bot reply.")
+    receipt: ReceiptResponse | None = None
     status: MessageStatus
     failure_reason: FailureReason | None
     sent_at: datetime

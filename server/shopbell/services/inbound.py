@@ -19,6 +19,7 @@ from shopbell.services.conversations import (
 from shopbell.services.message_context import resolve_context
 from shopbell.services.message_media import request_extraction
 from shopbell.services.messages import append_message, find_by_external_id
+from shopbell.services.payments.receipts import record_receipt
 from shopbell.services.reply_rules import get_reply_skip_reason
 from shopbell.services.reply_scheduling import cancel_pending_reply, schedule_reply
 from shopbell.services.takeover import resume_bot_if_timed_out
@@ -46,7 +47,9 @@ def receive_message(
         record_customer_activity(conversation, get_sent_time(event))
         store_event_message(conversation, message, event)
         publish_visitor_message(conversation, message)
-        decide_reply(conversation, event)
+        record_receipt(conversation, message)
+        if not message.is_receipt:
+            decide_reply(conversation, event)
     publish_conversation(conversation)
     return message
 

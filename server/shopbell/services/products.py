@@ -1,22 +1,44 @@
+"""Products. Callers hold the row lock of a product that they change."""
+
+import re
 from typing import Any
 
+from sqlalchemy import literal
+from sqlalchemy.orm import selectinload
+from werkzeug.datastructures import FileStorage
+
 from shopbell.core.database import db
+from shopbell.core.errors import InvalidFieldError
 from shopbell.models.business import Business
-from shopbell.models.product import Product
-from shopbell.schemas.common import PageQuery
-from shopbell.schemas.products import ProductRequest
+from shopbell.models.media_file import MediaFile
+from shopbell.models.product import LOW_STOCK_THRESHOLD, MAX_STOCK, Product, build_search_key
+from shopbell.schemas.products import ProductQuery, ProductRequest
+from shopbell.services.assets import is_portable
+from shopbell.services.media.cleanup import release_files
+from shopbell.services.media.files import read_upload, store_media
+from shopbell.services.media.owner_uploads import convert_upload
 from shopbell.services.money import normalize_amount
 from shopbell.services.pagination import RowPage, fetch_page
 from shopbell.services.records import apply_changes, select_owned
 
+LIKE_METACHARACTER = re.compile(r"[\\%_]")
 
-def list_products(business: Business, query: PageQuery) -> RowPage[Product]:
-    statement = select_owned(Product, business)
-    return fetch_page(statement, query, [Product.name, Product.id], descending=False)
+
+def list_products(business: Business, query: ProductQuery) -> RowPage[Product]:
+    statement = select_owned(Product, business).options(selectinload(Product.image))
+    for word in LIKE_METACHARACTER.sub(r"\\\g<0>", query.search).split():
+        pattern = build_search_key(literal(f"%{word}%"))
+        statement = statement.where(Product.search_name.like(pattern))
+    available_quantity = Product.stock - Product.reserved
+    if query.low_stock:
+        statement = statement.where(~Product.unlimited, available_quantity <= LOW_STOCK_THRESHOLD)
+    if query.orderable:
+        statement = statement.where(Product.active, Product.unlimited | (available_quantity > 0))
+    return fetch_page(statement, query, [Product.search_name, Product.id], descending=False)
 
 
 def create_product(business: Business, request: ProductRequest) -> Product:
-    product = Product(business_id=business.id)
+    product = Product(business_id=business.id, reserved=0)
     update_product(product, dict(request) | {"currency": request.currency or business.currency})
     db.session.add(product)
     db.session.flush()
@@ -26,3 +48,41 @@ def create_product(business: Business, request: ProductRequest) -> Product:
 def update_product(product: Product, changes: dict[str, Any]) -> None:
     apply_changes(product, changes)
     product.price = normalize_amount(product.price, product.currency, field="price")
+    if not product.unlimited:
+        check_stock_covers_reserved(product.stock, product.reserved)
+
+
+def check_stock_covers_reserved(stock: int, reserved: int) -> None:
+    if stock < reserved:
+        raise InvalidFieldError(
+            "stock", f"Unpaid orders have reserved {reserved}. Cancel them to go below that."
+        )
+
+
+def adjust_stock(product: Product, delta: int) -> None:
+    if product.unlimited:
+        raise InvalidFieldError("delta", "This product's stock is unlimited.")
+    if not 0 <= product.stock + delta <= MAX_STOCK:
+        raise InvalidFieldError("delta", f"Stock must be between 0 and {MAX_STOCK:,}.")
+    update_product(product, {"stock": product.stock + delta})
+
+
+def store_image(business: Business, upload: FileStorage) -> MediaFile:
+    """Call with no transaction open."""
+    if not read_upload(upload).mime.startswith("image/"):
+        raise InvalidFieldError("file", "Choose a photo.")
+    upload.seek(0)
+    converted = convert_upload(upload, is_portable)
+    return store_media(business.id, converted.content, converted.preview)
+
+
+def replace_image(product: Product, image: MediaFile | None) -> None:
+    previous_image_id = product.image_id
+    product.image = image
+    if previous_image_id is not None:
+        release_files([previous_image_id])
+
+
+def delete_product(product: Product) -> None:
+    replace_image(product, None)
+    db.session.delete(product)

@@ -129,7 +129,7 @@ def build_product_index(business_id: UUID) -> ProductIndex:
                 description=row.description,
                 price=row.price,
                 currency=row.currency,
-                available_quantity=None if row.unlimited else row.stock,
+                available_quantity=None if row.unlimited else row.stock - row.reserved,
             )
             for row in fetch_rows(statement)
         ]

@@ -14,6 +14,7 @@ from shopbell.services.media.file_types import get_message_type
 from shopbell.services.media.files import MediaPreview, apply_preview, write_variants
 from shopbell.services.media.jobs import end_job
 from shopbell.services.messages import publish_message_change
+from shopbell.services.payments.receipts import record_receipt_download
 from shopbell.services.records import lock_record
 from shopbell.services.reply_scheduling import enqueue_pending_reply
 
@@ -23,6 +24,7 @@ def record_download(message: Message, media_file: MediaFile) -> None:
     message.media_file = media_file
     # The provider's address can hold a credential.
     message.media_source = None
+    record_receipt_download(message)
     publish_file_change(conversation, message)
 
 
