@@ -103,6 +103,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_password_reset_codes_user_id")),
     )
     op.create_table(
+        "availability",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start", sa.Time(), nullable=False),
+        sa.Column("end", sa.Time(), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("buffer_min >= 0", name=op.f("ck_availability_buffer_min")),
+        sa.CheckConstraint("weekday BETWEEN 0 AND 6", name=op.f("ck_availability_weekday")),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_availability_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_availability")),
+        sa.UniqueConstraint(
+            "business_id",
+            "weekday",
+            "start",
+            name=op.f("uq_availability_business_id_weekday_start"),
+        ),
+    )
+    op.create_table(
         "blacklist_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -155,6 +180,27 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_bot_previews_updated_at"), "bot_previews", ["updated_at"], unique=False
+    )
+    op.create_table(
+        "busy_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_busy_periods_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_busy_periods")),
+    )
+    op.create_index(
+        op.f("ix_busy_periods_business_id_start"),
+        "busy_periods",
+        ["business_id", "start"],
+        unique=False,
     )
     op.create_table(
         "channels",
@@ -282,6 +328,33 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "services",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("price", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("prepaid", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("duration_min > 0", name=op.f("ck_services_duration_min")),
+        sa.CheckConstraint("price >= 0", name=op.f("ck_services_price")),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_services_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+    )
+    op.create_index(
+        op.f("ix_services_business_id_name_id"),
+        "services",
+        ["business_id", "name", "id"],
+        unique=False,
+    )
+    op.create_table(
         "socket_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
@@ -301,6 +374,26 @@ def upgrade() -> None:
         "socket_connections",
         ["auth_session_id"],
         unique=False,
+    )
+    op.create_table(
+        "time_off",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_time_off_period")),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_time_off_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_off")),
+    )
+    op.create_index(
+        op.f("ix_time_off_business_id_end"), "time_off", ["business_id", "end"], unique=False
     )
     op.create_table(
         "website_crawls",
@@ -479,7 +572,8 @@ def upgrade() -> None:
             "search_name",
             sa.Text(),
             sa.Computed(
-                "lower(regexp_replace(normalize(name, NFKD), '[̀-ͯ]', '', 'g'))", persisted=True
+                "lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
             ),
             nullable=False,
         ),
@@ -1308,8 +1402,12 @@ def downgrade() -> None:
     op.drop_table("assets")
     op.drop_index(op.f("ix_website_crawls_due_at"), table_name="website_crawls")
     op.drop_table("website_crawls")
+    op.drop_index(op.f("ix_time_off_business_id_end"), table_name="time_off")
+    op.drop_table("time_off")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_services_business_id_name_id"), table_name="services")
+    op.drop_table("services")
     op.drop_table("saved_identifiers")
     op.drop_index(op.f("ix_media_files_business_id_sha256"), table_name="media_files")
     op.drop_table("media_files")
@@ -1325,10 +1423,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_channels_refresh_due_at"), table_name="channels")
     op.drop_index(op.f("ix_channels_poll_due_at"), table_name="channels")
     op.drop_table("channels")
+    op.drop_index(op.f("ix_busy_periods_business_id_start"), table_name="busy_periods")
+    op.drop_table("busy_periods")
     op.drop_index(op.f("ix_bot_previews_updated_at"), table_name="bot_previews")
     op.drop_index(op.f("ix_bot_previews_business_id_updated_at"), table_name="bot_previews")
     op.drop_table("bot_previews")
     op.drop_table("blacklist_entries")
+    op.drop_table("availability")
     op.drop_table("password_reset_codes")
     op.drop_table("businesses")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
