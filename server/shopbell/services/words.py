@@ -20,6 +20,8 @@ WORD = regex.compile(
 )
 MIN_STEM_LENGTH = 3
 MAX_SUFFIX_LENGTH = 3
+# Words that share this many first letters are related: "recommend" and "recommendations".
+MIN_ROOT_LENGTH = 6
 MIN_TYPO_LENGTH = 5
 # In a shorter word, a replaced letter usually gives another word: "packing" and "parking".
 MIN_SUBSTITUTION_LENGTH = 8
@@ -87,5 +89,8 @@ def is_inflection(word: str, other_word: str) -> bool:
 def contains_word_form(words: Collection[str], word: str) -> bool:
     """Return whether `words` has `word`, an inflection of it or its correct spelling."""
     return word in words or any(
-        is_inflection(word, other_word) or is_misspelling(word, other_word) for other_word in words
+        is_inflection(word, other_word)
+        or is_misspelling(word, other_word)
+        or Prefix.similarity(word, other_word) >= MIN_ROOT_LENGTH
+        for other_word in words
     )

@@ -6,7 +6,10 @@ from shopbell.bot.draft import RequestHandoff
 from shopbell.bot.reply_language import detect_reply_language
 from shopbell.bot.tools import BotTools
 from shopbell.channels.capabilities import ChannelCapabilities
+from shopbell.core.database import db
+from shopbell.models.asset import Asset
 from shopbell.models.channel import ChannelKind
+from shopbell.models.media_file import MediaFile
 from shopbell.models.message import MessageAuthor
 
 CAPABILITIES = ChannelCapabilities(
@@ -49,3 +52,19 @@ def generate_last_reply(business, *texts):
 
 def get_handoff(draft):
     return next((action for action in draft.actions if isinstance(action, RequestHandoff)), None)
+
+
+def create_pdf_asset(business, size_bytes=1000, **fields):
+    """Create an asset's rows. The engine never opens the stored file."""
+    media_file = MediaFile(
+        business_id=business.id,
+        storage_key="scan",
+        file_name="scan.pdf",
+        mime="application/pdf",
+        size_bytes=size_bytes,
+        sha256="0" * 64,
+    )
+    asset = Asset(business_id=business.id, name="scan.pdf", media_file=media_file, **fields)
+    db.session.add(asset)
+    db.session.commit()
+    return asset

@@ -5,8 +5,9 @@ from dataclasses import replace
 from shopbell.bot.built_in.attachments import answer_attachment, has_unreadable_media
 from shopbell.bot.built_in.clauses import split_requests
 from shopbell.bot.built_in.dialogs import REQUEST_HANDLERS
-from shopbell.bot.built_in.dialogs.handoff import HANDOFF_KEY, answer_unsure
+from shopbell.bot.built_in.dialogs.handoff import HANDOFF_KEY
 from shopbell.bot.built_in.dialogs.small_talk import build_small_talk
+from shopbell.bot.built_in.dialogs.unsure import answer_unsure
 from shopbell.bot.built_in.labels import SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.request import CustomerRequest, parse_request
 from shopbell.bot.built_in.turn import STATE_KEY, Answer, DialogTurn, join_answers

@@ -5,6 +5,7 @@ from enum import StrEnum, auto
 
 class Intent(StrEnum):
     GREETING = auto()
+    INTRODUCTION = auto()
     THANKS = auto()
     PRAISE = auto()
     GOODBYE = auto()
@@ -31,6 +32,7 @@ class Intent(StrEnum):
 SMALL_TALK_INTENTS = frozenset(
     {
         Intent.GREETING,
+        Intent.INTRODUCTION,
         Intent.THANKS,
         Intent.PRAISE,
         Intent.GOODBYE,

@@ -1,21 +1,17 @@
 """Conversion of a knowledge hit to an answer that agrees with the product rows."""
 
-import regex
-from price_parser import Price
-
 from shopbell.bot.built_in.coverage import TextCoverage, is_in_reply_language
 from shopbell.bot.built_in.excerpts import select_sentences
-from shopbell.bot.built_in.labels import CURRENCY_TOPIC, FEE_TOPICS, PRICE_TOPIC
 from shopbell.bot.built_in.mentions import find_mentions
 from shopbell.bot.built_in.product_text import describe_products
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent, join_answers
+from shopbell.bot.retrieval.documents import SourcePriority
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
 from shopbell.bot.retrieval.products import ProductInfo
+from shopbell.bot.validation.product_prices import find_contradicted_products
 from shopbell.services.words import split_words
 
-AMOUNT = regex.compile(r"\p{Sc}\s?\d[\d.,]*|\d[\d.,]*\s?(?:\p{Sc}|\p{Lu}{2,3}\b)|\d+[.,]\d\d\b")
-NUMBER = regex.compile(r"\d[\d.,]*")
 MIN_NAME_COVERAGE = 0.6
 
 
@@ -35,11 +31,11 @@ def quote_hit(
     quoted_text = ""
     corrected_products: list[ProductInfo] = []
     for sentence in sentences:
-        products = find_named_products(sentence, turn)
-        if has_outdated_price(sentence, products, turn):
-            corrected_products += products
+        if mispriced_products := find_mispriced_products(sentence, hit, turn):
+            corrected_products += mispriced_products
         else:
             quoted_text += sentence
+            products = find_named_products(sentence, turn)
             corrected_products += [product for product in products if not product.is_available]
     answers = [Answer(quoted_text.strip(), [hit.source])] if quoted_text.strip() else []
     turn.state.referent = Referent(
@@ -57,12 +53,13 @@ def find_named_products(sentence: str, turn: DialogTurn) -> list[ProductInfo]:
     return [mention.product for mention in mentions if mention.name_coverage >= MIN_NAME_COVERAGE]
 
 
-def has_outdated_price(sentence: str, products: list[ProductInfo], turn: DialogTurn) -> bool:
-    topics = turn.lexicon.find_topics(split_words(sentence))
-    if not products or topics & FEE_TOPICS:
-        return False
-    pattern = NUMBER if PRICE_TOPIC in topics or CURRENCY_TOPIC in topics else AMOUNT
-    amounts = {Price.fromstring(text).amount for text in pattern.findall(sentence)}
-    return bool(amounts) and not all(
-        product.is_available and product.price in amounts for product in products
+def find_mispriced_products(
+    sentence: str, hit: KnowledgeHit, turn: DialogTurn
+) -> list[ProductInfo]:
+    """The owner's own "a slice of lemon tart is $4" stands. A page or file may be out of date."""
+    return find_contradicted_products(
+        sentence,
+        turn.tools.product_index,
+        ignores_other_words=hit.priority > SourcePriority.MANUAL,
+        title=hit.source.title,
     )

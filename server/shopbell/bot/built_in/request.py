@@ -32,7 +32,7 @@ class CustomerRequest:
     quantity: int
     # Content words that belong to no intent phrase and no product name.
     subject_words: list[str]
-    # True if a subject word adjoins a product's name, and so may name another product.
+    # True if a subject word may turn a product's name into the name of something else.
     has_product_modifier: bool
 
     @property
@@ -68,24 +68,25 @@ def parse_request(request_text: RequestText, turn: DialogTurn) -> CustomerReques
     # A phrase inside a product's name ("Hello Kitty mug", "Dog bed") is no intent or topic.
     name_indexes = collect_name_indexes(exclude_phrases(mentions, phrase_indexes))
     intents = collect_labels(intent_matches, name_indexes)
+    # A number before a product's name is a quantity. After it, it may be a model number.
     quantities = {
         index: int(word)
         for index, word in enumerate(words[: max(name_indexes, default=0)])
         if word.isdecimal() and name_indexes.isdisjoint({index - 1, index})
     }
-    known_indexes = intent_indexes | name_indexes | quantities.keys()
+    request_indexes = select_phrase_indexes(intent_matches, PRODUCT_INTENTS)
     if not intents.isdisjoint({Intent.PRICE, Intent.QUANTITY}):
         # In "price per person", the word for a person is the subject.
-        known_indexes -= (
-            collect_phrase_indexes(
-                match for match in intent_matches if match.label == Intent.PERSON
-            )
-            - name_indexes
-        )
+        intent_indexes -= select_phrase_indexes(intent_matches, {Intent.PERSON})
+    known_indexes = intent_indexes | name_indexes | quantities.keys()
+    has_full_names = bool(mentions) and all(mention.name_coverage == 1 for mention in mentions)
     subject_indexes = [
         index
         for index, word in enumerate(words)
-        if index not in known_indexes and word not in lexicon.stop_words
+        if index not in known_indexes
+        and word not in lexicon.stop_words
+        # "size" in "sweater size L".
+        and not (word in lexicon.attribute_words and index + 1 in name_indexes)
     ]
     return CustomerRequest(
         text=" ".join(request_text.text.split()),
@@ -94,13 +95,20 @@ def parse_request(request_text: RequestText, turn: DialogTurn) -> CustomerReques
         intents=intents,
         topics=collect_labels(topic_matches, name_indexes) - {PRICE_TOPIC, CURRENCY_TOPIC},
         products=resolve_products(mentions, words, intents, turn),
-        has_full_names=bool(mentions) and all(mention.name_coverage == 1 for mention in mentions),
+        has_full_names=has_full_names,
         quantity=next(iter(quantities.values()), 1),
         subject_words=[words[index] for index in subject_indexes],
         has_product_modifier=any(
-            {index - 1, index + 1} & name_indexes for index in subject_indexes
+            is_modifier(index, name_indexes, request_indexes) for index in subject_indexes
         ),
     )
+
+
+def is_modifier(index: int, name_indexes: set[int], request_indexes: set[int]) -> bool:
+    """True beside a name ("iced coffee"), or between it and the request ("price of a slice of")."""
+    bounds = name_indexes | request_indexes
+    is_adjacent = not name_indexes.isdisjoint({index - 1, index + 1})
+    return is_adjacent or (bool(name_indexes) and min(bounds) < index < max(bounds))
 
 
 def resolve_products(
@@ -130,6 +138,10 @@ def exclude_phrases(mentions: list[ProductMatch], phrase_indexes: Set[int]) -> l
 
 def collect_phrase_indexes(matches: Iterable[PhraseMatch]) -> set[int]:
     return {index for match in matches for index in match.indexes}
+
+
+def select_phrase_indexes(matches: Iterable[PhraseMatch], labels: Set[str]) -> set[int]:
+    return collect_phrase_indexes(match for match in matches if match.label in labels)
 
 
 def collect_name_indexes(mentions: Iterable[ProductMatch]) -> set[int]:

@@ -78,7 +78,14 @@ def detect_language(
         )
 
     candidates = [code for code in confidences if confidences[code] or known_word_counts[code]]
-    return max([prior, *candidates], key=score_language)
+    # A text that is entirely a known phrase ("hola") identifies its language, however short.
+    phrase_languages = [
+        code
+        for code, count in known_word_counts.items()
+        if count == len(words) and load_lexicon(code).intents.find_matches(split_words(sample))
+    ]
+    is_phrase = phrase_languages and letters.isascii()
+    return max(phrase_languages if is_phrase else [prior, *candidates], key=score_language)
 
 
 def count_foreign_characters(characters: set[str], language: str) -> int:

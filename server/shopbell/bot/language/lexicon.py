@@ -73,6 +73,7 @@ class Lexicon:
         self.intents = PhraseMatcher(file.get("intents", {}) for file in files)
         self.topics = PhraseMatcher(file.get("topics", {}) for file in files)
         self.conjunctions = load_word_list(language, "conjunctions")
+        self.attribute_words = load_word_list(language, "attribute_words")
         self.stop_words = load_stop_words(language)
         self.special_characters = load_topic(language, "vocabulary").get("special_characters", "")
         self.known_words = self.stop_words.union(

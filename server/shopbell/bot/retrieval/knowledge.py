@@ -24,8 +24,7 @@ from shopbell.models.message_details import ReplySource
 from shopbell.services.words import split_words
 
 MAX_HIT_COUNT = 10
-RELEVANCE_THRESHOLD = 0.27
-AMBIGUITY_WEIGHT = 0.3
+RELEVANCE_THRESHOLD = 0.35
 # A relevant hit with this share of the best score answers the same question, so priority decides.
 EQUIVALENT_SCORE_RATIO = 0.6
 MAX_CACHED_CHARACTERS = 15_000_000
@@ -35,8 +34,6 @@ MAX_CACHED_CHARACTERS = 15_000_000
 class KnowledgeHit:
     document: Document
     score: float
-    # `score` less a share of the search's second-best score, so that ambiguity lowers it.
-    confidence: float
     title_score: float
     sentence_scores: Scores
 
@@ -50,7 +47,11 @@ class KnowledgeHit:
 
     @property
     def is_relevant(self) -> bool:
-        return self.confidence >= RELEVANCE_THRESHOLD
+        return self.score >= RELEVANCE_THRESHOLD
+
+    @property
+    def best_passage_score(self) -> float:
+        return float(self.sentence_scores.max(initial=self.title_score))
 
     def rank_sentences(self) -> list[int]:
         return list(np.argsort(-self.sentence_scores, kind="stable").tolist())
@@ -116,12 +117,10 @@ class KnowledgeIndex:
 
         in_scope = np.flatnonzero(np.isin(self.channel_kinds, ["", channel_kind.value]))
         best_indexes = in_scope[np.argsort(-scores[in_scope], kind="stable")[:MAX_HIT_COUNT]]
-        second_score = scores[best_indexes[1]] if len(best_indexes) > 1 else 0
         return [
             KnowledgeHit(
                 document=self.documents[index],
                 score=float(scores[index]),
-                confidence=float(scores[index] - AMBIGUITY_WEIGHT * second_score),
                 title_score=float(similarities.passages[offsets[index]]),
                 sentence_scores=similarities.passages[offsets[index] + 1 : offsets[index + 1]],
             )

@@ -8,7 +8,7 @@ from shopbell.services.words import is_unspaced
 
 STOP_WORD_WEIGHT = 0.7
 TOPIC_PREFIX = "#"
-TOPIC_WEIGHT = 0.8
+TOPIC_WEIGHT = 0.5
 NGRAM_LENGTHS = (3, 4)
 
 Terms = dict[str, float]

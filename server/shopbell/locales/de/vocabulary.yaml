@@ -17,10 +17,12 @@ common_words: >-
   niemand nun oft schön schnell sehen sein seine seit selbst spät später stunde tag tage tun tut uhr
   unter viele vielleicht wäre weil weiß weiter wenig wieder wirklich woche wollen zeit zurück montag
   dienstag mittwoch donnerstag freitag samstag sonntag
+attribute_words: größe farbe modell
 intents:
   greeting: >-
     hallo, hi, hey, moin, servus, guten tag, guten morgen, guten abend, grüß gott, wie geht es,
     hilfe, eine frage
+  introduction: ich heiße, mein name ist
   thanks: danke, dankeschön, vielen dank, danke schön, besten dank
   praise: lecker, köstlich, wunderschön, wunderbar, liebe es
   goodbye: >-
@@ -68,7 +70,7 @@ topics:
   payment: zahl*, bezahl*, bar, bargeld, karte, kartenzahlung, kreditkarte*, überweisung, paypal
   deposit: anzahlung, aufpreis
   parking: parken, parkpl*, parkhaus, parkmöglich*
-  contact: telefon*, email, kontakt
+  phone: telefon*, kontakt
   booking: termin*, reserv*, buchen
   cancellation: storn*, absagen, verschieben
   warranty: garantie, gewährleistung

@@ -1,33 +1,35 @@
 # Phrases are separated by commas, and compared without letter case or accents.
 # A word that ends with * matches any suffix. A phrase inside a longer one is ignored.
-contractions: s m d ll re ve
+contractions: s m d ll re ve t
 conjunctions: and also plus or but
 stop_words: >-
   a about accept actually after again all allowed already am an any anything anywhere are around as
   ask at be because been before being bring by can check come coming contain contains could
-  currently dear did didn do does doesn doing don dont each else exactly for from get give go going
-  got guys had has have having he her here him his how i id if im in into is isn it its just kind
-  kinds kindly know let like looking ma madam make many may maybe me might mine more much must my
-  near nearby need no not now of off offer oh on one ones only our out please pls plz possible
+  currently dear did didn do does doesn doing don dont each else exactly for free from get give go
+  going got guys had has have having he her here him his how i id if im in into is isn it its just
+  kind kinds kindly know let like looking ma madam make many may maybe me might mine more much must
+  my near nearby need no not now of off offer oh on one ones only our out please pls plz possible
   provide question quick r really right say see send share she should show sir so some something
-  somewhere sorry still t take tell than that the their them then there these they this those to
-  today tomorrow too u up ur us use very wanna want wanted was wasn we well were what whats when
-  where which who why will with wondering would ya yet you your yours two three four five six ten
-  dozen couple few
+  somewhere sorry still take tell than that the their them then there these they this those to today
+  tomorrow too u up ur us very wanna want wanted was wasn we well were what whats when where which
+  who why will with wondering would ya yet you your yours two three four five six ten dozen couple
+  few
 special_characters: é
 common_words: >-
   always another answer back bad best better big call change day days different done down early easy
-  enough even evening ever every everything feel find first free friend full happy home house keep
-  last late later leave less life little long look lot love mean minutes money month morning most
-  name never new next night nothing number off old other over people person place put ready said
-  same shop should since size small soon start stop store such sure thing things think through time
-  try under until wait way week weekend went while without work year years yesterday monday tuesday
+  enough even evening ever every everything feel find first friend full happy home house keep last
+  late later leave less life little long look lot love mean minutes money month morning most name
+  never new next night nothing number off old other over people person place put ready said same
+  shop should since size small soon start stop store such sure thing things think through time try
+  under until use wait way week weekend went while without work year years yesterday monday tuesday
   wednesday thursday friday saturday sunday
+attribute_words: size color colour model
 intents:
   greeting: >-
     hi, hii, hello, helo, hey, heya, hiya, howdy, greetings, good morning, good afternoon, good
     evening, good day, how are you, how is it going, what's up, anyone there, are you there, help,
     can you help, have a question
+  introduction: my name is
   thanks: >-
     thanks, thank, thx, thanx, tnx, ty, cheers, appreciate*, thanks a lot, thanks for your help,
     thank you for your help, thanks for the info, helpful
@@ -77,11 +79,12 @@ intents:
     buy, order, place an order, purchase, i'll take, i'll have, i'd like, i'd love, i would like, i
     want, i need, can i get, can i have, can i order, can i buy
   details: >-
-    tell me about, tell me more, more about, details, describe, description, info, information,
-    what's in, what is in, made of
+    interested, tell me about, tell me more, more about, details, describe, description, info,
+    information, what's in, what is in, made of
   price_list: >-
     price list, pricelist, list of prices, menu, full menu, products, services, what do you sell,
-    what do you have, what do you offer, what else do you have, your prices, all prices
+    what do you have, what do you offer, what else do you have, your prices, all prices, what do you
+    recommend
   catalog: catalog, catalogue
   file: file, pdf, brochure, document, photo, photos, picture, pictures, pic, pics, send me
 topics:
@@ -102,8 +105,8 @@ topics:
     pay, paying, payment, payments, cash, card, cards, credit, debit, visa, mastercard, amex,
     paypal, contactless
   deposit: deposit, extra, surcharge
-  parking: parking, park, my car, the car, garage
-  contact: phone number, telephone, email, e-mail, contact, call you, call us, your number
+  parking: parking, park, my car, the car, by car, garage
+  phone: phone number, telephone, contact, call you, call us, your number
   booking: book, booking, bookings, appointment*, reservation*, reserve
   walk_in: walk in, walk ins, without an appointment, drop in
   cancellation: cancel*, reschedul*

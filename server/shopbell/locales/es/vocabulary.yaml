@@ -18,10 +18,12 @@ common_words: >-
   podemos poder pronto pues quién quiere quieres sabe sabes semana señor siempre siento tal tampoco
   tan tanto tarde tener tenía tiempo toda trabajo vas veces ven venir veo verdad vida viene lunes
   martes miércoles jueves viernes sábado domingo
+attribute_words: talla tamaño color modelo
 intents:
   greeting: >-
     hola, ola, holi, buenas, buenos días, buen día, buenas tardes, buenas noches, qué tal, cómo
     estás, cómo están, saludos, ayuda, una pregunta, una consulta
+  introduction: me llamo, mi nombre es
   thanks: gracias, muchas gracias, mil gracias, agradezco, muy amable
   praise: me encanta*, encantó, delicios*, riquísim*, buenísim*, hermos*, precioso, preciosa
   goodbye: >-
@@ -57,7 +59,7 @@ intents:
   buy: >-
     comprar*, pedir, ordenar, encargar, hacer un pedido, quiero, quisiera, necesito, me llevo, me
     das, dame
-  details: detalles, descripción, info, información, qué lleva, qué trae, cómo es
+  details: me interesa, detalles, descripción, info, información, qué lleva, qué trae, cómo es
   price_list: >-
     lista de precios, menú, carta, productos, servicios, qué venden, qué tienen, qué ofrecen, sus
     precios
@@ -79,7 +81,7 @@ topics:
   payment: pago, pagos, pagar, efectivo, tarjeta*, transferencia*, crédito, débito, visa
   deposit: anticipo, seña, depósito, recargo, extra
   parking: estacion*, aparca*, parking, parquea*, cochera
-  contact: teléfono, correo, email, contacto
+  phone: teléfono, correo, contacto
   booking: cita, citas, turno, turnos, reserv*, agendar
   cancellation: cancel*, anular, reprogramar
   warranty: garantía*

@@ -16,8 +16,10 @@ common_words: >-
   pourrais prendre près sait semaine sera seul seulement soir sous souhaite tard temps tes tôt toute
   trouver vas venir vers veuillez vie viens voici voilà voulez vrai vraiment lundi mardi mercredi
   jeudi vendredi samedi dimanche
+attribute_words: taille couleur modèle
 intents:
   greeting: bonjour, bonsoir, salut, coucou, bjr, ça va, comment allez-vous, aide, une question
+  introduction: je m'appelle
   thanks: merci, merci beaucoup, remercie
   praise: adore, adoré, délicieu*, magnifique*, un régal, bravo
   goodbye: au revoir, à bientôt, à demain, bonne journée, bonne soirée, bonne nuit, c'est tout
@@ -63,7 +65,7 @@ topics:
   payment: paiement*, payer, régler, espèces, carte, cartes, cb, chèque*, virement
   deposit: acompte, arrhes, supplément
   parking: parking, garer, stationn*
-  contact: téléphone, email, contact
+  phone: téléphone, contact
   booking: rendez-vous, rdv, réserv*
   cancellation: annul*, reporter
   warranty: garantie*

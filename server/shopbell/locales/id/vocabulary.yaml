@@ -14,10 +14,12 @@ common_words: >-
   salah sebelum sedikit sekali selalu selamat sendiri seorang sesuatu setelah setiap siang silakan
   sore suka tadi tahun tanpa teman tempat terlalu tetapi uang waktu senin selasa rabu kamis jumat
   sabtu
+attribute_words: ukuran warna model
 intents:
   greeting: >-
     halo, hai, hallo, permisi, selamat pagi, selamat siang, selamat sore, selamat malam, pagi,
     assalamualaikum, apa kabar, bantu*
+  introduction: nama saya
   thanks: terima kasih, terimakasih, makasih, trims, makasi
   praise: enak, enak banget, mantap, keren, suka banget, bagus banget
   goodbye: sampai jumpa, dadah, selamat tinggal, itu saja, itu aja
@@ -53,7 +55,7 @@ topics:
   payment: bayar*, pembayaran*, tunai, kartu, transfer, qris, cod
   deposit: dp, uang muka, tambahan
   parking: parkir*
-  contact: nomor telepon, email, kontak
+  phone: nomor telepon, kontak
   booking: booking, reservasi, janji
   cancellation: batal*, pembatalan, membatalkan
   warranty: garansi*

@@ -17,9 +17,11 @@ common_words: >-
   scusi sembra sempre sera settimana soldi sotto stai stasera stesso subito sulla tanto tardi tempo
   troppo uomo vado vai venire vero vicino vieni vita volta vuole lunedì martedì mercoledì giovedì
   venerdì sabato domenica
+attribute_words: taglia colore modello
 intents:
   greeting: >-
     ciao, salve, buongiorno, buonasera, buon pomeriggio, come va, come stai, aiuto, una domanda
+  introduction: mi chiamo
   thanks: grazie, grazie mille, ringrazio
   praise: adoro, buonissim*, delizios*, bellissim*, complimenti
   goodbye: arrivederci, a presto, a domani, buona giornata, buona serata, buonanotte, è tutto
@@ -60,7 +62,7 @@ topics:
   payment: pagament*, pagare, contanti, carta, carte, bancomat, bonifico
   deposit: acconto, caparra, supplemento
   parking: parchegg*
-  contact: telefono, email, contatt*
+  phone: telefono, contatt*
   booking: appuntament*, prenot*
   cancellation: annull*, disd*, cancell*
   warranty: garanzia

@@ -17,10 +17,12 @@ common_words: >-
   nunca ontem pai parece pequeno perto pois pouco precisa quer sabe seja semana sempre senhor
   senhora será sinto tão tarde tempo tens teu tinha toda trabalho tua vem verdade vez vezes vida vir
   segunda terça quarta quinta sexta feira sábado domingo
+attribute_words: tamanho cor modelo
 intents:
   greeting: >-
     olá, oi, oie, opa, bom dia, boa tarde, boa noite, tudo bem, tudo bom, e aí, ajuda, uma dúvida,
     uma pergunta
+  introduction: meu nome é, me chamo
   thanks: obrigad*, brigad*, obg, valeu, vlw, agradeço
   praise: adorei, amei, delícia, delicios*, maravilhos*, lindo, linda
   goodbye: tchau, adeus, até logo, até mais, até amanhã, até breve, só isso
@@ -47,7 +49,7 @@ intents:
   stock: disponível, disponíveis, estoque, tem, vendem, vende, esgotad*, pronta entrega
   quantity: quantos, quantas, quantidade, unidades
   buy: comprar, pedir, encomendar, fazer um pedido, quero, queria, vou querer, vou levar, me vê
-  details: detalhes, descrição, informação, informações, como é
+  details: tenho interesse, detalhes, descrição, informação, informações, como é
   price_list: >-
     lista de preços, tabela, tabela de preços, cardápio, menu, produtos, serviços, o que vocês
     vendem, o que vocês têm
@@ -69,7 +71,7 @@ topics:
   payment: pagamento*, pagar, dinheiro, cartão, cartões, pix, boleto, crédito, débito
   deposit: sinal, adicional, extra
   parking: estacion*, garagem
-  contact: telefone, email, contato
+  phone: telefone, contato
   booking: agend*, marcar, reserv*
   cancellation: cancel*, desmarcar, remarcar
   warranty: garantia*

@@ -14,9 +14,11 @@ common_words: >-
   iyi kendi kimse kişi küçük misiniz niye olacak olduğunu olmak onlar orada önce öyle para sabah
   saat son su tam tek tekrar tüm uzun vardı yap yani yeni yer yıl yine zaman zaten pazartesi salı
   çarşamba perşembe cuma cumartesi pazar
+attribute_words: beden renk model
 intents:
   greeting: >-
     merhaba*, selam*, slm, mrb, günaydın, iyi günler, iyi akşamlar, nasılsın*, kolay gelsin, yardım*
+  introduction: benim adım, ismim
   thanks: teşekkür*, teşekkür ederim, sağol*, sağ ol*, tşk, eyvallah
   praise: harika*, bayıldım, lezzetli*, muhteşem*, çok güzel*, elinize sağlık
   goodbye: >-
@@ -57,7 +59,7 @@ topics:
   payment: ödeme*, ödeye*, nakit, kart, kartı, kartla, kartıyla, kredi, havale, eft
   deposit: kapora*, ekstra
   parking: otopark*, park
-  contact: telefon numara*, numaranız*, iletişim
+  phone: telefon numara*, numaranız*, iletişim
   booking: randevu*, rezervasyon*
   cancellation: iptal*, ertele*
   warranty: garanti*

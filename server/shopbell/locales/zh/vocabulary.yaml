@@ -3,9 +3,11 @@ stop_words: >-
   的 了 吗 嗎 呢 吧 啊 呀 哦 嘛 我 你 您 他 她 它 们 們 这 這 那 个 個 是 在 有 没 沒 不
   也 还 還 都 就 很 请 請 问 問 想 要 能 可 以 会 會 给 給 一 两 下 些 什 么 麼 怎 哪 里
   裡 儿 把 到 对 用 做 带 含 份 亲 款
+attribute_words: 码 号 色
 intents:
   greeting: >-
     你好, 您好, 嗨, 哈喽, 早上好, 下午好, 晚上好, 早安, 在吗, 在嗎, 有人吗
+  introduction: 我叫
   thanks: 谢谢, 謝謝, 多谢, 感谢, 非常感谢, 谢了
   praise: 好吃, 太棒, 很喜欢, 漂亮, 好看
   goodbye: 再见, 再見, 拜拜, 晚安, 明天见
@@ -40,7 +42,7 @@ topics:
   payment: 付款, 支付, 现金, 刷卡, 信用卡, 微信, 转账
   deposit: 定金, 押金, 另加
   parking: 停车, 停車, 车位
-  contact: 电话, 邮箱, 联系方式
+  phone: 电话, 联系方式
   booking: 预约, 預約, 预订
   cancellation: 取消, 改期
   warranty: 保修, 质保

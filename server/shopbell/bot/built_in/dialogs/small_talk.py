@@ -3,8 +3,14 @@ from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import Answer, DialogTurn
 
 SMALL_TALK_KEY = "small_talk"
-# "See you on Saturday" is a goodbye. With more unknown words, a remark may hide a request.
-MAX_SUBJECT_WORD_COUNTS = {Intent.PRAISE: 3, Intent.GOODBYE: 2, Intent.THANKS: 1}
+# Intent, template, and the most subject words that the remark may have: "see you on Saturday" is a
+# goodbye, but a longer remark may hide a request.
+REMARKS = (
+    (Intent.PRAISE, "praise", 3),
+    (Intent.GOODBYE, "goodbye", 2),
+    (Intent.INTRODUCTION, "help_offer", 2),
+    (Intent.THANKS, "thanks", 1),
+)
 
 
 def build_small_talk(template: str, turn: DialogTurn) -> Answer:
@@ -25,12 +31,12 @@ def answer_small_talk(request: CustomerRequest, turn: DialogTurn) -> Answer | No
         return None
     is_bare = not (request.has_subject or request.products)
     is_remark = not (request.is_question or request.has_intent(Intent.NEGATION))
-    for intent, max_word_count in MAX_SUBJECT_WORD_COUNTS.items():
+    for intent, template, max_word_count in REMARKS:
         is_short = len(request.subject_words) <= max_word_count
         # "Brownies, thanks" is a request, and "the brownies were delicious" is not.
         has_request = intent is not Intent.PRAISE and (request.topics or request.products)
         if request.has_intent(intent) and is_remark and is_short and not has_request:
-            return build_small_talk(intent, turn)
+            return build_small_talk(template, turn)
     if not is_bare or request.has_intent(Intent.PRAISE):
         return None
     if request.has_intent(Intent.GREETING, Intent.AFFIRMATION) or turn.is_opening:
