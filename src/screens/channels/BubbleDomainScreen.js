@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getFieldRules } from '../../api/fieldRules';
 import { useCreateChannelMutation, useUpdateChannelMutation } from '../../api/generated/endpoints';
-import { ScreenHeader, ScrollScreen, TextField } from '../../components';
-import { FormFooter } from '../../components/form/FormFooter';
+import { FormFooter, ScreenHeader, ScrollScreen, TextField } from '../../components';
 import { GlobeIcon } from '../../components/icons';
 import { useDiscardPrompt, useFormSubmit } from '../../hooks';
 import { ChannelHero } from './components/ChannelHero';

@@ -1,8 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ScrollScreen } from '../../../components';
-import { FormFooter } from '../../../components/form/FormFooter';
+import { Banner, FormFooter, ScrollScreen } from '../../../components';
 import { ShieldCheckIcon } from '../../../components/icons';
 import { useDiscardPrompt, useFormSubmit } from '../../../hooks';
 import { useStartConnection } from '../hooks/useStartConnection';

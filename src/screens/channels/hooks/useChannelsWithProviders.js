@@ -1,3 +1,4 @@
+import { combineQueries } from '../../../api/combineQueries';
 import { useListChannelsQuery, useListProvidersQuery } from '../../../api/generated/endpoints';
 
 // The bubble needs no provider account, so the server does not list it.
@@ -13,14 +14,11 @@ const WEBSITE_PROVIDER = {
 export function useChannelsWithProviders() {
   const channelsQuery = useListChannelsQuery();
   const providersQuery = useListProvidersQuery();
-  const isLoaded = Boolean(channelsQuery.data && providersQuery.data);
   const providers = [WEBSITE_PROVIDER, ...(providersQuery.data?.items ?? [])];
 
   return {
     channels: channelsQuery.data?.items ?? [],
     providersById: Object.fromEntries(providers.map((provider) => [provider.provider, provider])),
-    isLoaded,
-    error: isLoaded ? undefined : (channelsQuery.error ?? providersQuery.error),
-    refetch: () => Promise.all([channelsQuery.refetch(), providersQuery.refetch()]),
+    ...combineQueries([channelsQuery, providersQuery]),
   };
 }

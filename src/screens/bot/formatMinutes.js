@@ -1,0 +1,11 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { formatDuration } from 'date-fns/formatDuration';
+
+/** "30 minutes", "1 hour", "1 day 2 hours". */
+export function formatMinutes(totalMinutes) {
+  return formatDuration({
+    days: Math.floor(totalMinutes / minutesInDay),
+    hours: Math.floor((totalMinutes % minutesInDay) / minutesInHour),
+    minutes: totalMinutes % minutesInHour,
+  });
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, useConfirm, useSnackbar } from '../../../components';
+import { TrashIcon } from '../../../components/icons';
+
+/**
+ * A header button that deletes the screen's record after a confirmation.
+ *
+ * @param {object} props
+ * @param {string} props.keyPrefix The group of `training` texts that names the record.
+ * @param {() => Promise<{ error?: object }>} props.requestDeletion
+ */
+export function DeleteButton({ keyPrefix, requestDeletion, onDeleted }) {
+  const { t } = useTranslation('training');
+  const confirm = useConfirm();
+  const { showSnackbar, showError } = useSnackbar();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function deleteRecord() {
+    setIsDeleting(true);
+    const { error } = await requestDeletion();
+    setIsDeleting(false);
+    if (error && error.status !== 404) {
+      showError(error, { onRetry: deleteRecord });
+      return;
+    }
+    showSnackbar(t(`${keyPrefix}.deleted`));
+    onDeleted();
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: t(`${keyPrefix}.deleteTitle`),
+      message: t(`${keyPrefix}.deleteMessage`),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteRecord();
+    }
+  }
+
+  return (
+    <IconButton
+      variant="plain"
+      icon={TrashIcon}
+      iconSize={20}
+      color="danger"
+      label={t(`${keyPrefix}.delete`)}
+      disabled={isDeleting}
+      onPress={confirmDeletion}
+    />
+  );
+}
