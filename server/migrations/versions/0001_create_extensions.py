@@ -6,7 +6,7 @@ revision = "0001"
 down_revision = None
 
 # All are trusted extensions: the database's owner can create them without superuser rights.
-EXTENSIONS = ("btree_gist", "pg_trgm", "unaccent")
+EXTENSIONS = ("btree_gin", "btree_gist", "pg_trgm", "unaccent")
 
 
 def upgrade() -> None:

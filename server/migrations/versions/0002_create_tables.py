@@ -72,6 +72,7 @@ def upgrade() -> None:
         sa.Column("follow_up_minutes", sa.Integer(), nullable=True),
         sa.Column("follow_up_text", sa.Text(), nullable=False),
         sa.Column("reminder_lead_minutes", sa.Integer(), nullable=False),
+        sa.Column("minimum_notice_minutes", sa.Integer(), nullable=False),
         sa.Column("payment_instructions", sa.Text(), nullable=False),
         sa.Column("delivery_enabled", sa.Boolean(), nullable=False),
         sa.Column("delivery_fee", sa.Numeric(), nullable=False),
@@ -101,6 +102,40 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_password_reset_codes")),
         sa.UniqueConstraint("user_id", name=op.f("uq_password_reset_codes_user_id")),
+    )
+    op.create_table(
+        "activity_checkpoints",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_activity_checkpoints_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_checkpoints")),
+        sa.UniqueConstraint("business_id", name=op.f("uq_activity_checkpoints_business_id")),
+    )
+    op.create_table(
+        "alert_keywords",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.Column("folded_word", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_alert_keywords_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_keywords")),
+        sa.UniqueConstraint(
+            "business_id", "folded_word", name=op.f("uq_alert_keywords_business_id_folded_word")
+        ),
     )
     op.create_table(
         "availability",
@@ -251,6 +286,86 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'disconnected'"),
     )
     op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("muted_categories", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_devices_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_devices_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("auth_session_id", name=op.f("uq_devices_auth_session_id")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_devices_push_token")),
+    )
+    op.create_index(op.f("ix_devices_business_id"), "devices", ["business_id"], unique=False)
+    op.create_table(
+        "google_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("failure_reason", sa.String(40), nullable=True),
+        sa.Column("return_url", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("state_hash", sa.Text(), nullable=True),
+        sa.Column("confirmation_code_hash", sa.Text(), nullable=True),
+        sa.Column("secret_data", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_google_attempts_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_google_attempts")),
+        sa.UniqueConstraint("state_hash", name=op.f("uq_google_attempts_state_hash")),
+    )
+    op.create_index(
+        op.f("ix_google_attempts_expires_at"), "google_attempts", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "google_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("feature", sa.String(40), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("error_reason", sa.String(40), nullable=True),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("account_email", sa.Text(), nullable=False),
+        sa.Column("credentials", sa.LargeBinary(), nullable=False),
+        sa.Column("resource_id", sa.Text(), nullable=False),
+        sa.Column("resource_url", sa.Text(), nullable=True),
+        sa.Column("busy_checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("busy_listed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_google_connections_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_google_connections")),
+        sa.UniqueConstraint(
+            "business_id", "feature", name=op.f("uq_google_connections_business_id_feature")
+        ),
+    )
+    op.create_index(
+        op.f("ix_google_connections_account_id"), "google_connections", ["account_id"], unique=False
+    )
+    op.create_table(
         "knowledge_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -305,6 +420,42 @@ def upgrade() -> None:
         "media_files",
         ["business_id", "sha256"],
         unique=False,
+    )
+    op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_plans_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+        sa.UniqueConstraint("business_id", name=op.f("uq_plans_business_id")),
+    )
+    op.create_table(
+        "report_snapshots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("generated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("truncated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_provisional", sa.Boolean(), nullable=False),
+        sa.Column("rebuild_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_report_snapshots_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_snapshots")),
+        sa.UniqueConstraint("business_id", name=op.f("uq_report_snapshots_business_id")),
     )
     op.create_table(
         "saved_identifiers",
@@ -394,6 +545,29 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_time_off_business_id_end"), "time_off", ["business_id", "end"], unique=False
+    )
+    op.create_table(
+        "translations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=True),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("source_text", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_translations_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_translations")),
+    )
+    op.create_index(
+        op.f("ix_translations_business_id_language"),
+        "translations",
+        ["business_id", "language"],
+        unique=False,
     )
     op.create_table(
         "website_crawls",
@@ -500,6 +674,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("provider", sa.String(40), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=True),
         sa.Column("status", sa.String(40), nullable=False),
         sa.Column("failure_reason", sa.String(40), nullable=True),
         sa.Column("return_url", sa.Text(), nullable=False),
@@ -507,7 +682,6 @@ def upgrade() -> None:
         sa.Column("state_hash", sa.Text(), nullable=True),
         sa.Column("confirmation_code_hash", sa.Text(), nullable=True),
         sa.Column("secret_data", sa.LargeBinary(), nullable=False),
-        sa.Column("channel_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"],
@@ -541,7 +715,21 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("language", sa.Text(), nullable=True),
         sa.Column("is_saved_contact", sa.Boolean(), nullable=False),
+        sa.Column(
+            "has_saved_override", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.Column("blocked", sa.Boolean(), nullable=False),
+        sa.Column("blocked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notes", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('simple', regexp_replace(regexp_replace(replace(translate(lower(normalize(regexp_replace(normalize(left(coalesce(display_name, '') || ' ' || coalesce(handle, ''), 20000), NFKD), '[\\u0300-\\u036f\\u05b0-\\u05bd\\u064b-\\u065f\\u0670\\u0640\\u093c\\ufe0f]', '', 'g'), NFC)), 'ıłøđςةى’', $$ilodσهي'$$), 'ß', 'ss'), '[\\u0021-\\u002f\\u003a-\\u0040\\u005b-\\u0060\\u007b-\\u007e]', ' ', 'g'), '[\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af]', ' \\& ', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("first_seen", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_seen", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -559,9 +747,37 @@ def upgrade() -> None:
             "channel_id", "external_user_id", name=op.f("uq_contacts_channel_id_external_user_id")
         ),
     )
-    op.create_index(op.f("ix_contacts_business_id"), "contacts", ["business_id"], unique=False)
+    op.create_index(
+        "ix_contacts_blocked",
+        "contacts",
+        ["business_id"],
+        unique=False,
+        postgresql_where=sa.text("blocked"),
+    )
+    op.create_index(
+        op.f("ix_contacts_business_id_last_seen_id"),
+        "contacts",
+        ["business_id", "last_seen", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_contacts_business_id_search_vector"),
+        "contacts",
+        ["business_id", "search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
     op.create_index(
         op.f("ix_contacts_channel_id_phone"), "contacts", ["channel_id", "phone"], unique=False
+    )
+    op.create_index(
+        op.f("ix_contacts_phone"),
+        "contacts",
+        ["phone"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"phone": "gin_trgm_ops"},
     )
     op.create_table(
         "products",
@@ -754,6 +970,10 @@ def upgrade() -> None:
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_inbound_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("follow_up_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("follow_up_sequence", sa.Integer(), nullable=True),
+        sa.Column(
+            "follow_ups_stopped", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_sequence", sa.Integer(), nullable=False),
         sa.Column("last_answered_sequence", sa.Integer(), nullable=False),
@@ -804,6 +1024,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("attention_reason IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_conversations_business_id"),
+        "conversations",
+        ["business_id"],
+        unique=False,
+        postgresql_where=sa.text("follow_up_sequence IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_conversations_business_id_last_message_at_id"),
         "conversations",
         ["business_id", "last_message_at", "id"],
@@ -843,6 +1070,26 @@ def upgrade() -> None:
         postgresql_where=sa.text("unread"),
     )
     op.create_table(
+        "chat_activities",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("needs_attention", sa.Boolean(), nullable=False),
+        sa.Column("customer_dates", sa.ARRAY(sa.Date()), nullable=False),
+        sa.Column("owner_dates", sa.ARRAY(sa.Date()), nullable=False),
+        sa.Column("reply_dates", sa.ARRAY(sa.Date()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_chat_activities_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", name=op.f("pk_chat_activities")),
+    )
+    op.create_index(
+        op.f("ix_chat_activities_business_id"), "chat_activities", ["business_id"], unique=False
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -870,6 +1117,15 @@ def upgrade() -> None:
         ),
         sa.Column("media_status", sa.String(40), nullable=True),
         sa.Column("transcript", sa.Text(), nullable=True),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('simple', regexp_replace(regexp_replace(replace(translate(lower(normalize(regexp_replace(normalize(left(coalesce(text, '') || ' ' || coalesce(transcript, ''), 20000), NFKD), '[\\u0300-\\u036f\\u05b0-\\u05bd\\u064b-\\u065f\\u0670\\u0640\\u093c\\ufe0f]', '', 'g'), NFC)), 'ıłøđςةى’', $$ilodσهي'$$), 'ß', 'ss'), '[\\u0021-\\u002f\\u003a-\\u0040\\u005b-\\u0060\\u007b-\\u007e]', ' ', 'g'), '[\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af]', ' \\& ', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("status", sa.String(40), nullable=False),
         sa.Column("failure_reason", sa.String(40), nullable=True),
         sa.Column("delivery_attempt_count", sa.Integer(), nullable=False),
@@ -917,6 +1173,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_messages_business_id_search_vector"),
+        "messages",
+        ["business_id", "search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
         op.f("ix_messages_media_file_id"),
         "messages",
         ["media_file_id"],
@@ -936,47 +1200,6 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
         postgresql_where=sa.text("media_status = 'pending'"),
-    )
-    op.create_table(
-        "notifications",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column("type", sa.String(40), nullable=False),
-        sa.Column("deduplication_key", sa.Text(), nullable=False),
-        sa.Column("conversation_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "parameters", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
-        ),
-        sa.Column("seen", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["business_id"],
-            ["businesses.id"],
-            name=op.f("fk_notifications_business_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["conversation_id"],
-            ["conversations.id"],
-            name=op.f("fk_notifications_conversation_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
-        sa.UniqueConstraint(
-            "business_id",
-            "type",
-            "deduplication_key",
-            name=op.f("uq_notifications_business_id_type_deduplication_key"),
-        ),
-    )
-    op.create_index(
-        op.f("ix_notifications_business_id_created_at_id"),
-        "notifications",
-        ["business_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_notifications_conversation_id"), "notifications", ["conversation_id"], unique=False
     )
     op.create_table(
         "payments",
@@ -1021,6 +1244,104 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'due'"),
     )
     op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("service_id", sa.Uuid(), nullable=True),
+        sa.Column("service_name", sa.Text(), nullable=False),
+        sa.Column("price", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("cancel_reason", sa.String(40), nullable=True),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("blocked_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reminder_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("calendar_event_id", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sync_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sync_lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sync_failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("walk_in_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("business_id"), "="),
+            (sa.text("tstzrange(start, blocked_until)"), "&&"),
+            where=sa.text("status <> 'cancelled'"),
+            using="gist",
+            name="ex_appointments_overlap",
+        ),
+        sa.CheckConstraint(
+            'start < "end" AND "end" <= blocked_until', name=op.f("ck_appointments_period")
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_appointments_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_appointments_contact_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_appointments_conversation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"],
+            ["payments.id"],
+            name=op.f("fk_appointments_payment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["service_id"],
+            ["services.id"],
+            name=op.f("fk_appointments_service_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_appointments_business_id_client_id")
+        ),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_appointments_payment_id")),
+    )
+    op.create_index(
+        op.f("ix_appointments_business_id_start_id"),
+        "appointments",
+        ["business_id", "start", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_contact_id"), "appointments", ["contact_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_conversation_id"), "appointments", ["conversation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_service_id"), "appointments", ["service_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_start"),
+        "appointments",
+        ["start"],
+        unique=False,
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
+    op.create_index(
+        op.f("ix_appointments_sync_due_at"), "appointments", ["sync_due_at"], unique=False
+    )
+    op.create_table(
         "extraction_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1060,6 +1381,64 @@ def upgrade() -> None:
         op.f("ix_extraction_jobs_requeue_at"), "extraction_jobs", ["requeue_at"], unique=False
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(40), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "parameters", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("seen", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_notifications_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_notifications_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_notifications_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "business_id",
+            "type",
+            "deduplication_key",
+            name=op.f("uq_notifications_business_id_type_deduplication_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_notifications_business_id_created_at_id"),
+        "notifications",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_conversation_id"), "notifications", ["conversation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_message_id"), "notifications", ["message_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_unseen",
+        "notifications",
+        ["business_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT seen"),
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1079,6 +1458,9 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("confirmation_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sheet_synced", sa.Boolean(), nullable=False),
+        sa.Column("sync_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sync_lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sync_failed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("contact_id", sa.Uuid(), nullable=True),
         sa.Column("conversation_id", sa.Uuid(), nullable=True),
         sa.Column("payment_id", sa.Uuid(), nullable=True),
@@ -1132,6 +1514,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_orders_contact_id"), "orders", ["contact_id"], unique=False)
     op.create_index(op.f("ix_orders_conversation_id"), "orders", ["conversation_id"], unique=False)
+    op.create_index(op.f("ix_orders_sync_due_at"), "orders", ["sync_due_at"], unique=False)
     op.create_table(
         "receipts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1180,6 +1563,59 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_receipts_reused_from_id"), "receipts", ["reused_from_id"], unique=False
+    )
+    op.create_table(
+        "topic_mentions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("label_rank", sa.Integer(), nullable=False),
+        sa.Column("kind", sa.String(40), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_topic_mentions_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_topic_mentions_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_topic_mentions_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_topic_mentions")),
+    )
+    op.create_index(
+        op.f("ix_topic_mentions_business_id_sent_at"),
+        "topic_mentions",
+        ["business_id", "sent_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_topic_mentions_conversation_id"),
+        "topic_mentions",
+        ["conversation_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_topic_mentions_group_id_label_rank"),
+        "topic_mentions",
+        ["group_id", "label_rank"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_topic_mentions_message_id"), "topic_mentions", ["message_id"], unique=False
     )
     op.create_table(
         "unanswered_questions",
@@ -1259,9 +1695,54 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("order_id", "position", name=op.f("pk_order_items")),
     )
     op.create_index(op.f("ix_order_items_product_id"), "order_items", ["product_id"], unique=False)
+    op.create_table(
+        "push_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ticket_id", sa.Text(), nullable=True),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_push_deliveries_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_push_deliveries_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_push_deliveries_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_device_id"), "push_deliveries", ["device_id"], unique=False
+    )
+    op.create_index(op.f("ix_push_deliveries_due_at"), "push_deliveries", ["due_at"], unique=False)
+    op.create_index(
+        op.f("ix_push_deliveries_notification_id"),
+        "push_deliveries",
+        ["notification_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_push_deliveries_notification_id"), table_name="push_deliveries")
+    op.drop_index(op.f("ix_push_deliveries_due_at"), table_name="push_deliveries")
+    op.drop_index(op.f("ix_push_deliveries_device_id"), table_name="push_deliveries")
+    op.drop_table("push_deliveries")
     op.drop_index(op.f("ix_order_items_product_id"), table_name="order_items")
     op.drop_table("order_items")
     op.drop_index(op.f("ix_unanswered_questions_message_id"), table_name="unanswered_questions")
@@ -1275,6 +1756,11 @@ def downgrade() -> None:
         op.f("ix_unanswered_questions_business_id_created_at_id"), table_name="unanswered_questions"
     )
     op.drop_table("unanswered_questions")
+    op.drop_index(op.f("ix_topic_mentions_message_id"), table_name="topic_mentions")
+    op.drop_index(op.f("ix_topic_mentions_group_id_label_rank"), table_name="topic_mentions")
+    op.drop_index(op.f("ix_topic_mentions_conversation_id"), table_name="topic_mentions")
+    op.drop_index(op.f("ix_topic_mentions_business_id_sent_at"), table_name="topic_mentions")
+    op.drop_table("topic_mentions")
     op.drop_index(op.f("ix_receipts_reused_from_id"), table_name="receipts")
     op.drop_index(
         "ix_receipts_pending", table_name="receipts", postgresql_where=sa.text("status = 'pending'")
@@ -1282,6 +1768,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_receipts_payment_id"), table_name="receipts")
     op.drop_index(op.f("ix_receipts_business_id_sha256"), table_name="receipts")
     op.drop_table("receipts")
+    op.drop_index(op.f("ix_orders_sync_due_at"), table_name="orders")
     op.drop_index(op.f("ix_orders_conversation_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_contact_id"), table_name="orders")
     op.drop_index(
@@ -1292,8 +1779,26 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_business_id_status_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_business_id_paid_at"), table_name="orders")
     op.drop_table("orders")
+    op.drop_index(
+        "ix_notifications_unseen", table_name="notifications", postgresql_where=sa.text("NOT seen")
+    )
+    op.drop_index(op.f("ix_notifications_message_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_conversation_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_business_id_created_at_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_extraction_jobs_requeue_at"), table_name="extraction_jobs")
     op.drop_table("extraction_jobs")
+    op.drop_index(op.f("ix_appointments_sync_due_at"), table_name="appointments")
+    op.drop_index(
+        op.f("ix_appointments_start"),
+        table_name="appointments",
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
+    op.drop_index(op.f("ix_appointments_service_id"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_conversation_id"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_contact_id"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_business_id_start_id"), table_name="appointments")
+    op.drop_table("appointments")
     op.drop_index(
         op.f("ix_payments_due_at"),
         table_name="payments",
@@ -1302,9 +1807,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_conversation_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_business_id"), table_name="payments")
     op.drop_table("payments")
-    op.drop_index(op.f("ix_notifications_conversation_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_business_id_created_at_id"), table_name="notifications")
-    op.drop_table("notifications")
     op.drop_index(
         "ix_messages_pending_media",
         table_name="messages",
@@ -1318,8 +1820,16 @@ def downgrade() -> None:
         table_name="messages",
         postgresql_where=sa.text("media_file_id IS NOT NULL"),
     )
+    op.drop_index(
+        op.f("ix_messages_business_id_search_vector"),
+        table_name="messages",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
     op.drop_index(op.f("ix_messages_business_id_created_at"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_chat_activities_business_id"), table_name="chat_activities")
+    op.drop_table("chat_activities")
     op.drop_index(
         "ix_conversations_unread", table_name="conversations", postgresql_where=sa.text("unread")
     )
@@ -1339,6 +1849,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_conversations_business_id_updated_at"), table_name="conversations")
     op.drop_index(
         op.f("ix_conversations_business_id_last_message_at_id"), table_name="conversations"
+    )
+    op.drop_index(
+        op.f("ix_conversations_business_id"),
+        table_name="conversations",
+        postgresql_where=sa.text("follow_up_sequence IS NOT NULL"),
     )
     op.drop_index(
         "ix_conversations_attention",
@@ -1383,8 +1898,21 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_products_business_id_updated_at"), table_name="products")
     op.drop_index(op.f("ix_products_business_id_search_name_id"), table_name="products")
     op.drop_table("products")
+    op.drop_index(
+        op.f("ix_contacts_phone"),
+        table_name="contacts",
+        postgresql_using="gin",
+        postgresql_ops={"phone": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_contacts_channel_id_phone"), table_name="contacts")
-    op.drop_index(op.f("ix_contacts_business_id"), table_name="contacts")
+    op.drop_index(
+        op.f("ix_contacts_business_id_search_vector"),
+        table_name="contacts",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.drop_index(op.f("ix_contacts_business_id_last_seen_id"), table_name="contacts")
+    op.drop_index("ix_contacts_blocked", table_name="contacts", postgresql_where=sa.text("blocked"))
     op.drop_table("contacts")
     op.drop_index(op.f("ix_connection_attempts_expires_at"), table_name="connection_attempts")
     op.drop_table("connection_attempts")
@@ -1402,6 +1930,8 @@ def downgrade() -> None:
     op.drop_table("assets")
     op.drop_index(op.f("ix_website_crawls_due_at"), table_name="website_crawls")
     op.drop_table("website_crawls")
+    op.drop_index(op.f("ix_translations_business_id_language"), table_name="translations")
+    op.drop_table("translations")
     op.drop_index(op.f("ix_time_off_business_id_end"), table_name="time_off")
     op.drop_table("time_off")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
@@ -1409,12 +1939,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_services_business_id_name_id"), table_name="services")
     op.drop_table("services")
     op.drop_table("saved_identifiers")
+    op.drop_table("report_snapshots")
+    op.drop_table("plans")
     op.drop_index(op.f("ix_media_files_business_id_sha256"), table_name="media_files")
     op.drop_table("media_files")
     op.drop_index(
         op.f("ix_knowledge_items_business_id_updated_at_id"), table_name="knowledge_items"
     )
     op.drop_table("knowledge_items")
+    op.drop_index(op.f("ix_google_connections_account_id"), table_name="google_connections")
+    op.drop_table("google_connections")
+    op.drop_index(op.f("ix_google_attempts_expires_at"), table_name="google_attempts")
+    op.drop_table("google_attempts")
+    op.drop_index(op.f("ix_devices_business_id"), table_name="devices")
+    op.drop_table("devices")
     op.drop_index(
         "uq_channels_active_account",
         table_name="channels",
@@ -1430,6 +1968,8 @@ def downgrade() -> None:
     op.drop_table("bot_previews")
     op.drop_table("blacklist_entries")
     op.drop_table("availability")
+    op.drop_table("alert_keywords")
+    op.drop_table("activity_checkpoints")
     op.drop_table("password_reset_codes")
     op.drop_table("businesses")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
