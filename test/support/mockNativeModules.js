@@ -30,6 +30,15 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: require('../../app.config'), executionEnvironment: 'bare' },
 }));
+jest.mock('expo-audio', () => require('./fakes/audio'));
+jest.mock('expo-video', () => {
+  const player = { status: 'readyToPlay', addListener: () => ({ remove: () => {} }) };
+  return { useVideoPlayer: jest.fn(() => player), VideoView: require('react-native').View };
+});
+jest.mock('react-native-zoom-toolkit', () => ({
+  ResumableZoom: require('react-native').View,
+  fitContainer: (_aspectRatio, size) => size,
+}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => {

@@ -1,1 +1,10 @@
-export const stackRoutes = [];
+import { CommentReplyScreen } from './CommentReplyScreen';
+
+export const stackRoutes = [
+  {
+    name: 'CommentReply',
+    component: CommentReplyScreen,
+    path: 'comments/:commentId',
+    getId: ({ params }) => params.commentId,
+  },
+];

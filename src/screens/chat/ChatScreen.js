@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyState,
+  ErrorBanner,
+  ErrorState,
+  Screen,
+  ScreenHeader,
+  ScrollScreen,
+  Skeleton,
+} from '../../components';
+import { MessageCircleIcon, MessageCircleOffIcon } from '../../components/icons';
+import { usePagedList } from '../../hooks';
+import { messagePages } from '../../services/cache/messages';
+import { radii, sizes } from '../../theme';
+import { getChannelName } from '../inbox/labels';
+import { ChatFooter } from './components/ChatFooter';
+import { ChatHeader } from './components/ChatHeader';
+import { ChatNotices } from './components/ChatNotices';
+import { MessageList, MessageListSkeleton } from './components/MessageList';
+import { useConversation } from './hooks/useConversation';
+import { useMarkRead } from './hooks/useMarkRead';
+import { useMessageRows } from './hooks/useMessageRows';
+
+export function ChatScreen({ navigation, route }) {
+  const { t } = useTranslation('chat');
+  const { conversationId } = route.params;
+  const { conversation, detail, error: detailError, refetch } = useConversation(conversationId);
+  const history = usePagedList(messagePages, { conversationId });
+  const rows = useMessageRows(conversationId, history.items);
+  const loadError = history.error ?? (conversation ? undefined : detailError);
+  useMarkRead(history.pages && detail);
+
+  if (detailError?.status === 404) {
+    return (
+      <ScrollScreen header={<ScreenHeader />}>
+        <EmptyState
+          icon={MessageCircleOffIcon}
+          title={t('notFound.title')}
+          message={t('notFound.message')}
+          action={{
+            label: t('notFound.action'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Inbox' }),
+          }}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  function renderMessages() {
+    if (loadError) {
+      const refetchChat = () => Promise.all([refetch(), history.refetch()]);
+      return <ErrorState error={loadError} onRetry={refetchChat} />;
+    }
+    if (history.isLoading || !conversation) {
+      return <MessageListSkeleton />;
+    }
+    if (rows.length === 0) {
+      return (
+        <EmptyState
+          icon={MessageCircleIcon}
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+        />
+      );
+    }
+    const channelName = getChannelName(conversation.channel);
+    return <MessageList rows={rows} history={history} channelName={channelName} />;
+  }
+
+  function renderFooter() {
+    if (detail) {
+      return <ChatFooter conversation={detail} />;
+    }
+    if (detailError) {
+      return <ErrorBanner error={detailError} onRetry={refetch} />;
+    }
+    return <Skeleton height={sizes.touchTarget} radius={radii.round} />;
+  }
+
+  return (
+    <Screen
+      header={conversation ? <ChatHeader conversation={conversation} /> : <ScreenHeader />}
+      footer={!loadError && renderFooter()}
+      offlineMessage={t('offline')}
+    >
+      {conversation && <ChatNotices conversation={conversation} />}
+      {renderMessages()}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionSheet, IconButton, ScreenHeader, Text } from '../../../components';
+import { EllipsisVerticalIcon } from '../../../components/icons';
+import { colors, COMPACT_FONT_SCALE_LIMIT, spacing } from '../../../theme';
+import { ContactAvatar } from '../../inbox/components/ContactAvatar';
+import { listMenuItems } from '../../inbox/conversationMenu';
+import { useConversationActions } from '../../inbox/hooks/useConversationActions';
+import { getContactName } from '../../inbox/labels';
+import { useSheet } from '../hooks/useSheet';
+import { getSkipReason } from '../replyStatus';
+
+const STATUS_COLORS = {
+  bot: 'accent',
+  contact_blocked: 'danger',
+  channel_unavailable: 'danger',
+  auto_responder: 'warning',
+};
+const LINE_PROPS = {
+  align: 'left',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT,
+};
+
+export function ChatHeader({ conversation }) {
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const actions = useConversationActions();
+  const menu = useSheet();
+  const name = getContactName(conversation);
+  const status = getSkipReason(conversation) ?? 'bot';
+
+  // An open chat would be marked as read again at once.
+  function leaveAndToggleUnread() {
+    navigation.goBack();
+    actions.toggleUnread(conversation);
+  }
+
+  const menuActions = { ...actions, toggleUnread: leaveAndToggleUnread };
+
+  return (
+    <ScreenHeader
+      style={styles.header}
+      action={
+        <IconButton
+          variant="plain"
+          icon={EllipsisVerticalIcon}
+          label={t('common:actions.moreOptions')}
+          onPress={() => menu.openSheet(conversation)}
+        />
+      }
+    >
+      <View style={styles.contact}>
+        <ContactAvatar conversation={conversation} size={40} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="heading" {...LINE_PROPS}>
+            {name}
+          </Text>
+          <Text
+            variant="secondaryStrong"
+            color={STATUS_COLORS[status] ?? 'textSecondary'}
+            {...LINE_PROPS}
+          >
+            {t(`header.${status}`)}
+          </Text>
+        </View>
+      </View>
+      <ActionSheet
+        isOpen={menu.isOpen}
+        onClose={menu.closeSheet}
+        title={name}
+        actions={menu.value ? listMenuItems(menu.value, menuActions) : []}
+      />
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  contact: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components';
+import { spacing } from '../../../theme';
+import { MessageBubble } from './MessageBubble';
+import { MessageCaption, PendingCaption } from './MessageCaption';
+import { DeliveryFailureCaption, OutboxCaption } from './UnsentCaptions';
+
+/** Takes the fields of a MessageRow. */
+export const MessageItem = memo(function MessageItem({
+  message,
+  startsDay,
+  endsGroup,
+  trace,
+  channelName,
+  dateFormatter,
+  onShowTrace,
+}) {
+  const { t } = useTranslation('chat');
+
+  function renderCaption() {
+    if (message.outboxEntry) {
+      return <OutboxCaption outboxEntry={message.outboxEntry} />;
+    }
+    if (message.status === 'failed') {
+      return <DeliveryFailureCaption message={message} channelName={channelName} />;
+    }
+    if (message.status === 'pending') {
+      return <PendingCaption label={t('delivery.pending')} />;
+    }
+    return (
+      <MessageCaption
+        message={message}
+        timeLabel={dateFormatter.formatTime(message.sentAt)}
+        onShowTrace={trace ? () => onShowTrace(trace) : undefined}
+      />
+    );
+  }
+
+  return (
+    <View style={[styles.item, endsGroup && styles.groupEnd]}>
+      {startsDay && (
+        <Text role="heading" variant="pill" color="textSecondary" align="center" style={styles.day}>
+          {dateFormatter.formatDayLabel(message.sentAt)}
+        </Text>
+      )}
+      <MessageBubble message={message} />
+      {endsGroup && renderCaption()}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: spacing.gutter, paddingBottom: 3 },
+  groupEnd: { paddingBottom: 14 },
+  day: { paddingBottom: spacing.md },
+});

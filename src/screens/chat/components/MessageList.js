@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ListFooter, Skeleton, SkeletonGroup } from '../../../components';
+import { useDateFormatter } from '../../../hooks';
+import { radii, spacing } from '../../../theme';
+import { AUTOSCROLL_THRESHOLD, useScrollToNewest } from '../hooks/useScrollToNewest';
+import { useSheet } from '../hooks/useSheet';
+import { AudioPlaybackProvider } from './AudioPlayback';
+import { ChatScrollView } from './ChatScrollView';
+import { JumpButton } from './JumpButton';
+import { MessageItem } from './MessageItem';
+import { ReplyTraceSheet } from './ReplyTraceSheet';
+
+const SKELETON_BUBBLES = [
+  { width: '55%', height: 42, alignSelf: 'flex-start' },
+  { width: '72%', height: 86, alignSelf: 'flex-end' },
+  { width: '40%', height: 42, alignSelf: 'flex-start' },
+  { width: '64%', height: 64, alignSelf: 'flex-end' },
+];
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.message.type;
+
+/**
+ * @param {object} props
+ * @param {import('../messageRows').MessageRow[]} props.rows At least one, oldest first.
+ * @param {object} props.history The usePagedList result that loads older messages.
+ */
+export function MessageList({ rows, history, channelName }) {
+  const dateFormatter = useDateFormatter();
+  const isMotionReduced = useReducedMotion();
+  const traceSheet = useSheet();
+  const listRef = useRef(null);
+  const scroll = useScrollToNewest(listRef, rows);
+
+  const renderItem = ({ item: { message, startsDay, endsGroup, trace } }) => (
+    <MessageItem
+      message={message}
+      startsDay={startsDay}
+      endsGroup={endsGroup}
+      trace={trace}
+      channelName={channelName}
+      dateFormatter={dateFormatter}
+      onShowTrace={traceSheet.openSheet}
+    />
+  );
+
+  return (
+    <AudioPlaybackProvider>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={renderItem}
+        renderScrollComponent={ChatScrollView}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
+          animateAutoScrollToBottom: !isMotionReduced,
+        }}
+        onStartReached={history.loadNextPage}
+        onStartReachedThreshold={0.5}
+        onScroll={scroll.handleScroll}
+        ListHeaderComponent={
+          <View style={history.pages?.[0].nextCursor ? styles.pagingHeader : styles.header}>
+            <ListFooter list={history} />
+          </View>
+        }
+      />
+      {scroll.isScrolledAway && (
+        <JumpButton newMessageCount={scroll.newMessageCount} onPress={scroll.scrollToNewest} />
+      )}
+      <ReplyTraceSheet
+        trace={traceSheet.value}
+        isOpen={traceSheet.isOpen}
+        onClose={traceSheet.closeSheet}
+      />
+    </AudioPlaybackProvider>
+  );
+}
+
+export function MessageListSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {SKELETON_BUBBLES.map(({ alignSelf, ...size }, index) => (
+        <Skeleton key={index} radius={radii.bubble} style={{ alignSelf }} {...size} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { height: spacing.md },
+  // Keeps its height after the last page has loaded, so that the messages do not move.
+  pagingHeader: { minHeight: 60 },
+  skeleton: { flex: 1, justifyContent: 'flex-end', gap: spacing.lg, padding: spacing.gutter },
+});

@@ -1,0 +1,7 @@
+import { Avatar } from '../../../components';
+
+export function ContactAvatar({ conversation: { contact, channel }, size }) {
+  return (
+    <Avatar name={contact.displayName || contact.handle} channelKind={channel.kind} size={size} />
+  );
+}

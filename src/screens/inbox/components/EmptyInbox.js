@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useListChannelsQuery } from '../../../api/generated/endpoints';
+import { BrandMark, ChannelIcon } from '../../../components';
+import { EmptyPane } from './EmptyPane';
+
+const MIN_WINDOW_HEIGHT_FOR_FULL_SIZE = 700;
+// Offsets from the illustration's top left corner, at full size.
+const CHANNEL_POSITIONS = {
+  messenger: { left: 0, top: 150 },
+  whatsapp: { left: 12, top: 36 },
+  website: { left: 118, top: 0 },
+  instagram: { left: 222, top: 26 },
+  telegram: { left: 236, top: 142 },
+};
+
+function ChannelsIllustration() {
+  const { height: windowHeight } = useWindowDimensions();
+  const scale = windowHeight < MIN_WINDOW_HEIGHT_FOR_FULL_SIZE ? 0.5 : 1;
+  const frame = { width: 276 * scale, height: 214 * scale, paddingTop: 66 * scale };
+
+  return (
+    <View aria-hidden style={[styles.illustration, frame]}>
+      <BrandMark size={96 * scale} />
+      {Object.entries(CHANNEL_POSITIONS).map(([kind, { left, top }]) => (
+        <ChannelIcon
+          key={kind}
+          kind={kind}
+          size={40 * scale}
+          style={[styles.channel, { left: left * scale, top: top * scale }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function EmptyInbox({ onRefresh }) {
+  const { t } = useTranslation('inbox');
+  const navigation = useNavigation();
+  const { data: channels } = useListChannelsQuery();
+  const hasChannel = channels?.items.some((channel) => channel.status === 'connected');
+  const connectAction = {
+    label: t(hasChannel ? 'empty.connectAnother' : 'empty.connect'),
+    onPress: () => navigation.navigate('Channels'),
+  };
+  const previewAction = {
+    label: t(hasChannel ? 'empty.tryBot' : 'empty.tryBotFirst'),
+    onPress: () => navigation.navigate('TryBot'),
+  };
+
+  return (
+    <EmptyPane
+      onRefresh={onRefresh}
+      illustration={<ChannelsIllustration />}
+      title={t(hasChannel ? 'empty.connectedTitle' : 'empty.title')}
+      message={t('empty.message')}
+      action={hasChannel ? previewAction : connectAction}
+      secondaryAction={hasChannel ? connectAction : previewAction}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center' },
+  channel: { position: 'absolute' },
+});

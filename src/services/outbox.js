@@ -1,0 +1,98 @@
+import { randomUUID } from 'expo-crypto';
+
+import { getErrorMessage, isTemporaryError } from '../api/errors';
+import { api } from '../api/generated/endpoints';
+import { MultipartBody } from '../api/MultipartBody';
+import {
+  entryAdded,
+  entryRemoved,
+  entryRequeued,
+  selectConversationOutbox,
+  selectOutboxEntries,
+  sendFailed,
+  sendStarted,
+  uploadProgressed,
+} from '../redux/outboxSlice';
+import { storeNewMessage } from './cache/messages';
+
+const TOO_MANY_REQUESTS = 429;
+
+function postEntry({ clientId, conversationId, text, file }) {
+  return (dispatch, _getState, { mediaPicker }) => {
+    const sendBody = (endpoint, body) =>
+      dispatch(endpoint.initiate({ body }, { track: false })).unwrap();
+
+    if (!file) {
+      return sendBody(api.endpoints.sendMessage, { conversationId, clientId, text });
+    }
+    const body = new MultipartBody(
+      { conversationId, clientId, file: mediaPicker.getFormDataPart(file) },
+      (progress) => dispatch(uploadProgressed({ clientId, progress })),
+    );
+    return sendBody(api.endpoints.sendAttachment, body);
+  };
+}
+
+/** Sends a conversation's entries one at a time, in order, until one is interrupted. */
+function sendEntries(conversationId) {
+  return async (dispatch, getState) => {
+    const entries = selectConversationOutbox(getState(), conversationId);
+    const entry = entries.find(({ status }) => status !== 'refused');
+    if (!entry || entries.some(({ status }) => status === 'sending')) {
+      return;
+    }
+    const { clientId } = entry;
+    dispatch(sendStarted(clientId));
+    try {
+      dispatch(storeNewMessage(await dispatch(postEntry(entry))));
+      dispatch(entryRemoved(clientId));
+    } catch (error) {
+      const isInterrupted = isTemporaryError(error) || error.status === TOO_MANY_REQUESTS;
+      const status = isInterrupted ? 'interrupted' : 'refused';
+      dispatch(sendFailed({ clientId, status, errorMessage: getErrorMessage(error) }));
+      if (isInterrupted) {
+        return;
+      }
+    }
+    await dispatch(sendEntries(conversationId));
+  };
+}
+
+function queueEntry(conversationId, content) {
+  return (dispatch) => {
+    const createdAt = new Date().toISOString();
+    dispatch(entryAdded({ clientId: randomUUID(), conversationId, createdAt, ...content }));
+    dispatch(sendEntries(conversationId));
+  };
+}
+
+export function queueText(conversationId, text) {
+  return queueEntry(conversationId, { text });
+}
+
+export function queueFile(conversationId, { uri, name, type, size }) {
+  return queueEntry(conversationId, { file: { uri, name, type, size } });
+}
+
+export function retryEntry({ clientId, conversationId }) {
+  return (dispatch) => {
+    dispatch(entryRequeued(clientId));
+    dispatch(sendEntries(conversationId));
+  };
+}
+
+export function discardEntry({ clientId, conversationId }) {
+  return (dispatch) => {
+    dispatch(entryRemoved(clientId));
+    dispatch(sendEntries(conversationId));
+  };
+}
+
+/** Retries interrupted entries. `clientId` makes that safe if the first request did arrive. */
+export function resumeOutbox() {
+  return (dispatch, getState) => {
+    for (const { conversationId } of selectOutboxEntries(getState())) {
+      dispatch(sendEntries(conversationId));
+    }
+  };
+}
