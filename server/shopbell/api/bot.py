@@ -29,7 +29,9 @@ blueprint = Blueprint("bot", __name__, url_prefix="/api/v1/bot")
 @define_operation(tags=["BotStatus", "UnansweredQuestions", "Knowledge", "Assets", "Channels"])
 def get_bot_status() -> BotStatusResponse:
     """Return the figures of the Bot tab."""
-    return build_bot_status(get_current_business())
+    bot_status = build_bot_status(get_current_business())
+    db.session.commit()
+    return bot_status
 
 
 @blueprint.get("/characters")

@@ -54,13 +54,19 @@ def update_channel(channel_id: UUID, json: ChannelUpdateRequest) -> ChannelRespo
 def disconnect_channel(channel_id: UUID) -> ChannelResponse:
     """Erase a channel's credentials and unsubscribe from its provider. Its chats stay."""
     channel = lock_owned_record(Channel, get_current_business(), channel_id)
-    if channel.status is not ChannelStatus.DISCONNECTED:
-        account = channels.load_account(channel)
-        channel_accounts.disconnect_channel(channel)
-        db.session.commit()
-        try:
-            get_adapter(channel.provider).deactivate_account(account)
-        except ProviderError as error:
-            # Webhooks that the provider still sends for this account are ignored.
-            logger.warning("deactivation_failed", channel_id=str(channel.id), error=repr(error))
+    deactivate_channel(channel)
     return channels.serialize_channel(channel)
+
+
+def deactivate_channel(channel: Channel) -> None:
+    """Disconnect the locked `channel`, commit, and then unsubscribe from its provider."""
+    if channel.status is ChannelStatus.DISCONNECTED:
+        return
+    account = channels.load_account(channel)
+    channel_accounts.disconnect_channel(channel)
+    db.session.commit()
+    try:
+        get_adapter(channel.provider).deactivate_account(account)
+    except ProviderError as error:
+        # Webhooks that the provider still sends for this account are ignored.
+        logger.warning("deactivation_failed", channel_id=str(channel.id), error=repr(error))

@@ -1,5 +1,4 @@
 from typing import Annotated
-from uuid import UUID
 
 from pydantic import AfterValidator, Field, validate_email
 
@@ -22,6 +21,7 @@ Email = Annotated[
 ]
 Password = Annotated[str, Field(min_length=1, max_length=128)]
 NewPassword = Annotated[str, Field(min_length=8, max_length=128)]
+IdToken = Annotated[str, Field(min_length=1, max_length=8192)]
 
 
 class RegistrationRequest(Schema):
@@ -35,7 +35,7 @@ class LoginRequest(Schema):
 
 
 class GoogleLoginRequest(Schema):
-    id_token: str = Field(min_length=1, max_length=8192)
+    id_token: IdToken
 
 
 class ResetCodeRequest(Schema):
@@ -50,9 +50,3 @@ class PasswordResetRequest(Schema):
 
 class TokenResponse(Schema):
     token: str
-
-
-class AccountResponse(Schema):
-    id: UUID
-    email: str
-    has_password: bool

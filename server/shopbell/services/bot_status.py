@@ -3,49 +3,50 @@
 from datetime import datetime, timedelta
 from statistics import median
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import select
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.integrations.container import get_integrations
 from shopbell.integrations.model_server import ModelFailure
 from shopbell.models.asset import Asset
-from shopbell.models.base import BusinessRecord
 from shopbell.models.bot_preview import BotPreview
 from shopbell.models.business import Business
 from shopbell.models.channel import Channel, ChannelStatus
-from shopbell.models.conversation import Conversation
 from shopbell.models.knowledge_item import KnowledgeSource
-from shopbell.models.message import Message, MessageAuthor, MessageStatus
+from shopbell.models.message import Message
 from shopbell.models.message_details import EngineName
 from shopbell.schemas.bot import BotStatusResponse
-from shopbell.services.inbox import count_bot_replies, get_start_of_today
+from shopbell.schemas.reports import PeriodDays
+from shopbell.services.inbox import IS_BOT_REPLY, count_bot_replies, get_start_of_today
 from shopbell.services.knowledge_limits import count_items
-from shopbell.services.records import select_owned
+from shopbell.services.records import count_rows, select_owned
+from shopbell.services.reports.chat_figures import compute_chat_figures
+from shopbell.services.reports.periods import build_period
 from shopbell.services.unanswered_questions import count_groups
 
-STATISTICS_PERIOD = timedelta(days=7)
 LATENCY_SAMPLE_SIZE = 200
 # An older failure says little about the model server's present state.
 MODEL_FAILURE_MAX_AGE = timedelta(hours=24)
 MODEL_FAILURES = {failure.value: failure for failure in ModelFailure}
-# Only the first message of a reply has a trace.
-IS_REPLY = Message.trace.is_not(None) & (Message.status != MessageStatus.FAILED)
 
 
 def build_bot_status(business: Business) -> BotStatusResponse:
-    replies = select_owned(Message, business).where(IS_REPLY).order_by(Message.created_at.desc())
+    replies = (
+        select_owned(Message, business).where(IS_BOT_REPLY).order_by(Message.created_at.desc())
+    )
     last_reply = db.session.scalar(replies.limit(1))
     has_model = get_integrations().model_client.is_configured
     model_failure = get_model_failure(business, last_reply) if has_model else None
+    week = build_period(business, PeriodDays.WEEK)
     return BotStatusResponse(
         answering_channel_count=count_rows(
             Channel, business, Channel.status == ChannelStatus.CONNECTED, ~Channel.paused
         ),
         last_reply_at=last_reply.created_at if last_reply else None,
         replies_today=count_bot_replies(business, since=get_start_of_today(business)),
-        handled_share=compute_handled_share(business),
-        median_reply_seconds=compute_median_reply_seconds(business),
+        handled_share=compute_chat_figures(business, week).handled_share,
+        median_reply_seconds=compute_median_reply_seconds(business, since=week.start_time),
         unanswered_count=count_groups(business),
         page_count=count_items(business.id, KnowledgeSource.WEBSITE),
         entry_count=count_items(business.id, KnowledgeSource.MANUAL),
@@ -56,43 +57,13 @@ def build_bot_status(business: Business) -> BotStatusResponse:
     )
 
 
-def count_rows(
-    model: type[BusinessRecord], business: Business, *conditions: ColumnElement[bool]
-) -> int:
-    statement = select(func.count()).where(model.business_id == business.id, *conditions)
-    return db.session.scalars(statement).one()
-
-
-def compute_handled_share(business: Business) -> float | None:
-    is_handled = (
-        func.bool_or(IS_REPLY)
-        & ~func.bool_or(Message.author == MessageAuthor.OWNER)
-        & Conversation.attention_reason.is_(None)
-    )
-    chats = (
-        select(is_handled.label("is_handled"))
-        .join_from(Message, Conversation, Message.conversation_id == Conversation.id)
-        .where(
-            Message.business_id == business.id,
-            Message.created_at >= get_current_time() - STATISTICS_PERIOD,
-        )
-        .group_by(Conversation.id)
-        .having(func.bool_or(Message.author == MessageAuthor.CUSTOMER))
-        .subquery()
-    )
-    handled_count, chat_count = db.session.execute(
-        select(func.count().filter(chats.c.is_handled), func.count()).select_from(chats)
-    ).one()
-    return handled_count / chat_count if chat_count else None
-
-
-def compute_median_reply_seconds(business: Business) -> float | None:
+def compute_median_reply_seconds(business: Business, since: datetime) -> float | None:
     traces = db.session.scalars(
         select(Message.trace)
         .where(
             Message.business_id == business.id,
-            Message.created_at >= get_current_time() - STATISTICS_PERIOD,
-            IS_REPLY,
+            Message.created_at >= since,
+            IS_BOT_REPLY,
         )
         .order_by(Message.created_at.desc())
         .limit(LATENCY_SAMPLE_SIZE)

@@ -3,7 +3,7 @@
 from collections.abc import Callable, Sequence
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from shopbell.channels import events
 from shopbell.core.database import db
@@ -39,13 +39,17 @@ ACCOUNT_EVENT_HANDLERS: dict[type[events.AccountEvent], Callable[[Channel, Any],
 }
 
 
-def list_event_channels(provider: Provider, event: events.AccountEvent) -> Sequence[Channel]:
+def build_address_condition(provider: Provider, event: events.AccountEvent) -> ColumnElement[bool]:
     is_addressed = (
         Channel.provider_state.contains(event.state_match)
         if event.state_match
         else Channel.external_account_id == event.external_account_id
     )
-    statement = select(Channel).where(Channel.provider == provider, is_addressed)
+    return (Channel.provider == provider) & is_addressed
+
+
+def list_event_channels(provider: Provider, event: events.AccountEvent) -> Sequence[Channel]:
+    statement = select(Channel).where(build_address_condition(provider, event))
     # A disconnected channel receives nothing, but still holds data to delete.
     if not isinstance(event, events.AccountDeletionRequested):
         statement = statement.where(Channel.status != ChannelStatus.DISCONNECTED)

@@ -11,7 +11,7 @@ from shopbell.core.database import db
 from shopbell.models.business import Business
 from shopbell.models.channel import Channel
 from shopbell.models.conversation import Conversation, ConversationMode
-from shopbell.models.message import Message
+from shopbell.models.message import Message, MessageStatus
 from shopbell.schemas.conversations import (
     ConversationDetailResponse,
     ConversationQuery,
@@ -28,6 +28,8 @@ from shopbell.services.takeover import resume_bot, start_takeover
 
 IS_UNREAD = Conversation.unread.expression
 NEEDS_ATTENTION = Conversation.attention_reason.is_not(None)
+# Only the first message of a reply has a trace, so a split reply counts once.
+IS_BOT_REPLY = Message.trace.is_not(None) & (Message.status != MessageStatus.FAILED)
 
 
 def list_conversations(business: Business, query: ConversationQuery) -> RowPage[Conversation]:
@@ -81,9 +83,8 @@ def count_conversations(business: Business, condition: ColumnElement[bool]) -> i
 
 
 def count_bot_replies(business: Business, since: datetime) -> int:
-    """Only the first message of a bot reply has a trace, so a split reply counts once."""
     statement = select(func.count()).where(
-        Message.business_id == business.id, Message.created_at >= since, Message.trace.is_not(None)
+        Message.business_id == business.id, Message.created_at >= since, IS_BOT_REPLY
     )
     return db.session.scalars(statement).one()
 

@@ -11,12 +11,14 @@ from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message
 from shopbell.services.conversations import publish_conversation
 from shopbell.services.message_media import delete_message_media
+from shopbell.services.message_triggers import apply_text_triggers
 from shopbell.services.messages import (
     find_by_external_id,
     lock_message_conversation,
     publish_message_change,
 )
 from shopbell.services.reply_scheduling import schedule_reply
+from shopbell.services.reports.snapshots import delete_message_mentions
 from shopbell.services.unanswered_questions import delete_message_question
 
 
@@ -30,6 +32,7 @@ def apply_edit(channel: Channel, event: MessageEdited) -> None:
     if message.deleted_at is None and message.text != event.text:
         message.text = event.text
         message.edited_at = get_current_time()
+        apply_text_triggers(conversation, message)
         publish_content_change(conversation, message)
 
 
@@ -53,6 +56,7 @@ def erase_content(message: Message) -> None:
     message.context = message.media_source = message.media_status = None
     delete_message_media(message)
     delete_message_question(message)
+    delete_message_mentions(message)
     remove_quotes(message)
 
 

@@ -4,7 +4,8 @@ from collections.abc import Mapping
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.core.database import db
 from shopbell.core.errors import NotFoundError
@@ -26,6 +27,13 @@ def get_owned_record(model: type[RecordT], business: Business, record_id: UUID) 
     return record
 
 
+def count_rows(
+    model: type[BusinessRecord], business: Business, *conditions: ColumnElement[bool]
+) -> int:
+    statement = select(func.count()).where(model.business_id == business.id, *conditions)
+    return db.session.scalars(statement).one()
+
+
 def lock_record(model: type[RecordT], record_id: UUID) -> RecordT | None:
     """Reload the row and lock it until the transaction ends. Return None if it was deleted."""
     return db.session.scalar(
@@ -42,6 +50,14 @@ def lock_owned_record(model: type[RecordT], business: Business, record_id: UUID)
     if record is None:
         raise NotFoundError
     return record
+
+
+def lock_singleton(model: type[RecordT], business_id: UUID) -> RecordT:
+    """Lock the one row of `model` that a business has, creating it on first use."""
+    values = {"business_id": business_id}
+    statement = insert(model).values(values)
+    upsert = statement.on_conflict_do_update(index_elements=values, set_=values).returning(model)
+    return db.session.scalars(upsert.execution_options(populate_existing=True)).one()
 
 
 def lock_business(business: Business) -> None:

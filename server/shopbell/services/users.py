@@ -1,14 +1,16 @@
 from functools import cache
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from shopbell.core.database import db
-from shopbell.core.errors import ConflictError, FieldError, UnauthorizedError
-from shopbell.integrations.google_identity import GoogleIdentity
+from shopbell.core.errors import ConflictError, FieldError, InvalidFieldError, UnauthorizedError
+from shopbell.integrations.container import get_integrations
+from shopbell.integrations.google_identity import GoogleIdentity, InvalidGoogleTokenError
 from shopbell.models.business import Business
-from shopbell.models.user import User
+from shopbell.models.user import AuthSession, PasswordResetCode, User
+from shopbell.services.auth_sessions import revoke_matching_sessions
 
 
 def create_password_user(email: str, password: str) -> User:
@@ -27,6 +29,29 @@ def authenticate_password(email: str, password: str) -> User:
     if user is None or password_hash is None or not is_match:
         raise UnauthorizedError("invalid_credentials", "That email or password isn't right.")
     return user
+
+
+def verify_password(user: User, password: str, field: str) -> None:
+    """Re-authenticate a signed-in user. A refusal is 422, because 401 signs the app out."""
+    if not (user.password_hash and check_password_hash(user.password_hash, password)):
+        raise InvalidFieldError(field, "That password isn't right.")
+
+
+def verify_google_token(user: User, id_token: str) -> None:
+    try:
+        identity = get_integrations().google_token_verifier.verify_id_token(id_token)
+    except InvalidGoogleTokenError as error:
+        raise InvalidFieldError("idToken", error.message) from error
+    if identity.subject != user.google_subject:
+        raise InvalidFieldError("idToken", "Choose the Google account that you signed in with.")
+
+
+def change_password(auth_session: AuthSession, password: str) -> None:
+    """Also revoke the user's other sessions and any reset code that was mailed to them."""
+    user = auth_session.user
+    user.password_hash = generate_password_hash(password)
+    revoke_matching_sessions((AuthSession.user_id == user.id) & (AuthSession.id != auth_session.id))
+    db.session.execute(delete(PasswordResetCode).filter_by(user_id=user.id))
 
 
 def get_or_create_google_user(identity: GoogleIdentity) -> User:

@@ -5,6 +5,7 @@ from copy import deepcopy
 from functools import wraps
 from typing import Any, get_type_hints
 
+import flask
 from flask import request
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
@@ -13,6 +14,7 @@ from spectree.models import SecureType, SecuritySchemeData
 from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from shopbell.api.support.authentication import authenticate_owner
+from shopbell.api.support.spectree_plugin import ApiPlugin, FileResponseSpec
 from shopbell.api.support.validation import convert_validation_error
 from shopbell.schemas.common import ErrorResponse
 
@@ -25,7 +27,7 @@ def raise_validation_error(_request: Any, _response: Any, error: Any, *_details:
 
 
 api_spec = SpecTree(
-    "flask",
+    backend=ApiPlugin,
     title="Shopbell API",
     version="1",
     mode="strict",
@@ -59,7 +61,6 @@ def define_operation(
     def decorate_view(view: View) -> View:
         annotations = get_type_hints(view)
         has_body = annotations["return"] is not type(None)
-        success = {f"HTTP_{status}": annotations["return"]} if has_body else {"HTTP_204": None}
 
         @wraps(view)
         def call_view(**arguments: Any) -> Any:
@@ -67,7 +68,7 @@ def define_operation(
             return (result, status) if has_body else ("", 204)
 
         validate_and_call = api_spec.validate(
-            resp=Response(**success),
+            resp=build_response_spec(annotations["return"], status),
             tags=tags,
             security={"bearerToken": []} if authenticate else None,
             operation_id=to_camel(view.__name__),
@@ -83,6 +84,15 @@ def define_operation(
         return handle_request
 
     return decorate_view
+
+
+def build_response_spec(return_type: Any, status: int) -> Response:
+    """A view that returns flask.Response responds with a file."""
+    if return_type is flask.Response:
+        return FileResponseSpec()
+    if return_type is type(None):
+        return Response(HTTP_204=None)
+    return Response(**{f"HTTP_{status}": return_type})
 
 
 def check_body_format(annotations: dict[str, Any]) -> None:

@@ -1,0 +1,30 @@
+import os
+
+from flask import Blueprint, Response, send_file
+
+from shopbell.api.support.authentication import get_current_business
+from shopbell.api.support.operations import define_operation
+from shopbell.api.support.rate_limits import get_business_key, limiter
+from shopbell.core.database import db
+from shopbell.services.contact_export import build_contacts_file
+from shopbell.services.media.file_types import XLSX
+from shopbell.services.reports.periods import get_local_date
+
+blueprint = Blueprint("contact_export", __name__)
+
+
+@blueprint.get("/api/v1/contacts/export")
+@define_operation(tags=["ContactExport"])
+@limiter.limit("10 per minute", key_func=get_business_key)
+def export_contacts() -> Response:
+    """Download every contact as an Excel workbook (.xlsx)."""
+    business = get_current_business()
+    # Return the connection to the pool: the export may wait for others to finish.
+    db.session.commit()
+    file = build_contacts_file(business)
+    file.seek(0)
+    file_name = f"contacts-{get_local_date(business)}.xlsx"
+    response = send_file(file, XLSX, as_attachment=True, download_name=file_name)
+    response.content_length = os.fstat(file.fileno()).st_size
+    response.cache_control.no_store = True
+    return response

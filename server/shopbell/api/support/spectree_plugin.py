@@ -1,0 +1,29 @@
+"""Extensions of spectree for a DELETE with a body and for file downloads."""
+
+from typing import Any
+
+import flask
+from spectree import Response
+from spectree.plugins.flask_plugin import FlaskPlugin
+
+
+class ApiPlugin(FlaskPlugin):
+    def request_validation(self, request: Any, query: Any, json: Any, *models: Any) -> None:  # type: ignore[override]
+        super().request_validation(request, query, json, *models)  # type: ignore[no-untyped-call]
+        if json and request.method == "DELETE":
+            body = json.model_validate(request.get_json())
+            request.context = request.context._replace(json=body)
+
+    def validate_response(self, resp: Any, *arguments: Any, **options: Any) -> Any:
+        """Pass a file through, which the base class would read into memory."""
+        body, _status = resp
+        if isinstance(body, flask.Response):
+            return body, None
+        return super().validate_response(resp, *arguments, **options)
+
+
+class FileResponseSpec(Response):
+    def generate_spec(self, *arguments: Any, **options: Any) -> dict[str, Any]:
+        content = {"application/*": {"schema": {"type": "string", "format": "binary"}}}
+        success = {"200": {"description": "OK", "content": content}}
+        return success | super().generate_spec(*arguments, **options)

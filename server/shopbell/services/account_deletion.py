@@ -1,0 +1,55 @@
+"""Deletion of a user, their business and everything that belongs to it."""
+
+from sqlalchemy import delete, select
+
+from shopbell.channels.events import AccountEvent, ChannelEvent
+from shopbell.core.database import db
+from shopbell.core.events import enqueue_task
+from shopbell.models.business import Business
+from shopbell.models.channel import Channel, Provider
+from shopbell.models.contact import Contact
+from shopbell.models.user import User
+from shopbell.models.webhook_event import WebhookEvent
+from shopbell.services.auth_sessions import revoke_user_sessions
+from shopbell.services.channel_events import build_address_condition, list_event_channels
+from shopbell.services.records import count_rows
+from shopbell.services.webhook_events import parse_webhook_event
+
+
+def delete_user(user: User) -> None:
+    """The caller has disconnected the providers. Foreign keys cascade to every other row."""
+    delete_webhook_bodies(user.business)
+    revoke_user_sessions(user)
+    # Workers lock a contact and its conversation before the business. So must this transaction.
+    db.session.execute(delete(Contact).filter_by(business_id=user.business.id))
+    db.session.execute(delete(User).filter_by(id=user.id))
+    enqueue_task("purge_media_storage")
+
+
+def delete_webhook_bodies(business: Business) -> None:
+    """Only an unprocessed webhook has a body, and only that body says which business it is for."""
+    providers = select(Channel.provider).filter_by(business_id=business.id)
+    unprocessed_events = select(WebhookEvent).where(
+        WebhookEvent.processed_at.is_(None), WebhookEvent.provider.in_(providers)
+    )
+    for webhook_event in db.session.scalars(unprocessed_events.execution_options(yield_per=100)):
+        provider, events = webhook_event.provider, parse_webhook_event(webhook_event)
+        # A batch that another business still waits for loses its body once it is ingested.
+        is_awaited = webhook_event.retry_at is not None and any(
+            has_other_recipient(business, provider, event) for event in events
+        )
+        if not is_awaited and any(is_addressed(business, provider, event) for event in events):
+            db.session.execute(delete(WebhookEvent).filter_by(id=webhook_event.id))
+
+
+def is_addressed(business: Business, provider: Provider, event: ChannelEvent) -> bool:
+    return (
+        isinstance(event, AccountEvent)
+        and count_rows(Channel, business, build_address_condition(provider, event)) > 0
+    )
+
+
+def has_other_recipient(business: Business, provider: Provider, event: ChannelEvent) -> bool:
+    return isinstance(event, AccountEvent) and any(
+        channel.business_id != business.id for channel in list_event_channels(provider, event)
+    )
