@@ -27,7 +27,9 @@ def add_privacy_headers(response: Response) -> Response:
 # TikTok accepts only a redirect URI that ends with a slash.
 @blueprint.get("/<provider_name>/callback/")
 def receive_callback(provider_name: str) -> Response:
-    attempt = connection_attempts.consume_state(provider_name, request.args.get("state", ""))
+    attempt = connection_attempts.consume_state(
+        ConnectionAttempt, request.args.get("state", ""), provider_name
+    )
     db.session.commit()
     if attempt is None:
         return render_invalid_link()

@@ -48,7 +48,9 @@ def start_connection(json: ConnectionStartRequest) -> ConnectionResponse:
     request = connection_requests.build_connection_request(adapter, json.fields)
     authorization_url = adapter.build_authorization_url(request)
     channel = None if authorization_url else connect_with_fields(adapter, request)
-    attempt = connection_attempts.create_attempt(business, json.provider, request, json.return_url)
+    attempt = connection_attempts.open_attempt(
+        ConnectionAttempt(provider=json.provider), business, request, json.return_url
+    )
     if channel is not None:
         connection_attempts.complete_attempt(attempt, channel)
     db.session.commit()

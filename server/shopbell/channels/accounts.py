@@ -1,3 +1,5 @@
+import base64
+import hashlib
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
@@ -35,3 +37,8 @@ class ConnectionRequest:
     # A PKCE verifier, for providers that use one.
     code_verifier: str = field(repr=False)
     fields: dict[str, str] = field(repr=False)
+
+    @property
+    def code_challenge(self) -> str:
+        verifier_hash = hashlib.sha256(self.code_verifier.encode()).digest()
+        return base64.urlsafe_b64encode(verifier_hash).decode().rstrip("=")

@@ -39,6 +39,7 @@ class Business(Record):
     follow_up_minutes: Mapped[int | None]
     follow_up_text: Mapped[str] = mapped_column(default="")
     reminder_lead_minutes: Mapped[int] = mapped_column(default=1440)
+    minimum_notice_minutes: Mapped[int] = mapped_column(default=60)
 
     payment_instructions: Mapped[str] = mapped_column(default="")
     delivery_enabled: Mapped[bool] = mapped_column(default=False)

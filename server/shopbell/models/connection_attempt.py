@@ -29,12 +29,11 @@ class ConnectionFailureReason(StrEnum):
     PROVIDER_UNAVAILABLE = auto()
 
 
-class ConnectionAttempt(BusinessRecord):
-    """One run of the flow that connects a provider's account."""
+class AuthorizationAttempt(BusinessRecord):
+    """One run of the flow that connects an external account."""
 
-    __tablename__ = "connection_attempts"
+    __abstract__ = True
 
-    provider: Mapped[Provider]
     status: Mapped[ConnectionStatus] = mapped_column(default=ConnectionStatus.AUTHORIZING)
     failure_reason: Mapped[ConnectionFailureReason | None]
     return_url: Mapped[str]
@@ -44,6 +43,12 @@ class ConnectionAttempt(BusinessRecord):
     confirmation_code_hash: Mapped[str | None]
     # The ConnectionRequest while authorizing, then the candidate accounts, then nothing.
     secret_data: Mapped[dict[str, Any]] = mapped_column(EncryptedJson)
+
+
+class ConnectionAttempt(AuthorizationAttempt):
+    __tablename__ = "connection_attempts"
+
+    provider: Mapped[Provider]
     channel_id: Mapped[UUID | None] = mapped_column(ForeignKey("channels.id", ondelete="CASCADE"))
 
     channel: Mapped[Channel | None] = relationship()

@@ -8,7 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import Base
-from shopbell.models.payment import PayableRecord, ReceiptStatus
+from shopbell.models.payment import ReceiptStatus
+from shopbell.models.synced_record import SyncedRecord
 
 
 class OrderStatus(StrEnum):
@@ -63,7 +64,7 @@ class OrderItem(Base):
         return self.unit_price * self.qty
 
 
-class Order(PayableRecord):
+class Order(SyncedRecord):
     __tablename__ = "orders"
     __table_args__ = (
         CheckConstraint("delivery_fee BETWEEN 0 AND total", name="total"),
@@ -117,6 +118,6 @@ class Order(PayableRecord):
             return SheetStatus.SYNCED
         if self.business.sheet_id is None:
             return SheetStatus.NOT_CONNECTED
-        if self.status not in PAID_STATUSES:
+        if self.paid_at is None:
             return SheetStatus.NOT_PAID
-        return SheetStatus.PENDING if self.confirmation_due_at else SheetStatus.FAILED
+        return SheetStatus.FAILED if self.sync_failed_at else SheetStatus.PENDING

@@ -8,6 +8,7 @@ both that code and the session of the business that started it.
 import secrets
 from dataclasses import asdict
 from datetime import timedelta
+from typing import TypeVar
 from urllib.parse import urlencode
 from uuid import UUID
 
@@ -21,12 +22,14 @@ from shopbell.core.errors import ConflictError, ForbiddenError, InvalidFieldErro
 from shopbell.core.security import compare_secrets, compute_keyed_hash
 from shopbell.core.settings import get_settings
 from shopbell.models.business import Business
-from shopbell.models.channel import Channel, Provider
+from shopbell.models.channel import Channel
 from shopbell.models.connection_attempt import (
+    AuthorizationAttempt,
     ConnectionAttempt,
     ConnectionFailureReason,
     ConnectionStatus,
 )
+from shopbell.models.google_connection import GoogleAttempt
 from shopbell.schemas.connections import CandidateAccount, ConnectionResponse
 from shopbell.services.channel_accounts import is_account_available
 from shopbell.services.channels import serialize_channel
@@ -38,36 +41,35 @@ ATTEMPT_LIFETIME = timedelta(minutes=30)
 EXPIRED_ATTEMPT_RETENTION = timedelta(hours=1)
 ACCOUNT_LIST = TypeAdapter(list[ChannelAccount])
 
+AttemptT = TypeVar("AttemptT", bound=AuthorizationAttempt)
 
-def create_attempt(
-    business: Business, provider: Provider, request: ConnectionRequest, return_url: str
-) -> ConnectionAttempt:
-    attempt = ConnectionAttempt(
-        business_id=business.id,
-        provider=provider,
-        return_url=return_url,
-        expires_at=get_current_time() + ATTEMPT_LIFETIME,
-        state_hash=compute_keyed_hash(request.state),
-        secret_data={"request": asdict(request)},
-    )
+
+def open_attempt(
+    attempt: AttemptT, business: Business, request: ConnectionRequest, return_url: str
+) -> AttemptT:
+    attempt.business_id = business.id
+    attempt.return_url = return_url
+    attempt.expires_at = get_current_time() + ATTEMPT_LIFETIME
+    attempt.state_hash = compute_keyed_hash(request.state)
+    attempt.secret_data = {"request": asdict(request)}
     db.session.add(attempt)
     db.session.flush()
     return attempt
 
 
-def consume_state(provider: str, state: str) -> ConnectionAttempt | None:
+def consume_state(model: type[AttemptT], state: str, provider: str | None) -> AttemptT | None:
     """Return the attempt that `state` belongs to, at most once."""
     attempt = db.session.scalar(
-        select(ConnectionAttempt).filter_by(state_hash=compute_keyed_hash(state)).with_for_update()
+        select(model).filter_by(state_hash=compute_keyed_hash(state)).with_for_update()
     )
-    if attempt is None or attempt.provider != provider:
+    if attempt is None or (isinstance(attempt, ConnectionAttempt) and attempt.provider != provider):
         return None
     attempt.state_hash = None
     expire_if_due(attempt)
     return attempt
 
 
-def load_request(attempt: ConnectionAttempt) -> ConnectionRequest:
+def load_request(attempt: AuthorizationAttempt) -> ConnectionRequest:
     return ConnectionRequest(**attempt.secret_data["request"])
 
 
@@ -77,14 +79,18 @@ def load_accounts(attempt: ConnectionAttempt) -> list[ChannelAccount]:
 
 def record_authorization(attempt: ConnectionAttempt, accounts: list[ChannelAccount]) -> str:
     """Store the candidate `accounts` and return the confirmation code."""
+    attempt.secret_data = {"accounts": ACCOUNT_LIST.dump_python(accounts, mode="json")}
+    return issue_confirmation_code(attempt)
+
+
+def issue_confirmation_code(attempt: AuthorizationAttempt) -> str:
     code = secrets.token_urlsafe(24)
     attempt.status = ConnectionStatus.AUTHORIZED
     attempt.confirmation_code_hash = compute_keyed_hash(code)
-    attempt.secret_data = {"accounts": ACCOUNT_LIST.dump_python(accounts, mode="json")}
     return code
 
 
-def fail_attempt(attempt: ConnectionAttempt, reason: ConnectionFailureReason) -> None:
+def fail_attempt(attempt: AuthorizationAttempt, reason: ConnectionFailureReason) -> None:
     attempt.status = ConnectionStatus.FAILED
     attempt.failure_reason = reason
     attempt.secret_data = {}
@@ -97,7 +103,7 @@ def complete_attempt(attempt: ConnectionAttempt, channel: Channel) -> None:
     attempt.secret_data = {}
 
 
-def is_open(attempt: ConnectionAttempt) -> bool:
+def is_open(attempt: AuthorizationAttempt) -> bool:
     return attempt.status in (ConnectionStatus.AUTHORIZING, ConnectionStatus.AUTHORIZED)
 
 
@@ -111,12 +117,12 @@ def cancel_attempt(attempt: ConnectionAttempt) -> None:
         fail_attempt(attempt, ConnectionFailureReason.CANCELLED)
 
 
-def expire_if_due(attempt: ConnectionAttempt) -> None:
+def expire_if_due(attempt: AuthorizationAttempt) -> None:
     if is_open(attempt) and attempt.expires_at <= get_current_time():
         fail_attempt(attempt, ConnectionFailureReason.EXPIRED)
 
 
-def is_code_valid(attempt: ConnectionAttempt, code: str) -> bool:
+def is_code_valid(attempt: AuthorizationAttempt, code: str) -> bool:
     return compare_secrets(compute_keyed_hash(code), attempt.confirmation_code_hash or "")
 
 
@@ -125,9 +131,7 @@ def find_by_code(attempt_id: UUID, code: str) -> ConnectionAttempt | None:
     return attempt if attempt is not None and is_code_valid(attempt, code) else None
 
 
-def select_account(
-    attempt: ConnectionAttempt, code: str, external_account_id: str
-) -> ChannelAccount:
+def check_confirmation_code(attempt: AuthorizationAttempt, code: str) -> None:
     expire_if_due(attempt)
     if not is_open(attempt):
         raise ConflictError("connection_closed", "This connection has expired. Connect again.")
@@ -135,13 +139,19 @@ def select_account(
         raise ForbiddenError(
             "invalid_confirmation_code", "Allow access on this phone to finish connecting."
         )
+
+
+def select_account(
+    attempt: ConnectionAttempt, code: str, external_account_id: str
+) -> ChannelAccount:
+    check_confirmation_code(attempt, code)
     for account in load_accounts(attempt):
         if account.external_account_id == external_account_id:
             return account
     raise InvalidFieldError("externalAccountId", "Choose one of the accounts.")
 
 
-def build_return_url(attempt: ConnectionAttempt, code: str | None) -> str:
+def build_return_url(attempt: AuthorizationAttempt, code: str | None) -> str:
     result = {"error": attempt.failure_reason} if attempt.failure_reason else {"code": code}
     return f"{attempt.return_url}?{urlencode({'connectionId': attempt.id, **result})}"
 
@@ -179,4 +189,5 @@ def serialize_candidate(attempt: ConnectionAttempt, account: ChannelAccount) -> 
 
 def delete_expired_attempts() -> None:
     cutoff = get_current_time() - EXPIRED_ATTEMPT_RETENTION
-    db.session.execute(delete(ConnectionAttempt).where(ConnectionAttempt.expires_at < cutoff))
+    for model in (ConnectionAttempt, GoogleAttempt):
+        db.session.execute(delete(model).where(model.expires_at < cutoff))

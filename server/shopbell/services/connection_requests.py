@@ -67,9 +67,13 @@ def build_connection_request(
     ]
     if errors:
         raise InvalidInputError("Check the highlighted fields.", errors)
+    return generate_connection_request(adapter.provider, fields)
+
+
+def generate_connection_request(provider_name: str, fields: dict[str, str]) -> ConnectionRequest:
     return ConnectionRequest(
         state=secrets.token_urlsafe(32),
-        redirect_uri=f"{get_settings().public_url}/connections/{adapter.provider}/callback/",
+        redirect_uri=f"{get_settings().public_url}/connections/{provider_name}/callback/",
         code_verifier=secrets.token_urlsafe(48),
         fields=fields,
     )

@@ -16,8 +16,10 @@ from shopbell.services.conversations import (
     lock_or_create_conversation,
     publish_conversation,
 )
+from shopbell.services.google.busy_periods import request_busy_check
 from shopbell.services.message_context import resolve_context
 from shopbell.services.message_media import request_extraction
+from shopbell.services.message_triggers import apply_text_triggers
 from shopbell.services.messages import append_message, find_by_external_id
 from shopbell.services.payments.receipts import record_receipt
 from shopbell.services.reply_rules import get_reply_skip_reason
@@ -47,6 +49,7 @@ def receive_message(
         record_customer_activity(conversation, get_sent_time(event))
         store_event_message(conversation, message, event)
         publish_visitor_message(conversation, message)
+        apply_text_triggers(conversation, message)
         record_receipt(conversation, message)
         if not message.is_receipt:
             decide_reply(conversation, event)
@@ -99,6 +102,7 @@ def decide_reply(conversation: Conversation, event: MessageReceived) -> None:
         return
     if is_answerable(event):
         schedule_reply(conversation)
+        request_busy_check(conversation.business)
         return
     if event.expects_reply:
         flag_conversation(conversation, AttentionReason.LATE_MESSAGE)

@@ -18,6 +18,7 @@ from shopbell.channels.events import (
 from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Channel, Provider
+from shopbell.models.connection_attempt import ConnectionAttempt
 from shopbell.services import connection_attempts, webhook_events
 from shopbell.services.channel_events import apply_account_event, list_event_channels
 from shopbell.services.connection_requests import get_failure_reason
@@ -92,7 +93,7 @@ def resolve_channels(provider: Provider, event: AccountEvent) -> Sequence[Channe
 
 
 def send_confirmation_link(provider: Provider, event: AccountLinked) -> None:
-    attempt = connection_attempts.consume_state(provider, event.state)
+    attempt = connection_attempts.consume_state(ConnectionAttempt, event.state, provider)
     if attempt is None or not connection_attempts.is_open(attempt):
         return
     code = connection_attempts.record_authorization(attempt, [event.account])

@@ -9,6 +9,7 @@ from shopbell.models.order import Order
 from shopbell.services.orders.transitions import send_confirmation
 from shopbell.services.payments.locks import lock_subject
 from shopbell.services.recovery import requeue_rows
+from shopbell.workers.google import sync_sheet_row
 
 PERIODIC_TASKS = {"enqueue_overdue_confirmations": 10}
 
@@ -16,6 +17,7 @@ PERIODIC_TASKS = {"enqueue_overdue_confirmations": 10}
 @shared_task(name="process_paid_order")
 def process_paid_order(order_id: UUID) -> None:
     """Runs after the payment of an order whose business has a spreadsheet."""
+    sync_sheet_row(order_id)
     send_order_confirmation(order_id)
 
 

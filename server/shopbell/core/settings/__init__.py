@@ -8,10 +8,12 @@ from pydantic_settings import SettingsConfigDict
 from sqlalchemy import make_url
 
 from shopbell.core.settings.connections import ConnectionSettings
+from shopbell.core.settings.google import GoogleSettings
 from shopbell.core.settings.marketplaces import MarketplaceSettings
 from shopbell.core.settings.media import MediaSettings
 from shopbell.core.settings.meta import MetaSettings
 from shopbell.core.settings.model import ModelSettings
+from shopbell.core.settings.push import PushSettings
 from shopbell.core.settings.telegram import TelegramSettings
 from shopbell.core.settings.tiktok import TikTokSettings
 
@@ -23,11 +25,13 @@ BaseUrl = Annotated[
 class Settings(
     ModelSettings,
     MediaSettings,
+    PushSettings,
     ConnectionSettings,
     MetaSettings,
     TikTokSettings,
     TelegramSettings,
     MarketplaceSettings,
+    GoogleSettings,
 ):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 

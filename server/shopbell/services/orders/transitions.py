@@ -8,6 +8,8 @@ from shopbell.core.events import emit_to_owner, enqueue_task
 from shopbell.models.order import Order, OrderCancelReason, OrderStatus
 from shopbell.models.payment import PaymentKind, PaymentStatus
 from shopbell.schemas.orders import OrderResponse
+from shopbell.services.google.sheet_rows import request_row_update
+from shopbell.services.google.sync_jobs import mark_sync_due
 from shopbell.services.notices import create_localizer, send_notice
 from shopbell.services.orders import stock, texts
 from shopbell.services.payments.lifecycle import close_payment, open_payment
@@ -77,6 +79,7 @@ def mark_order_paid(order: Order) -> None:
     if order.business.sheet_id is None:
         send_confirmation(order)
     else:
+        mark_sync_due(order)
         enqueue_task("process_paid_order", order.id)
         publish_order(order)
 
@@ -98,6 +101,7 @@ def fulfil_order(order: Order) -> None:
     check_transition(order, OrderStatus.FULFILLED)
     order.status = OrderStatus.FULFILLED
     order.fulfilled_at = get_current_time()
+    request_row_update(order)
     publish_order(order)
 
 
@@ -113,6 +117,7 @@ def cancel_order(order: Order, reason: OrderCancelReason, *, restock: bool = Fal
     order.cancel_reason = reason
     order.confirmation_due_at = None
     close_payment(order, PaymentStatus.CANCELLED)
+    request_row_update(order)
     if reason is not OrderCancelReason.CUSTOMER:
         send_cancellation(order)
     publish_order(order)

@@ -5,8 +5,11 @@ from dataclasses import dataclass
 from typing import Any, Generic
 
 from shopbell.core.database import db
+from shopbell.models.appointment import Appointment
 from shopbell.models.order import Order
 from shopbell.models.payment import PayableRecord, Payment, PaymentKind
+from shopbell.services.appointments import transitions as appointment_transitions
+from shopbell.services.appointments.announcements import publish_appointment
 from shopbell.services.orders import transitions as order_transitions
 from shopbell.services.payments.locks import SubjectT, lock_subject
 
@@ -30,6 +33,12 @@ PAYMENT_HANDLERS: dict[PaymentKind, PaymentHandler[Any]] = {
         on_paid=order_transitions.mark_order_paid,
         on_expired=order_transitions.expire_order,
         on_receipt_changed=order_transitions.publish_order,
+    ),
+    PaymentKind.APPOINTMENT: PaymentHandler(
+        model=Appointment,
+        on_paid=appointment_transitions.confirm_appointment,
+        on_expired=appointment_transitions.expire_appointment,
+        on_receipt_changed=publish_appointment,
     ),
 }
 

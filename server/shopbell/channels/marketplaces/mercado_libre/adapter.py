@@ -1,5 +1,3 @@
-import base64
-import hashlib
 from collections.abc import Iterator, Mapping
 from dataclasses import replace
 from datetime import timedelta
@@ -56,13 +54,12 @@ class MercadoLibreAdapter(QuestionAdapter):
         return bool(self.settings.mercado_libre_app_id and self.settings.mercado_libre_app_secret)
 
     def build_authorization_url(self, request: ConnectionRequest) -> str:
-        verifier_hash = hashlib.sha256(request.code_verifier.encode()).digest()
         query = {
             "response_type": "code",
             "client_id": self.settings.mercado_libre_app_id,
             "redirect_uri": request.redirect_uri,
             "state": request.state,
-            "code_challenge": base64.urlsafe_b64encode(verifier_hash).decode().rstrip("="),
+            "code_challenge": request.code_challenge,
             "code_challenge_method": "S256",
         }
         domain = DOMAINS_BY_COUNTRY[request.fields["country"]]

@@ -1,0 +1,145 @@
+"""Free slots. These functions only read, on the session that the caller passes."""
+
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, timedelta
+from typing import Any, NamedTuple
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from shopbell.core.clock import get_current_time
+from shopbell.models.appointment import Appointment, AppointmentStatus
+from shopbell.models.availability import Availability, BusyPeriod, TimeOff
+from shopbell.models.business import Business
+from shopbell.services.appointments.errors import BookingRefusal, SlotUnavailableError
+from shopbell.services.appointments.local_times import (
+    ONE_DAY,
+    combine_to_utc,
+    convert_to_utc,
+    is_nonexistent,
+    list_days,
+)
+from shopbell.services.appointments.schedule import (
+    BOOKING_HORIZON,
+    Period,
+    PeriodSet,
+    Schedule,
+    build_open_period,
+)
+from shopbell.services.records import select_owned
+
+ALTERNATIVE_COUNT = 3
+ALTERNATIVE_SEARCH_RADII = (timedelta(days=7), timedelta(days=60))
+# An appointment lies within one local day. This bound keeps older rows out of the index scan.
+MAX_APPOINTMENT_LENGTH = timedelta(days=2)
+
+
+@dataclass(frozen=True, kw_only=True)
+class SlotSearch:
+    business_id: UUID
+    duration_min: int
+    # The appointment that is being rescheduled.
+    excluded_appointment_id: UUID | None = None
+    # The minimum notice does not apply to the owner.
+    by_owner: bool = False
+
+
+class Slot(NamedTuple):
+    start: datetime
+    end: datetime
+    blocked_until: datetime
+
+
+def build_move_search(appointment: Appointment, *, by_owner: bool = False) -> SlotSearch:
+    return SlotSearch(
+        business_id=appointment.business_id,
+        duration_min=appointment.duration_min,
+        excluded_appointment_id=appointment.id,
+        by_owner=by_owner,
+    )
+
+
+def list_free_slots(
+    session: Session, search: SlotSearch, first_day: date, last_day: date
+) -> list[datetime]:
+    """Return the free start times of the local days `first_day` to `last_day`, inclusive."""
+    return load_schedule(session, search, first_day, last_day).list_slots()
+
+
+def resolve_slot(session: Session, search: SlotSearch, requested_start: datetime) -> Slot:
+    """Return the slot, or raise SlotUnavailableError. A naive `requested_start` is local time."""
+    time_zone = load_time_zone(session, search)
+    start = convert_to_utc(requested_start, time_zone)
+    day = start.astimezone(time_zone).date()
+    schedule = load_schedule(session, search, day, day)
+    period = schedule.find_open_period(start)
+    reason = schedule.get_refusal_reason(start, period)
+    if is_nonexistent(requested_start, time_zone):
+        reason = BookingRefusal.SLOT_NONEXISTENT
+    if reason or period is None:
+        alternatives = list_nearest_slots(session, search, start)
+        raise SlotUnavailableError(reason or BookingRefusal.SLOT_CLOSED, alternatives, time_zone)
+    end = start + schedule.duration
+    return Slot(start, end, end + period.buffer)
+
+
+def list_nearest_slots(session: Session, search: SlotSearch, target: datetime) -> list[datetime]:
+    """Return the free start times closest to the aware time `target`, in chronological order."""
+    now = get_current_time()
+    target = min(max(target, now), now + BOOKING_HORIZON)
+    day = target.astimezone(load_time_zone(session, search)).date()
+    for radius in ALTERNATIVE_SEARCH_RADII:
+        slots = list_free_slots(session, search, day - radius, day + radius)
+        if len(slots) >= ALTERNATIVE_COUNT:
+            break
+    return sorted(sorted(slots, key=lambda start: abs(start - target))[:ALTERNATIVE_COUNT])
+
+
+def load_time_zone(session: Session, search: SlotSearch) -> ZoneInfo:
+    return ZoneInfo(session.get_one(Business, search.business_id).time_zone)
+
+
+def load_schedule(
+    session: Session, search: SlotSearch, first_day: date, last_day: date
+) -> Schedule:
+    business = session.get_one(Business, search.business_id)
+    time_zone = ZoneInfo(business.time_zone)
+    range_start = combine_to_utc(first_day, time_zone)
+    range_end = combine_to_utc(last_day + ONE_DAY, time_zone)
+
+    def load_periods(
+        model: type[Appointment | BusyPeriod | TimeOff],
+        end_column: InstrumentedAttribute[datetime],
+        *conditions: Any,
+    ) -> list[Period]:
+        rows = session.execute(
+            select(model.start, end_column)
+            .where(model.business_id == business.id, *conditions)
+            .where(model.start < range_end, end_column > range_start)
+        )
+        return [Period(start.astimezone(UTC), end.astimezone(UTC)) for start, end in rows]
+
+    weekly_hours = session.scalars(select_owned(Availability, business)).all()
+    return Schedule(
+        duration=timedelta(minutes=search.duration_min),
+        time_zone=time_zone,
+        now=get_current_time(),
+        minimum_notice=timedelta(minutes=0 if search.by_owner else business.minimum_notice_minutes),
+        open_periods=[
+            build_open_period(hours, day, time_zone)
+            for day in list_days(first_day, last_day)
+            for hours in weekly_hours
+            if hours.weekday == day.weekday()
+        ],
+        time_off=PeriodSet(load_periods(TimeOff, TimeOff.end)),
+        busy_periods=load_periods(BusyPeriod, BusyPeriod.end),
+        appointments=load_periods(
+            Appointment,
+            Appointment.blocked_until,
+            Appointment.start > range_start - MAX_APPOINTMENT_LENGTH,
+            Appointment.status != AppointmentStatus.CANCELLED,
+            Appointment.id.is_distinct_from(search.excluded_appointment_id),
+        ),
+    )
