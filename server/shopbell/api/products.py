@@ -8,6 +8,7 @@ from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.api.support.uploads import define_upload_operation
 from shopbell.core.database import db
 from shopbell.models.product import Product
+from shopbell.schemas.product_import import ProductImportQuery, ProductImportResponse
 from shopbell.schemas.products import (
     ProductFileForm,
     ProductPage,
@@ -18,6 +19,7 @@ from shopbell.schemas.products import (
     StockAdjustmentRequest,
 )
 from shopbell.services import products
+from shopbell.services.product_import import importer
 from shopbell.services.records import get_owned_record, lock_owned_record
 
 blueprint = Blueprint("products", __name__, url_prefix="/api/v1/products")
@@ -35,6 +37,19 @@ def list_products(query: ProductQuery) -> ProductPage:
 def create_product(json: ProductRequest) -> ProductResponse:
     """Add a product."""
     return commit_product(products.create_product(get_current_business(), json))
+
+
+@blueprint.post("/import")
+@define_upload_operation(tags=["Products"], status=200)
+@limiter.limit("60 per minute", key_func=get_business_key)
+def import_products(query: ProductImportQuery, form: ProductFileForm) -> ProductImportResponse:
+    """Create or update products from a .csv or .xlsx file.
+
+    A dry run lists the invalid rows. Otherwise an invalid row gives 422, and nothing is saved.
+    """
+    response = importer.import_products(get_current_business(), form.file, is_dry_run=query.dry_run)
+    db.session.commit()
+    return response
 
 
 @blueprint.get("/<uuid:product_id>")

@@ -1,5 +1,6 @@
 """Messages about an order or an appointment that are not the bot's reply to a customer."""
 
+from shopbell.core.database import db
 from shopbell.models.business import Character
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import FailureReason, Message, MessageAuthor
@@ -12,15 +13,18 @@ from shopbell.services.localization import Localizer
 from shopbell.services.outbound import queue_message
 from shopbell.services.send_rules import get_send_refusal_reason
 from shopbell.services.text_splitting import split_text
+from shopbell.services.translations import load_template_translations
 
 
 def create_localizer(conversation: Conversation) -> Localizer:
     business, contact = conversation.business, conversation.contact
+    language = contact.language or business.language
     return Localizer(
-        contact.language or business.language,
+        language,
         Character(business.character_id),
         contact.display_name,
         business.language,
+        load_template_translations(db.session(), language),
     )
 
 

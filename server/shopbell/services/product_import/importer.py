@@ -1,0 +1,145 @@
+"""Import of products. A row updates the product that has its name, or else creates one."""
+
+import unicodedata
+from collections import Counter, defaultdict
+from dataclasses import dataclass
+
+import gevent
+from gevent.util import wrap_errors
+from sqlalchemy import insert, select
+from werkzeug.datastructures import FileStorage
+
+from shopbell.core.database import db
+from shopbell.core.errors import FieldError, InvalidFieldError, InvalidInputError
+from shopbell.core.text import sanitize_text
+from shopbell.models.business import Business
+from shopbell.models.product import Product
+from shopbell.schemas.product_import import (
+    MAX_REPORTED_ROWS,
+    ImportAction,
+    ProductImportProblem,
+    ProductImportResponse,
+    ProductImportRow,
+)
+from shopbell.schemas.products import ProductRequest
+from shopbell.services.media.files import read_upload
+from shopbell.services.orders.stock import lock_products, select_products
+from shopbell.services.product_import.rows import RowParser
+from shopbell.services.product_import.table import ProductTable, format_column, read_product_table
+from shopbell.services.records import apply_changes, lock_business
+
+
+@dataclass(frozen=True)
+class ProductChange:
+    row_number: int
+    request: ProductRequest
+    product: Product | None
+
+    @property
+    def action(self) -> ImportAction:
+        if self.product is None:
+            return ImportAction.CREATE
+        is_changed = any(getattr(self.product, field) != value for field, value in self.request)
+        return ImportAction.UPDATE if is_changed else ImportAction.UNCHANGED
+
+
+def import_products(
+    business: Business, upload: FileStorage, *, is_dry_run: bool
+) -> ProductImportResponse:
+    """Save every row or none. Call with no transaction open."""
+    table = read_upload_table(upload)
+    # Keeps two concurrent imports from both creating a product.
+    lock_business(business)
+    changes, problems = plan_changes(business, table)
+    response = build_response(table, changes, problems)
+    if not is_dry_run:
+        check_no_problems(response.errors)
+        save_changes(business, changes)
+    return response
+
+
+def read_upload_table(upload: FileStorage) -> ProductTable:
+    """Parse on a native thread, so that the API's event loop keeps serving."""
+    result: ProductTable | InvalidFieldError = gevent.get_hub().threadpool.apply(
+        wrap_errors((InvalidFieldError,), read_product_table), (read_upload(upload),)
+    )
+    if isinstance(result, InvalidFieldError):
+        raise result
+    return result
+
+
+def plan_changes(
+    business: Business, table: ProductTable
+) -> tuple[list[ProductChange], list[ProductImportProblem]]:
+    parser = RowParser(table, business.currency)
+    keys = {
+        number: build_name_key(table.get_value(row, "name")) for number, row in table.rows.items()
+    }
+    products_by_key = lock_named_products(business, set(keys.values()))
+    first_row_numbers: dict[str, int] = {}
+    changes, problems = [], []
+    for row_number, key in keys.items():
+        try:
+            if key and first_row_numbers.setdefault(key, row_number) != row_number:
+                raise InvalidFieldError("name", f"Row {first_row_numbers[key]} has the same name.")
+            if len(products_by_key[key]) > 1:
+                raise InvalidFieldError("name", "Several of your products have this name.")
+            product = next(iter(products_by_key[key]), None)
+            request = parser.parse_row(table.rows[row_number], product)
+            changes.append(ProductChange(row_number, request, product))
+        except InvalidFieldError as error:
+            cell = (
+                f"{format_column(table.column_indexes.get(error.details[0].field, 0))}{row_number}"
+            )
+            problems.append(ProductImportProblem(row=row_number, cell=cell, message=error.message))
+    return changes, problems
+
+
+def build_name_key(name: str) -> str:
+    return " ".join(unicodedata.normalize("NFKC", sanitize_text(name)).casefold().split())
+
+
+def lock_named_products(business: Business, keys: set[str]) -> dict[str, list[Product]]:
+    rows = db.session.execute(select(Product.id, Product.name).filter_by(business_id=business.id))
+    product_ids = [row.id for row in rows if build_name_key(row.name) in keys]
+    products_by_key = defaultdict(list)
+    for product in lock_products(select_products(business.id, product_ids)).values():
+        products_by_key[build_name_key(product.name)].append(product)
+    return products_by_key
+
+
+def build_response(
+    table: ProductTable, changes: list[ProductChange], problems: list[ProductImportProblem]
+) -> ProductImportResponse:
+    action_counts = Counter(change.action for change in changes)
+    return ProductImportResponse(
+        created_count=action_counts[ImportAction.CREATE],
+        updated_count=action_counts[ImportAction.UPDATE],
+        unchanged_count=action_counts[ImportAction.UNCHANGED],
+        error_count=len(problems),
+        items=[
+            ProductImportRow(row=change.row_number, action=change.action, **dict(change.request))
+            for change in changes[:MAX_REPORTED_ROWS]
+        ],
+        errors=problems[:MAX_REPORTED_ROWS],
+        ignored_columns=table.ignored_columns,
+    )
+
+
+def check_no_problems(problems: list[ProductImportProblem]) -> None:
+    if problems:
+        raise InvalidInputError(
+            f"Nothing was imported. Cell {problems[0].cell}: {problems[0].message}",
+            [FieldError(problem.cell, problem.message) for problem in problems],
+        )
+
+
+def save_changes(business: Business, changes: list[ProductChange]) -> None:
+    new_rows = []
+    for change in changes:
+        if change.product is None:
+            new_rows.append(dict(change.request, business_id=business.id))
+        else:
+            apply_changes(change.product, dict(change.request))
+    if new_rows:
+        db.session.execute(insert(Product), new_rows)

@@ -1,0 +1,91 @@
+"""Conversion of one row to a product's values. A blank cell keeps the current value."""
+
+from typing import Any
+
+from babel.numbers import get_currency_precision
+from pydantic import ValidationError
+
+from shopbell.core.errors import InvalidFieldError
+from shopbell.models.product import Product
+from shopbell.schemas.products import ProductRequest
+from shopbell.services.media.tables import Row
+from shopbell.services.money import normalize_amount
+from shopbell.services.product_import import values
+from shopbell.services.product_import.table import ProductTable
+from shopbell.services.product_import.vocabulary import find_meaning
+from shopbell.services.products import check_stock_covers_reserved
+
+
+class RowParser:
+    def __init__(self, table: ProductTable, default_currency: str) -> None:
+        self.table = table
+        # A price list without a stock column says nothing is counted, not that all is sold out.
+        self.defaults = {
+            "currency": default_currency,
+            "unlimited": not {"stock", "unlimited"} & table.column_indexes.keys(),
+        }
+        self.decimal_separator = values.detect_decimal_separator(
+            values.split_price(table.get_value(row, "price"))[0] for row in table.rows.values()
+        )
+
+    def parse_row(self, row: Row, product: Product | None) -> ProductRequest:
+        """`product` is the existing one with the row's name. Raises InvalidFieldError."""
+        if any(cell.strip() for cell in row[len(self.table.header) :]):
+            raise InvalidFieldError("name", "This row has more values than the header has columns.")
+        cells = {
+            field: cell
+            for field in self.table.column_indexes
+            if (cell := self.table.get_value(row, field)).strip()
+        }
+        fields: dict[str, Any] = self.defaults | {"name": " ".join(cells.get("name", "").split())}
+        if product is not None:
+            fields = {field: getattr(product, field) for field in ProductRequest.model_fields}
+        if "description" in cells:
+            fields["description"] = cells["description"]
+        fields |= self.parse_price(cells, fields["currency"]) | self.parse_stock(cells)
+        for field in sorted(cells.keys() & {"unlimited", "active"}):
+            fields[field] = values.parse_flag(cells[field], field)
+        request = validate_fields(fields)
+        if product is not None and not request.unlimited:
+            check_stock_covers_reserved(request.stock, product.reserved)
+        return request
+
+    def parse_price(self, cells: dict[str, str], default_currency: str) -> dict[str, Any]:
+        number, sign = values.split_price(cells.get("price", ""))
+        column_sign = cells.get("currency", "" if sign else self.table.currency_sign)
+        column_currency = values.parse_currency(column_sign, default_currency, "currency")
+        currency = values.parse_currency(sign, column_currency, "price")
+        if column_sign and currency != column_currency:
+            raise InvalidFieldError(
+                "price", f"This price is in {currency}, but the row says {column_currency}."
+            )
+        if not number:
+            return {"currency": currency}
+        readings = values.list_readings(number)
+        # In a currency without decimal places, "12.500" can only be twelve thousand five hundred.
+        if readings and get_currency_precision(currency) == 0:
+            return {"currency": currency, "price": max(readings.values())}
+        price = values.parse_number(number, self.decimal_separator, "price")
+        return {"currency": currency, "price": price}
+
+    def parse_stock(self, cells: dict[str, str]) -> dict[str, Any]:
+        if "stock" not in cells:
+            return {}
+        if find_meaning("values", cells["stock"]) == "unlimited":
+            return {"unlimited": True}
+        stock = values.parse_number(cells["stock"], self.decimal_separator, "stock")
+        if stock != int(stock):
+            raise InvalidFieldError("stock", "Stock must be a whole number.")
+        return {"stock": int(stock), "unlimited": False}
+
+
+def validate_fields(fields: dict[str, Any]) -> ProductRequest:
+    try:
+        request = ProductRequest.model_validate(fields)
+    except ValidationError as error:
+        detail = error.errors()[0]
+        field = str(detail["loc"][0])
+        problem = "missing" if detail["type"] in ("missing", "string_too_short") else "too long"
+        raise InvalidFieldError(field, f"The {field} is {problem}.") from error
+    request.price = normalize_amount(request.price, request.currency, "price")
+    return request

@@ -1,0 +1,31 @@
+"""Headers and cell values, from locales/<language>/product_import.yaml."""
+
+from functools import cache
+
+import regex
+
+from shopbell.services.localization import list_languages, load_topic
+from shopbell.services.words import normalize_text
+
+MAX_PHRASE_LENGTH = 60
+SEPARATORS = regex.compile(r"[\W_]+")
+
+
+def normalize_phrase(text: str) -> str:
+    return SEPARATORS.sub("", normalize_text(text))
+
+
+@cache
+def load_meanings(section: str) -> dict[str, str]:
+    return {
+        normalize_phrase(phrase): meaning
+        for language in list_languages()
+        for meaning, phrases in load_topic(language, "product_import").get(section, {}).items()
+        for phrase in phrases.split(",")
+    }
+
+
+def find_meaning(section: str, text: str) -> str | None:
+    if len(text) > MAX_PHRASE_LENGTH:
+        return None
+    return load_meanings(section).get(normalize_phrase(text))
