@@ -1,10 +1,12 @@
 export { useBackHandler } from './useBackHandler';
 export { useCopyText } from './useCopyText';
 export { useDateFormatter } from './useDateFormatter';
+export { useDebouncedValue } from './useDebouncedValue';
 export { useDiscardPrompt } from './useDiscardPrompt';
-export { useFilePicker } from './useFilePicker';
+export { MAX_FILE_BYTES, useFilePicker } from './useFilePicker';
 export { useFormSubmit } from './useFormSubmit';
 export { useIsOffline } from './useIsOffline';
 export { usePagedList } from './usePagedList';
 export { useRefreshControl } from './useRefreshControl';
+export { useSaveAndClose } from './useSaveAndClose';
 export { useSignOut } from './useSignOut';

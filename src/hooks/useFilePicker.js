@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components/overlays/ConfirmProvider';
 import { useSnackbar } from '../components/overlays/SnackbarProvider';
 import { useServices } from '../services/ServicesContext';
+import { formatFileSize } from '../utils/numbers';
+
+export const MAX_FILE_BYTES = 25 * 1024 * 1024;
 
 /**
  * Wraps the media picker with the settings prompt for a denied permission and a snackbar for a
- * failure. Both functions resolve with the picked file, or null.
+ * failure or a file above MAX_FILE_BYTES. Both functions resolve with the picked file, or null.
  */
 export function useFilePicker() {
   const { t } = useTranslation();
@@ -31,6 +34,10 @@ export function useFilePicker() {
       const result = await pendingResult;
       if (result.status === 'denied') {
         await offerSettings();
+      }
+      if (result.file?.size > MAX_FILE_BYTES) {
+        showSnackbar(t('filePicker.tooLarge', { limit: formatFileSize(MAX_FILE_BYTES) }));
+        return null;
       }
       return result.file ?? null;
     } catch (error) {

@@ -2,16 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateBusinessMutation } from '../../api/generated/endpoints';
-import {
-  ErrorState,
-  FormFooter,
-  FormSkeleton,
-  ScreenHeader,
-  ScrollScreen,
-  useSnackbar,
-} from '../../components';
-import { useDiscardPrompt, useFormSubmit } from '../../hooks';
-import { playSuccessHaptic } from '../../services/device/haptics';
+import { ErrorState, FormFooter, FormSkeleton, ScreenHeader, ScrollScreen } from '../../components';
+import { useSaveAndClose } from '../../hooks';
 import { sizes } from '../../theme';
 import { BusinessFields } from './components/BusinessFields';
 import { useBusinessWithOptions } from './hooks/useBusinessWithOptions';
@@ -19,8 +11,6 @@ import { useBusinessWithOptions } from './hooks/useBusinessWithOptions';
 const SKELETON_FIELD_HEIGHTS = Array(4).fill(sizes.field);
 
 function BusinessDetailsForm({ header, business, localeOptions }) {
-  const { t } = useTranslation();
-  const { showSnackbar } = useSnackbar();
   const [updateBusiness] = useUpdateBusinessMutation();
   const { name, language, timeZone, currency } = business;
   const form = useForm({
@@ -29,14 +19,7 @@ function BusinessDetailsForm({ header, business, localeOptions }) {
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { isDirty } = form.formState;
-  const { goBackWithoutPrompt } = useDiscardPrompt(isDirty);
-
-  const submitForm = useFormSubmit(form, async (values) => {
-    await updateBusiness({ body: values }).unwrap();
-    playSuccessHaptic();
-    showSnackbar(t('saved'));
-    goBackWithoutPrompt();
-  });
+  const { submitForm } = useSaveAndClose(form, (values) => updateBusiness({ body: values }));
 
   return (
     <ScrollScreen
