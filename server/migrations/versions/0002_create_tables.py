@@ -570,6 +570,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "visitor_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_visitor_connections_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visitor_connections")),
+        sa.UniqueConstraint("socket_id", name=op.f("uq_visitor_connections_socket_id")),
+    )
+    op.create_index(
+        op.f("ix_visitor_connections_business_id"),
+        "visitor_connections",
+        ["business_id"],
+        unique=False,
+    )
+    op.create_table(
         "website_crawls",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1930,6 +1951,8 @@ def downgrade() -> None:
     op.drop_table("assets")
     op.drop_index(op.f("ix_website_crawls_due_at"), table_name="website_crawls")
     op.drop_table("website_crawls")
+    op.drop_index(op.f("ix_visitor_connections_business_id"), table_name="visitor_connections")
+    op.drop_table("visitor_connections")
     op.drop_index(op.f("ix_translations_business_id_language"), table_name="translations")
     op.drop_table("translations")
     op.drop_index(op.f("ix_time_off_business_id_end"), table_name="time_off")
