@@ -7,11 +7,13 @@ from flask_limiter.util import get_remote_address
 from flask_socketio import ConnectionRefusedError, emit, join_room
 
 from shopbell.api.support.rate_limits import limiter
-from shopbell.api.support.socket_server import get_handshake_token, socketio
+from shopbell.api.support.socket_server import get_handshake_token, get_socket_id, socketio
 from shopbell.api.widget_access import authorize_visitor_token
+from shopbell.core.database import db
 from shopbell.core.errors import ApiError
 from shopbell.core.events import VISITOR_NAMESPACE
 from shopbell.services.visitor_chats import get_typing_state
+from shopbell.services.visitor_connections import add_visitor_connection, remove_visitor_connection
 
 VISITOR_CONNECTION_LIMIT = limits.parse("60 per minute")
 ADDRESS_CONNECTION_LIMIT = limits.parse("300 per minute")
@@ -24,8 +26,15 @@ def connect_visitor(auth: Any = None) -> None:
     except ApiError as error:
         raise ConnectionRefusedError(error.code) from error
     limit_connections(VISITOR_CONNECTION_LIMIT, visitor.id)
+    add_visitor_connection(visitor.channel.business_id, get_socket_id())
+    db.session.commit()
     join_room(visitor.id)
     emit("typing", get_typing_state(visitor).model_dump(mode="json"), ignore_queue=True)
+
+
+def disconnect_visitor(_reason: str) -> None:
+    remove_visitor_connection(get_socket_id())
+    db.session.commit()
 
 
 def limit_connections(limit: limits.RateLimitItem, key: str) -> None:
@@ -35,3 +44,4 @@ def limit_connections(limit: limits.RateLimitItem, key: str) -> None:
 
 
 socketio.on_event("connect", connect_visitor, VISITOR_NAMESPACE)
+socketio.on_event("disconnect", disconnect_visitor, VISITOR_NAMESPACE)

@@ -40,6 +40,7 @@ class SocketEvent:
 @dataclass(frozen=True)
 class SocketDisconnect:
     socket_id: str
+    namespace: str = OWNER_NAMESPACE
 
 
 Event = TaskRequest | SocketEvent | SocketDisconnect

@@ -23,5 +23,5 @@ class RedisEventPublisher:
                 self.celery.tasks[name].apply_async(arguments)
             case SocketEvent(name, payload, namespace, room):
                 self.socketio.emit(name, payload, namespace=namespace, to=room)
-            case SocketDisconnect(socket_id):
-                self.socketio.server.disconnect(socket_id)
+            case SocketDisconnect(socket_id, namespace):
+                self.socketio.server.disconnect(socket_id, namespace)

@@ -13,6 +13,7 @@ from shopbell.models.webhook_event import WebhookEvent
 from shopbell.services.auth_sessions import revoke_user_sessions
 from shopbell.services.channel_events import build_address_condition, list_event_channels
 from shopbell.services.records import count_rows
+from shopbell.services.visitor_connections import close_visitor_connections
 from shopbell.services.webhook_events import parse_webhook_event
 
 
@@ -20,6 +21,7 @@ def delete_user(user: User) -> None:
     """The caller has disconnected the providers. Foreign keys cascade to every other row."""
     delete_webhook_bodies(user.business)
     revoke_user_sessions(user)
+    close_visitor_connections(user.business)
     # Workers lock a contact and its conversation before the business. So must this transaction.
     db.session.execute(delete(Contact).filter_by(business_id=user.business.id))
     db.session.execute(delete(User).filter_by(id=user.id))

@@ -4,7 +4,7 @@ from celery import shared_task
 
 from shopbell.core.database import db
 from shopbell.models.user import User
-from shopbell.services import auth_sessions, password_resets
+from shopbell.services import auth_sessions, password_resets, visitor_connections
 
 PERIODIC_TASKS = {"revoke_expired_sessions": 60}
 
@@ -21,4 +21,5 @@ def send_reset_code(user_id: UUID) -> None:
 @shared_task(name="revoke_expired_sessions")
 def revoke_expired_sessions() -> None:
     auth_sessions.revoke_expired_sessions()
+    visitor_connections.delete_stale_connections()
     db.session.commit()
