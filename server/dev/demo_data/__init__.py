@@ -1,12 +1,14 @@
 """The demo business that `npm run dev` creates once."""
 
 import json
+from decimal import Decimal
 from pathlib import Path
 
 from dev.demo_data.catalog import seed_knowledge, seed_products
 from dev.demo_data.channels import copy_conversations_to_providers, seed_channels
 from dev.demo_data.comments import seed_comments
 from dev.demo_data.conversations import seed_conversations
+from dev.demo_data.orders import seed_orders
 from dev.demo_data.providers import DemoProviders
 from shopbell.core.database import db
 from shopbell.services.records import apply_changes
@@ -19,6 +21,8 @@ BUSINESS_VALUES = {
     "time_zone": "America/New_York",
     "instructions": "Mention that birthday cakes need two days' notice.",
     "payment_instructions": "Bank transfer to Lemon Tree Bakery, account 0123 4567 89.",
+    "delivery_enabled": True,
+    "delivery_fee": Decimal("5.00"),
     "onboarding_completed": True,
 }
 
@@ -34,6 +38,7 @@ def seed_demo_business() -> None:
     providers = DemoProviders()
     channels = seed_channels(business, providers)
     seed_conversations(business, channels)
+    seed_orders(business)
     copy_conversations_to_providers(business, providers)
     seed_comments(channels, providers)
     providers.save_state()
