@@ -4,6 +4,7 @@ import json
 from decimal import Decimal
 from pathlib import Path
 
+from dev.demo_data.alerts import seed_alerts, seed_blacklist
 from dev.demo_data.catalog import seed_knowledge, seed_products
 from dev.demo_data.channels import copy_conversations_to_providers, seed_channels
 from dev.demo_data.comments import seed_comments
@@ -41,5 +42,7 @@ def seed_demo_business() -> None:
     seed_orders(business)
     copy_conversations_to_providers(business, providers)
     seed_comments(channels, providers)
+    seed_blacklist(business)
+    seed_alerts(business)
     providers.save_state()
     db.session.commit()

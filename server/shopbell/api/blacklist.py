@@ -5,7 +5,6 @@ from flask import Blueprint
 from shopbell.api.support.authentication import get_current_business
 from shopbell.api.support.operations import define_operation
 from shopbell.core.database import db
-from shopbell.models.blacklist import BlacklistEntry
 from shopbell.schemas.blacklist import (
     BlacklistEntryPage,
     BlacklistEntryRequest,
@@ -13,16 +12,15 @@ from shopbell.schemas.blacklist import (
 )
 from shopbell.schemas.common import PageQuery
 from shopbell.services import blacklist
-from shopbell.services.records import lock_owned_record
 
 blueprint = Blueprint("blacklist", __name__, url_prefix="/api/v1/blacklist-entries")
 
 
 @blueprint.get("")
-@define_operation(tags=["Blacklist"])
+@define_operation(tags=["Blacklist", "Contacts"])
 def list_blacklist_entries(query: PageQuery) -> BlacklistEntryPage:
-    """List the people whom the bot never answers, newest first."""
-    return BlacklistEntryPage.model_validate(blacklist.list_entries(get_current_business(), query))
+    """List the blacklist entries and the blocked contacts, newest first."""
+    return BlacklistEntryPage.model_validate(blacklist.list_items(get_current_business(), query))
 
 
 @blueprint.post("")
@@ -37,6 +35,6 @@ def create_blacklist_entry(json: BlacklistEntryRequest) -> BlacklistEntryRespons
 @blueprint.delete("/<uuid:entry_id>")
 @define_operation(tags=["Blacklist"])
 def delete_blacklist_entry(entry_id: UUID) -> None:
-    """Remove an entry."""
-    db.session.delete(lock_owned_record(BlacklistEntry, get_current_business(), entry_id))
+    """Remove an entry, or unblock the contact that has this id."""
+    blacklist.remove_item(get_current_business(), entry_id)
     db.session.commit()

@@ -8,8 +8,7 @@ from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.core.database import db
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message
-from shopbell.schemas.common import PageQuery
-from shopbell.schemas.messages import MessagePage, MessageRequest, MessageResponse
+from shopbell.schemas.messages import MessagePage, MessageQuery, MessageRequest, MessageResponse
 from shopbell.services import messages, outbound
 from shopbell.services.records import get_owned_record, lock_owned_record
 
@@ -18,10 +17,10 @@ blueprint = Blueprint("messages", __name__, url_prefix="/api/v1")
 
 @blueprint.get("/conversations/<uuid:conversation_id>/messages")
 @define_operation(tags=["Messages"])
-def list_messages(conversation_id: UUID, query: PageQuery) -> MessagePage:
+def list_messages(conversation_id: UUID, query: MessageQuery) -> MessagePage:
     """List a conversation's messages, newest first."""
     conversation = get_owned_record(Conversation, get_current_business(), conversation_id)
-    return MessagePage.model_validate(messages.list_messages(conversation, query))
+    return messages.fetch_message_page(conversation, query)
 
 
 @blueprint.post("/messages")

@@ -73,6 +73,8 @@ class ReplyContext:
     # The contact's last known language, else the business's. draft_reply replaces it with the
     # language of `unanswered` before an engine runs.
     language: str
+    # The value of Localizer.translations for `language`.
+    translations: dict[str, str] = field(default_factory=dict)
     # Earlier messages, oldest first.
     history: list[HistoryMessage] = field(default_factory=list)
     # The customer's messages that this reply answers, oldest first.
@@ -92,7 +94,11 @@ class ReplyContext:
     def localizer(self) -> Localizer:
         business = self.business
         return Localizer(
-            self.language, business.character_id, self.customer_name, business.language
+            self.language,
+            business.character_id,
+            self.customer_name,
+            business.language,
+            self.translations,
         )
 
     @property

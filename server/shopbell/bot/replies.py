@@ -3,26 +3,41 @@
 from dataclasses import replace
 
 import structlog
+from sqlalchemy.orm import Session
 
 from shopbell.bot.built_in.engine import BuiltInReplyEngine
 from shopbell.bot.content_rules import apply_content_rules
 from shopbell.bot.context import HistoryMessage, ReplyContext
 from shopbell.bot.draft import ReplyDraft
 from shopbell.bot.model_engine.engine import ModelReplyEngine
+from shopbell.bot.opt_outs import acknowledge_opt_out
 from shopbell.bot.reply_language import detect_reply_language
 from shopbell.bot.tools import BotTools
 from shopbell.bot.validation.replies import ReplyRejectedError
+from shopbell.core.database import db
 from shopbell.core.settings import get_settings
 from shopbell.integrations.container import get_integrations
 from shopbell.integrations.model_server import ModelError
 from shopbell.models.message_details import ContextKind
+from shopbell.services.translations import load_template_translations
 
 logger = structlog.get_logger()
 
 
 def draft_reply(context: ReplyContext) -> ReplyDraft:
     """Return the reply to `context.unanswered`. The caller has no open transaction."""
-    context = replace(context, language=detect_reply_language(context))
+    context = localize_context(context, context.language)
+    return acknowledge_opt_out(context, draft_answer) or draft_answer(context)
+
+
+def localize_context(context: ReplyContext, language: str) -> ReplyContext:
+    with Session(db.engine) as session:
+        translations = load_template_translations(session, language)
+    return replace(context, language=language, translations=translations)
+
+
+def draft_answer(context: ReplyContext) -> ReplyDraft:
+    context = localize_context(context, detect_reply_language(context))
     # Unreadable media gets a fixed request for text, which a model could only guess around.
     uses_model = get_integrations().model_client.is_configured and any(
         map(is_readable, context.unanswered)

@@ -15,6 +15,7 @@ from shopbell.models.message import MediaStatus, Message, MessageAuthor, Message
 from shopbell.models.message_details import ReplyTrace
 from shopbell.services.channels import get_capabilities
 from shopbell.services.conversations import flag_conversation, publish_conversation
+from shopbell.services.follow_ups import start_idle_period
 from shopbell.services.messages import list_recent_messages
 from shopbell.services.records import lock_record
 from shopbell.services.reply_rules import get_reply_skip_reason
@@ -23,6 +24,7 @@ from shopbell.services.reply_scheduling import (
     enqueue_pending_reply,
     release_lease,
 )
+from shopbell.services.translations import request_template_translations
 
 CONTEXT_MESSAGE_COUNT = 30
 MAX_REPLY_ATTEMPTS = 3
@@ -98,6 +100,8 @@ def commit_turn(turn: Turn, draft: ReplyDraft) -> None:
     conversation.contact.language = draft.language
     conversation.dialog_state = draft.dialog_state
     apply_draft(conversation, draft, build_trace(turn, draft))
+    start_idle_period(conversation)
+    request_template_translations(draft.language)
     publish_conversation(conversation)
 
 

@@ -53,6 +53,7 @@ class Conversation(BusinessRecord):
         Index(None, "business_id", "updated_at"),
         create_inbox_index("ix_conversations_unread", "unread"),
         create_inbox_index("ix_conversations_attention", "attention_reason IS NOT NULL"),
+        Index(None, "business_id", postgresql_where=text("follow_up_sequence IS NOT NULL")),
         Index(None, "reply_due_at", postgresql_where=text("reply_due_at IS NOT NULL")),
         Index(None, "human_since", postgresql_where=text("human_since IS NOT NULL")),
     )
@@ -72,6 +73,9 @@ class Conversation(BusinessRecord):
     last_message_at: Mapped[datetime] = mapped_column(default=get_current_time)
     last_inbound_at: Mapped[datetime | None]
     follow_up_sent_at: Mapped[datetime | None]
+    # The bot reply that started the current idle period, until its follow-up is sent or skipped.
+    follow_up_sequence: Mapped[int | None]
+    follow_ups_stopped: Mapped[bool] = mapped_column(default=False, server_default=text("false"))
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     last_sequence: Mapped[int] = mapped_column(default=0)

@@ -12,6 +12,7 @@ from shopbell.models.base import BusinessRecord
 from shopbell.models.column_types import PydanticJson
 from shopbell.models.media_file import MediaFile
 from shopbell.models.message_details import MessageContext, MessageTemplate, ReplyTrace
+from shopbell.models.search_vector import create_search_column, create_search_index
 
 if TYPE_CHECKING:
     from shopbell.models.payment import Receipt
@@ -74,6 +75,7 @@ class Message(BusinessRecord):
         UniqueConstraint("conversation_id", "client_id"),
         UniqueConstraint("channel_id", "external_id"),
         Index(None, "business_id", "created_at"),
+        create_search_index(),
         Index(None, "media_file_id", postgresql_where=sa.text("media_file_id IS NOT NULL")),
         Index(
             "ix_messages_pending",
@@ -117,6 +119,7 @@ class Message(BusinessRecord):
     media_status: Mapped[MediaStatus | None]
     # The transcript of audio, the description of an image or video, or the summary of a file.
     transcript: Mapped[str | None]
+    search_vector: Mapped[str] = create_search_column("text", "transcript")
 
     status: Mapped[MessageStatus]
     failure_reason: Mapped[FailureReason | None]
@@ -141,3 +144,7 @@ class Message(BusinessRecord):
     def direction(self) -> MessageDirection:
         is_inbound = self.author is MessageAuthor.CUSTOMER
         return MessageDirection.IN if is_inbound else MessageDirection.OUT
+
+    @property
+    def searchable_text(self) -> str:
+        return "\n".join(filter(None, [self.text, self.transcript]))

@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shopbell.models.base import BusinessRecord
+from shopbell.models.business import Business
 from shopbell.models.message import Message
 
 
@@ -44,6 +45,10 @@ CATEGORIES = {
     NotificationType.COMMENT_FLAGGED: NotificationCategory.COMMENTS,
     NotificationType.NEW_ORDER: NotificationCategory.ORDERS,
     NotificationType.RECEIPT_TO_CHECK: NotificationCategory.RECEIPTS,
+    NotificationType.NEW_BOOKING: NotificationCategory.BOOKINGS,
+    NotificationType.BOOKING_RESCHEDULED: NotificationCategory.BOOKINGS,
+    NotificationType.BOOKING_CANCELLED: NotificationCategory.BOOKINGS,
+    NotificationType.GOOGLE_ERROR: NotificationCategory.CONNECTIONS,
 }
 
 
@@ -69,4 +74,5 @@ class Notification(BusinessRecord):
     parameters: Mapped[dict[str, Any]]
     seen: Mapped[bool] = mapped_column(default=False)
 
+    business: Mapped[Business] = relationship()
     message: Mapped[Message | None] = relationship()

@@ -14,7 +14,7 @@ from shopbell.models.message import (
     MessageType,
 )
 from shopbell.models.message_details import MessageContext, ReplyTrace
-from shopbell.schemas.common import CLEAN_TEXT, Page
+from shopbell.schemas.common import CLEAN_TEXT, Page, PageQuery
 from shopbell.schemas.media import MediaFileResponse, MediaFileSummary, UploadedFile
 from shopbell.schemas.payments import ReceiptResponse
 
@@ -80,5 +80,13 @@ class MessageResponse(Schema):
         return self.media_file.url if self.media_file else None
 
 
+class MessageQuery(PageQuery):
+    around_message_id: UUID | None = Field(
+        default=None, description="Centres the page on this message. Ignored with a cursor."
+    )
+
+
 class MessagePage(Page[MessageResponse]):
-    pass
+    previous_cursor: str | None = Field(
+        default=None, description="The cursor of newer messages, when paging from aroundMessageId."
+    )

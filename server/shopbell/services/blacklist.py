@@ -1,21 +1,31 @@
+from uuid import UUID
+
 from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.core.database import db
 from shopbell.core.errors import InvalidFieldError
-from shopbell.models.blacklist import BlacklistEntry
+from shopbell.models.blacklist import BlacklistEntry, BlacklistItem
 from shopbell.models.business import Business
 from shopbell.models.channel import ChannelKind
 from shopbell.models.contact import Contact
 from shopbell.schemas.common import PageQuery
+from shopbell.services.contacts import update_contact
 from shopbell.services.identifiers import get_phone_region, normalize_identifier
 from shopbell.services.pagination import RowPage, fetch_page
-from shopbell.services.records import select_owned
+from shopbell.services.records import lock_owned_record, select_owned
 
 
-def list_entries(business: Business, query: PageQuery) -> RowPage[BlacklistEntry]:
-    sort_columns = [BlacklistEntry.created_at, BlacklistEntry.id]
-    return fetch_page(select_owned(BlacklistEntry, business), query, sort_columns)
+def list_items(business: Business, query: PageQuery) -> RowPage[BlacklistItem]:
+    statement = select(BlacklistItem).filter_by(business_id=business.id)
+    return fetch_page(statement, query, [BlacklistItem.created_at, BlacklistItem.id])
+
+
+def remove_item(business: Business, item_id: UUID) -> None:
+    if db.session.scalar(select_owned(Contact, business).filter_by(id=item_id, blocked=True)):
+        update_contact(lock_owned_record(Contact, business, item_id), {"blocked": False})
+    else:
+        db.session.delete(lock_owned_record(BlacklistEntry, business, item_id))
 
 
 def add_entry(business: Business, channel_kind: ChannelKind, identifier: str) -> BlacklistEntry:

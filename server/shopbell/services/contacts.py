@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.channels.events import Customer
+from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.models.channel import Channel
 from shopbell.models.contact import Contact
@@ -67,11 +68,19 @@ def resolve_phone_only_customer(channel: Channel, customer: Customer) -> Custome
 
 
 def update_contact(contact: Contact, changes: dict[str, Any]) -> None:
+    if changes.get("blocked") and not contact.blocked:
+        contact.blocked_at = get_current_time()
     apply_changes(contact, changes)
     for conversation in lock_contact_conversations(contact):
         if contact.blocked:
             cancel_pending_reply(conversation)
         publish_conversation(conversation)
+
+
+def apply_owner_changes(contact: Contact, changes: dict[str, Any]) -> None:
+    if changes.get("is_saved_contact", contact.is_saved_contact) != contact.is_saved_contact:
+        contact.has_saved_override = True
+    update_contact(contact, changes)
 
 
 def lock_contact_conversations(contact: Contact) -> Sequence[Conversation]:

@@ -1,7 +1,7 @@
 """Text for customers, rendered from locales/<language>/<topic>.yaml."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
 from decimal import Decimal
 from functools import cache
 from pathlib import Path
@@ -36,6 +36,13 @@ def load_topic(language: str, topic: str) -> dict[str, Any]:
     return dict(yaml.load(path.read_bytes(), Loader=yaml.CSafeLoader))
 
 
+def get_source_template(topic: str, name: str) -> str:
+    """Return the English template that the model translates, or "" if `name` is other data."""
+    value = load_topic(DEFAULT_LANGUAGE, topic).get(name)
+    template = value.get("friendly") if isinstance(value, dict) else value
+    return template if isinstance(template, str) else ""
+
+
 def extract_first_name(display_name: str) -> str:
     """Return the name to address a customer by, or "" for a phone number, handle or emoji."""
     words = NAME_DECORATION.sub(" ", display_name).split()
@@ -53,6 +60,8 @@ class Localizer:
     customer_name: str = ""
     # Used where `language` has no locale file. Normally the business's language.
     fallback_language: str = DEFAULT_LANGUAGE
+    # The model's translations into `language`, by English template. They precede the fallback.
+    translations: Mapping[str, str] = field(default_factory=dict, compare=False)
 
     @property
     def first_name(self) -> str:
@@ -72,6 +81,8 @@ class Localizer:
         template = load_topic(self.resolve_language(topic), topic)[name]
         if isinstance(template, dict):
             template = template.get(self.character.name.lower(), template["friendly"])
+        if self.translations and not load_topic(self.language, topic):
+            template = self.translations.get(get_source_template(topic, name), template)
         values = {"name": self.first_name} | values
         template = OPTIONAL_SEGMENT.sub(
             lambda match: "" if values[match[2]] in ("", None) else match[1], template

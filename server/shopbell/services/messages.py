@@ -10,9 +10,11 @@ from shopbell.models.channel import Channel
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message
 from shopbell.schemas.common import PageQuery
-from shopbell.schemas.messages import MessageResponse
-from shopbell.services.pagination import RowPage, fetch_page
+from shopbell.schemas.messages import MessagePage, MessageQuery, MessageResponse
+from shopbell.services.pagination import RowPage, decode_cursor, encode_cursor, fetch_page
 from shopbell.services.records import lock_record
+
+NEWER_CURSOR_PREFIX = "newer."
 
 
 def append_message(conversation: Conversation, message: Message) -> None:
@@ -49,6 +51,31 @@ def list_messages(conversation: Conversation, query: PageQuery) -> RowPage[Messa
     """Return one page, newest first."""
     statement = select(Message).where(Message.conversation_id == conversation.id)
     return fetch_page(statement, query, [Message.sequence])
+
+
+def fetch_message_page(conversation: Conversation, query: MessageQuery) -> MessagePage:
+    """Return the newest, an older, a newer or a centred page. Each is ordered newest first."""
+    statement = select(Message).filter_by(conversation_id=conversation.id)
+    sort_columns = [Message.sequence]
+    if query.cursor and query.cursor.startswith(NEWER_CURSOR_PREFIX):
+        cursor = query.cursor.removeprefix(NEWER_CURSOR_PREFIX)
+        [min_sequence] = decode_cursor(cursor, sort_columns)
+        statement = statement.where(Message.sequence > min_sequence)
+        max_sequence = min_sequence + query.limit
+    elif query.around_message_id and not query.cursor:
+        message = db.session.scalar(statement.filter_by(id=query.around_message_id))
+        if message is None:
+            raise NotFoundError
+        max_sequence = message.sequence + query.limit // 2
+    else:
+        return MessagePage.model_validate(list_messages(conversation, query))
+
+    statement = statement.where(Message.sequence <= max_sequence)
+    rows = fetch_page(statement, PageQuery(limit=query.limit), sort_columns)
+    page = MessagePage.model_validate(rows)
+    if max_sequence < conversation.last_sequence:
+        page.previous_cursor = NEWER_CURSOR_PREFIX + encode_cursor(rows.items[0], sort_columns)
+    return page
 
 
 def list_recent_messages(conversation: Conversation, limit: int) -> list[Message]:

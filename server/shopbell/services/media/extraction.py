@@ -13,6 +13,7 @@ from shopbell.services.media.errors import MediaError
 from shopbell.services.media.file_types import get_message_type
 from shopbell.services.media.files import MediaPreview, apply_preview, write_variants
 from shopbell.services.media.jobs import end_job
+from shopbell.services.message_triggers import apply_text_triggers
 from shopbell.services.messages import publish_message_change
 from shopbell.services.payments.receipts import record_receipt_download
 from shopbell.services.records import lock_record
@@ -58,6 +59,8 @@ def record_result(
     message.media_status = status
     message.transcript = transcript
     message.media_source = None
+    if transcript:
+        apply_text_triggers(conversation, message)
     publish_message_change(message)
     enqueue_pending_reply(conversation)
 
