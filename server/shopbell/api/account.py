@@ -1,10 +1,12 @@
 from flask import Blueprint
 
 from shopbell.api.channels import deactivate_channel
+from shopbell.api.google import deactivate_feature
 from shopbell.api.support.authentication import get_current_session
 from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.core.database import db
+from shopbell.models.google_connection import GoogleFeature
 from shopbell.schemas.account import AccountDeletionRequest, AccountResponse, PasswordChangeRequest
 from shopbell.services import plans, users
 from shopbell.services.account_deletion import delete_user
@@ -58,6 +60,7 @@ def delete_account(json: AccountDeletionRequest) -> None:
         users.verify_password(user, json.password or "", field="password")
     for channel in list_channels(user.business):
         deactivate_channel(lock_channel(channel))
-    db.session.commit()
+    for feature in GoogleFeature:
+        deactivate_feature(feature)
     delete_user(user)
     db.session.commit()

@@ -94,7 +94,11 @@ def complete_google_connection(
 @define_operation(tags=CHANGE_TAGS)
 def disconnect_google(feature: str) -> None:
     """Stop writing to the spreadsheet or the calendar. Its rows or events stay."""
-    refresh_token = connections.disconnect_feature(get_current_business(), GoogleFeature(feature))
+    deactivate_feature(GoogleFeature(feature))
+
+
+def deactivate_feature(feature: GoogleFeature) -> None:
+    refresh_token = connections.disconnect_feature(get_current_business(), feature)
     db.session.commit()
     if refresh_token is not None:
         connections.revoke_grant(refresh_token)
