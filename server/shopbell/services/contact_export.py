@@ -43,6 +43,7 @@ COLUMNS: dict[str, tuple[SQLColumnExpression[Any], int]] = {
     "Last seen": (Contact.last_seen, 18),
     "Saved contact": (Contact.is_saved_contact, 14),
     "Blocked": (Contact.blocked, 10),
+    "Notes": (Contact.notes, 40),
 }
 BATCH_SIZE = 500
 DATE_FORMAT = "yyyy-mm-dd hh:mm"

@@ -8,7 +8,7 @@ from spectree.plugins.flask_plugin import FlaskPlugin
 
 
 class ApiPlugin(FlaskPlugin):
-    def request_validation(self, request: Any, query: Any, json: Any, *models: Any) -> None:  # type: ignore[override]
+    def request_validation(self, request: Any, query: Any, json: Any, *models: Any) -> None:
         super().request_validation(request, query, json, *models)  # type: ignore[no-untyped-call]
         if json and request.method == "DELETE":
             body = json.model_validate(request.get_json())

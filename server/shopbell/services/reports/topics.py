@@ -31,7 +31,8 @@ def list_top_topics(business: Business, period: Period, kind: TopicKind) -> list
     )
     rows = db.session.execute(
         select(TopicMention.id, TopicMention.text, groups.c.count)
-        .filter_by(group_id=groups.c.group_id, label_rank=groups.c.label_rank)
+        .where(TopicMention.group_id == groups.c.group_id)
+        .where(TopicMention.label_rank == groups.c.label_rank)
         .order_by(groups.c.count.desc(), groups.c.label_rank)
     )
     return [ReportTopic.model_validate(row) for row in rows.mappings()]
