@@ -71,6 +71,11 @@ class Localizer:
     def template_language(self) -> str:
         return self.resolve_language("replies")
 
+    @property
+    def date_language(self) -> str:
+        is_translated = self.translations and localedata.exists(self.language)
+        return self.language if is_translated else self.template_language
+
     def resolve_language(self, topic: str) -> str:
         candidates = (self.language, self.fallback_language)
         return next((code for code in candidates if load_topic(code, topic)), DEFAULT_LANGUAGE)

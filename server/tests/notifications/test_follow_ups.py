@@ -10,6 +10,7 @@ from shopbell.services.follow_ups import render_follow_up
 from shopbell.services.localization import Localizer
 from shopbell.services.notices import send_notice
 from shopbell.services.opt_outs import find_opt_out_language
+from tests.support.appointments import ServiceFactory, create_appointment, prepare_bookings
 from tests.support.chats import create_chat
 from tests.support.concurrency import run_concurrently
 from tests.support.database import update_row
@@ -110,6 +111,16 @@ def test_confirmation_gets_no_follow_up(chat, worker):
     run_follow_ups_after(worker, minutes=31)
 
     assert chat.replies == ["Re: Hello", "Your order is confirmed."]
+
+
+def test_reply_that_confirms_a_booking_gets_no_follow_up(business, chat, clock, worker):
+    prepare_bookings(business, clock)
+    chat.send_message("Tuesday at 10")
+    create_appointment(chat.conversation, ServiceFactory(business=business))
+
+    run_follow_ups_after(worker, minutes=31)
+
+    assert chat.replies == ["Re: Tuesday at 10"]
 
 
 def test_default_text_follows_the_customer_language(business, chat, worker):

@@ -16,7 +16,7 @@ from shopbell.services.payments.lifecycle import render_payment_request
 
 def format_starts(localizer: Localizer, starts: Sequence[datetime], time_zone: str) -> str:
     """Render chronological `starts` with their weekday and date, one day a line."""
-    locale = localizer.resolve_language("appointments")
+    locale = localizer.date_language
     local_starts = [start.astimezone(ZoneInfo(time_zone)) for start in starts]
     return "\n".join(
         localizer.render_text(
