@@ -5,6 +5,7 @@ from decimal import Decimal
 from pathlib import Path
 
 from dev.demo_data.alerts import seed_alerts, seed_blacklist
+from dev.demo_data.appointments import seed_appointments
 from dev.demo_data.catalog import seed_knowledge, seed_products
 from dev.demo_data.channels import copy_conversations_to_providers, seed_channels
 from dev.demo_data.comments import seed_comments
@@ -44,5 +45,7 @@ def seed_demo_business() -> None:
     seed_comments(channels, providers)
     seed_blacklist(business)
     seed_alerts(business)
+    seed_appointments(business)
+    providers.simulator.services["google_workspace"].connect_business(business, account["email"])
     providers.save_state()
     db.session.commit()

@@ -21,12 +21,14 @@ def get_state_path(database_url: str) -> Path:
 
 def load_state(state: SimulatorState, path: Path) -> None:
     if path.exists():
-        state.accounts[:], state.messages[:], state.comments[:] = pickle.loads(path.read_bytes())
+        content = pickle.loads(path.read_bytes())
+        state.accounts[:], state.messages[:], state.comments[:], state.service_data = content
 
 
 def save_state(state: SimulatorState, path: Path) -> None:
     messages = [replace(message, media=None) for message in state.messages[-MAX_SAVED_ITEMS:]]
-    content = pickle.dumps((state.accounts, messages, state.comments[-MAX_SAVED_ITEMS:]))
+    comments = state.comments[-MAX_SAVED_ITEMS:]
+    content = pickle.dumps((state.accounts, messages, comments, state.service_data))
     if path.exists() and path.read_bytes() == content:
         return
     path.parent.mkdir(parents=True, exist_ok=True)

@@ -79,3 +79,5 @@ class SimulatorState:
     messages: list[SimulatedMessage] = field(default_factory=list)
     comments: list[SimulatedComment] = field(default_factory=list)
     mail: list[SimulatedMail] = field(default_factory=list)
+    # What services that are not channels keep across restarts.
+    service_data: dict[str, Any] = field(default_factory=dict)

@@ -47,7 +47,8 @@ def get_service(service_id: UUID) -> ServiceResponse:
 @define_operation(tags=["Services"])
 def update_service(service_id: UUID, json: ServiceUpdateRequest) -> ServiceResponse:
     """Change the given fields. Existing appointments keep their duration and price."""
-    service = lock_service(service_id)
+    lock_business(get_current_business())
+    service = get_owned_record(Service, get_current_business(), service_id)
     catalog.update_service(service, json.get_changes())
     db.session.commit()
     return ServiceResponse.model_validate(service)
@@ -57,11 +58,6 @@ def update_service(service_id: UUID, json: ServiceUpdateRequest) -> ServiceRespo
 @define_operation(tags=["Services"])
 def delete_service(service_id: UUID) -> None:
     """Delete a service. Its appointments stay."""
-    db.session.delete(lock_service(service_id))
+    business = get_current_business()
+    catalog.delete_service(business, get_owned_record(Service, business, service_id))
     db.session.commit()
-
-
-def lock_service(service_id: UUID) -> Service:
-    """The business's lock guards its services, because a booking holds it too."""
-    lock_business(get_current_business())
-    return get_owned_record(Service, get_current_business(), service_id)

@@ -68,10 +68,7 @@ class SheetsClient:
         letters = {name: get_column_letter(index) for index, name in enumerate(headings, start=1)}
         keys = self.read_cells(spreadsheet, f"{letters[key_heading]}:{letters[key_heading]}")
         if [row[key_heading]] not in keys:
-            # Google appends from the table's first column, which need not be A.
-            first_index = next(index for index, name in enumerate(headings) if name)
-            cells = [row.get(name) for name in headings[first_index:]]
-            self.append_cells(spreadsheet, f"{letters[key_heading]}{len(keys) or 1}", cells)
+            self.append_row(spreadsheet, [row.get(name, "") for name in headings])
         elif updated_heading in letters:
             cell_range = f"{letters[updated_heading]}{keys.index([row[key_heading]]) + 1}"
             self.write_cells(spreadsheet, cell_range, [row[updated_heading]])
@@ -102,14 +99,23 @@ class SheetsClient:
         body = {"values": [cells]}
         read_result(self.session.send_request("PUT", url, params=RAW_INPUT, json=body))
 
-    def append_cells(
-        self, spreadsheet: Spreadsheet, table_cell: str, cells: Sequence[object]
-    ) -> None:
-        url = f"{self.build_range_url(spreadsheet, table_cell)}:append"
-        options = RAW_INPUT | {"insertDataOption": "INSERT_ROWS"}
-        body = {"values": [cells]}
-        read_result(self.session.send_request("POST", url, params=options, json=body))
+    def append_row(self, spreadsheet: Spreadsheet, values: Sequence[str | float]) -> None:
+        """Use appendCells, because values.append infers its first column from the empty cells."""
+        request = {
+            "sheetId": TAB_ID,
+            "rows": [{"values": list(map(build_cell, values))}],
+            "fields": "userEnteredValue",
+        }
+        url = f"{self.url}/{spreadsheet.id}:batchUpdate"
+        body = {"requests": [{"appendCells": request}]}
+        read_result(self.session.send_request("POST", url, json=body))
 
     def build_range_url(self, spreadsheet: Spreadsheet, cell_range: str) -> str:
         full_range = f"{quote_sheetname(spreadsheet.tab_title)}!{cell_range}"
         return f"{self.url}/{spreadsheet.id}/values/{quote(full_range, safe='')}"
+
+
+def build_cell(value: str | float) -> dict[str, Any]:
+    """Like RAW input, a `stringValue` is never parsed as a formula, a number or a date."""
+    value_type = "stringValue" if isinstance(value, str) else "numberValue"
+    return {} if value == "" else {"userEnteredValue": {value_type: value}}

@@ -2,10 +2,11 @@
 
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError
+from shopbell.models.appointment import Appointment
 from shopbell.models.business import Business
 from shopbell.models.service import Service
 from shopbell.schemas.common import PageQuery
@@ -50,3 +51,10 @@ def update_service(service: Service, changes: dict[str, Any]) -> None:
         raise InvalidFieldError("name", "You already have a service with this name.")
     if service.prepaid and not service.price:
         raise InvalidFieldError("price", "Enter the price that customers pay in advance.")
+
+
+def delete_service(business: Business, service: Service) -> None:
+    # The foreign key would do this too, but appointments precede the business in the lock order.
+    db.session.execute(update(Appointment).filter_by(service_id=service.id).values(service_id=None))
+    lock_business(business)
+    db.session.delete(service)

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import Interval, literal, select
+from sqlalchemy import select
 
 from shopbell.core.clock import get_current_time
 from shopbell.models.appointment import Appointment, AppointmentStatus
@@ -29,7 +29,7 @@ def get_reminder_due_time(appointment: Appointment) -> datetime | None:
 
 def enqueue_due_reminders() -> None:
     now = get_current_time()
-    lead_time = literal(timedelta(minutes=1), Interval) * Business.reminder_lead_minutes
+    lead_time = Business.reminder_lead_minutes * timedelta(minutes=1)
     due_at = Appointment.start - lead_time
     requeue_rows(
         "send_appointment_reminder",

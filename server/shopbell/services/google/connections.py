@@ -4,13 +4,12 @@ from typing import NamedTuple
 from uuid import UUID
 
 import structlog
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 
 from shopbell.channels.errors import ProviderError
 from shopbell.channels.response_checks import convert_malformed_response
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
-from shopbell.core.security import compute_keyed_hash
 from shopbell.integrations.container import get_integrations
 from shopbell.integrations.google.calendar import PRIMARY_CALENDAR_ID
 from shopbell.integrations.google.oauth import GoogleGrant, GoogleSession
@@ -101,23 +100,17 @@ def connect_feature(
 def record_access_error(connection: GoogleConnection, reason: GoogleErrorReason) -> None:
     connection.status, connection.error_reason = GoogleStatus.ERROR, reason
     # Revoking one account fails both features, which is one event for the owner.
-    is_known = db.session.scalar(
-        select(
-            exists().where(
-                GoogleConnection.business_id == connection.business_id,
-                GoogleConnection.feature != connection.feature,
-                GoogleConnection.account_id == connection.account_id,
-                GoogleConnection.error_reason == reason,
-            )
+    last_connected_at = db.session.scalar(
+        select(func.max(GoogleConnection.connected_at)).filter_by(
+            business_id=connection.business_id, account_id=connection.account_id
         )
     )
-    if not is_known:
-        notify_owner(
-            connection.business_id,
-            NotificationType.GOOGLE_ERROR,
-            deduplication_key=compute_keyed_hash(connection.credentials["refresh_token"] + reason),
-            parameters={"feature": connection.feature, "reason": reason},
-        )
+    notify_owner(
+        connection.business_id,
+        NotificationType.GOOGLE_ERROR,
+        deduplication_key=f"{reason}:{last_connected_at}",
+        parameters={"feature": connection.feature, "reason": reason},
+    )
 
 
 def disconnect_feature(business: Business, feature: GoogleFeature) -> str | None:

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Interval, func, literal, select, update
+from sqlalchemy import func, select, update
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
@@ -52,7 +52,7 @@ def schedule_missing_rows(business: Business, *, is_new_spreadsheet: bool) -> No
         .where(~Order.sheet_synced | is_new_spreadsheet)
         .subquery()
     )
-    delay = literal(BACKFILL_INTERVAL, Interval) * positions.c.position
+    delay = positions.c.position * BACKFILL_INTERVAL
     db.session.execute(
         update(Order)
         .where(Order.id == positions.c.id)

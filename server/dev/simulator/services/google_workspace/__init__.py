@@ -1,0 +1,3 @@
+from dev.simulator.services.google_workspace.service import GoogleWorkspaceService
+
+SERVICE_CLASSES = [GoogleWorkspaceService]
