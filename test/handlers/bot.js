@@ -58,6 +58,7 @@ export function buildUnansweredQuestion(overrides) {
     text,
     wordings: [text],
     count: 3,
+    language: 'en',
     lastAskedAt: askedAt,
     examples: [example],
     ...overrides,

@@ -19,8 +19,9 @@ import {
   TextField,
 } from '../../components';
 import { CircleCheckIcon } from '../../components/icons';
-import { useSaveAndClose } from '../../hooks/useSaveAndClose';
+import { useSaveAndClose } from '../../hooks';
 import { spacing } from '../../theme';
+import { AnswerLanguageNotice } from './components/AnswerLanguageNotice';
 import { ExampleChatRow } from './components/ExampleChatRow';
 import { QuestionSummary } from './components/QuestionSummary';
 import { useUnansweredQuestions } from './hooks/useUnansweredQuestions';
@@ -55,6 +56,7 @@ function AnswerForm({ header, question }) {
           </Section>
         )}
       </Card>
+      <AnswerLanguageNotice language={question.language} />
       <TextField
         multiline
         control={form.control}

@@ -19,7 +19,7 @@ import {
   Switch,
   TextField,
 } from '../../components';
-import { useSaveAndClose } from '../../hooks/useSaveAndClose';
+import { useSaveAndClose } from '../../hooks';
 import { CharacterPicker } from './components/CharacterPicker';
 import { DurationRow } from './components/DurationRow';
 

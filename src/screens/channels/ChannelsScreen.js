@@ -17,8 +17,8 @@ export function ChannelsScreen() {
         <>
           {buildChannelSections(providersById, channels).map(({ name, entries }) => (
             <Section key={name} title={t(`sections.${name}`)}>
-              {entries.map(({ key, provider, channel }) => (
-                <ChannelCard key={key} provider={provider} channel={channel} />
+              {entries.map(({ key, ...entry }) => (
+                <ChannelCard key={key} {...entry} />
               ))}
             </Section>
           ))}

@@ -11,7 +11,13 @@ function listProviderEntries(provider, channels) {
   if (activeChannels.length === 0) {
     return [{ key: provider.provider, provider, channel: providerChannels.at(-1) }];
   }
-  return activeChannels.map((channel) => ({ key: channel.id, provider, channel }));
+  const hasOtherAccounts = activeChannels.length > 1;
+  return activeChannels.map((channel) => ({
+    key: channel.id,
+    provider,
+    channel,
+    hasOtherAccounts,
+  }));
 }
 
 export function buildChannelSections(providersById, channels) {

@@ -18,7 +18,7 @@ import {
   TextField,
 } from '../../components';
 import { ExternalLinkIcon } from '../../components/icons';
-import { useSaveAndClose } from '../../hooks/useSaveAndClose';
+import { useSaveAndClose } from '../../hooks';
 import { colors } from '../../theme';
 import { formatFileSize } from '../../utils/numbers';
 import { useOpenLink } from '../chat/hooks/useOpenLink';

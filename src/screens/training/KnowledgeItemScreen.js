@@ -9,7 +9,7 @@ import {
 } from '../../api/generated/endpoints';
 import { Banner, FormFooter, Row, RowGroup, ScreenHeader, ScrollScreen } from '../../components';
 import { ExternalLinkIcon } from '../../components/icons';
-import { useSaveAndClose } from '../../hooks/useSaveAndClose';
+import { useSaveAndClose } from '../../hooks';
 import { useOpenLink } from '../chat/hooks/useOpenLink';
 import { DeleteButton } from './components/DeleteButton';
 import { KnowledgeItemFields } from './components/KnowledgeItemFields';

@@ -15,8 +15,7 @@ import {
   SkeletonRows,
 } from '../../components';
 import { PlusIcon, SearchXIcon } from '../../components/icons';
-import { usePagedList } from '../../hooks';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedValue, usePagedList } from '../../hooks';
 import { spacing } from '../../theme';
 import { KnowledgeItemRow } from './components/KnowledgeItemRow';
 import { KNOWLEDGE_SOURCES } from './knowledgeSources';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateKnowledgeItemMutation } from '../../api/generated/endpoints';
 import { FormFooter, ScreenHeader, ScrollScreen } from '../../components';
-import { useSaveAndClose } from '../../hooks/useSaveAndClose';
+import { useSaveAndClose } from '../../hooks';
 import { CapacityNotice } from './components/CapacityNotice';
 import { KnowledgeItemFields } from './components/KnowledgeItemFields';
 

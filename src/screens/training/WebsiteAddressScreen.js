@@ -5,7 +5,7 @@ import { getFieldRules } from '../../api/fieldRules';
 import { useGetWebsiteCrawlQuery, useSetWebsiteCrawlMutation } from '../../api/generated/endpoints';
 import { FormFooter, Hero, ScreenHeader, ScrollScreen, TextField } from '../../components';
 import { GlobeIcon } from '../../components/icons';
-import { useSaveAndClose } from '../../hooks/useSaveAndClose';
+import { useSaveAndClose } from '../../hooks';
 
 export function WebsiteAddressScreen() {
   const { t } = useTranslation('training');

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errors';
-import { Banner, Row, Text } from '../../../components';
-import { FileTextIcon, HandIcon, ShoppingBagIcon } from '../../../components/icons';
-import { sizes, spacing } from '../../../theme';
+import { Banner, Text } from '../../../components';
+import { HandIcon, ShoppingBagIcon } from '../../../components/icons';
+import { spacing } from '../../../theme';
 import { formatFileSize } from '../../../utils/numbers';
 import { Bubble } from '../../chat/components/Bubble';
 import { BubbleCaption, CaptionLink } from '../../chat/components/BubbleCaption';
+import { FileSummary } from '../../chat/components/FileSummary';
 import { MessageText } from '../../chat/components/MessageText';
+import { getFileIcon } from '../../chat/messageIcons';
 import { TypingIndicator } from './TypingIndicator';
 
 // The owner writes as the customer here, so the sides are the reverse of a real chat's.
@@ -35,24 +37,22 @@ function PreviewReply({ question, reply, onExplain }) {
           </BubbleCaption>
         </View>
       )}
-      {reply.files.map(({ assetId, name, sizeBytes }) => (
+      {reply.files.map(({ assetId, name, mime, sizeBytes }) => (
         <BotBubble key={assetId}>
-          <Row
-            icon={FileTextIcon}
+          <FileSummary
+            icon={getFileIcon({ type: mime })}
             title={name}
-            subtitle={formatFileSize(sizeBytes)}
+            detail={formatFileSize(sizeBytes)}
             onPress={() => navigation.navigate('Asset', { assetId })}
-            style={styles.attachment}
           />
         </BotBubble>
       ))}
       {reply.sendsCatalog && (
         <BotBubble>
-          <Row
+          <FileSummary
             icon={ShoppingBagIcon}
             title={t('preview.catalog')}
-            subtitle={t('preview.catalogHint')}
-            style={styles.attachment}
+            detail={t('preview.catalogHint')}
           />
         </BotBubble>
       )}
@@ -102,5 +102,4 @@ export function PreviewTurn({ turn: { text, reply, error, isRestarted }, onRetry
 
 const styles = StyleSheet.create({
   turn: { gap: spacing.sm },
-  attachment: { width: 200, minHeight: sizes.touchTarget, paddingVertical: 0 },
 });

@@ -15,14 +15,18 @@ import {
 import { radii, spacing } from '../../../theme';
 import { getChannelStatus } from '../channelStatus';
 import { useConnectProvider } from '../hooks/useConnectProvider';
+import { splitDisplayName } from '../splitDisplayName';
 import { ChannelSwitch } from './ChannelSwitch';
 
 const SKELETON_CARD_COUNT = 6;
 
-function StatusLine({ channel }) {
+function StatusLine({ channel, hasOtherAccounts }) {
   const { t } = useTranslation('channels');
   const { statusKey, tone } = getChannelStatus(channel);
   const statusText = t(`statuses.${statusKey}`);
+  const accountName = splitDisplayName(channel.displayName).at(-1);
+  // An error and its Reconnect button leave no room for a name that is not needed.
+  const showsAccountName = accountName !== '' && (channel.status !== 'error' || hasOtherAccounts);
 
   return (
     <>
@@ -33,13 +37,13 @@ function StatusLine({ channel }) {
           {statusText}
         </Text>
       )}
-      {channel.displayName && ` · ${channel.displayName}`}
+      {showsAccountName && ` · ${accountName}`}
     </>
   );
 }
 
 /** One account of `provider` or, without `channel`, the offer to connect one. */
-export function ChannelCard({ provider, channel }) {
+export function ChannelCard({ provider, channel, hasOtherAccounts }) {
   const { t } = useTranslation('channels');
   const navigation = useNavigation();
   const { connectProvider, openConnectScreen, isConnecting } = useConnectProvider(provider);
@@ -87,7 +91,9 @@ export function ChannelCard({ provider, channel }) {
       <Row
         leading={<ChannelIcon kind={provider.kind} />}
         title={name}
-        subtitle={channel ? <StatusLine channel={channel} /> : summary}
+        subtitle={
+          channel ? <StatusLine channel={channel} hasOtherAccounts={hasOtherAccounts} /> : summary
+        }
         trailing={control ? null : undefined}
         onPress={openDetails}
         style={styles.row}

@@ -6,6 +6,7 @@ import { BotIcon, GlobeIcon, PlusIcon, UnplugIcon } from '../../../components/ic
 import { getChannelStatus } from '../channelStatus';
 import { useConnectProvider } from '../hooks/useConnectProvider';
 import { useDisconnectChannel } from '../hooks/useDisconnectChannel';
+import { splitDisplayName } from '../splitDisplayName';
 import { ChannelHero } from './ChannelHero';
 import { ChannelSwitch } from './ChannelSwitch';
 import { CodeSection } from './CodeSection';
@@ -28,15 +29,22 @@ export function ChannelDetails({ channel, provider }) {
     <>
       <ChannelHero
         kind={channel.kind}
-        title={channel.displayName}
+        title={splitDisplayName(channel.displayName).join('\n')}
         message={
           statusKey === 'connected' && !isWebsite && t(`providers.${channel.provider}.description`)
         }
       >
         <Pill label={t(`statuses.${statusKey}`)} tone={tone} />
       </ChannelHero>
-      {hasError && <Banner tone="danger" message={t(`errorAdvice.${statusKey}`, { name })} />}
-      {(hasError || isDisconnected) && (
+      {hasError && (
+        <Banner
+          tone="danger"
+          message={t(awaitsChatAutomation ? 'telegram.errorAdvice' : `errorAdvice.${statusKey}`, {
+            name,
+          })}
+        />
+      )}
+      {(hasError || isDisconnected) && !awaitsChatAutomation && (
         <Button
           label={t('actions.reconnect')}
           isLoading={isConnecting}

@@ -1,12 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, FormFooter, ScrollScreen } from '../../../components';
-import { ShieldCheckIcon } from '../../../components/icons';
+import { FormFooter, ScrollScreen } from '../../../components';
 import { useDiscardPrompt, useFormSubmit } from '../../../hooks';
 import { useStartConnection } from '../hooks/useStartConnection';
 import { ChannelHero } from './ChannelHero';
 import { ConnectionField } from './ConnectionField';
+import { ConnectionNotes } from './ConnectionNotes';
 import { TelegramSteps } from './TelegramSteps';
 
 /** Returns the key of the submit button's label under `channels:connect`. */
@@ -49,7 +49,7 @@ export function ConnectionForm({ header, provider }) {
     >
       <ChannelHero kind={provider.kind} message={t(`providers.${providerId}.description`)} />
       {providerId === 'telegram' && <TelegramSteps />}
-      <Banner tone="neutral" message={t(`providers.${providerId}.requirement`)} />
+      <ConnectionNotes provider={provider} />
       {connectionFields.map((field, index) => (
         <ConnectionField
           key={field.name}
@@ -59,9 +59,6 @@ export function ConnectionForm({ header, provider }) {
           onSubmit={submitForm}
         />
       ))}
-      {submitAction === 'continueTo' && (
-        <Banner icon={ShieldCheckIcon} message={t('connect.passwordNote')} />
-      )}
     </ScrollScreen>
   );
 }

@@ -1,22 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, useSnackbar } from '../../../components';
+import { ActionSheet } from '../../../components';
 import { FileTextIcon, ImagesIcon } from '../../../components/icons';
 import { useFilePicker } from '../../../hooks';
-import { formatFileSize } from '../../../utils/numbers';
 
-export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
-
-/** Offers the photo library and the documents. `onPick` receives only a file within the limit. */
+/** Offers the photo library and the documents. */
 export function AddFileSheet({ isOpen, onClose, onPick }) {
   const { t } = useTranslation('training');
-  const { showSnackbar } = useSnackbar();
   const { pickFromLibrary, pickDocument } = useFilePicker();
 
   function acceptFile(file) {
-    if (file?.size > MAX_UPLOAD_BYTES) {
-      showSnackbar(t('files.tooLarge', { limit: formatFileSize(MAX_UPLOAD_BYTES) }));
-    } else if (file) {
+    if (file) {
       onPick(file);
     }
   }

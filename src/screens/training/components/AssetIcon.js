@@ -2,15 +2,8 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import { IconTile } from '../../../components';
-import { FileSpreadsheetIcon, FileTextIcon, MusicIcon } from '../../../components/icons';
 import { colors, radii } from '../../../theme';
-
-function getFileIcon(mime) {
-  if (mime.startsWith('audio/')) {
-    return MusicIcon;
-  }
-  return /spreadsheet|excel|csv/.test(mime) ? FileSpreadsheetIcon : FileTextIcon;
-}
+import { getFileIcon } from '../../chat/messageIcons';
 
 export function AssetIcon({ asset }) {
   const { thumbnailUrl } = asset.mediaFile;
@@ -20,7 +13,7 @@ export function AssetIcon({ asset }) {
       <Image aria-hidden source={thumbnailUrl} recyclingKey={asset.id} style={styles.thumbnail} />
     );
   }
-  return <IconTile icon={getFileIcon(asset.mime)} tone="neutral" />;
+  return <IconTile icon={getFileIcon({ type: asset.mime })} tone="neutral" />;
 }
 
 const styles = StyleSheet.create({

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Section } from '../../../components';
 import { PlusIcon } from '../../../components/icons';
+import { MAX_FILE_BYTES } from '../../../hooks';
 import { formatFileSize } from '../../../utils/numbers';
 import { useAssetUploads } from '../hooks/useAssetUploads';
-import { AddFileSheet, MAX_UPLOAD_BYTES } from './AddFileSheet';
+import { AddFileSheet } from './AddFileSheet';
 import { AssetRow } from './AssetRow';
 import { SeeAllLink } from './SeeAllLink';
 import { UploadCards } from './UploadCards';
@@ -38,7 +39,7 @@ export function FilesSection({ recentAssets, fileCount }) {
         <Row
           icon={PlusIcon}
           title={t('files.add')}
-          subtitle={t('files.addHint', { limit: formatFileSize(MAX_UPLOAD_BYTES) })}
+          subtitle={t('files.addHint', { limit: formatFileSize(MAX_FILE_BYTES) })}
           trailing={null}
           onPress={() => setIsSheetOpen(true)}
         />
