@@ -1,5 +1,6 @@
 """Tokenization that ignores letter case, accents and spelling variants."""
 
+import re
 import unicodedata
 from collections.abc import Collection
 from functools import cache
@@ -18,6 +19,8 @@ UNSPACED_CHARACTER = regex.compile(f"[{UNSPACED_SCRIPTS}]")
 WORD = regex.compile(
     rf"[{UNSPACED_SCRIPTS}]|\p{{N}}+|[[\p{{L}}\p{{M}}]--[{UNSPACED_SCRIPTS}]]+", regex.V1
 )
+ASCII_WORD = re.compile(r"\d+|[a-z]+")
+ASCII_STRETCHED_LETTER = re.compile(r"([a-z])\1\1+")
 MIN_STEM_LENGTH = 3
 MAX_SUFFIX_LENGTH = 3
 # Words that share this many first letters are related: "recommend" and "recommendations".
@@ -59,6 +62,9 @@ def load_stop_words(language: str) -> frozenset[str]:
 
 def split_words(text: str) -> list[str]:
     """Return normalized words. In a script without spaces, each character is a word."""
+    if text.isascii() and "'" not in text:
+        # The same result several times faster, which matters when a whole website is indexed.
+        return ASCII_WORD.findall(ASCII_STRETCHED_LETTER.sub(r"\1", text.lower()))
     return WORD.findall(compile_clitic_pattern().sub("", normalize_text(text)))
 
 

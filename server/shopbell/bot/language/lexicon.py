@@ -3,7 +3,8 @@
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
+from itertools import combinations
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -14,6 +15,7 @@ from shopbell.services.words import is_misspelling, load_stop_words, load_word_l
 # Ends a word of a phrase that matches any suffix: "deliver*".
 WILDCARD = "*"
 MAX_STEM_LENGTH = 16
+MAX_CACHED_WORD_COUNT = 5000
 
 Phrase = tuple[str, ...]
 
@@ -50,9 +52,14 @@ class PhraseMatcher:
                     self.phrases_by_first_word[phrase[0]].append((phrase, label))
                     self.words.update(phrase)
 
+        self.find_patterns = lru_cache(MAX_CACHED_WORD_COUNT)(self.select_patterns)
+
+    def select_patterns(self, word: str) -> tuple[str, ...]:
+        return tuple(pattern for pattern in list_patterns(word) if pattern in self.words)
+
     def find_matches(self, words: Sequence[str]) -> list[PhraseMatch]:
         """Return the phrases in `words`, except those inside a longer one."""
-        patterns = [list_patterns(word) for word in words]
+        patterns = list(map(self.find_patterns, words))
         matches = [
             PhraseMatch(label, range(start, start + len(phrase)))
             for start, first_patterns in enumerate(patterns)
@@ -61,8 +68,13 @@ class PhraseMatcher:
             if start + len(phrase) <= len(words)
             and all(word in patterns[index] for index, word in enumerate(phrase, start))
         ]
-        spans = {frozenset(match.indexes) for match in matches}
-        return [match for match in matches if not any(set(match.indexes) < span for span in spans)]
+        inner_ranges = {
+            match.indexes[start:stop]
+            for match in matches
+            for start, stop in combinations(range(len(match.indexes) + 1), 2)
+            if stop - start < len(match.indexes)
+        }
+        return [match for match in matches if match.indexes not in inner_ranges]
 
 
 class Lexicon:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from shopbell.bot.language.lexicon import Lexicon
-from shopbell.services.words import is_unspaced
+from shopbell.services.words import UNSPACED_CHARACTER, is_unspaced
 
 STOP_WORD_WEIGHT = 0.7
 TOPIC_PREFIX = "#"
@@ -17,9 +17,10 @@ Terms = dict[str, float]
 def extract_terms(words: Sequence[str], lexicon: Lexicon) -> Terms:
     """Return the words, their topics, and the character pairs of scripts without spaces."""
     terms = {word: STOP_WORD_WEIGHT if word in lexicon.stop_words else 1.0 for word in words}
-    for first, second in pairwise(words):
-        if is_unspaced(first) and is_unspaced(second):
-            terms[first + second] = min(terms[first], terms[second])
+    if UNSPACED_CHARACTER.search("".join(words)):
+        for first, second in pairwise(words):
+            if is_unspaced(first) and is_unspaced(second):
+                terms[first + second] = min(terms[first], terms[second])
     return terms | {TOPIC_PREFIX + topic: TOPIC_WEIGHT for topic in lexicon.find_topics(words)}
 
 

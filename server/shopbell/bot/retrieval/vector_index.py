@@ -1,7 +1,7 @@
 """TF-IDF cosine similarity over character n-grams.
 
-The text-by-n-gram matrix is kept as two factors, text-by-term and term-by-n-gram, which take a
-tenth of its memory and build time.
+The text-by-n-gram matrix is kept as two factors, text-by-term and term-by-n-gram, which take far
+less memory than their product.
 """
 
 from array import array
@@ -15,7 +15,7 @@ from scipy.sparse import csr_array
 from shopbell.bot.retrieval.terms import Terms, extract_features
 
 CHUNK_ROW_COUNT = 256
-# Counted as if they existed, so that the weights of a few documents stay close to uniform.
+# Added to every document frequency, so that an unseen n-gram has a finite weight.
 SMOOTHING_DOCUMENT_COUNT = 1
 
 Scores = NDArray[np.float32]

@@ -119,7 +119,7 @@ topics:
   jobs: jobs, a job, hiring, vacanc*, career*
   refund: refund*, return, returns, returned, returning, money back, exchange*, send it back
   discount: >-
-    discount*, coupon*, promo, promos, promotion*, deal, deals, offers, on sale, cheaper, best
+    discount*, coupon*, promo, promos, promotion*, deal, deals, offers, on sale, any cheaper, it cheaper, best
     price, lowest price, negotiable
   allergy: allerg*, intoleran*
   gluten: gluten, wheat, celiac*, coeliac*
