@@ -10,6 +10,7 @@ from dev.demo_data.catalog import seed_knowledge, seed_products
 from dev.demo_data.channels import copy_conversations_to_providers, seed_channels
 from dev.demo_data.comments import seed_comments
 from dev.demo_data.conversations import seed_conversations
+from dev.demo_data.history import seed_history
 from dev.demo_data.orders import seed_orders
 from dev.demo_data.providers import DemoProviders
 from shopbell.core.database import db
@@ -47,5 +48,6 @@ def seed_demo_business() -> None:
     seed_alerts(business)
     seed_appointments(business)
     providers.simulator.services["google_workspace"].connect_business(business, account["email"])
+    seed_history(business, channels)
     providers.save_state()
     db.session.commit()
