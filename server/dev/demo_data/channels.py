@@ -38,7 +38,8 @@ def seed_channels(business: Business, providers: DemoProviders) -> dict[Provider
 def copy_conversations_to_providers(business: Business, providers: DemoProviders) -> None:
     """A provider accepts a send only to a customer who has written there."""
     for conversation in db.session.scalars(select_owned(Conversation, business)).all():
-        if conversation.channel.provider in CONNECTED_PROVIDERS:
+        # A marketplace webhook names no customer, and the demo question takes no further answer.
+        if conversation.channel.provider in CONNECTED_PROVIDERS and conversation.listing is None:
             copy_conversation(conversation, providers)
 
 

@@ -4,6 +4,7 @@ from typing import Any
 
 import yaml
 
+from dev.demo_data.message_content import build_message
 from dev.simulator.state import generate_numeric_id
 from shopbell.bot.actions import apply_handoff
 from shopbell.bot.draft import RequestHandoff
@@ -14,7 +15,8 @@ from shopbell.models.business import Business
 from shopbell.models.channel import Channel, Provider
 from shopbell.models.conversation import AttentionReason, Conversation
 from shopbell.models.knowledge_item import KnowledgeItem
-from shopbell.models.message import Message, MessageAuthor, MessageStatus
+from shopbell.models.listing import Listing
+from shopbell.models.message import MessageAuthor
 from shopbell.models.message_details import EngineName, ReplySource, ReplyTrace, SourceType
 from shopbell.models.product import Product
 from shopbell.services.contacts import upsert_contact
@@ -36,6 +38,11 @@ def seed_conversations(business: Business, channels: dict[Provider, Channel]) ->
         contact = upsert_contact(channel, customer)
         contact.language = script.get("language", business.language)
         conversation = lock_or_create_conversation(contact, external_thread_id="")
+        if listing := script.get("listing"):
+            conversation.listing = Listing(**listing)
+            sources[listing["title"]] = ReplySource(
+                type=SourceType.LISTING, id=listing["external_id"], title=listing["title"]
+            )
         seed_messages(conversation, script, sources)
         conversation.unread = script.get("unread", False)
         if question := script.get("unanswered_question"):
@@ -50,13 +57,15 @@ def seed_messages(
 ) -> None:
     sent_at = get_current_time() - timedelta(minutes=script["minutes_ago"])
     conversation.contact.first_seen = conversation.created_at = sent_at
-    for author, text, *source_titles in script["messages"]:
-        message = Message(author=MessageAuthor(author), text=text, status=MessageStatus.SENT)
+    for author, content, *source_titles in script["messages"]:
+        message = build_message(conversation, MessageAuthor(author), content)
         sent_at += BOT_DELAY if message.author is MessageAuthor.BOT else HUMAN_DELAY
         message.sent_at = message.created_at = sent_at
         if message.author is MessageAuthor.CUSTOMER:
             conversation.last_inbound_at = conversation.contact.last_seen = sent_at
+            conversation.consecutive_sent_count = 0
         else:
+            conversation.consecutive_sent_count += 1
             message.delivered_at = message.read_at = sent_at
         if message.author is MessageAuthor.BOT:
             message.trace = ReplyTrace(

@@ -1,13 +1,14 @@
-# Each message is [author, text, ...titles of the sources that the bot used].
+# Each message is [author, content, ...titles of the sources that the bot used].
+# The content is a text, or a mapping that message_content.py describes.
 - provider: whatsapp
   customer: { display_name: Lucía Moreno, phone: '+12025550114' }
   language: es
   minutes_ago: 6
   unread: true
   messages:
-    - [customer, 'Hola, ¿cuánto cuesta la lemon tart?']
+    - [customer, { sample: voice_note, transcript: 'Hola, ¿cuánto cuesta la lemon tart?' }]
     - [bot, '¡Hola, Lucía! Soy el asistente de Lemon Tree Bakery. Lemon tart cuesta $28.00.', Lemon tart]
-    - [customer, '¿Les quedan para hoy?']
+    - [customer, { text: '¿Les quedan para hoy?', context: { kind: quote, text: '¡Hola, Lucía! Soy el asistente de Lemon Tree Bakery. Lemon tart cuesta $28.00.' } }]
     - [bot, 'Sí, nos quedan 6.', Lemon tart]
 - provider: instagram
   customer: { display_name: Daniel Okafor, handle: dan.okafor }
@@ -34,6 +35,8 @@
   messages:
     - [customer, 'Are you open on Sunday?']
     - [bot, "Hi Tom! We're open Tuesday to Saturday from 7 am to 6 pm, and Sunday from 8 am to 2 pm.", Opening hours]
+    - [customer, 'Can you send your menu?']
+    - [owner, { sample: pdf }]
     - [customer, 'Could I collect my cake at four today instead?']
     - [owner, "Of course, Tom. I'll have it boxed."]
     - [owner, 'See you at four!']
@@ -44,6 +47,8 @@
   messages:
     - [customer, 'Is there parking near you?']
     - [bot, "Hi Elif! There's free parking behind the shop.", Address and parking]
+    - [customer, { context: { kind: location, text: Union Square, url: 'https://www.google.com/maps/search/?api=1&query=40.7359,-73.9911' } }]
+    - [customer, { sample: voice_note, transcript: "Thanks, I'm two minutes away." }]
 - provider: whatsapp
   customer: { display_name: João Pereira, phone: '+12025550167' }
   language: pt
@@ -64,9 +69,9 @@
   customer: { display_name: Priya Raman, handle: priya.bakes }
   minutes_ago: 4600
   messages:
-    - [customer, 'Anything gluten-free?']
+    - [customer, { text: 'Anything gluten-free?', context: { kind: story_reply } }]
     - [bot, 'Hi Priya! Our brownies are made without gluten, but everything is baked in a kitchen that handles wheat.', Gluten-free]
-    - [customer, 'Perfect, thank you!']
+    - [customer, { text: 'Perfect, thank you! Your tart was the star of our party.', sample: video, transcript: A lemon tart turning on a cake stand. }]
     - [bot, "You're welcome, Priya!"]
 - provider: website
   customer: { display_name: '' }
@@ -79,5 +84,14 @@
   minutes_ago: 260
   unanswered_question: Do you make wedding cakes?
   messages:
+    - [customer, { text: 'We loved this one!', sample: photo, transcript: 'A whole lemon tart, seen from above.' }]
     - [customer, 'Do you make wedding cakes?']
     - [bot, "Hi Hannah! I'm not sure about that, so I've asked the team to answer you here."]
+- provider: mercado_libre
+  customer: { display_name: '', handle: CAMILA_ROJAS }
+  language: es
+  minutes_ago: 420
+  listing: { external_id: MLM1042, title: Caja de 12 galletas de limón, price: '240.00', currency: MXN, available_quantity: 12 }
+  messages:
+    - [customer, '¿Tienen 5 cajas disponibles?']
+    - [bot, '¡Hola! Sí, nos quedan 12.', Caja de 12 galletas de limón]
