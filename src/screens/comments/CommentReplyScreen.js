@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { getFieldRules } from '../../api/fieldRules';
 import { useGetCommentQuery, useSetCommentReplyMutation } from '../../api/generated/endpoints';
@@ -14,11 +13,8 @@ import {
   Skeleton,
   SkeletonGroup,
   TextField,
-  useSnackbar,
 } from '../../components';
-import { useDateFormatter, useDiscardPrompt, useFormSubmit } from '../../hooks';
-import { storeComment } from '../../services/cache/comments';
-import { playSuccessHaptic } from '../../services/device/haptics';
+import { useDateFormatter, useSaveAndClose } from '../../hooks';
 import { radii, spacing } from '../../theme';
 import { countCharacters } from '../../utils/text';
 import { CommentContent } from './components/CommentContent';
@@ -26,8 +22,6 @@ import { getNetworkName } from './labels';
 
 function CommentReplyForm({ comment }) {
   const { t } = useTranslation('comments');
-  const dispatch = useDispatch();
-  const { showSnackbar } = useSnackbar();
   const { formatListTime } = useDateFormatter();
   const [setCommentReply] = useSetCommentReplyMutation();
   const { textLimit, canEditReply } = comment.replyRules;
@@ -37,7 +31,6 @@ function CommentReplyForm({ comment }) {
     defaultValues: { text: comment.unsentText ?? (isEdit ? comment.replyText : '') },
   });
   const { isDirty } = form.formState;
-  const { goBackWithoutPrompt } = useDiscardPrompt(isDirty);
   const rules = getFieldRules('setCommentReply', 'text', {
     required: t('form.required'),
     validate: {
@@ -46,13 +39,11 @@ function CommentReplyForm({ comment }) {
     },
   });
 
-  const submitForm = useFormSubmit(form, async (values) => {
-    const response = await setCommentReply({ commentId: comment.id, body: values }).unwrap();
-    dispatch(storeComment(response));
-    playSuccessHaptic();
-    showSnackbar(t('form.submitted'));
-    goBackWithoutPrompt();
-  });
+  const { submitForm } = useSaveAndClose(
+    form,
+    (values) => setCommentReply({ commentId: comment.id, body: values }),
+    t('form.submitted'),
+  );
 
   return (
     <ScrollScreen

@@ -45,7 +45,10 @@ function describeOutboxEntry({ status, text, file }) {
 }
 
 /** @returns {Preview} */
-export function buildPreview({ lastMessage, needsAttention }, { draft, outboxEntry }) {
+export function buildPreview(
+  { lastMessage, needsAttention, attentionReason },
+  { draft, outboxEntry },
+) {
   if (outboxEntry) {
     return describeOutboxEntry(outboxEntry);
   }
@@ -55,7 +58,9 @@ export function buildPreview({ lastMessage, needsAttention }, { draft, outboxEnt
   }
   if (needsAttention) {
     const label = i18n.t('inbox:filters.needsAttention');
-    return { icon: HandIcon, label, color: 'warning', text };
+    const isFromCustomer = lastMessage?.author === 'customer';
+    const cause = isFromCustomer ? text : i18n.t(`chat:attention.${attentionReason}`);
+    return { icon: HandIcon, label, color: 'warning', text: cause };
   }
   if (draft.trim()) {
     return { icon: PencilIcon, label: i18n.t('inbox:preview.draft'), color: 'accent', text: draft };

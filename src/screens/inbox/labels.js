@@ -14,7 +14,9 @@ export function getChannelName({ kind, provider, displayName }) {
   if (kind !== 'marketplace') {
     return i18n.t(`channelKinds.${kind}`);
   }
-  return provider === 'other_marketplace' ? displayName : i18n.t(`inbox:marketplaces.${provider}`);
+  return provider === 'other_marketplace'
+    ? displayName
+    : i18n.t(`channels:providers.${provider}.name`);
 }
 
 /** "Unread 4", or "Unread" while `count` is zero or unknown. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionSheet, Button, IconButton, Sheet, useSnackbar } from '../../../components';
+import { ActionSheet, Button, IconButton, Sheet } from '../../../components';
 import { FilesIcon, ImagesIcon, PlusIcon, SendHorizontalIcon } from '../../../components/icons';
 import { useFilePicker } from '../../../hooks';
 import { playImpactHaptic } from '../../../services/device/haptics';
@@ -13,21 +13,16 @@ import { useSheet } from '../hooks/useSheet';
 import { getFileIcon } from '../messageIcons';
 import { FileSummary } from './FileSummary';
 
-const MAX_FILE_BYTES = 25 * 1024 * 1024;
-
 /** Picks a file and previews it before `onSend`, because a sent file cannot be withdrawn. */
 export function AttachmentButton({ recipientName, onSend }) {
   const { t } = useTranslation('chat');
-  const { showSnackbar } = useSnackbar();
   const { pickFromLibrary, pickDocument } = useFilePicker();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const preview = useSheet();
   const file = preview.value;
 
   function previewFile(pickedFile) {
-    if (pickedFile?.size > MAX_FILE_BYTES) {
-      showSnackbar(t('attachment.tooLarge', { limit: formatFileSize(MAX_FILE_BYTES) }));
-    } else if (pickedFile) {
+    if (pickedFile) {
       preview.openSheet(pickedFile);
     }
   }

@@ -29,6 +29,7 @@ export function Bubble({
   copyableText,
   hasPicture = false,
   isUnsent = false,
+  style,
   children,
 }) {
   const copyText = useCopyText();
@@ -46,6 +47,7 @@ export function Bubble({
         styles[side],
         hasPicture && styles.pictureFrame,
         isOwner && isUnsent && styles.unsent,
+        style,
       ]}
     >
       <PaletteContext value={isOwner ? ACCENT_BUBBLE_PALETTE : DARK_BUBBLE_PALETTE}>

@@ -59,8 +59,10 @@ export function Composer({
           icon={SendHorizontalIcon}
           label={t('composer.send')}
           variant={canSend ? 'accent' : 'outlined'}
+          color={canSend ? 'onAccent' : 'textPlaceholder'}
           disabled={!canSend}
           onPress={sendText}
+          style={styles.sendButton}
         />
       </View>
     </>
@@ -83,5 +85,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raisedOnBar,
     color: colors.textPrimary,
   },
+  // The disabled state is shown by colour instead.
+  sendButton: { opacity: 1 },
   invalid: { borderColor: colors.dangerFill },
 });

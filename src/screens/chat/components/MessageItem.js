@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components';
 import { spacing } from '../../../theme';
+import { isDeepEqual } from '../../../utils/equality';
 import { MessageBubble } from './MessageBubble';
 import { MessageCaption, PendingCaption } from './MessageCaption';
 import { DeliveryFailureCaption, OutboxCaption } from './UnsentCaptions';
@@ -50,7 +51,7 @@ export const MessageItem = memo(function MessageItem({
       {endsGroup && renderCaption()}
     </View>
   );
-});
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: spacing.gutter, paddingBottom: 3 },

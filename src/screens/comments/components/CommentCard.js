@@ -13,6 +13,7 @@ import {
   ReplyIcon,
 } from '../../../components/icons';
 import { radii, spacing } from '../../../theme';
+import { isDeepEqual } from '../../../utils/equality';
 import { useCommentActions } from '../hooks/useCommentActions';
 import { getNetworkName } from '../labels';
 import { CommentContent } from './CommentContent';
@@ -94,7 +95,7 @@ export const CommentCard = memo(function CommentCard({ comment, timeLabel, onSho
       {comment.status !== 'pending' && <CommentButtons comment={comment} />}
     </Card>
   );
-});
+}, isDeepEqual);
 
 export function CommentCardsSkeleton() {
   return (

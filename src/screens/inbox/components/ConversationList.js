@@ -6,6 +6,7 @@ import { ActionSheet, PagedList } from '../../../components';
 import { useDateFormatter } from '../../../hooks';
 import { playImpactHaptic } from '../../../services/device/haptics';
 import { colors, sizes, spacing } from '../../../theme';
+import { isDeepEqual } from '../../../utils/equality';
 import { useSheet } from '../../chat/hooks/useSheet';
 import { listMenuItems } from '../conversationMenu';
 import { useConversationActions } from '../hooks/useConversationActions';
@@ -64,7 +65,7 @@ const ConversationItem = memo(function ConversationItem({
       />
     </SwipeActions>
   );
-});
+}, isDeepEqual);
 
 export function ConversationList({ list, onRefresh }) {
   const { formatListTime } = useDateFormatter();
