@@ -1,4 +1,4 @@
-"""Search for contacts and messages by the beginnings of words, regardless of case and accents."""
+"""Search for contacts and messages by their words, regardless of case and accents."""
 
 import re
 from typing import TypeVar
@@ -36,7 +36,7 @@ def search_contacts(business: Business, query: ContactQuery) -> RowPage[Contact]
     sort_columns: SortColumns = [Contact.last_seen, Contact.id]
     if not query.search:
         return fetch_page(select_owned(Contact, business), query, sort_columns)
-    is_match = build_word_condition(Contact, query.search)
+    is_match = build_word_condition(Contact, words=[], prefixes=parse_terms(query.search))
     # A leading zero is a dialling prefix, which a stored number does not have.
     digits = normalize_digits_only(query.search).lstrip("0")
     if PHONE_FRAGMENT.fullmatch(query.search) and len(digits) >= MIN_PHONE_DIGITS:
@@ -45,7 +45,9 @@ def search_contacts(business: Business, query: ContactQuery) -> RowPage[Contact]
 
 
 def search_messages(business: Business, query: MessageSearchQuery) -> MessageMatchPage:
-    is_match = build_word_condition(Message, query.search)
+    terms = parse_terms(query.search)
+    # A prefix reads all of its index entries, so only the term that is being typed is one.
+    is_match = build_word_condition(Message, words=terms[:-1], prefixes=terms[-1:])
     page = fetch_matches(Message, business, is_match, query, [Message.created_at, Message.id])
     is_listed = Conversation.id.in_({message.conversation_id for message in page.items})
     rows = db.session.scalars(select(Conversation).where(is_listed))
@@ -67,10 +69,15 @@ def search_messages(business: Business, query: MessageSearchQuery) -> MessageMat
     return MessageMatchPage(items=items, next_cursor=page.next_cursor)
 
 
-def build_word_condition(model: type[RowT], search_text: str) -> ColumnElement[bool]:
-    """Require every term. The parts of a term, such as Han characters, must be adjacent."""
-    phrases = db.session.scalars(SELECT_PHRASES, {"terms": search_text.split()})
-    tsquery = " & ".join(f"{phrase}:*" for phrase in set(phrases) if phrase)
+def parse_terms(search_text: str) -> list[str]:
+    """Return a tsquery for each term. Its parts, such as Han characters, must be adjacent."""
+    return list(filter(None, db.session.scalars(SELECT_PHRASES, {"terms": search_text.split()})))
+
+
+def build_word_condition(
+    model: type[RowT], words: list[str], prefixes: list[str]
+) -> ColumnElement[bool]:
+    tsquery = " & ".join([*words, *(f"{prefix}:*" for prefix in prefixes)])
     return model.search_vector.bool_op("@@")(cast(tsquery, TSQUERY)) if tsquery else false()
 
 
