@@ -987,6 +987,7 @@ def upgrade() -> None:
         sa.Column("human_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("unread", sa.Boolean(), nullable=False),
         sa.Column("attention_reason", sa.String(40), nullable=True),
+        sa.Column("handoff_sequence", sa.Integer(), nullable=True),
         sa.Column("receipt_to_check", postgresql.JSONB(), nullable=True),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_inbound_at", sa.DateTime(timezone=True), nullable=True),
