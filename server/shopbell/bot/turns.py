@@ -10,6 +10,7 @@ from shopbell.bot.context import BusinessProfile, HistoryMessage, ReplyContext
 from shopbell.bot.draft import ReplyDraft
 from shopbell.core.clock import get_current_time
 from shopbell.core.settings import get_settings
+from shopbell.models.contact import Contact
 from shopbell.models.conversation import AttentionReason, Conversation
 from shopbell.models.message import MediaStatus, Message, MessageAuthor, MessageStatus
 from shopbell.models.message_details import ReplyTrace
@@ -37,6 +38,7 @@ MEDIA_TIMEOUT = timedelta(seconds=60)
 @dataclass(frozen=True)
 class Turn:
     conversation_id: UUID
+    contact_id: UUID
     lease_token: UUID
     last_sequence: int
     first_message_at: datetime
@@ -68,6 +70,7 @@ def claim_turn(conversation_id: UUID) -> Turn | None:
     conversation.burst_started_at = None
     return Turn(
         conversation_id=conversation.id,
+        contact_id=conversation.contact_id,
         lease_token=conversation.lease_token,
         last_sequence=conversation.last_sequence,
         first_message_at=unanswered[0].created_at,
@@ -77,6 +80,9 @@ def claim_turn(conversation_id: UUID) -> Turn | None:
 
 def commit_turn(turn: Turn, draft: ReplyDraft) -> None:
     """Apply `draft`, unless the conversation changed while it was generated."""
+    if turn.context.is_first_reply or draft.language != turn.context.language:
+        # The contact's language changes below, and a contact is locked before its conversation.
+        lock_record(Contact, turn.contact_id)
     conversation = lock_leased_conversation(turn)
     if conversation is None:
         return

@@ -40,6 +40,13 @@ class ReceiptToCheck(Schema):
     currency: str
 
 
+HANDOFF_REASONS = (
+    AttentionReason.UNSURE,
+    AttentionReason.PERSON_REQUESTED,
+    AttentionReason.COMPLAINT,
+)
+
+
 def create_inbox_index(name: str, condition: str) -> Index:
     return Index(name, "business_id", "last_message_at", "id", postgresql_where=text(condition))
 
@@ -68,6 +75,8 @@ class Conversation(BusinessRecord):
     human_since: Mapped[datetime | None]
     unread: Mapped[bool] = mapped_column(default=False)
     attention_reason: Mapped[AttentionReason | None]
+    # The customer's message that the bot last handed to the owner.
+    handoff_sequence: Mapped[int | None]
     # A copy of the newest pending receipt, so that serializing a conversation needs no query.
     receipt_to_check: Mapped[ReceiptToCheck | None] = mapped_column(PydanticJson(ReceiptToCheck))
     last_message_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -104,6 +113,19 @@ class Conversation(BusinessRecord):
         ),
         viewonly=True,
     )
+    handoff_message: Mapped[Message | None] = relationship(
+        primaryjoin=lambda: (
+            (Message.conversation_id == Conversation.id)
+            & (Message.sequence == Conversation.handoff_sequence)
+        ),
+        viewonly=True,
+    )
+
+    @property
+    def attention_text(self) -> str | None:
+        if self.attention_reason not in HANDOFF_REASONS or self.handoff_message is None:
+            return None
+        return self.handoff_message.text or self.handoff_message.transcript
 
     @property
     def needs_attention(self) -> bool:

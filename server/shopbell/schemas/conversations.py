@@ -13,7 +13,7 @@ from shopbell.models.message import FailureReason
 from shopbell.schemas.channels import ChannelSummary
 from shopbell.schemas.common import UNSET, Page, PageQuery, UpdateRequest
 from shopbell.schemas.contacts import ContactResponse
-from shopbell.schemas.messages import MessagePreview
+from shopbell.schemas.messages import MessagePreview, PreviewText
 
 
 class ReplySkipReason(StrEnum):
@@ -54,6 +54,7 @@ class ConversationResponse(Schema):
     needs_attention: bool
     attention_reason: AttentionReason | None
     receipt_to_check: ReceiptToCheck | None = None
+    attention_text: PreviewText | None = Field(description="The message that the bot handed off.")
     last_message: MessagePreview | None
     last_message_at: datetime
     last_inbound_at: datetime | None

@@ -48,9 +48,13 @@ def add_entry(business: Business, channel_kind: ChannelKind, identifier: str) ->
 
 def is_blacklisted(contact: Contact) -> bool:
     identifiers = filter(None, [contact.external_user_id, contact.handle, contact.phone])
+    # A numeric id can parse as a local number, so use the same region as add_entry.
+    region = get_phone_region(contact.channel.business)
     has_entry = exists().where(
         BlacklistEntry.business_id == contact.business_id,
         BlacklistEntry.channel_kind == contact.channel.kind,
-        BlacklistEntry.identifier.in_([normalize_identifier(value) for value in identifiers]),
+        BlacklistEntry.identifier.in_(
+            [normalize_identifier(value, region) for value in identifiers]
+        ),
     )
     return db.session.scalars(select(has_entry)).one()

@@ -36,15 +36,17 @@ def upsert_contact(channel: Channel, customer: Customer) -> Contact:
     if customer.previous_user_ids and (contact := find_contact(channel, customer)):
         contact.external_user_id = customer.external_user_id
     profile = {
-        "external_user_id": customer.external_user_id,
+        "business_id": channel.business_id,
         "display_name": customer.display_name.strip()[:MAX_NAME_LENGTH],
         "handle": customer.handle,
         "phone": customer.phone,
     }
+    # Setting a column of the unique key would take FOR UPDATE, which blocks the foreign key checks
+    # of a transaction that holds the conversation's lock, and so deadlocks with it.
     known_values = {name: value for name, value in profile.items() if value}
     return db.session.scalars(
         insert(Contact)
-        .values(business_id=channel.business_id, channel_id=channel.id, **profile)
+        .values(channel_id=channel.id, external_user_id=customer.external_user_id, **profile)
         .on_conflict_do_update(
             index_elements=[Contact.channel_id, Contact.external_user_id], set_=known_values
         )

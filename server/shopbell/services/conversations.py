@@ -6,7 +6,7 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.events import emit_to_owner
 from shopbell.models.contact import Contact
-from shopbell.models.conversation import AttentionReason, Conversation
+from shopbell.models.conversation import HANDOFF_REASONS, AttentionReason, Conversation
 from shopbell.models.notification import NotificationType
 from shopbell.schemas.conversations import ConversationResponse
 from shopbell.services.notifications import notify_owner
@@ -34,6 +34,9 @@ def lock_or_create_conversation(contact: Contact, external_thread_id: str) -> Co
 
 def flag_conversation(conversation: Conversation, reason: AttentionReason) -> None:
     """Set needsAttention, and notify the owner unless it was already set for `reason`."""
+    if reason in HANDOFF_REASONS:
+        conversation.handoff_sequence = conversation.last_answered_sequence
+        db.session.expire(conversation, ["handoff_message"])
     if conversation.attention_reason is reason:
         return
     conversation.attention_reason = reason

@@ -34,7 +34,8 @@ IS_BOT_REPLY = Message.trace.is_not(None) & (Message.status != MessageStatus.FAI
 
 def list_conversations(business: Business, query: ConversationQuery) -> RowPage[Conversation]:
     statement = select_owned(Conversation, business).options(
-        joinedload(Conversation.last_message).joinedload(Message.media_file)
+        joinedload(Conversation.last_message).joinedload(Message.media_file),
+        joinedload(Conversation.handoff_message).lazyload("*"),
     )
     if query.channel_kind is not None:
         channel_ids = select(Channel.id).filter_by(business_id=business.id, kind=query.channel_kind)

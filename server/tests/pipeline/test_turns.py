@@ -111,3 +111,11 @@ def test_request_for_a_person_switches_to_human_mode(chat, engine):
     chat.send_message("A person, please")
 
     assert chat.conversation.mode is ConversationMode.HUMAN
+
+
+def test_handoff_shows_the_owner_the_customers_message(chat, engine, worker):
+    engine.actions = [RequestHandoff(AttentionReason.UNSURE)]
+
+    chat.send_message("Is it nut-free?")
+
+    assert worker.get_payloads("conversation.updated")[-1]["attentionText"] == "Is it nut-free?"
