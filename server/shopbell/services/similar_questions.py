@@ -15,8 +15,8 @@ Keywords = frozenset[str]
 DISTINGUISHING_KEYWORDS = frozenset(
     {"#price", "#gluten", "#nuts", "#dairy", "#egg", "#vegan", "#halal"}
 )
-# "birthday cake" and "carrot cake" have exactly this cosine, and must stay apart.
-SIMILARITY_THRESHOLD = 0.5
+# With equal weights, "birthday cake" and "carrot cake" have a cosine of 0.5.
+MIN_GROUP_SIMILARITY = 0.501
 
 
 def find_similar_question(
@@ -24,37 +24,62 @@ def find_similar_question(
 ) -> KeyT | None:
     """Return the key of the closest candidate that one answer would serve along with `keywords`."""
     question, *others = unify_word_forms([keywords, *candidates.values()])
-    similarities = {
-        key: compute_similarity(question, other)
+    distances = {
+        key: len(question ^ other)
         for key, other in zip(candidates, others, strict=True)
         if can_share_answer(question, other)
     }
-    return get_closest_key(similarities)
+    return min(distances, key=lambda key: distances[key], default=None)
+
+
+def can_share_answer(keywords: Keywords, other_keywords: Keywords) -> bool:
+    """One question may add as many keywords as the two share, and the other may add none."""
+    fewer, more = sorted((keywords, other_keywords), key=len)
+    is_extension = fewer <= more and len(more) <= 2 * len(fewer)
+    return is_extension and DISTINGUISHING_KEYWORDS.isdisjoint(more - fewer)
 
 
 def assign_groups(questions: Sequence[Collection[str]]) -> list[int]:
-    """Return a group index for each question.
-
-    The commonest questions found the groups. Every member is compared with its group's founder,
-    so a group cannot drift through a chain of similar members.
-    """
+    """Return a group index for each question, by average-linkage clustering in a single pass."""
     unified_questions = unify_word_forms(questions)
     counts = Counter(unified_questions)
-    founders_by_keyword: dict[str, dict[int, Keywords]] = defaultdict(dict)
+    weights = compute_keyword_weights(counts.keys())
+    partitions: dict[Keywords, GroupIndex] = defaultdict(GroupIndex)
     group_indexes: dict[Keywords, int] = {}
     for question in sorted(counts, key=lambda item: (-counts[item], len(item), sorted(item))):
-        similarities = {
-            index: compute_similarity(question, founder)
-            for keyword in question
-            for index, founder in founders_by_keyword[keyword].items()
-        }
-        group_index = get_closest_key(dict(sorted(similarities.items())))
-        if group_index is None:
-            group_index = len(group_indexes)
-            for keyword in question:
-                founders_by_keyword[keyword][group_index] = question
-        group_indexes[question] = group_index
+        subject = sorted(question - DISTINGUISHING_KEYWORDS)
+        norm = math.hypot(*(weights[keyword] for keyword in subject))
+        vector = {keyword: weights[keyword] / norm for keyword in subject}
+        partition = partitions[question & DISTINGUISHING_KEYWORDS]
+        group_indexes[question] = partition.add_vector(vector, new_index=len(group_indexes))
     return [group_indexes[question] for question in unified_questions]
+
+
+class GroupIndex:
+    """The sum of each group's unit vectors, indexed by keyword."""
+
+    def __init__(self) -> None:
+        self.sums: dict[str, dict[int, float]] = defaultdict(lambda: defaultdict(float))
+        self.sizes: Counter[int] = Counter()
+
+    def add_vector(self, vector: Mapping[str, float], new_index: int) -> int:
+        """Add `vector` to the group with the highest mean cosine, or else to group `new_index`."""
+        means: dict[int, float] = defaultdict(float)
+        for keyword, weight in vector.items():
+            for index, weight_sum in self.sums[keyword].items():
+                means[index] += weight * weight_sum / self.sizes[index]
+        means[new_index] = MIN_GROUP_SIMILARITY
+        group_index = max(means, key=lambda index: means[index])
+        for keyword, weight in vector.items():
+            self.sums[keyword][group_index] += weight
+        self.sizes[group_index] += 1
+        return group_index
+
+
+def compute_keyword_weights(questions: Collection[Keywords]) -> dict[str, float]:
+    """Return smoothed inverse document frequencies, so that "cake" says little in a bakery."""
+    counts = Counter(chain.from_iterable(questions))
+    return {word: 1 + math.log((1 + len(questions)) / (1 + counts[word])) for word in counts}
 
 
 def unify_word_forms(questions: Sequence[Collection[str]]) -> list[Keywords]:
@@ -69,25 +94,3 @@ def unify_word_forms(questions: Sequence[Collection[str]]) -> list[Keywords]:
             forms.append(word)
         replacements[word] = form or word
     return [frozenset(replacements[word] for word in question) for question in questions]
-
-
-def compute_similarity(keywords: Keywords, other_keywords: Keywords) -> float:
-    """Return the cosine of the two subjects, or 0 if a distinguishing keyword differs."""
-    if keywords == other_keywords:
-        return 1
-    if not DISTINGUISHING_KEYWORDS.isdisjoint(keywords ^ other_keywords):
-        return 0
-    subject = keywords - DISTINGUISHING_KEYWORDS
-    other_subject = other_keywords - DISTINGUISHING_KEYWORDS
-    return len(subject & other_subject) / math.sqrt(len(subject) * len(other_subject) or 1)
-
-
-def can_share_answer(keywords: Keywords, other_keywords: Keywords) -> bool:
-    """One question may add as many keywords as the two share, and the other may add none."""
-    fewer, more = sorted((keywords, other_keywords), key=len)
-    return fewer <= more and len(more) <= 2 * len(fewer)
-
-
-def get_closest_key(similarities: Mapping[KeyT, float]) -> KeyT | None:
-    similar_keys = [key for key, value in similarities.items() if value > SIMILARITY_THRESHOLD]
-    return max(similar_keys, key=lambda key: similarities[key], default=None)

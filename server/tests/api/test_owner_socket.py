@@ -8,7 +8,7 @@ import socketio
 from shopbell.api.support.socket_server import socketio as socket_server
 from shopbell.core.redis_publisher import RedisEventPublisher
 from tests.support.api_client import create_bearer_client, create_owner_client, create_owner_token
-from tests.support.factories import BusinessFactory
+from tests.support.factories import PASSWORD, BusinessFactory
 
 TIMEOUT_SECONDS = 10
 
@@ -64,5 +64,13 @@ def test_logout_closes_the_socket(connect_socket, business):
     events = connect_socket(auth={"token": token})
 
     create_bearer_client(token).post("/api/v1/auth/logout")
+
+    assert events.get(timeout=TIMEOUT_SECONDS) == ("disconnect", "server disconnect")
+
+
+def test_account_deletion_closes_the_socket(connect_socket, business, owner_client):
+    events = connect_socket(auth={"token": create_owner_token(business)})
+
+    owner_client.delete("/api/v1/account", json={"password": PASSWORD})
 
     assert events.get(timeout=TIMEOUT_SECONDS) == ("disconnect", "server disconnect")

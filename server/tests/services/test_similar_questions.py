@@ -1,7 +1,7 @@
 import pytest
 
 from shopbell.bot.keywords import extract_keywords
-from shopbell.services.similar_questions import find_similar_question
+from shopbell.services.similar_questions import assign_groups, find_similar_question
 
 
 def is_similar(question, other_question, language):
@@ -29,6 +29,8 @@ def test_wordings_of_one_question_are_similar(language, question, other_question
     [
         ("Is the large chocolate cake nut-free?", "Is the large chocolate cake gluten-free?"),
         ("Do you ship to Canada?", "Do you ship to Mexico?"),
+        ("Do you deliver?", "How much is delivery?"),
+        ("Do you have brownies?", "Do you have vegan brownies?"),
         ("Are you open on Sunday?", "Are you open on Monday?"),
         ("Do you have size 41?", "Do you have size 42?"),
         ("Do you have cake?", "Do you have gluten-free wedding cake?"),
@@ -42,3 +44,9 @@ def test_closest_candidate_is_returned():
     candidates = {"general": ["cake"], "exact": ["wedding", "cake"]}
 
     assert find_similar_question(["cake", "wedding"], candidates) == "exact"
+
+
+def test_general_question_does_not_join_different_subjects():
+    questions = [["cake"], ["wedding", "cake"], ["carrot", "cake"], ["birthday", "cake"]]
+
+    assert len(set(assign_groups(questions)[1:])) == 3

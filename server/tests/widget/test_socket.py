@@ -14,6 +14,7 @@ from shopbell.core.redis_publisher import RedisEventPublisher
 from shopbell.models.channel import ChannelStatus
 from tests.support.api_client import create_owner_token
 from tests.support.database import update_row
+from tests.support.factories import PASSWORD
 from tests.support.visitors import ALLOWED_ORIGIN, create_website_visitor
 
 TIMEOUT_SECONDS = 10
@@ -28,6 +29,7 @@ def connect_socket(server_url):
         client = socketio.Client(reconnection=False, websocket_extra_options={"origin": origin})
         client.on("*", lambda *event: events.put(event), VISITOR_NAMESPACE)
         client.on("connect_error", lambda error: events.put(error["message"]), VISITOR_NAMESPACE)
+        client.on("disconnect", events.put, VISITOR_NAMESPACE)
         client.connect(
             server_url,
             auth={"token": token},
@@ -62,6 +64,19 @@ def test_socket_receives_only_its_own_chat(app, channel, visitor, worker, connec
         RedisEventPublisher(app.extensions["celery"], socket_server).publish_event(event)
 
     assert read_event() == ("message.new", own_message)
+
+
+def test_account_deletion_closes_the_socket(
+    app, visitor, owner_client, connect_socket, monkeypatch
+):
+    read_event = connect_socket(visitor.token)
+    read_event()
+    publisher = RedisEventPublisher(app.extensions["celery"], socket_server)
+    monkeypatch.setitem(app.extensions, "event_publisher", publisher)
+
+    owner_client.delete("/api/v1/account", json={"password": PASSWORD})
+
+    assert read_event() == "server disconnect"
 
 
 def test_socket_refuses_another_origin(visitor, connect_socket):

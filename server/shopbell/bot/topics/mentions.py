@@ -1,7 +1,6 @@
 """Extraction of the questions and complaints in a customer's message."""
 
 from collections.abc import Iterator
-from functools import cache
 from itertools import dropwhile
 
 import regex
@@ -9,20 +8,25 @@ import regex
 from shopbell.bot.built_in.clauses import split_clauses, split_requests
 from shopbell.bot.built_in.labels import LIST_INTENTS, SMALL_TALK_INTENTS, Intent
 from shopbell.bot.keywords import extract_keywords
-from shopbell.bot.language.lexicon import Lexicon, PhraseMatcher, load_lexicon, select_lexicon
+from shopbell.bot.language.lexicon import Lexicon, load_lexicon, select_lexicon
 from shopbell.bot.retrieval.terms import TOPIC_PREFIX
-from shopbell.bot.topics.redaction import PLACEHOLDER, mask_identifiers, mask_names, strip_opening
+from shopbell.bot.topics.redaction import (
+    CAPITALIZED_WORD,
+    PLACEHOLDER,
+    load_matcher,
+    mask_identifiers,
+    mask_names,
+    strip_opening,
+)
 from shopbell.core.sentences import has_question_mark, split_prose
 from shopbell.models.report_snapshot import TopicKind
-from shopbell.services.localization import load_topic
 from shopbell.services.reports.snapshots import CustomerMessage, Mention
 from shopbell.services.words import split_words
 
 MAX_LABEL_LENGTH = 160
-# Without a question mark, a longer text that only names a topic is a statement.
-MAX_FRAGMENT_WORD_COUNT = 4
 QUESTION_INTENTS = {*LIST_INTENTS, Intent.QUESTION, Intent.PRICE, Intent.STOCK, Intent.DETAILS}
-CAPITALIZED_WORD = regex.compile(r"\b\p{Lu}\p{Ll}+\b")
+CAUSES_TOPIC = "complaints"
+FIRST_LETTER = regex.compile(r"^\W*\w")
 TRAILING_SEPARATORS = regex.compile(r"(?r)[\s,;.，；。،]+\Z")
 
 
@@ -34,18 +38,16 @@ def extract_mentions(message: CustomerMessage) -> Iterator[Mention]:
         for request in split_requests(masked_sentence, lexicon):
             label = format_label(request.text, lexicon)
             kind = classify_text(label, lexicon, has_question_mark(request.text))
-            if kind is TopicKind.COMPLAINT:
-                keywords = extract_complaint_keywords(label, lexicon)
-            else:
-                keywords = extract_keywords(label, lexicon.language)
-            if kind and not all(map(str.isdigit, keywords)):
+            if kind and (keywords := extract_group_keywords(label, kind, lexicon)):
                 yield Mention(message, kind, label, frozenset(keywords))
 
 
 def choose_lexicon(text: str, contact_language: str) -> Lexicon:
+    """The contact's language is that of their latest message, and `text` may be in another."""
     words = set(split_words(text))
-    lexicons = (load_lexicon(contact_language), select_lexicon(words))
-    return max(lexicons, key=lambda lexicon: sum(map(lexicon.contains_word, words)))
+    lexicon, other_lexicon = load_lexicon(contact_language), select_lexicon(words)
+    min_count = max(sum(map(lexicon.contains_word, words)) + 1, len(words) / 2)
+    return other_lexicon if sum(map(other_lexicon.contains_word, words)) >= min_count else lexicon
 
 
 def format_label(text: str, lexicon: Lexicon) -> str:
@@ -54,7 +56,7 @@ def format_label(text: str, lexicon: Lexicon) -> str:
     for _end in range(2):
         clauses = list(dropwhile(lambda clause: is_remark(clause, lexicon), reversed(clauses)))
     label = " ".join(strip_opening("".join(clauses), lexicon).split())
-    label = TRAILING_SEPARATORS.sub("", label[:1].upper() + label[1:])
+    label = FIRST_LETTER.sub(lambda match: match[0].upper(), TRAILING_SEPARATORS.sub("", label))
     return label if len(label) <= MAX_LABEL_LENGTH else label[: MAX_LABEL_LENGTH - 1] + PLACEHOLDER
 
 
@@ -73,23 +75,32 @@ def find_intents(words: list[str], lexicon: Lexicon) -> set[str]:
 def classify_text(text: str, lexicon: Lexicon, is_marked_question: bool) -> TopicKind | None:
     words = lexicon.correct_words(split_words(text))
     intents = find_intents(words, lexicon)
-    has_cause = load_cause_matcher(lexicon.language).find_matches(words)
+    has_cause = load_matcher(lexicon.language, CAUSES_TOPIC).find_matches(words)
     if (has_cause or Intent.COMPLAINT in intents) and Intent.CONDITION not in intents:
         return TopicKind.COMPLAINT
-    is_fragment = len(words) <= MAX_FRAGMENT_WORD_COUNT and not intents and PLACEHOLDER not in text
-    names_topic = is_fragment and lexicon.find_topics(words)
-    is_question = is_marked_question or names_topic or intents & QUESTION_INTENTS
+    is_enquiry = Intent.PRAISE not in intents and is_topic_enquiry(text, words, lexicon)
+    is_question = is_marked_question or is_enquiry or intents & QUESTION_INTENTS
     return TopicKind.QUESTION if is_question else None
 
 
-def extract_complaint_keywords(text: str, lexicon: Lexicon) -> set[str]:
-    """Return the cause alone if the locale knows it, so that every late delivery is one group."""
+def is_topic_enquiry(text: str, words: list[str], lexicon: Lexicon) -> bool:
+    """True for "opening hours". "Delivery, please" and "deliver it at 5" only answer the bot."""
+    has_details = PLACEHOLDER in text or any(map(str.isdigit, words))
+    is_single_word = len(set(words) - lexicon.stop_words) == 1
+    return bool(lexicon.find_topics(words)) and not (has_details or is_single_word)
+
+
+def extract_group_keywords(text: str, kind: TopicKind, lexicon: Lexicon) -> set[str]:
     words = lexicon.correct_words(split_words(text))
-    if causes := load_cause_matcher(lexicon.language).find_matches(words):
+    if not any(map(str.isalpha, text)):
+        return set()
+    if not lexicon.stop_words:
+        # Shared function words would pass for shared meaning, so only repeats are grouped.
+        return {TOPIC_PREFIX + " ".join(words)}
+    if kind is TopicKind.QUESTION:
+        intents = find_intents(words, lexicon) & {Intent.IDENTITY, Intent.PERSON}
+        return extract_keywords(text, lexicon.language) or {TOPIC_PREFIX + name for name in intents}
+    if causes := load_matcher(lexicon.language, CAUSES_TOPIC).find_matches(words):
+        # Every late delivery is one complaint, whatever was delivered.
         return {TOPIC_PREFIX + causes[0].label}
     return set(words) - lexicon.stop_words
-
-
-@cache
-def load_cause_matcher(language: str) -> PhraseMatcher:
-    return PhraseMatcher([load_topic(language, "complaints")])

@@ -1,0 +1,2 @@
+name: soy, señor, señora, sr, sra, don, doña
+address: calle, avenida, av, carrera, plaza, colonia, vivo en

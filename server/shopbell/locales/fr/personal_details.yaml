@@ -1,0 +1,2 @@
+name: je suis, c'est, monsieur, madame, mme
+address: rue, avenue, boulevard, chemin, impasse, habite

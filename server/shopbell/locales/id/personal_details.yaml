@@ -1,0 +1,2 @@
+name: saya, pak, bapak, ibu
+address: jalan, jl, gang, blok, tinggal di

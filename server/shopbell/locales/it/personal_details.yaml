@@ -1,0 +1,2 @@
+name: sono, signor, signora
+address: via, viale, piazza, corso, abito

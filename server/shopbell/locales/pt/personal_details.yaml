@@ -1,0 +1,2 @@
+name: sou, sou o, sou a, senhor, senhora, sr, sra, dona
+address: rua, avenida, av, travessa, bairro, moro

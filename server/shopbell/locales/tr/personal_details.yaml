@@ -1,0 +1,2 @@
+name: ben, sayın
+address: sokak, sok, cadde*, cad, mahalle*, mah, daire
