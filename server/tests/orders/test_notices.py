@@ -10,7 +10,13 @@ from shopbell.services.orders.errors import OrderRefusal
 from shopbell.services.orders.transitions import SHEET_ROW_TIMEOUT
 from tests.support.chats import create_chat
 from tests.support.database import update_row
+from tests.support.google import connect_google
 from tests.support.orders import create_order, list_notices, patch_order, run_payment_expiry
+
+
+@pytest.fixture
+def google_account(business, simulator):
+    return connect_google(business, simulator)
 
 
 def create_order_outside_window(chat, product):
@@ -94,9 +100,7 @@ def test_blocked_contact_receives_no_notice(owner_client, order, conversation, w
     assert conversation.last_message.status is MessageStatus.FAILED
 
 
-def test_confirmation_waits_for_the_spreadsheet_task(owner_client, business, order, worker):
-    update_row(business, sheet_id="sheet")
-
+def test_confirmation_waits_for_the_spreadsheet_task(owner_client, google_account, order, worker):
     patch_order(owner_client, order, status="paid")
     assert list_notices(order.conversation) == []
     worker.run_queued_tasks()
@@ -104,8 +108,9 @@ def test_confirmation_waits_for_the_spreadsheet_task(owner_client, business, ord
     assert len(list_notices(order.conversation)) == 1
 
 
-def test_confirmation_is_sent_once_after_a_lost_task(owner_client, business, order, worker, clock):
-    update_row(business, sheet_id="sheet")
+def test_confirmation_is_sent_once_after_a_lost_task(
+    owner_client, google_account, order, worker, clock
+):
     patch_order(owner_client, order, status="paid")
     worker.queued_tasks.clear()
     clock.shift(SHEET_ROW_TIMEOUT)
@@ -117,9 +122,9 @@ def test_confirmation_is_sent_once_after_a_lost_task(owner_client, business, ord
     assert len(list_notices(order.conversation)) == 1
 
 
-def test_order_cancelled_before_its_confirmation_gets_none(owner_client, business, order, worker):
-    update_row(business, sheet_id="sheet")
-
+def test_order_cancelled_before_its_confirmation_gets_none(
+    owner_client, google_account, order, worker
+):
     patch_order(owner_client, order, status="paid")
     patch_order(owner_client, order, status="cancelled")
     worker.run_queued_tasks()

@@ -52,7 +52,7 @@ class RowParser:
 
     def parse_price(self, cells: dict[str, str], default_currency: str) -> dict[str, Any]:
         number, sign = values.split_price(cells.get("price", ""))
-        column_sign = cells.get("currency", "" if sign else self.table.currency_sign)
+        column_sign = cells.get("currency", self.table.currency_sign if number and not sign else "")
         column_currency = values.parse_currency(column_sign, default_currency, "currency")
         currency = values.parse_currency(sign, column_currency, "price")
         if column_sign and currency != column_currency:
@@ -87,5 +87,5 @@ def validate_fields(fields: dict[str, Any]) -> ProductRequest:
         field = str(detail["loc"][0])
         problem = "missing" if detail["type"] in ("missing", "string_too_short") else "too long"
         raise InvalidFieldError(field, f"The {field} is {problem}.") from error
-    request.price = normalize_amount(request.price, request.currency, "price")
+    request.price = normalize_amount(request.price, fields["currency"], "price")
     return request
