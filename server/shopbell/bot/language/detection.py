@@ -10,7 +10,7 @@ from lingua import Language, LanguageDetector, LanguageDetectorBuilder
 
 from shopbell.bot.language.lexicon import load_lexicon
 from shopbell.core.text import sanitize_text
-from shopbell.services.localization import list_languages
+from shopbell.services.localization import DEFAULT_LANGUAGE, list_languages
 from shopbell.services.words import split_words
 
 LANGUAGES_BY_CODE = {language.iso_code_639_1.name.lower(): language for language in Language.all()}
@@ -85,6 +85,9 @@ def detect_language(
         if count == len(words) and load_lexicon(code).intents.find_matches(split_words(sample))
     ]
     is_phrase = phrase_languages and letters.isascii()
+    # A phrase that several languages share ("hi") is borrowed from English.
+    if is_phrase and DEFAULT_LANGUAGE in phrase_languages:
+        return DEFAULT_LANGUAGE
     return max(phrase_languages if is_phrase else [prior, *candidates], key=score_language)
 
 
