@@ -22,6 +22,8 @@ def prepare_snapshot(business: Business) -> ReportSnapshot:
         sample = snapshots.load_message_sample(business, MAX_PROVISIONAL_MESSAGE_COUNT)
         groups = group_messages(sample, uses_model=False)
         snapshots.store_snapshot(business, sample, groups, is_provisional=True)
+        # This snapshot lacks the model's merges, so its rebuild does not wait for the interval.
+        snapshot.rebuild_requested_at = None
     snapshots.request_rebuilds(MIN_REBUILD_INTERVAL, ReportSnapshot.id == snapshot.id)
     return snapshot
 
