@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from shopbell.bot.draft import ReplyDraft, RequestHandoff, SendAsset, SendCatalog
+from shopbell.bot.draft import ReplyDraft, RequestHandoff, SendAsset, SendCatalog, join_paragraphs
 from shopbell.bot.keywords import extract_keywords
 from shopbell.core.database import db
 from shopbell.models.asset import Asset
@@ -14,6 +14,7 @@ from shopbell.services.channels import get_capabilities
 from shopbell.services.conversations import flag_conversation
 from shopbell.services.localization import Localizer
 from shopbell.services.media.file_types import get_message_type
+from shopbell.services.notices import create_localizer
 from shopbell.services.outbound import queue_message, queue_text
 from shopbell.services.records import select_owned
 from shopbell.services.takeover import start_takeover
@@ -31,14 +32,31 @@ def apply_draft(conversation: Conversation, draft: ReplyDraft, trace: ReplyTrace
         # The text announces an attachment, so it cannot be sent either.
         attachments, draft = [], build_refusal(conversation, draft)
 
-    if draft.text.strip():
-        queue_text(conversation, MessageAuthor.BOT, draft.text, trace=trace)
+    text = execute_commands(conversation, draft)
+    if draft.has_progress:
+        conversation.automated_turn_count = 0
+    if text.strip():
+        queue_text(conversation, MessageAuthor.BOT, text, trace=trace)
     elif attachments:
         attachments[0].trace = trace
     for message in attachments:
         queue_message(conversation, message)
     if draft.handoff is not None:
         apply_handoff(conversation, draft.handoff, draft.language)
+
+
+def execute_commands(conversation: Conversation, draft: ReplyDraft) -> str:
+    """Return the text of the reply, with the outcome of each command."""
+    results = [
+        command.execute_command(conversation, create_localizer(conversation))
+        for command in draft.commands
+    ]
+    for result in results:
+        conversation.dialog_state = conversation.dialog_state | result.dialog_state
+        if result.needs_attention:
+            flag_conversation(conversation, AttentionReason.UNSURE)
+    is_refused = any(result.is_refusal for result in results)
+    return join_paragraphs("" if is_refused else draft.text, *(result.text for result in results))
 
 
 def build_attachments(conversation: Conversation, draft: ReplyDraft) -> list[Message]:

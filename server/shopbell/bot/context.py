@@ -1,6 +1,7 @@
 """What a reply engine reads. Plain values, so that no database connection is held."""
 
 from dataclasses import dataclass, field
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -38,6 +39,8 @@ class BusinessProfile(BaseModel):
     payment_instructions: str
     disclose_bot: bool
     catalog_enabled: bool
+    delivery_enabled: bool
+    delivery_fee: Decimal
 
 
 class HistoryMessage(BaseModel):

@@ -4,6 +4,7 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
+from shopbell.bot.commands import Command
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message_details import EngineName, ReplySource, ToolCall
 
@@ -27,12 +28,16 @@ class SendCatalog:
     text: str
 
 
-Action = RequestHandoff | SendAsset | SendCatalog
+Action = RequestHandoff | SendAsset | SendCatalog | Command
+
+
+def join_paragraphs(*paragraphs: str) -> str:
+    return "\n\n".join(filter(None, paragraphs))
 
 
 @dataclass(frozen=True, kw_only=True)
 class ReplyDraft:
-    # Empty when the bot leaves the message to the owner without answering.
+    # The results of commands follow it. Without any, empty text leaves the message to the owner.
     text: str
     language: str
     engine: EngineName
@@ -42,6 +47,18 @@ class ReplyDraft:
     sources: list[ReplySource] = field(default_factory=list)
     tool_calls: list[ToolCall] = field(default_factory=list)
     fallback_reason: str | None = None
+    # True if the turn advanced an order or a booking, which no auto-responder does.
+    has_progress: bool = False
+
+    @property
+    def commands(self) -> list[Command]:
+        return [action for action in self.actions if isinstance(action, Command)]
+
+    @property
+    def expected_text(self) -> str:
+        """The whole reply, if every command succeeds."""
+        results = (command.expected_result.text for command in self.commands)
+        return join_paragraphs(self.text, *results)
 
     @property
     def handoff(self) -> RequestHandoff | None:
@@ -49,4 +66,5 @@ class ReplyDraft:
 
     @property
     def needs_attention(self) -> bool:
-        return self.handoff is not None
+        results = (command.expected_result for command in self.commands)
+        return self.handoff is not None or any(result.needs_attention for result in results)

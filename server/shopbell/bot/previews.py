@@ -36,8 +36,8 @@ def build_preview_context(
 
 def save_preview_turn(preview: BotPreview, context: ReplyContext, draft: ReplyDraft) -> None:
     history = [*context.history, *context.unanswered]
-    if draft.text:
-        history.append(HistoryMessage(author=MessageAuthor.BOT, text=draft.text))
+    if draft.expected_text:
+        history.append(HistoryMessage(author=MessageAuthor.BOT, text=draft.expected_text))
     preview.history = [
         message.model_dump(mode="json") for message in history[-CONTEXT_MESSAGE_COUNT:]
     ]
@@ -55,7 +55,7 @@ def serialize_preview_turn(
 ) -> BotPreviewResponse:
     return BotPreviewResponse(
         preview_id=preview.id,
-        text=draft.text,
+        text=draft.expected_text,
         language=draft.language,
         needs_attention=draft.needs_attention,
         attention_reason=draft.handoff.reason if draft.handoff else None,

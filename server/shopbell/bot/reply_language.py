@@ -7,7 +7,10 @@ from shopbell.bot.tools import BotTools
 from shopbell.services.words import split_words
 
 TOKEN = regex.compile(r"\p{Latin}+|[^\p{Latin}\W]+")
+NON_LATIN_LETTER = regex.compile(r"[^\p{Latin}\P{L}]")
 MAX_MESSAGE_COUNT = 5
+# How many more known words another language needs to take over in the middle of a dialog.
+MIN_DIALOG_SWITCH_WORDS = 3
 
 
 def detect_reply_language(context: ReplyContext) -> str:
@@ -22,11 +25,24 @@ def detect_reply_language(context: ReplyContext) -> str:
 
 def detect_message_language(text: str, prior: str, tools: BotTools) -> str:
     language = detect_language(text, prior)
-    if language == prior:
-        return language
+    if language == prior or is_dialog_answer(text, language, prior, tools):
+        return prior
     # A trade term ("balayage") belongs to the language of the documents that use it.
     vocabulary = tools.document_indexes[0].words_by_language.get(prior, set())
     return detect_language(text, prior, prior_words=vocabulary)
+
+
+def is_dialog_answer(text: str, language: str, prior: str, tools: BotTools) -> bool:
+    """A street name or a borrowed "yes" in answer to the bot does not change the language."""
+    question = tools.pending_question
+    if question is None or NON_LATIN_LETTER.search(text):
+        return False
+    lexicon, prior_lexicon = load_lexicon(language), load_lexicon(prior)
+    margin = sum(
+        lexicon.contains_word(word) - prior_lexicon.contains_word(word)
+        for word in split_words(text)
+    )
+    return question.expects_free_text or margin < MIN_DIALOG_SWITCH_WORDS
 
 
 def remove_product_names(text: str, tools: BotTools) -> str:

@@ -7,6 +7,7 @@ from uuid import UUID
 from shopbell.bot.context import MAX_CUSTOMER_TEXT_LENGTH, ReplyContext
 from shopbell.bot.draft import Action, ReplyDraft, RequestHandoff, SendAsset, SendCatalog
 from shopbell.bot.language.lexicon import load_lexicon
+from shopbell.bot.questions import QUESTION_KEY, PendingQuestion, load_pending_question
 from shopbell.bot.retrieval.assets import AssetInfo, load_sendable_assets
 from shopbell.bot.retrieval.documents import build_listing_document
 from shopbell.bot.retrieval.knowledge import (
@@ -47,6 +48,9 @@ class BotTools:
         self.sources: list[ReplySource] = []
         self.tool_calls: list[ToolCall] = []
         self.dialog_state = deepcopy(context.dialog_state)
+        # What the bot had asked before this turn.
+        self.pending_question = load_pending_question(context)
+        self.has_progress = False
 
     @cached_property
     def product_index(self) -> ProductIndex:
@@ -143,6 +147,13 @@ class BotTools:
         strongest_reason = max((handoff.reason for handoff in handoffs), key=HANDOFF_REASONS.index)
         self.stage_action(RequestHandoff(strongest_reason, handoffs[0].question or question))
 
+    def ask_question(self, question: PendingQuestion) -> str:
+        self.dialog_state[QUESTION_KEY] = question.model_dump(mode="json")
+        return question.text
+
+    def clear_question(self) -> None:
+        self.dialog_state.pop(QUESTION_KEY, None)
+
     def stage_action(self, action: Action) -> None:
         if action not in self.actions:
             self.actions.append(action)
@@ -163,4 +174,5 @@ class BotTools:
             dialog_state=self.dialog_state,
             sources=list(self.sources),
             tool_calls=list(self.tool_calls),
+            has_progress=self.has_progress,
         )

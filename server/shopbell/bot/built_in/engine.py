@@ -10,9 +10,10 @@ from shopbell.bot.built_in.dialogs.small_talk import build_small_talk
 from shopbell.bot.built_in.dialogs.unsure import answer_unsure
 from shopbell.bot.built_in.labels import SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.request import CustomerRequest, parse_request
-from shopbell.bot.built_in.turn import STATE_KEY, Answer, DialogTurn, join_answers
+from shopbell.bot.built_in.task_dialogs import run_task_dialogs
+from shopbell.bot.built_in.turn import STATE_KEY, Answer, DialogReply, DialogTurn, join_answers
 from shopbell.bot.context import ReplyContext, truncate_middle
-from shopbell.bot.draft import ReplyDraft
+from shopbell.bot.draft import ReplyDraft, join_paragraphs
 from shopbell.bot.tools import BotTools
 from shopbell.core.sentences import has_question_mark, split_sentences
 from shopbell.models.message_details import EngineName
@@ -29,10 +30,14 @@ class BuiltInReplyEngine:
     def generate_reply(self, context: ReplyContext, tools: BotTools) -> ReplyDraft:
         turn = DialogTurn(context, tools)
         greeting = turn.render_reply("greeting") if is_greeting_due(turn) else ""
-        answers = select_answers(answer_messages(turn)) or [build_small_talk("help_offer", turn)]
-        disclosure = "" if turn.is_disclosed else context.disclosure
-        closing = render_closing(answers, turn)
-        reply = join_answers([Answer(greeting), Answer(disclosure), *answers, Answer(closing)])
+        answers, dialog_reply = answer_messages(turn)
+        opening = [Answer(greeting), Answer("" if turn.is_disclosed else context.disclosure)]
+        if dialog_reply is None:
+            answers = select_answers(answers) or [build_small_talk("help_offer", turn)]
+            reply = join_answers([*opening, *answers, Answer(render_closing(answers, turn))])
+        else:
+            answers = select_answers([answer for answer in answers if not answer.is_small_talk])
+            reply = append_paragraph(join_answers([*opening, *answers]), dialog_reply.answer)
         tools.dialog_state[STATE_KEY] = turn.state.model_dump()
         # The tools record every relevant hit. The draft cites only those that it quotes.
         return replace(tools.build_draft(reply.text, EngineName.BUILT_IN), sources=reply.sources)
@@ -43,12 +48,25 @@ def is_greeting_due(turn: DialogTurn) -> bool:
     return turn.is_opening or any(match.label == Intent.GREETING for match in matches)
 
 
-def answer_messages(turn: DialogTurn) -> list[Answer]:
-    messages = turn.context.unanswered
-    answers = [answer for message in messages if (answer := answer_attachment(message, turn))]
-    is_media_unreadable = any(map(has_unreadable_media, messages))
+def append_paragraph(answer: Answer, paragraph: Answer) -> Answer:
+    text = join_paragraphs(answer.text, paragraph.text)
+    return replace(join_answers([answer, paragraph]), text=text)
+
+
+def answer_messages(turn: DialogTurn) -> tuple[list[Answer], DialogReply | None]:
+    context = turn.context
+    answers = list(filter(None, (answer_attachment(item, turn) for item in context.unanswered)))
+    if dialog_reply := run_task_dialogs(context.customer_text, turn):
+        text = dialog_reply.remaining_text
+    else:
+        text = context.customer_text or extract_media_questions(context)
+    return answer_text(text, answers, turn), dialog_reply
+
+
+def answer_text(text: str, attachment_answers: list[Answer], turn: DialogTurn) -> list[Answer]:
+    answers = list(attachment_answers)
+    is_media_unreadable = any(map(has_unreadable_media, turn.context.unanswered))
     open_requests: list[CustomerRequest] = []
-    text = turn.context.customer_text or extract_media_questions(turn.context)
     for request_text in split_requests(text, turn.lexicon)[-MAX_REQUEST_COUNT:]:
         request = parse_request(request_text, turn)
         if is_media_unreadable and request.is_about_referent:

@@ -28,6 +28,16 @@ class Answer:
     is_small_talk: bool = False
 
 
+@dataclass(frozen=True)
+class DialogReply:
+    # The last paragraph of the reply. Its text is empty if a staged command says everything.
+    answer: Answer
+    # The part of the customer's text that is left for the request handlers.
+    remaining_text: str = ""
+    # True if the dialog understood nothing and only repeats its question.
+    is_reminder: bool = False
+
+
 def join_answers(answers: list[Answer]) -> Answer:
     """Concatenate texts and sources. The result has the key of the first answer."""
     text = "".join(answer.text + select_separator(answer.text) for answer in answers if answer.text)

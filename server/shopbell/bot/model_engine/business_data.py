@@ -17,6 +17,11 @@ from shopbell.services.text_splitting import split_text
 
 MAX_EXCERPT_LENGTH = 1200
 MAX_DESCRIPTION_LENGTH = 400
+EMPTY_REPLY = "NONE"
+RENDERED_TEXT_RESULT = (
+    "The server tells the customer the outcome after your reply. Do not mention it. "
+    f"Answer only their other questions, or write {EMPTY_REPLY} if there is none."
+)
 
 
 def truncate_text(text: str, max_length: int) -> str:
@@ -32,6 +37,16 @@ class BusinessData:
         self.shown_sources: list[ReplySource] = []
         # Products whose outdated price was removed from a passage.
         self.repriced_products: list[ProductInfo] = []
+        # Texts rendered from records, by subject. They follow the model's own text unchanged.
+        self.rendered_texts: dict[str, str] = {}
+
+    def append_rendered_text(self, subject: str, text: str = "") -> dict[str, Any]:
+        """Return the result of a tool that answers the customer itself.
+
+        `text` is empty for a staged command, whose result the commit step renders.
+        """
+        self.rendered_texts[subject] = text
+        return {"result": RENDERED_TEXT_RESULT, "text": text}
 
     def present_knowledge(
         self, hits: Iterable[KnowledgeHit], budget: TokenBudget

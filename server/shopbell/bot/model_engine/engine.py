@@ -2,10 +2,10 @@ from dataclasses import replace
 
 from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.context import ReplyContext
-from shopbell.bot.draft import ReplyDraft
+from shopbell.bot.draft import ReplyDraft, join_paragraphs
 from shopbell.bot.keywords import extract_keywords
 from shopbell.bot.language.lexicon import load_lexicon
-from shopbell.bot.model_engine.business_data import BusinessData
+from shopbell.bot.model_engine.business_data import EMPTY_REPLY, BusinessData
 from shopbell.bot.model_engine.encoding import TokenBudget, encode_data, estimate_tokens
 from shopbell.bot.model_engine.output import extract_reply_text
 from shopbell.bot.model_engine.prompt import build_prompt
@@ -15,6 +15,7 @@ from shopbell.bot.model_engine.tool_registry import execute_tool_call, get_avail
 from shopbell.bot.tools import BotTools
 from shopbell.bot.validation.claims import has_handoff_statement
 from shopbell.bot.validation.replies import validate_reply
+from shopbell.core.sentences import has_question_mark, split_sentences
 from shopbell.core.settings import Settings
 from shopbell.integrations.model_server import (
     Deadline,
@@ -52,9 +53,8 @@ class ModelReplyEngine:
         validate_reply(draft, context, data.evidence)
 
         disclosure = context.disclosure if has_localized_disclosure(context) else ""
-        return replace(
-            draft, text=f"{text}\n\n{disclosure}".strip(), sources=rank_sources(text, data)
-        )
+        text = join_paragraphs(text, disclosure, *data.rendered_texts.values())
+        return replace(draft, text=text, sources=rank_sources(text, data))
 
     def run_tool_loop(self, context: ReplyContext, data: BusinessData) -> str:
         deadline = Deadline(self.settings.model_deadline_seconds)
@@ -74,6 +74,10 @@ class ModelReplyEngine:
                 for call in tool_calls:
                     result = execute_tool_call(call, data, result_budget)
                     messages.append(build_tool_message(call, encode_data(result)))
+                if data.rendered_texts and not has_question(context):
+                    return ""
+            elif data.rendered_texts and completion.text.strip(" .").upper() in ("", EMPTY_REPLY):
+                return ""
             elif text := extract_reply_text(completion):
                 return text
             else:
@@ -81,6 +85,10 @@ class ModelReplyEngine:
                 if invalid_output_count == MAX_INVALID_OUTPUTS:
                     raise ModelError(ModelFailure.INVALID_OUTPUT, "content is not a chat message")
         raise ModelError(ModelFailure.STEP_LIMIT, f"no reply after {MAX_MODEL_CALLS} model calls")
+
+
+def has_question(context: ReplyContext) -> bool:
+    return any(map(has_question_mark, split_sentences(context.customer_text)))
 
 
 def infer_handoff_reason(context: ReplyContext) -> AttentionReason:

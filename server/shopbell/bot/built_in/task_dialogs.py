@@ -1,0 +1,40 @@
+"""Dialogs that last several turns. They read the whole burst before the request handlers do."""
+
+from collections.abc import Callable
+
+from shopbell.bot.built_in.clauses import split_requests
+from shopbell.bot.built_in.dialogs.handoff import is_complaint, is_person_request
+from shopbell.bot.built_in.labels import Intent
+from shopbell.bot.built_in.request import parse_request
+from shopbell.bot.built_in.turn import DialogReply, DialogTurn
+from shopbell.services.words import split_words
+
+TaskDialog = Callable[[str, DialogTurn], DialogReply | None]
+
+# Each key is the `dialog` of that dialog's PendingQuestion.
+TASK_DIALOGS: dict[str, TaskDialog] = {}
+HANDOFF_INTENTS = (Intent.PERSON, Intent.TALK, Intent.COMPLAINT)
+
+
+def run_task_dialogs(text: str, turn: DialogTurn) -> DialogReply | None:
+    """Return the first reply that is more than a reminder. The dialog that asked last starts."""
+    if needs_person(text, turn):
+        return None
+    question = turn.tools.pending_question
+    reminder = None
+    for name in sorted(TASK_DIALOGS, key=lambda name: not question or name != question.dialog):
+        reply = TASK_DIALOGS[name](text, turn)
+        if reply is not None and not reply.is_reminder:
+            return reply
+        reminder = reminder or reply
+    return reminder
+
+
+def needs_person(text: str, turn: DialogTurn) -> bool:
+    matches = turn.lexicon.intents.find_matches(split_words(text))
+    if not any(match.label in HANDOFF_INTENTS for match in matches):
+        return False
+    requests = [parse_request(part, turn) for part in split_requests(text, turn.lexicon)]
+    # In answer to a read-back, "the address is wrong" is a correction.
+    has_complaint = turn.tools.pending_question is None and any(map(is_complaint, requests))
+    return has_complaint or any(map(is_person_request, requests))
