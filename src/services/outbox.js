@@ -33,12 +33,18 @@ function postEntry({ clientId, conversationId, text, file }) {
   };
 }
 
+/** Returns the oldest entry that was not refused, or undefined while one is being sent. */
+function selectNextEntry(state, conversationId) {
+  const entries = selectConversationOutbox(state, conversationId);
+  const isSending = entries.some(({ status }) => status === 'sending');
+  return isSending ? undefined : entries.find(({ status }) => status !== 'refused');
+}
+
 /** Sends a conversation's entries one at a time, in order, until one is interrupted. */
 function sendEntries(conversationId) {
   return async (dispatch, getState) => {
-    const entries = selectConversationOutbox(getState(), conversationId);
-    const entry = entries.find(({ status }) => status !== 'refused');
-    if (!entry || entries.some(({ status }) => status === 'sending')) {
+    const entry = selectNextEntry(getState(), conversationId);
+    if (!entry) {
       return;
     }
     const { clientId } = entry;
@@ -50,11 +56,10 @@ function sendEntries(conversationId) {
       const isInterrupted = isTemporaryError(error) || error.status === TOO_MANY_REQUESTS;
       const status = isInterrupted ? 'interrupted' : 'refused';
       dispatch(sendFailed({ clientId, status, errorMessage: getErrorMessage(error) }));
-      if (isInterrupted) {
-        return;
-      }
     }
-    await dispatch(sendEntries(conversationId));
+    if (selectNextEntry(getState(), conversationId)?.status === 'queued') {
+      await dispatch(sendEntries(conversationId));
+    }
   };
 }
 

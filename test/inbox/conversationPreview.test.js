@@ -26,6 +26,15 @@ test.each([
 });
 
 test.each([
+  ['Is it nut-free?', 'Is it nut-free?'],
+  [null, 'The bot wasn’t sure how to answer'],
+])('a flagged row with attentionText %s reads "%s"', (attentionText, expectedText) => {
+  const conversation = buildConversation({ attentionReason: 'unsure', attentionText });
+
+  expect(buildPreview(conversation, { draft: '' }).text).toBe(expectedText);
+});
+
+test.each([
   ['@dan', { contact: { handle: 'dan' } }],
   ['+12025550114', { contact: { phone: '+12025550114' } }],
   ['Website visitor', { channel: { kind: 'website' } }],

@@ -81,6 +81,7 @@ export function buildConversation({
     unread: false,
     needsAttention: Boolean(overrides.attentionReason),
     attentionReason: null,
+    attentionText: null,
     lastMessage: buildMessage({ conversationId: id }),
     lastMessageAt: getTimestamp(),
     updatedAt: getTimestamp(),

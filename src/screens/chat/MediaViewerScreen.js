@@ -1,7 +1,7 @@
 import { useEvent } from 'expo';
 import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,8 +56,12 @@ function ZoomableImage({ url, onRetry }) {
 }
 
 function VideoPlayer({ url, onRetry }) {
-  const player = useVideoPlayer(url, (newPlayer) => newPlayer.play());
+  const player = useVideoPlayer(url);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   if (status === 'error') {
     return <LoadFailure onRetry={onRetry} />;

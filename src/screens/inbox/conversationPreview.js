@@ -45,10 +45,8 @@ function describeOutboxEntry({ status, text, file }) {
 }
 
 /** @returns {Preview} */
-export function buildPreview(
-  { lastMessage, needsAttention, attentionReason },
-  { draft, outboxEntry },
-) {
+export function buildPreview(conversation, { draft, outboxEntry }) {
+  const { lastMessage, needsAttention, attentionReason, attentionText } = conversation;
   if (outboxEntry) {
     return describeOutboxEntry(outboxEntry);
   }
@@ -58,8 +56,7 @@ export function buildPreview(
   }
   if (needsAttention) {
     const label = i18n.t('inbox:filters.needsAttention');
-    const isFromCustomer = lastMessage?.author === 'customer';
-    const cause = isFromCustomer ? text : i18n.t(`chat:attention.${attentionReason}`);
+    const cause = attentionText || i18n.t(`chat:attention.${attentionReason}`);
     return { icon: HandIcon, label, color: 'warning', text: cause };
   }
   if (draft.trim()) {

@@ -27,8 +27,9 @@ function BubbleNote({ icon: Icon, text }) {
 }
 
 function hasTranscriptLine({ author, transcript, mediaFile, mediaStatus }) {
-  const isUnread = author === 'customer' && mediaFile && mediaStatus && mediaStatus !== 'ready';
-  return Boolean(transcript || isUnread);
+  const isUnprocessed =
+    author === 'customer' && mediaFile && mediaStatus && mediaStatus !== 'ready';
+  return Boolean(transcript || isUnprocessed);
 }
 
 /** A voice note's words, the bot's description of another file, or why there is neither. */

@@ -4,9 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useListChannelsQuery } from '../../../api/generated/endpoints';
 import { BrandMark, ChannelIcon } from '../../../components';
+import { spacing } from '../../../theme';
 import { EmptyPane } from './EmptyPane';
 
-const MIN_WINDOW_HEIGHT_FOR_FULL_SIZE = 700;
+const MIN_WINDOW_HEIGHT_FOR_FULL_SIZE = 780;
 // Offsets from the illustration's top left corner, at full size.
 const CHANNEL_POSITIONS = {
   messenger: { left: 0, top: 150 },
@@ -16,9 +17,7 @@ const CHANNEL_POSITIONS = {
   telegram: { left: 236, top: 142 },
 };
 
-function ChannelsIllustration() {
-  const { height: windowHeight } = useWindowDimensions();
-  const scale = windowHeight < MIN_WINDOW_HEIGHT_FOR_FULL_SIZE ? 0.5 : 1;
+function ChannelsIllustration({ scale }) {
   const frame = { width: 276 * scale, height: 214 * scale, paddingTop: 66 * scale };
 
   return (
@@ -39,6 +38,7 @@ function ChannelsIllustration() {
 export function EmptyInbox({ onRefresh }) {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
+  const isCompact = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_SIZE;
   const { data: channels } = useListChannelsQuery();
   const hasChannel = channels?.items.some((channel) => channel.status === 'connected');
   const connectAction = {
@@ -53,9 +53,10 @@ export function EmptyInbox({ onRefresh }) {
   return (
     <EmptyPane
       onRefresh={onRefresh}
-      illustration={<ChannelsIllustration />}
+      illustration={<ChannelsIllustration scale={isCompact ? 0.5 : 1} />}
       title={t(hasChannel ? 'empty.connectedTitle' : 'empty.title')}
-      message={t('empty.message')}
+      message={!isCompact && t('empty.message')}
+      style={isCompact && styles.compact}
       action={hasChannel ? previewAction : connectAction}
       secondaryAction={hasChannel ? connectAction : previewAction}
     />
@@ -63,6 +64,7 @@ export function EmptyInbox({ onRefresh }) {
 }
 
 const styles = StyleSheet.create({
+  compact: { gap: spacing.lg, paddingTop: spacing.sm },
   illustration: { alignItems: 'center' },
   channel: { position: 'absolute' },
 });
