@@ -99,6 +99,15 @@ test('the chosen account is connected', async () => {
   expect(await screen.findByText('Connected · Lime Tree')).toBeOnTheScreen();
 });
 
+test('an account that is already connected is marked in the list of accounts', async () => {
+  connection.accounts.push(buildAccount('Lime Tree'));
+  channels.push(buildChannel({ provider: 'instagram', externalAccountId: 'id-Lime Tree' }));
+
+  await renderResult();
+
+  expect(await screen.findByRole('radio', { name: /Lime Tree/ })).toHaveTextContent(/Connected/);
+});
+
 test("another business's account cannot be chosen", async () => {
   connection.accounts.push(buildAccount('Lime Tree', { isAvailable: false }));
 

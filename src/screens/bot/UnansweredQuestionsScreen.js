@@ -14,7 +14,7 @@ export function UnansweredQuestionsScreen({ navigation }) {
   const confirmDismissal = useDismissQuestion();
 
   return (
-    <Screen header={<ScreenHeader title={t('unanswered.title')} />}>
+    <Screen header={<ScreenHeader title={t('unanswered.shortTitle')} />}>
       <PagedList
         list={list}
         renderItem={({ item }) => <QuestionCard question={item} onDismiss={confirmDismissal} />}

@@ -37,6 +37,7 @@ export function ConnectionResultScreen({ route }) {
   // Anyone can compose a link, so the outcome is read from the server and not from its `error`.
   const { connectionId, code } = route.params ?? {};
   const {
+    channels,
     providersById,
     error: providersError,
     refetch: refetchProviders,
@@ -73,6 +74,7 @@ export function ConnectionResultScreen({ route }) {
         key={connection.id}
         header={header}
         provider={provider}
+        channels={channels}
         connection={connection}
         code={code}
       />

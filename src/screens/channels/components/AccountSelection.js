@@ -7,15 +7,18 @@ import { useCompleteConnectionMutation } from '../../../api/generated/endpoints'
 import { Avatar, Banner, Button, Row, RowGroup, ScrollScreen } from '../../../components';
 import { BanIcon, CircleCheckIcon, CircleIcon } from '../../../components/icons';
 import { colors } from '../../../theme';
+import { getChannelStatus } from '../channelStatus';
 import { useShowConnectedChannel } from '../hooks/useShowConnectedChannel';
 import { ChannelHero } from './ChannelHero';
 import { RetryableConnectionFailure } from './ConnectionFailure';
 import { ConnectionProgress } from './ConnectionProgress';
 
-function AccountRow({ account, isSelected, onPress }) {
+/** @param {{ channel?: object }} props `channel` is this business's earlier connection of it. */
+function AccountRow({ account, channel, isSelected, onPress }) {
   const { t } = useTranslation('channels');
   const UnselectedIcon = account.isAvailable ? CircleIcon : BanIcon;
   const Icon = isSelected ? CircleCheckIcon : UnselectedIcon;
+  const statusText = channel && t(`statuses.${getChannelStatus(channel).statusKey}`);
 
   return (
     <Row
@@ -24,7 +27,7 @@ function AccountRow({ account, isSelected, onPress }) {
       disabled={!account.isAvailable}
       leading={<Avatar name={account.displayName} size={40} />}
       title={account.displayName}
-      subtitle={!account.isAvailable && t('result.accountInUse')}
+      subtitle={account.isAvailable ? statusText : t('result.accountInUse')}
       trailing={<Icon size={22} color={isSelected ? colors.accent : colors.textSecondary} />}
       onPress={onPress}
     />
@@ -32,13 +35,19 @@ function AccountRow({ account, isSelected, onPress }) {
 }
 
 /** Connects the account that the owner chooses. A single account is connected without asking. */
-export function AccountSelection({ header, provider, connection, code }) {
+export function AccountSelection({ header, provider, channels, connection, code }) {
   const { t } = useTranslation('channels');
   const showConnectedChannel = useShowConnectedChannel();
   const [completeConnection, { error, isLoading, isError }] = useCompleteConnectionMutation();
   const { accounts } = connection;
   const onlyAccountId = accounts.length === 1 ? accounts[0].externalAccountId : null;
   const [selectedAccountId, setSelectedAccountId] = useState(onlyAccountId);
+
+  const findChannel = ({ externalAccountId }) =>
+    channels.find(
+      (channel) =>
+        channel.provider === connection.provider && channel.externalAccountId === externalAccountId,
+    );
 
   async function connectSelectedAccount() {
     const body = { code, externalAccountId: selectedAccountId };
@@ -95,6 +104,7 @@ export function AccountSelection({ header, provider, connection, code }) {
             <AccountRow
               key={account.externalAccountId}
               account={account}
+              channel={findChannel(account)}
               isSelected={account.externalAccountId === selectedAccountId}
               onPress={() => setSelectedAccountId(account.externalAccountId)}
             />

@@ -48,8 +48,8 @@ export function ConnectionForm({ header, provider }) {
       }
     >
       <ChannelHero kind={provider.kind} message={t(`providers.${providerId}.description`)} />
-      {providerId === 'telegram' && <TelegramSteps />}
       <ConnectionNotes provider={provider} />
+      {providerId === 'telegram' && <TelegramSteps />}
       {connectionFields.map((field, index) => (
         <ConnectionField
           key={field.name}
