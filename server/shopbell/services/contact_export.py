@@ -1,7 +1,6 @@
 """The contacts of a business as an Excel workbook, built in constant memory."""
 
 import re
-import time
 from datetime import datetime
 from tempfile import TemporaryFile
 from threading import BoundedSemaphore
@@ -46,6 +45,8 @@ COLUMNS: dict[str, tuple[SQLColumnExpression[Any], int]] = {
     "Notes": (Contact.notes, 40),
 }
 BATCH_SIZE = 500
+# The highest priority of the event loop. At a lower one, a busy server would starve the export.
+IDLE_PRIORITY = 2
 DATE_FORMAT = "yyyy-mm-dd hh:mm"
 TEXT_FORMAT = "@"
 NON_XML_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
@@ -60,14 +61,15 @@ def build_contacts_file(business: Business) -> IO[bytes]:
     sheet = workbook.create_sheet("Contacts")
     append_header(sheet)
     time_zone = ZoneInfo(business.time_zone)
+    hub = gevent.get_hub()
     with export_semaphore, db.engine.connect() as connection:
         for row in connection.execute(select_contacts(business)):
             sheet.append([create_cell(sheet, value, time_zone) for value in row])
-            # Under gevent, this yields to the other requests.
-            time.sleep(0)
+            # Run the event loop once, so that other requests wait for one row at most.
+            gevent.idle(IDLE_PRIORITY)
     file = TemporaryFile()  # noqa: SIM115
     # Compression releases the GIL, so a thread keeps the event loop responsive.
-    gevent.get_hub().threadpool.apply(workbook.save, (file,))
+    hub.threadpool.apply(workbook.save, (file,))
     return file
 
 
