@@ -62,6 +62,7 @@ module.exports = {
         enableBackgroundRecording: false,
       },
     ],
+    '@react-native-community/datetimepicker',
     'expo-asset',
     'expo-image',
     // The interface is English, so it must not be mirrored on a right-to-left phone.

@@ -6,6 +6,8 @@ import { Platform } from 'react-native';
 import { io } from 'socket.io-client';
 
 import { App } from '../src/App';
+import { DateTimePicker } from '../src/services/device/DateTimePicker';
+import { BrowserDateTimePicker } from './services/BrowserDateTimePicker';
 import { createSimulatedGoogleSignIn } from './services/googleSignIn';
 import { documentMediaPicker } from './services/mediaPicker';
 
@@ -34,7 +36,12 @@ function createDeviceServices() {
   };
 }
 
-const services = { apiUrl, createSocket: io, ...createDeviceServices() };
+const services = {
+  apiUrl,
+  createSocket: io,
+  DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
+  ...createDeviceServices(),
+};
 
 // In a browser, a channel's authorization returns to a popup, which hands its result to the app.
 maybeCompleteAuthSession();

@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import agenda from './en/agenda.json';
 import auth from './en/auth.json';
 import bot from './en/bot.json';
 import business from './en/business.json';
@@ -12,6 +13,9 @@ import comments from './en/comments.json';
 import common from './en/common.json';
 import inbox from './en/inbox.json';
 import more from './en/more.json';
+import orders from './en/orders.json';
+import payments from './en/payments.json';
+import products from './en/products.json';
 import training from './en/training.json';
 
 export const i18n = createInstance();
@@ -21,7 +25,22 @@ i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   defaultNS: 'common',
   resources: {
-    en: { auth, bot, business, channels, chat, comments, common, inbox, more, training },
+    en: {
+      agenda,
+      auth,
+      bot,
+      business,
+      channels,
+      chat,
+      comments,
+      common,
+      inbox,
+      more,
+      orders,
+      payments,
+      products,
+      training,
+    },
   },
   initAsync: false,
   // React Native renders strings as text, so HTML escaping would only corrupt names.

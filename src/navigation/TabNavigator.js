@@ -1,8 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { useGetInboxSummaryQuery } from '../api/generated/endpoints';
-import { BotIcon, MenuIcon, MessageCircleIcon } from '../components/icons';
+import { useGetInboxSummaryQuery, useGetOrderSummaryQuery } from '../api/generated/endpoints';
+import {
+  BotIcon,
+  CalendarDaysIcon,
+  MenuIcon,
+  MessageCircleIcon,
+  ShoppingBagIcon,
+} from '../components/icons';
 import { tabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -13,7 +19,10 @@ export function TabNavigator() {
   const { unreadCount } = useGetInboxSummaryQuery(undefined, {
     selectFromResult: ({ data }) => ({ unreadCount: data?.unreadCount ?? 0 }),
   });
-  const { inbox, bot, more } = tabRoutes;
+  const { receiptCount } = useGetOrderSummaryQuery(undefined, {
+    selectFromResult: ({ data }) => ({ receiptCount: data?.toCheckCount ?? 0 }),
+  });
+  const { inbox, orders, bot, agenda, more } = tabRoutes;
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
@@ -29,9 +38,25 @@ export function TabNavigator() {
         }}
       />
       <Tab.Screen
+        name={orders.name}
+        component={orders.component}
+        options={{
+          title: t('orders:title'),
+          tabBarIcon: ShoppingBagIcon,
+          tabBarBadge: receiptCount,
+          tabBarAccessibilityLabel:
+            receiptCount > 0 ? t('orders:tabWithReceipts', { count: receiptCount }) : undefined,
+        }}
+      />
+      <Tab.Screen
         name={bot.name}
         component={bot.component}
         options={{ title: t('tabs.bot'), tabBarIcon: BotIcon, isRaised: true }}
+      />
+      <Tab.Screen
+        name={agenda.name}
+        component={agenda.component}
+        options={{ title: t('agenda:segments.agenda'), tabBarIcon: CalendarDaysIcon }}
       />
       <Tab.Screen
         name={more.name}

@@ -1,3 +1,4 @@
+import * as agenda from '../screens/agenda/routes';
 import * as bot from '../screens/bot/routes';
 import * as business from '../screens/business/routes';
 import * as channels from '../screens/channels/routes';
@@ -5,6 +6,9 @@ import * as chat from '../screens/chat/routes';
 import * as comments from '../screens/comments/routes';
 import * as inbox from '../screens/inbox/routes';
 import * as more from '../screens/more/routes';
+import * as orders from '../screens/orders/routes';
+import * as payments from '../screens/payments/routes';
+import * as products from '../screens/products/routes';
 import * as training from '../screens/training/routes';
 
 /**
@@ -17,13 +21,30 @@ import * as training from '../screens/training/routes';
  */
 
 /** @type {Record<string, Route>} */
-export const tabRoutes = { inbox: inbox.tabRoute, bot: bot.tabRoute, more: more.tabRoute };
+export const tabRoutes = {
+  inbox: inbox.tabRoute,
+  orders: orders.tabRoute,
+  bot: bot.tabRoute,
+  agenda: agenda.tabRoute,
+  more: more.tabRoute,
+};
 
 /**
  * Screens that are pushed over the tab bar. They share one stack, so any screen can open any other.
  *
  * @type {Route[]}
  */
-export const stackRoutes = [inbox, chat, comments, bot, training, channels, business, more].flatMap(
-  (area) => area.stackRoutes,
-);
+export const stackRoutes = [
+  inbox,
+  chat,
+  comments,
+  orders,
+  products,
+  payments,
+  agenda,
+  bot,
+  training,
+  channels,
+  business,
+  more,
+].flatMap((area) => area.stackRoutes);

@@ -6,6 +6,7 @@ import { createContext, useContext } from 'react';
  * @typedef {object} Services
  * @property {string} apiUrl The server's origin, without a path.
  * @property {typeof import('socket.io-client').io} createSocket
+ * @property {typeof import('./device/DateTimePicker').DateTimePicker} DateTimePicker
  * @property {typeof import('./device/googleSignIn').googleSignIn} googleSignIn
  * @property {typeof import('./device/mediaPicker').mediaPicker} mediaPicker
  */

@@ -69,6 +69,7 @@ export function createDateFormatter({ timeZone, uses24HourClock }) {
   const formatTime = (timestamp) => timeFormat.format(new Date(timestamp));
 
   return {
+    getCalendarDay,
     isSameDay,
     /** "9:41 AM" or "09:41", following the phone's clock setting. */
     formatTime,

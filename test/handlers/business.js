@@ -36,6 +36,8 @@ const DEFAULT_BUSINESS = {
   followUpText: '',
   reminderLeadMinutes: 1440,
   paymentInstructions: '',
+  deliveryEnabled: false,
+  deliveryFee: '0.00',
   sheetId: null,
   calendarId: null,
   createdAt: '2027-01-01T09:00:00Z',

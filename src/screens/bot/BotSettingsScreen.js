@@ -20,6 +20,7 @@ import {
   TextField,
 } from '../../components';
 import { useSaveAndClose } from '../../hooks';
+import { ReminderRow } from '../agenda/components/ReminderRow';
 import { CharacterPicker } from './components/CharacterPicker';
 import { DurationRow } from './components/DurationRow';
 
@@ -29,9 +30,9 @@ function BotSettingsForm({ header, business }) {
   const { t } = useTranslation('bot');
   const { data: status } = useGetBotStatusQuery();
   const [updateBusiness] = useUpdateBusinessMutation();
-  const { characterId, instructions, takeoverMinutes, discloseBot } = business;
+  const { characterId, instructions, takeoverMinutes, reminderLeadMinutes, discloseBot } = business;
   const form = useForm({
-    values: { characterId, instructions, takeoverMinutes, discloseBot },
+    values: { characterId, instructions, takeoverMinutes, reminderLeadMinutes, discloseBot },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { isDirty } = form.formState;
@@ -62,6 +63,7 @@ function BotSettingsForm({ header, business }) {
             presetMinutes={TAKEOVER_PRESET_MINUTES}
             offOption={{ value: 0, label: t('settings.takeoverManual') }}
           />
+          <ReminderRow control={form.control} />
         </RowGroup>
       </Section>
       <RowGroup>

@@ -2,6 +2,7 @@ import { BanIcon, CircleAlertIcon, ClockIcon, HandIcon, PencilIcon } from '../..
 import { i18n } from '../../i18n';
 import { formatPlaybackTime } from '../../utils/durations';
 import { CONTEXT_ICONS, MEDIA_ICONS } from '../chat/messageIcons';
+import { buildReceiptPreview } from '../payments/labels';
 
 /**
  * The second line of an Inbox row.
@@ -53,6 +54,9 @@ export function buildPreview(conversation, { draft, outboxEntry }) {
   const { icon, text } = lastMessage ? describeMessage(lastMessage) : { text: '' };
   if (lastMessage?.status === 'failed') {
     return createFailurePreview(text);
+  }
+  if (conversation.receiptToCheck) {
+    return buildReceiptPreview(conversation.receiptToCheck);
   }
   if (needsAttention) {
     const label = i18n.t('inbox:filters.needsAttention');

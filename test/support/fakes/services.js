@@ -1,4 +1,5 @@
 import { API_URL } from '../api';
+import { FakeDateTimePicker } from './DateTimePicker';
 import { FakeSocket } from './socket';
 
 export function createFakeServices(overrides) {
@@ -7,6 +8,7 @@ export function createFakeServices(overrides) {
     apiUrl: API_URL,
     socket,
     createSocket: jest.fn(() => socket),
+    DateTimePicker: FakeDateTimePicker,
     googleSignIn: { isAvailable: true, requestIdToken: jest.fn(async () => 'google-id-token') },
     mediaPicker: {
       pickFromLibrary: jest.fn(async () => ({ status: 'cancelled' })),

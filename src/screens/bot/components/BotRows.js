@@ -7,7 +7,9 @@ import {
   GraduationCapIcon,
   PlugIcon,
   SlidersHorizontalIcon,
+  WalletIcon,
 } from '../../../components/icons';
+import { summarizePaymentSettings } from '../../payments/labels';
 import { CHARACTERS } from '../characters';
 import { formatMinutes } from '../formatMinutes';
 
@@ -87,6 +89,12 @@ export function BotRows({ status, channels, business }) {
           title={t('settings.title')}
           onPress={() => navigation.navigate('BotSettings')}
           {...(business && summarizeSettings(t, business))}
+        />
+        <Row
+          icon={WalletIcon}
+          title={t('payments:settings.title')}
+          onPress={() => navigation.navigate('PaymentSettings')}
+          {...(business && summarizePaymentSettings(business))}
         />
       </RowGroup>
     </>

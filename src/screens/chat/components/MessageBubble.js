@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components';
 import { BanIcon, BotIcon } from '../../../components/icons';
 import { colors, spacing } from '../../../theme';
+import { ChatReceipt } from '../../payments/components/ChatReceipt';
 import { MEDIA_ICONS } from '../messageIcons';
 import { Bubble, useBubblePalette } from './Bubble';
 import { ContextContent } from './ContextContent';
@@ -59,6 +60,7 @@ export function MessageBubble({ message }) {
       copyableText={text || transcript}
       hasPicture={hasPicture(message)}
       isUnsent={status !== 'sent'}
+      style={message.receipt && styles.receipt}
     >
       {context && <ContextContent context={context} />}
       {type in MEDIA_ICONS && <MediaContent message={message} />}
@@ -68,11 +70,15 @@ export function MessageBubble({ message }) {
           {hasTranscriptLine(message) && <TranscriptLine message={message} />}
         </View>
       )}
+      {message.receipt && (
+        <ChatReceipt message={message} style={hasPicture(message) && styles.pictureCaption} />
+      )}
     </Bubble>
   );
 }
 
 const styles = StyleSheet.create({
+  receipt: { width: 264 },
   texts: { gap: 6 },
   pictureCaption: { paddingHorizontal: 10, paddingBottom: spacing.sm },
   note: { flexDirection: 'row', gap: 6 },

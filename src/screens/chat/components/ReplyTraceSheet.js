@@ -5,6 +5,7 @@ import { Banner, Button, Row, RowGroup, Section, Sheet, Text } from '../../../co
 import {
   BookOpenIcon,
   BotIcon,
+  BriefcaseIcon,
   FileTextIcon,
   GraduationCapIcon,
   PackageIcon,
@@ -16,7 +17,8 @@ import { formatNumber } from '../../../utils/numbers';
 const SOURCE_TYPES = {
   knowledge: { icon: BookOpenIcon, getRoute: (id) => ['KnowledgeItem', { knowledgeItemId: id }] },
   asset: { icon: FileTextIcon, getRoute: (id) => ['Asset', { assetId: id }] },
-  product: { icon: PackageIcon },
+  product: { icon: PackageIcon, getRoute: (id) => ['Product', { productId: id }] },
+  service: { icon: BriefcaseIcon, getRoute: (id) => ['Service', { serviceId: id }] },
   listing: { icon: StoreIcon },
 };
 

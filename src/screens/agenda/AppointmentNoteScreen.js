@@ -1,0 +1,37 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useGetAppointmentQuery,
+  useUpdateAppointmentMutation,
+} from '../../api/generated/endpoints';
+import { useSaveAndClose } from '../../hooks';
+import { EditorScreen } from '../payments/components/EditorScreen';
+import { NoteField } from '../payments/components/NoteField';
+import { RecordLoader } from '../payments/components/RecordLoader';
+
+function NoteForm({ title, appointment: { id: appointmentId, note } }) {
+  const [updateAppointment] = useUpdateAppointmentMutation();
+  const form = useForm({ defaultValues: { note } });
+  const { submitForm } = useSaveAndClose(form, (body) =>
+    updateAppointment({ appointmentId, body }),
+  );
+
+  return (
+    <EditorScreen title={title} form={form} requiresChanges onSubmit={submitForm}>
+      <NoteField autoFocus control={form.control} operationId="updateAppointment" />
+    </EditorScreen>
+  );
+}
+
+export function AppointmentNoteScreen({ route }) {
+  const { t } = useTranslation('agenda');
+  const query = useGetAppointmentQuery({ appointmentId: route.params.appointmentId });
+  const title = t('detail.editNote');
+
+  return (
+    <RecordLoader title={title} query={query} heights={[92]}>
+      {(appointment) => <NoteForm title={title} appointment={appointment} />}
+    </RecordLoader>
+  );
+}

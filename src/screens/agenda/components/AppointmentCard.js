@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card, Pill, Skeleton, SkeletonGroup, Text, Touchable } from '../../../components';
+import { COMPACT_FONT_SCALE_LIMIT, radii, spacing, tones } from '../../../theme';
+import { getCustomerName } from '../../payments/labels';
+import { formatDate } from '../days';
+import { formatRange, getAppointmentPill } from '../labels';
+
+const TIME_COLUMN_WIDTHS = { hours24: 46, hours12: 70 };
+// Below this width the status moves to a line of its own.
+const MIN_TEXT_WIDTH = 100;
+
+/**
+ * @param {object} props
+ * @param {object} props.clock From useBusinessClock, called once for the list.
+ * @param {boolean} [props.showsDate] Replaces the customer's name, for a list of one customer.
+ */
+export function AppointmentCard({ appointment, clock, showsDate = false }) {
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const { id: appointmentId, serviceName, start, end, status } = appointment;
+  const [startTime, endTime] = [start, end].map(clock.formatTime);
+  const pill = getAppointmentPill(appointment);
+  const detail = showsDate
+    ? formatDate(clock.getDay(start), clock.today)
+    : getCustomerName(appointment);
+  const timeWidth = TIME_COLUMN_WIDTHS[/\d$/.test(startTime) ? 'hours24' : 'hours12'];
+
+  return (
+    <Touchable
+      aria-label={[serviceName, detail, formatRange(startTime, endTime), pill.label].join(', ')}
+      onPress={() => navigation.navigate('Appointment', { appointmentId }, { pop: true })}
+      style={styles.row}
+    >
+      <View style={{ minWidth: timeWidth * Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT) }}>
+        <Text variant="row" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          {startTime}
+        </Text>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {endTime}
+        </Text>
+      </View>
+      <Card style={styles.card}>
+        <View style={[styles.statusBar, { backgroundColor: tones[pill.tone].foreground }]} />
+        <View style={styles.content}>
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+            <Text
+              variant="row"
+              align="left"
+              numberOfLines={2}
+              style={status === 'cancelled' && styles.cancelled}
+            >
+              {serviceName}
+            </Text>
+            <Text variant="secondary" color="textSecondary" align="left" numberOfLines={1}>
+              {detail}
+            </Text>
+          </View>
+          <Pill label={pill.label} tone={pill.tone} />
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+export function AppointmentCardsSkeleton({ cardCount = 4 }) {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {Array.from({ length: cardCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <Skeleton width={TIME_COLUMN_WIDTHS.hours24} height={30} />
+          <View style={styles.skeletonCard}>
+            <Skeleton height={68} radius={radii.card} />
+          </View>
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  card: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: 14 },
+  statusBar: { width: 4, borderRadius: radii.round },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
+  skeleton: { gap: spacing.sm },
+  skeletonCard: { flex: 1 },
+});

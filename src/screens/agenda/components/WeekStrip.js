@@ -1,0 +1,117 @@
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CalendarContext, CalendarProvider, WeekCalendar } from 'react-native-calendars';
+
+import { Text, Touchable } from '../../../components';
+import { playSelectionHaptic } from '../../../services/device/haptics';
+import { colors, COMPACT_FONT_SCALE_LIMIT, radii, sizes, spacing } from '../../../theme';
+import { formatDay, getWeekStart, WEEKDAYS } from '../days';
+
+const CALENDAR_THEME = { calendarBackground: colors.transparent };
+const MONDAY = 1;
+
+// The library memoizes its days by their props, so they read the selection from a context.
+const StripContext = createContext(null);
+
+function StripDay({ date: { dateString: day } }) {
+  const { selectedDay, today, dayMarks, onSelectDay } = useContext(StripContext);
+  const isSelected = day === selectedDay;
+  const emphasisColor = isSelected ? 'onAccent' : day === today && 'accent';
+
+  function selectDay() {
+    playSelectionHaptic();
+    onSelectDay(day);
+  }
+
+  return (
+    <Touchable
+      aria-label={[formatDay(day, 'EEEE, MMMM d'), dayMarks[day]].filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      onPress={selectDay}
+      style={[styles.day, isSelected && styles.selectedDay]}
+    >
+      <Text
+        variant={emphasisColor ? 'pill' : 'caption'}
+        color={emphasisColor || 'textSecondary'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
+        {formatDay(day, 'EEE')}
+      </Text>
+      <Text
+        variant="heading"
+        color={emphasisColor || 'textPrimary'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
+        {formatDay(day, 'd')}
+      </Text>
+      <View
+        style={[
+          styles.dot,
+          day in dayMarks && { backgroundColor: isSelected ? colors.onAccent : colors.accent },
+        ]}
+      />
+    </Touchable>
+  );
+}
+
+function WeekPager({ width }) {
+  const { selectedDay, today, onSelectDay } = useContext(StripContext);
+  const visibleWeekStart = getWeekStart(useContext(CalendarContext).date);
+  const padding = Math.min(spacing.gutter, (width - WEEKDAYS.length * sizes.touchTarget) / 2);
+
+  const selectWeek = useEffectEvent((weekStart) => {
+    if (weekStart !== getWeekStart(selectedDay)) {
+      onSelectDay(weekStart === getWeekStart(today) ? today : weekStart);
+    }
+  });
+  useEffect(() => selectWeek(visibleWeekStart), [visibleWeekStart]);
+
+  return (
+    <WeekCalendar
+      testID="week-strip"
+      firstDay={MONDAY}
+      hideDayNames
+      allowShadow={false}
+      calendarWidth={width}
+      theme={CALENDAR_THEME}
+      dayComponent={StripDay}
+      style={[styles.week, { paddingLeft: padding, paddingRight: padding }]}
+    />
+  );
+}
+
+/**
+ * One week across the whole screen. Swiping to another week selects its first day, or today.
+ *
+ * @param {object} props
+ * @param {Record<string, string>} props.dayMarks The days that have a dot, each with the dot's
+ *   meaning for screen readers.
+ */
+export function WeekStrip({ selectedDay, today, dayMarks, onSelectDay, style }) {
+  const { width } = useWindowDimensions();
+
+  return (
+    <StripContext value={{ selectedDay, today, dayMarks, onSelectDay }}>
+      {/* Given any other day of the last seven, WeekCalendar would show the current week. */}
+      <CalendarProvider key={width} date={getWeekStart(selectedDay)} style={[styles.strip, style]}>
+        <WeekPager width={width} />
+      </CalendarProvider>
+    </StripContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Removes the provider's `flex: 1`.
+  strip: { flex: null },
+  week: { marginTop: 0, marginBottom: 0 },
+  day: {
+    alignItems: 'center',
+    gap: 2,
+    width: '100%',
+    maxWidth: 50,
+    paddingVertical: spacing.sm,
+    borderRadius: 16,
+  },
+  selectedDay: { backgroundColor: colors.accent },
+  dot: { width: 5, height: 5, marginTop: 1, borderRadius: radii.round },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components';
+import { spacing } from '../../../theme';
+import { formatMoney } from '../../../utils/money';
+
+export function AmountLine({ label, amount, currency, isTotal = false }) {
+  const textProps = isTotal ? { variant: 'row' } : { color: 'textBody' };
+
+  return (
+    <View accessible style={styles.line}>
+      <Text align="left" style={styles.label} {...textProps}>
+        {label}
+      </Text>
+      <Text {...textProps}>{formatMoney(amount, currency)}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.md },
+  label: { flex: 1 },
+});
