@@ -1,18 +1,22 @@
 """What a reply engine reads. Plain values, so that no database connection is held."""
 
 from dataclasses import dataclass, field
+from datetime import datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, ConfigDict
 
 from shopbell.channels.capabilities import ChannelCapabilities
+from shopbell.core.clock import get_current_time
 from shopbell.models.business import Character
 from shopbell.models.channel import ChannelKind
 from shopbell.models.listing import Listing
 from shopbell.models.message import MediaStatus, MessageAuthor, MessageType
 from shopbell.models.message_details import MessageContext
+from shopbell.services.appointments.local_times import convert_to_local
 from shopbell.services.localization import Localizer
 
 MAX_CUSTOMER_TEXT_LENGTH = 2000
@@ -92,6 +96,11 @@ class ReplyContext:
     def customer_text(self) -> str:
         texts = (message.customer_text for message in self.unanswered)
         return truncate_middle("\n".join(filter(None, texts)))
+
+    @property
+    def local_time(self) -> datetime:
+        """The current time at the business, naive."""
+        return convert_to_local(get_current_time(), ZoneInfo(self.business.time_zone))
 
     @property
     def localizer(self) -> Localizer:

@@ -46,9 +46,13 @@ def is_dialog_answer(text: str, language: str, prior: str, tools: BotTools) -> b
 
 
 def remove_product_names(text: str, tools: BotTools) -> str:
-    """Customers copy a product's name whatever their own language is."""
+    """Customers copy the name of a product or service whatever their own language is."""
     stop_words = load_lexicon(tools.context.business.language).stop_words
-    matches = tools.product_index.find_matches(split_words(text), stop_words)
+    matches = [
+        match
+        for index in (tools.product_index, tools.service_index)
+        for match in index.find_matches(split_words(text), stop_words)
+    ]
     name_words = {word for match in matches for word in split_words(match.product.name)}
     return TOKEN.sub(
         lambda token: "" if name_words.issuperset(split_words(token[0])) else token[0], text

@@ -22,6 +22,7 @@ from shopbell.bot.retrieval.products import (
     build_listing_product,
     product_indexes,
 )
+from shopbell.bot.retrieval.services import ServiceIndex, load_service_index
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message_details import EngineName, ReplySource, ToolCall
 from shopbell.services.words import split_words
@@ -59,6 +60,17 @@ class BotTools:
         if listing is not None:
             return ProductIndex([build_listing_product(listing, business.currency)])
         return product_indexes.load_index(business.id)
+
+    @cached_property
+    def service_index(self) -> ServiceIndex:
+        if self.context.listing is not None:
+            return ServiceIndex([], [])
+        return load_service_index(self.context.business.id)
+
+    @property
+    def is_shop(self) -> bool:
+        """A business that mainly sells products can be open when it takes no appointments."""
+        return self.product_index.size > self.service_index.size
 
     @cached_property
     def document_indexes(self) -> list[KnowledgeIndex]:

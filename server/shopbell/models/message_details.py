@@ -67,6 +67,8 @@ class SourceType(StrEnum):
     KNOWLEDGE = auto()
     PRODUCT = auto()
     ASSET = auto()
+    SERVICE = auto()
+    AVAILABILITY = auto()
     LISTING = auto()
 
 

@@ -5,6 +5,7 @@ from shopbell.bot.built_in.excerpts import select_sentences
 from shopbell.bot.built_in.mentions import find_mentions
 from shopbell.bot.built_in.product_text import describe_products
 from shopbell.bot.built_in.request import CustomerRequest
+from shopbell.bot.built_in.service_text import correct_schedule_facts
 from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent, join_answers
 from shopbell.bot.retrieval.documents import SourcePriority
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
@@ -30,9 +31,12 @@ def quote_hit(
     # Product rows outrank any text: an old price is replaced, and a sold-out product is marked.
     quoted_text = ""
     corrected_products: list[ProductInfo] = []
+    corrections: dict[str, Answer] = {}
     for sentence in sentences:
         if mispriced_products := find_mispriced_products(sentence, hit, turn):
             corrected_products += mispriced_products
+        elif correction := correct_schedule_facts(sentence, hit, turn):
+            corrections[correction.text] = correction
         else:
             quoted_text += sentence
             products = find_named_products(sentence, turn)
@@ -45,6 +49,7 @@ def quote_hit(
     )
     if corrected_products:
         answers.append(describe_products(list(dict.fromkeys(corrected_products)), "price", turn))
+    answers += corrections.values()
     return join_answers(answers) if answers else None
 
 

@@ -11,6 +11,10 @@ from shopbell.bot.retrieval.products import ProductInfo
 from shopbell.bot.tools import BotTools
 from shopbell.bot.validation.evidence import Evidence
 from shopbell.bot.validation.product_prices import find_contradicted_products
+from shopbell.bot.validation.schedule_facts import (
+    find_contradicted_services,
+    is_superseded_by_weekly_hours,
+)
 from shopbell.core.sentences import has_question_mark, split_prose, split_sentences
 from shopbell.models.message_details import ReplySource
 from shopbell.services.text_splitting import split_text
@@ -111,7 +115,15 @@ class BusinessData:
                 ignores_other_words=not is_owner_text,
                 title=title,
             )
+            services = find_contradicted_services(
+                sentence,
+                self.tools.service_index,
+                ignores_other_words=not is_owner_text,
+                title=title,
+            )
             self.repriced_products += products
-            if not products:
+            if not (
+                products or services or is_superseded_by_weekly_hours(sentence, title, self.tools)
+            ):
                 sentences.append(sentence)
         return "".join(sentences).strip()

@@ -5,6 +5,7 @@ from typing import Any
 from shopbell.bot.content_rules import ContentRules
 from shopbell.bot.context import HistoryMessage, ReplyContext, truncate_middle
 from shopbell.bot.language.lexicon import load_lexicon
+from shopbell.bot.model_engine.booking_data import present_booking_data
 from shopbell.bot.model_engine.business_data import BusinessData
 from shopbell.bot.model_engine.encoding import TokenBudget, encode_section, estimate_tokens
 from shopbell.bot.model_engine.history import (
@@ -13,6 +14,7 @@ from shopbell.bot.model_engine.history import (
     merge_consecutive_roles,
 )
 from shopbell.bot.model_engine.instructions import build_system_text
+from shopbell.bot.model_engine.order_data import describe_orders
 from shopbell.bot.model_engine.requirements import list_requirements
 from shopbell.bot.model_engine.sources import find_hits
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
@@ -25,6 +27,7 @@ from shopbell.services.words import split_words
 # Shares of the tokens that the instructions and the customer's last message leave.
 KNOWLEDGE_SHARE = 0.4
 PRODUCT_SHARE = 0.2
+SERVICE_SHARE = 0.15
 HISTORY_SHARE = 0.2
 BURST_SHARE = 0.1
 FILE_SHARE = 0.1
@@ -39,7 +42,10 @@ def build_prompt(context: ReplyContext, data: BusinessData, token_limit: int) ->
     requirements = encode_section("reply_requirements", list_requirements(context))
     *earlier_burst, last_message = map(describe_customer_message, context.unanswered)
     payment = business.payment_instructions if ContentRules(context).allows_payment_details else ""
-    free_tokens = token_limit - estimate_tokens([system_text, requirements, last_message, payment])
+    orders = describe_orders(data.tools)
+    free_tokens = token_limit - estimate_tokens(
+        [system_text, requirements, last_message, payment, orders]
+    )
 
     def create_budget(share: float) -> TokenBudget:
         return TokenBudget(int(share * free_tokens))
@@ -49,12 +55,18 @@ def build_prompt(context: ReplyContext, data: BusinessData, token_limit: int) ->
     hits = retrieve_knowledge(data.tools, query, previous_turn)
     knowledge = data.present_knowledge(hits, create_budget(KNOWLEDGE_SHARE))
     products = retrieve_products(data, query, previous_turn)
+    # Services take at most SERVICE_SHARE out of PRODUCT_SHARE.
+    catalog_budget = create_budget(SERVICE_SHARE)
+    booking_data = present_booking_data(data, f"{query}\n{previous_turn}", catalog_budget)
+    catalog_budget.remaining_tokens += int((PRODUCT_SHARE - SERVICE_SHARE) * free_tokens)
     business_data = {
-        "products": data.present_products(products, create_budget(PRODUCT_SHARE)),
+        **booking_data,
+        "products": data.present_products(products, catalog_budget),
         "totalProductCount": len(data.tools.product_index.products),
         "knowledge": knowledge,
         "files": create_budget(FILE_SHARE).select_leading_items(list_files(data.tools, query)),
         "paymentInstructions": payment,
+        **orders,
     }
     data.evidence.texts += [business.name, business.instructions, payment]
     data.evidence.texts += [

@@ -25,6 +25,11 @@ def convert_to_utc(value: datetime, time_zone: ZoneInfo) -> datetime:
     return value.replace(tzinfo=value.tzinfo or time_zone).astimezone(UTC)
 
 
+def convert_to_local(value: datetime, time_zone: ZoneInfo) -> datetime:
+    """Return the naive local time of the aware `value`."""
+    return value.astimezone(time_zone).replace(tzinfo=None)
+
+
 def combine_to_utc(day: date, time_zone: ZoneInfo, clock_time: time = time.min) -> datetime:
     return convert_to_utc(datetime.combine(day, clock_time), time_zone)
 

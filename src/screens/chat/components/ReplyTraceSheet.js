@@ -6,6 +6,7 @@ import {
   BookOpenIcon,
   BotIcon,
   BriefcaseIcon,
+  ClockIcon,
   FileTextIcon,
   GraduationCapIcon,
   PackageIcon,
@@ -19,6 +20,7 @@ const SOURCE_TYPES = {
   asset: { icon: FileTextIcon, getRoute: (id) => ['Asset', { assetId: id }] },
   product: { icon: PackageIcon, getRoute: (id) => ['Product', { productId: id }] },
   service: { icon: BriefcaseIcon, getRoute: (id) => ['Service', { serviceId: id }] },
+  availability: { icon: ClockIcon, getRoute: () => ['Availability'] },
   listing: { icon: StoreIcon },
 };
 

@@ -5,9 +5,11 @@ from collections.abc import Callable, Sequence
 from shopbell.bot.built_in.dialogs import (
     files,
     handoff,
+    hours,
     knowledge,
     price_list,
     products,
+    services,
     small_talk,
 )
 from shopbell.bot.built_in.request import CustomerRequest
@@ -21,6 +23,8 @@ REQUEST_HANDLERS: Sequence[RequestHandler] = (
     small_talk.answer_identity_question,
     small_talk.answer_small_talk,
     files.answer_file_request,
+    services.answer_service_question,
+    hours.answer_hours_question,
     price_list.answer_list_request,
     products.answer_product_question,
     products.answer_from_description,
@@ -28,6 +32,7 @@ REQUEST_HANDLERS: Sequence[RequestHandler] = (
     price_list.answer_general_price_question,
     knowledge.answer_from_knowledge,
     knowledge.answer_main_clause,
+    services.answer_open_service_request,
     products.answer_category_question,
     price_list.ask_for_product,
 )

@@ -5,7 +5,8 @@ from shopbell.bot.built_in.labels import LIST_INTENTS, Intent
 from shopbell.bot.built_in.product_text import describe_products
 from shopbell.bot.built_in.quoting import quote_hit
 from shopbell.bot.built_in.request import CustomerRequest, collect_phrase_indexes
-from shopbell.bot.built_in.turn import Answer, DialogTurn
+from shopbell.bot.built_in.service_text import describe_services
+from shopbell.bot.built_in.turn import Answer, DialogTurn, join_answers
 from shopbell.bot.language.lexicon import load_lexicon
 from shopbell.services.localization import load_topic
 from shopbell.services.words import split_words
@@ -70,7 +71,10 @@ def send_price_list(turn: DialogTurn) -> Answer | None:
         if any(is_price_list_name(keyword, turn) for keyword in list_keywords(asset)):
             return send_assets([asset], turn)
 
-    if not any(product.price is not None for product in turn.tools.search_products("")):
-        return None
-    index = turn.tools.product_index
-    return describe_products(index.available_products or index.products, "price", turn)
+    answers = []
+    if any(product.price is not None for product in turn.tools.search_products("")):
+        index = turn.tools.product_index
+        answers.append(describe_products(index.available_products or index.products, "price", turn))
+    if services := turn.tools.service_index.services:
+        answers.insert(len(answers) if turn.tools.is_shop else 0, describe_services(services, turn))
+    return join_answers(answers) if answers else None

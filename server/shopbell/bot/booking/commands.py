@@ -1,0 +1,110 @@
+"""Changes to appointments in the commit step, where a slot can turn out to be taken."""
+
+from abc import abstractmethod
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from shopbell.bot.booking.state import BookingQuestion, BookingState
+from shopbell.bot.booking.texts import render_offer
+from shopbell.bot.commands import Command, CommandResult
+from shopbell.models.appointment import Appointment, AppointmentStatus
+from shopbell.models.conversation import Conversation
+from shopbell.services.appointments import customer_actions
+from shopbell.services.appointments.errors import (
+    BookingRefusal,
+    BookingRefusedError,
+    SlotUnavailableError,
+)
+from shopbell.services.appointments.local_times import convert_to_local
+from shopbell.services.appointments.texts import (
+    render_appointment_text,
+    render_booking,
+    render_refusal,
+    render_rescheduling,
+)
+from shopbell.services.localization import Localizer
+
+
+def build_booking_result(localizer: Localizer, appointment: Appointment) -> CommandResult:
+    is_prepaid = appointment.status is AppointmentStatus.PENDING_PAYMENT
+    return CommandResult(
+        render_booking(localizer, appointment),
+        needs_attention=is_prepaid and not appointment.business.payment_instructions,
+    )
+
+
+def build_refusal_result(
+    localizer: Localizer, error: BookingRefusedError, state: BookingState
+) -> CommandResult:
+    """A refusal with alternatives keeps the dialog open."""
+    text = render_refusal(localizer, error)
+    if not isinstance(error, SlotUnavailableError):
+        needs_attention = error.reason is BookingRefusal.NOT_CHANGEABLE
+        return CommandResult(text, is_refusal=True, needs_attention=needs_attention)
+    if not error.alternatives:
+        text = f"{text}\n{localizer.render_text('replies.forwarded')}"
+        return CommandResult(text, is_refusal=True, needs_attention=True)
+
+    starts = [convert_to_local(start, error.time_zone) for start in error.alternatives]
+    offer = render_offer(localizer, "appointments.alternatives", starts)
+    state = state.model_copy(update={"offered_starts": starts})
+    return CommandResult(
+        f"{localizer.render_text(f'appointments.{error.code}')} {offer}",
+        is_refusal=True,
+        dialog_state=state.build_entries(BookingQuestion.SLOT, offer),
+    )
+
+
+@dataclass(frozen=True, kw_only=True)
+class AppointmentCommand(Command):
+    # Restored if the slot is refused.
+    state: BookingState
+
+    def execute_command(self, conversation: Conversation, localizer: Localizer) -> CommandResult:
+        try:
+            return self.apply_change(conversation, localizer)
+        except BookingRefusedError as error:
+            return build_refusal_result(localizer, error, self.state)
+
+    @abstractmethod
+    def apply_change(self, conversation: Conversation, localizer: Localizer) -> CommandResult:
+        """Call the service, which can raise BookingRefusedError."""
+
+
+@dataclass(frozen=True, kw_only=True)
+class BookAppointment(AppointmentCommand):
+    service_id: UUID
+    start: datetime
+
+    def apply_change(self, conversation: Conversation, localizer: Localizer) -> CommandResult:
+        appointment = customer_actions.book_appointment(
+            conversation, self.service_id, self.start, self.state.note
+        )
+        return build_booking_result(localizer, appointment)
+
+
+@dataclass(frozen=True, kw_only=True)
+class RescheduleAppointment(AppointmentCommand):
+    appointment_id: UUID
+    start: datetime
+
+    def apply_change(self, conversation: Conversation, localizer: Localizer) -> CommandResult:
+        appointment = customer_actions.reschedule_appointment(
+            conversation, self.appointment_id, self.start
+        )
+        return CommandResult(render_rescheduling(localizer, appointment))
+
+
+@dataclass(frozen=True, kw_only=True)
+class CancelAppointment(AppointmentCommand):
+    appointment_id: UUID
+
+    def apply_change(self, conversation: Conversation, localizer: Localizer) -> CommandResult:
+        appointment = customer_actions.cancel_appointment(conversation, self.appointment_id)
+        text = render_appointment_text(localizer, appointment, "cancelled")
+        if not appointment.is_paid:
+            return CommandResult(text)
+        # Only the owner can decide on a refund.
+        refund_notice = localizer.render_text("booking.paid_cancellation")
+        return CommandResult(f"{text} {refund_notice}", needs_attention=True)

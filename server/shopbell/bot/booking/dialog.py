@@ -1,0 +1,83 @@
+"""The records and the pending question of one turn of a booking."""
+
+from datetime import datetime
+from functools import cached_property
+from zoneinfo import ZoneInfo
+
+from shopbell.bot.booking.appointments import AppointmentInfo, load_appointments
+from shopbell.bot.booking.commands import AppointmentCommand, build_refusal_result
+from shopbell.bot.booking.state import BOOKING_DIALOG, BookingQuestion, BookingState
+from shopbell.bot.booking.texts import format_local_starts
+from shopbell.bot.questions import QUESTION_KEY
+from shopbell.bot.tools import BotTools
+from shopbell.models.conversation import AttentionReason
+from shopbell.services.appointments.errors import BookingRefusedError
+from shopbell.services.appointments.local_times import convert_to_local
+
+
+def allows_bookings(tools: BotTools) -> bool:
+    context, index = tools.context, tools.service_index
+    has_agenda = bool(index.services or index.weekly_hours)
+    return has_agenda and context.capabilities.allows_orders and not context.is_public
+
+
+class BookingDialog:
+    def __init__(self, tools: BotTools) -> None:
+        self.tools = tools
+        self.context = tools.context
+        self.localizer = tools.context.localizer
+        self.time_zone = ZoneInfo(tools.context.business.time_zone)
+        self.now = tools.context.local_time
+        question = tools.pending_question
+        self.question = question if question and question.dialog == BOOKING_DIALOG else None
+        self.state = BookingState.model_validate(
+            tools.context.dialog_state.get(BOOKING_DIALOG, {}) if self.question else {}
+        )
+
+    @cached_property
+    def appointments(self) -> list[AppointmentInfo]:
+        return load_appointments(self.tools)
+
+    def is_pending(self, *names: BookingQuestion) -> bool:
+        return self.question is not None and self.question.name in names
+
+    def was_asked_last(self, text: str) -> bool:
+        """Equal texts mean that the customer has read this service, price, date and time."""
+        question = self.question
+        return bool(question and question.text == text and question.is_latest_message(self.context))
+
+    def get_local_start(self, appointment: AppointmentInfo) -> datetime:
+        return convert_to_local(appointment.start, self.time_zone)
+
+    def render_appointment(self, key: str, appointment: AppointmentInfo, **values: str) -> str:
+        time = format_local_starts(self.localizer, [self.get_local_start(appointment)])
+        return self.localizer.render_text(
+            key, service=appointment.service_name, time=time, **values
+        )
+
+    def ask_question(self, name: BookingQuestion, text: str) -> str:
+        self.tools.has_progress |= self.question is None or self.question.text != text
+        self.tools.dialog_state |= self.state.build_entries(name, text)
+        return text
+
+    def end_dialog(self) -> None:
+        self.tools.dialog_state.pop(BOOKING_DIALOG, None)
+        if self.tools.dialog_state.get(QUESTION_KEY, {}).get("dialog") == BOOKING_DIALOG:
+            self.tools.clear_question()
+
+    def stage_command(self, command: AppointmentCommand) -> str:
+        """Return no text: the commit step renders the command's outcome."""
+        self.end_dialog()
+        self.tools.has_progress = True
+        # One agreement covers one change, however often a model repeats its call.
+        if not any(isinstance(action, AppointmentCommand) for action in self.tools.actions):
+            self.tools.stage_action(command)
+        return ""
+
+    def refuse_request(self, error: BookingRefusedError) -> str:
+        result = build_refusal_result(self.localizer, error, self.state)
+        self.end_dialog()
+        self.tools.dialog_state |= result.dialog_state
+        if result.needs_attention:
+            self.tools.request_handoff(AttentionReason.UNSURE)
+        return result.text

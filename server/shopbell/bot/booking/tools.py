@@ -1,0 +1,154 @@
+"""The booking tools of both engines. Each returns the text for the customer.
+
+A change takes two calls: the first reads it back, and the same call in the next turn stages it if
+`is_agreed`. Every `start` is naive, in the business's time zone.
+"""
+
+from collections.abc import Sequence
+from datetime import date, datetime, time
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from shopbell.bot.booking.appointments import (
+    AppointmentInfo,
+    describe_unsaved_appointment,
+    store_preview_appointments,
+)
+from shopbell.bot.booking.commands import (
+    BookAppointment,
+    CancelAppointment,
+    RescheduleAppointment,
+    build_booking_result,
+)
+from shopbell.bot.booking.dialog import BookingDialog
+from shopbell.bot.booking.offers import SlotFinder
+from shopbell.bot.booking.state import BookingQuestion
+from shopbell.bot.booking.texts import format_local_starts, render_offer, render_read_back
+from shopbell.bot.commands import CommandResult
+from shopbell.bot.dates.clock_times import TimeWindow
+from shopbell.bot.retrieval.services import ServiceInfo
+from shopbell.core.database import db
+from shopbell.models.appointment import AppointmentStatus
+from shopbell.services.appointments.creation import build_appointment
+from shopbell.services.appointments.customer_actions import MAX_OPEN_APPOINTMENTS
+from shopbell.services.appointments.errors import BookingRefusal, BookingRefusedError
+from shopbell.services.appointments.slots import SlotSearch, resolve_slot
+
+# What a slot is for: a new appointment of a service, or an appointment that moves.
+BookingTarget = ServiceInfo | AppointmentInfo
+
+
+class BookingTools(BookingDialog):
+    def list_available_slots(
+        self,
+        target: BookingTarget,
+        days: Sequence[date] = (),
+        times: Sequence[time] = (),
+        window: TimeWindow | None = None,
+    ) -> str:
+        """Offer free slots. Without `days`, they are on the first day that has any."""
+        self.record_call("list_available_slots", target, days=list(map(str, days)))
+        try:
+            with Session(db.engine) as session:
+                finder = SlotFinder(session, self.select_target(target), self.time_zone)
+                starts = finder.find_offer(days, times, window or TimeWindow())
+        except BookingRefusedError as error:
+            return self.refuse_request(error)
+        self.state.offered_starts = starts
+        key = "booking.offer" if days or times else "booking.earliest_offer"
+        return self.ask_question(BookingQuestion.SLOT, render_offer(self.localizer, key, starts))
+
+    def book_appointment(self, service: ServiceInfo, start: datetime, is_agreed: bool) -> str:
+        self.record_call("book_appointment", service, start=start.isoformat(timespec="minutes"))
+        business_id, service_id = self.context.business.id, UUID(service.id)
+        try:
+            self.select_target(service)
+            with Session(db.engine) as session:
+                appointment = build_appointment(session, business_id, service_id, start)
+        except BookingRefusedError as error:
+            return self.refuse_request(error)
+        text = render_read_back(self.localizer, service, start)
+        if not (is_agreed and self.was_asked_last(text)):
+            return self.ask_to_confirm(start, text)
+
+        booked_appointment = describe_unsaved_appointment(appointment)
+        store_preview_appointments(self.tools, [*self.appointments, booked_appointment])
+        result = build_booking_result(self.localizer, appointment)
+        return self.stage_command(
+            BookAppointment(
+                service_id=service_id, start=start, state=self.state, expected_result=result
+            )
+        )
+
+    def reschedule_appointment(
+        self, appointment: AppointmentInfo, start: datetime, is_agreed: bool
+    ) -> str:
+        self.record_call(
+            "reschedule_appointment", appointment, start=start.isoformat(timespec="minutes")
+        )
+        if start == self.get_local_start(appointment):
+            self.end_dialog()
+            return self.render_appointment("booking.unchanged", appointment)
+        try:
+            with Session(db.engine) as session:
+                slot = resolve_slot(session, self.select_target(appointment), start)
+        except BookingRefusedError as error:
+            return self.refuse_request(error)
+        new_time = format_local_starts(self.localizer, [start])
+        text = self.render_appointment("booking.ask_move", appointment, new_time=new_time)
+        if not (is_agreed and self.was_asked_last(text)):
+            return self.ask_to_confirm(start, text)
+
+        moved_appointment = appointment.model_copy(update={"start": slot.start})
+        store_preview_appointments(self.tools, [*self.list_others(appointment), moved_appointment])
+        is_confirmed = appointment.status is AppointmentStatus.CONFIRMED
+        key = "appointments.rescheduled" if is_confirmed else "appointments.reserved"
+        result = CommandResult(self.render_appointment(key, moved_appointment))
+        return self.stage_command(
+            RescheduleAppointment(
+                appointment_id=appointment.id, start=start, state=self.state, expected_result=result
+            )
+        )
+
+    def cancel_appointment(self, appointment: AppointmentInfo, is_agreed: bool) -> str:
+        self.record_call("cancel_appointment", appointment)
+        self.select_target(appointment)
+        self.state.offered_starts = []
+        text = self.render_appointment("booking.ask_cancel", appointment)
+        if not (is_agreed and self.was_asked_last(text)):
+            return self.ask_question(BookingQuestion.CONFIRM_CANCELLATION, text)
+
+        store_preview_appointments(self.tools, self.list_others(appointment))
+        result = CommandResult(self.render_appointment("appointments.cancelled", appointment))
+        return self.stage_command(
+            CancelAppointment(
+                appointment_id=appointment.id, state=self.state, expected_result=result
+            )
+        )
+
+    def select_target(self, target: BookingTarget) -> SlotSearch:
+        """Make `target` the dialog's subject. Raise BookingRefusedError at the contact's limit."""
+        if isinstance(target, AppointmentInfo):
+            self.state.service_id, self.state.appointment_id = None, target.id
+        elif len(self.appointments) >= MAX_OPEN_APPOINTMENTS:
+            raise BookingRefusedError(BookingRefusal.TOO_MANY_BOOKINGS)
+        else:
+            self.state.service_id, self.state.appointment_id = target.id, None
+            self.tools.add_source(target.source)
+        return SlotSearch(
+            business_id=self.context.business.id,
+            duration_min=target.duration_min,
+            excluded_appointment_id=self.state.appointment_id,
+        )
+
+    def ask_to_confirm(self, start: datetime, text: str) -> str:
+        self.state.offered_starts = [start]
+        return self.ask_question(BookingQuestion.CONFIRM_START, text)
+
+    def list_others(self, appointment: AppointmentInfo) -> list[AppointmentInfo]:
+        return [item for item in self.appointments if item.id != appointment.id]
+
+    def record_call(self, name: str, target: BookingTarget, **arguments: object) -> None:
+        id_name = "serviceId" if isinstance(target, ServiceInfo) else "appointmentId"
+        self.tools.record_call(name, **{id_name: str(target.id)}, **arguments)

@@ -1,0 +1,149 @@
+"""What the customer wants done, and whether they agree to what the bot read back."""
+
+from enum import Enum, auto
+
+from shopbell.bot.booking.dialog import BookingDialog
+from shopbell.bot.booking.state import BookingQuestion
+from shopbell.bot.built_in.booking.message import BookingMessage, Cue
+from shopbell.bot.built_in.labels import Intent
+from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.language.answers import REFUSAL, label_answer, may_be_agreement, parse_yes_no
+from shopbell.core.sentences import has_question_mark, split_sentences
+
+CANCELLATION_QUESTIONS = (
+    BookingQuestion.APPOINTMENT_TO_CANCEL,
+    BookingQuestion.CONFIRM_CANCELLATION,
+)
+
+
+class Goal(Enum):
+    BOOK = auto()
+    RESCHEDULE = auto()
+    CANCEL = auto()
+    SHOW_STATUS = auto()
+    ABANDON = auto()
+
+
+def read_answer(message: BookingMessage, language: str) -> bool | None:
+    """Like parse_yes_no, but a yes may repeat the booking: "yes, Friday at 4 is fine"."""
+    if message.has_cue(Cue.REJECTION, Cue.ABSENCE):
+        return False
+    if (answer := parse_yes_no(message.text, language)) is not None:
+        return answer
+    is_agreement = may_be_agreement(message.text, language) and not is_qualified(message, language)
+    return True if is_agreement else None
+
+
+def is_qualified(message: BookingMessage, language: str) -> bool:
+    """True if `message` has anything that could take back an agreement in it."""
+    return bool(
+        message.unknown_words
+        or REFUSAL in label_answer(message.text, language)[0]
+        or message.has_cue(Cue.OBJECTION)
+        or (message.has_intent(Intent.GREETING) and not message.has_intent(Intent.AFFIRMATION))
+        or message.has_intent(Intent.QUESTION)
+        or message.time.rejected_days
+        or message.time.rejected_times
+        or any(map(has_question_mark, split_sentences(message.text)))
+    )
+
+
+def select_goal(message: BookingMessage, dialog: BookingDialog, turn: DialogTurn) -> Goal | None:
+    if dialog.question is None:
+        return select_first_goal(message, dialog, turn) if message.has_booking_content else None
+    answer = read_answer(message, turn.lexicon.language)
+    is_last_refusal = answer is False and not dialog.is_pending(
+        BookingQuestion.SLOT, BookingQuestion.CONFIRM_START
+    )
+    has_request = (
+        message.time.has_preference
+        or message.mentions.services
+        or message.has_cue(Cue.RESCHEDULE, Cue.OTHER_DAY, Cue.ABSENCE)
+    )
+    if (is_last_refusal or message.has_cue(Cue.ABANDON)) and not has_request:
+        return Goal.ABANDON
+    if answer is None and not message.has_booking_content:
+        return Goal.ABANDON if message.has_intent(Intent.GOODBYE) else None
+    return select_next_goal(message, dialog)
+
+
+def select_next_goal(message: BookingMessage, dialog: BookingDialog) -> Goal:
+    is_new_booking = dialog.state.service_id or dialog.is_pending(BookingQuestion.SERVICE)
+    names_appointment = message.has_cue(Cue.OWN_APPOINTMENT) and dialog.appointments
+    if is_new_booking and not names_appointment:
+        return Goal.ABANDON if message.has_cue(Cue.CANCEL) else Goal.BOOK
+    if message.has_cue(Cue.CANCEL):
+        return Goal.CANCEL
+    if message.has_cue(Cue.RESCHEDULE, Cue.OTHER_DAY):
+        return Goal.RESCHEDULE
+    if message.has_cue(Cue.BOOK) and message.mentions.services:
+        return Goal.BOOK
+    if dialog.is_pending(*CANCELLATION_QUESTIONS):
+        return Goal.CANCEL
+    return Goal.SHOW_STATUS if is_new_booking else Goal.RESCHEDULE
+
+
+def select_first_goal(
+    message: BookingMessage, dialog: BookingDialog, turn: DialogTurn
+) -> Goal | None:
+    names_booking = bool(message.mentions.services) or message.has_cue(
+        Cue.APPOINTMENT, Cue.OWN_APPOINTMENT
+    )
+    # Without such a name, "change" and "tomorrow" can be about anything, such as an order.
+    is_implied = not message.unknown_words and turn.tools.pending_question is None
+    if (names_booking or is_implied or message.has_cue(Cue.ABSENCE)) and (
+        goal := select_change_goal(message, dialog, names_booking)
+    ):
+        return goal
+    if is_booking_request(message, turn):
+        return Goal.BOOK
+    asks_for_time = message.has_cue(Cue.AVAILABILITY) or is_time_proposal(message, turn)
+    if not (is_implied and asks_for_time):
+        return None
+    return Goal.RESCHEDULE if dialog.appointments else Goal.BOOK
+
+
+def select_change_goal(
+    message: BookingMessage, dialog: BookingDialog, names_booking: bool
+) -> Goal | None:
+    if message.has_cue(Cue.CANCEL) and (names_booking or dialog.appointments):
+        is_rebooking = message.has_cue(Cue.BOOK, Cue.RESCHEDULE) and message.time.has_preference
+        return Goal.RESCHEDULE if is_rebooking else Goal.CANCEL
+    if not (dialog.appointments or message.has_cue(Cue.OWN_APPOINTMENT)):
+        return None
+    if message.has_cue(Cue.RESCHEDULE, Cue.ABSENCE):
+        return Goal.RESCHEDULE
+    if message.has_cue(Cue.BOOK):
+        return None
+    if message.has_cue(Cue.EARLIER, Cue.LATER, Cue.OTHER_DAY) and message.is_question:
+        return Goal.RESCHEDULE
+    return Goal.SHOW_STATUS if message.has_cue(Cue.STATUS, Cue.OWN_APPOINTMENT) else None
+
+
+def is_booking_request(message: BookingMessage, turn: DialogTurn) -> bool:
+    mentions = message.mentions
+    if message.has_cue(Cue.APPOINTMENT, Cue.OWN_APPOINTMENT):
+        return True
+    if message.has_cue(Cue.BOOK):
+        # "Reserve two cakes" is an order.
+        products = turn.tools.product_index.find_matches(message.unknown_words, frozenset())
+        return bool(mentions.services) or not products
+    if not mentions.services:
+        return False
+    is_wanted = message.time.has_preference or message.has_intent(Intent.BUY)
+    if mentions.is_exact:
+        return is_wanted or message.has_cue(Cue.AVAILABILITY) or not message.unknown_words
+    is_shop = turn.tools.product_index.size > turn.tools.service_index.size
+    return not message.unknown_words and not (
+        is_shop and message.has_intent(Intent.STOCK, Intent.BUY)
+    )
+
+
+def is_time_proposal(message: BookingMessage, turn: DialogTurn) -> bool:
+    """False for "and on Sunday?", which continues the previous question."""
+    referent = turn.state.referent
+    if turn.previous_products or (referent.source_id and not message.time.times):
+        return False
+    has_day_and_time = message.time.days and (message.time.times or message.time.window)
+    is_request = message.is_question or has_day_and_time or referent.product_ids
+    return message.time.has_preference and bool(is_request)

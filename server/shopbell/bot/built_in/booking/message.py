@@ -1,0 +1,139 @@
+"""What a customer's text says about a booking."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import StrEnum, auto
+
+from shopbell.bot.built_in.booking.service_names import ServiceMentions, find_service_mentions
+from shopbell.bot.built_in.labels import CURRENCY_TOPIC, PRICE_TOPIC, Intent
+from shopbell.bot.built_in.request import collect_labels, collect_phrase_indexes
+from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.dates.parsing import TimeRequest, parse_time_request
+from shopbell.bot.dates.terms import load_date_phrases, split_tokens
+from shopbell.bot.language.answers import find_position
+from shopbell.bot.language.dialog_phrases import load_dialog_phrases
+from shopbell.bot.language.numbers import find_ordinals
+from shopbell.core.sentences import has_question_mark
+
+DIALOG_TOPIC = "booking_dialog"
+# Replaces a token that has been read, so that no later step reads it again.
+MASKED_TOKEN = "*"  # noqa: S105
+
+
+class Cue(StrEnum):
+    """The labels of the phrases in booking_dialog.yaml."""
+
+    BOOK = auto()
+    APPOINTMENT = auto()
+    OWN_APPOINTMENT = auto()
+    AVAILABILITY = auto()
+    RESCHEDULE = auto()
+    CANCEL = auto()
+    ABSENCE = auto()
+    STATUS = auto()
+    ABANDON = auto()
+    EARLIER = auto()
+    LATER = auto()
+    EARLIEST = auto()
+    ANY_TIME = auto()
+    OTHER_DAY = auto()
+    DIRECTLY_AFTER = auto()
+    REJECTION = auto()
+    OBJECTION = auto()
+    GROUP = auto()
+    DURATION = auto()
+    SERVICE_LIST = auto()
+    POLICY = auto()
+    REMARK = auto()
+    FILLER = auto()
+
+
+@dataclass(frozen=True, kw_only=True)
+class BookingMessage:
+    text: str
+    cues: frozenset[str]
+    intents: frozenset[str]
+    topics: frozenset[str]
+    mentions: ServiceMentions
+    time: TimeRequest
+    # The position in "the second one". The last one is -1.
+    position: int | None
+    # Content words that nothing above accounts for.
+    unknown_words: list[str]
+
+    @property
+    def is_question(self) -> bool:
+        return has_question_mark(self.text) or Intent.QUESTION in self.intents
+
+    @property
+    def has_booking_content(self) -> bool:
+        has_cue = bool(self.cues - {Cue.FILLER, Cue.OBJECTION})
+        return has_cue or bool(self.mentions.services or self.time.token_indexes or self.position)
+
+    def has_cue(self, *cues: Cue) -> bool:
+        return not self.cues.isdisjoint(cues)
+
+    def has_intent(self, *intents: Intent) -> bool:
+        return not self.intents.isdisjoint(intents)
+
+
+def mask_tokens(tokens: Sequence[str], indexes: frozenset[int] | set[int]) -> list[str]:
+    return [MASKED_TOKEN if index in indexes else token for index, token in enumerate(tokens)]
+
+
+def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
+    lexicon, language = turn.lexicon, turn.lexicon.language
+    phrases = load_dialog_phrases(language, DIALOG_TOPIC)
+    tokens = [correct_token(token, turn) for token in split_tokens(text)]
+    # A full name is read first, because it can contain a time: "Evening make-up", "Massage 60".
+    full_names = find_service_mentions(tokens, turn)
+    name_indexes = full_names.token_indexes if full_names.is_exact else frozenset()
+    time = parse_time_request(mask_tokens(tokens, name_indexes), language, turn.context.local_time)
+    cue_matches = phrases.find_matches(mask_tokens(tokens, name_indexes))
+    intent_matches = lexicon.intents.find_matches(tokens)
+    read_indexes = collect_phrase_indexes(cue_matches) | time.token_indexes
+    mentions = (
+        full_names
+        if full_names.is_exact
+        else find_service_mentions(
+            mask_tokens(tokens, read_indexes | collect_phrase_indexes(intent_matches)), turn
+        )
+    )
+    read_indexes |= mentions.token_indexes
+    known_indexes = read_indexes | collect_phrase_indexes(
+        [
+            *intent_matches,
+            *load_date_phrases(language).find_matches(tokens),
+            *load_dialog_phrases(language, "answers").find_matches(tokens),
+        ]
+    )
+    known_indexes.update(*(ordinal.indexes for ordinal in find_ordinals(tokens, language)))
+    topics = collect_labels(lexicon.topics.find_matches(tokens), read_indexes)
+    return BookingMessage(
+        text=text,
+        cues=collect_labels(cue_matches, set(time.token_indexes)),
+        intents=collect_labels(intent_matches, set(mentions.token_indexes)),
+        topics=topics - {PRICE_TOPIC, CURRENCY_TOPIC},
+        mentions=mentions,
+        time=time,
+        position=find_position(mask_tokens(tokens, read_indexes), language),
+        unknown_words=[
+            token
+            for index, token in enumerate(tokens)
+            if index not in known_indexes
+            and len(token) > 2
+            and token.isalpha()
+            and token not in lexicon.stop_words
+        ],
+    )
+
+
+def correct_token(token: str, turn: DialogTurn) -> str:
+    language = turn.lexicon.language
+    is_known = (
+        not token.isalpha()
+        or token in turn.tools.service_index.postings
+        or load_date_phrases(language).find_patterns(token)
+        or load_dialog_phrases(language, DIALOG_TOPIC).find_patterns(token)
+    )
+    return token if is_known else turn.lexicon.correct_spelling(token)

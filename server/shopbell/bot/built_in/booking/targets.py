@@ -1,0 +1,92 @@
+"""Selection of the service to book, or of the appointment to change."""
+
+from collections.abc import Sequence
+from datetime import date, time
+from typing import TypeVar
+
+from shopbell.bot.booking.appointments import AppointmentInfo
+from shopbell.bot.booking.dialog import BookingDialog
+from shopbell.bot.booking.texts import format_local_starts
+from shopbell.bot.built_in.booking.message import BookingMessage
+from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.language.answers import filter_options
+from shopbell.bot.retrieval.services import ServiceInfo
+from shopbell.models.message import MessageAuthor
+
+OptionT = TypeVar("OptionT")
+
+
+def select_by_position(options: list[OptionT], position: int | None) -> list[OptionT]:
+    if position is None or not 0 < abs(position) <= len(options):
+        return []
+    return [options[position - 1 if position > 0 else position]]
+
+
+def list_services(service_ids: Sequence[str | None], turn: DialogTurn) -> list[ServiceInfo]:
+    services_by_id = turn.tools.service_index.services_by_id
+    return [services_by_id[key] for key in service_ids if key in services_by_id]
+
+
+def find_service_candidates(
+    message: BookingMessage, dialog: BookingDialog, turn: DialogTurn
+) -> list[ServiceInfo]:
+    options = list_services(dialog.state.option_ids, turn)
+    named_services = message.mentions.services
+    names = [service.name for service in options]
+    is_choice = not message.mentions.is_exact and not message.time.has_preference
+    indexes = filter_options(message.text, names, turn.lexicon.language) if is_choice else []
+    return (
+        [options[index] for index in indexes]
+        or [service for service in named_services if service in options]
+        or named_services
+        or list_services([dialog.state.service_id], turn)
+        or options
+        or ([] if message.unknown_words else list_services(turn.state.referent.product_ids, turn))
+        or turn.tools.service_index.services
+    )
+
+
+def find_appointment_candidates(
+    message: BookingMessage, dialog: BookingDialog, names_current_time: bool
+) -> list[AppointmentInfo]:
+    """`names_current_time` is false if the time in `message` can be a move's destination."""
+    request, state = message.time, dialog.state
+    service_names = {service.name for service in message.mentions.services}
+    candidates = dialog.appointments
+    filters = [
+        [item for item in candidates if item.service_name in service_names],
+        filter_by_start(dialog, request.rejected_days, request.rejected_times),
+        filter_by_start(dialog, request.days, request.times) if names_current_time else [],
+        select_by_position(candidates, message.position) if state.option_ids else [],
+        [item for item in candidates if item.id == state.appointment_id],
+        filter_by_last_message(dialog),
+    ]
+    for matches in filters:
+        candidates = [item for item in candidates if item in matches] or candidates
+    return candidates
+
+
+def filter_by_start(
+    dialog: BookingDialog, days: Sequence[date], times: Sequence[time]
+) -> list[AppointmentInfo]:
+    return [
+        appointment
+        for appointment in dialog.appointments
+        if (not days or dialog.get_local_start(appointment).date() in days)
+        and (not times or dialog.get_local_start(appointment).time() in times)
+    ]
+
+
+def filter_by_last_message(dialog: BookingDialog) -> list[AppointmentInfo]:
+    """After a reminder or a confirmation, "it" is the appointment whose time that message has."""
+    texts = [
+        message.text or ""
+        for message in dialog.context.history
+        if message.author is not MessageAuthor.CUSTOMER
+    ]
+    return [
+        appointment
+        for appointment in dialog.appointments
+        for text in texts[-1:]
+        if format_local_starts(dialog.localizer, [dialog.get_local_start(appointment)]) in text
+    ]

@@ -1,0 +1,26 @@
+"""Questions about opening hours, answered from the weekly hours and time off."""
+
+from shopbell.bot.built_in.booking.message import parse_message
+from shopbell.bot.built_in.dialogs.knowledge import answer_from_knowledge
+from shopbell.bot.built_in.request import CustomerRequest
+from shopbell.bot.built_in.service_text import HOURS_SOURCE, describe_hours
+from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent
+from shopbell.bot.validation.schedule_facts import HOURS_TOPIC
+
+
+def answer_hours_question(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
+    referent = turn.state.referent
+    is_follow_up = referent.source_id == HOURS_SOURCE.id and not request.topics
+    is_on_topic = request.topics - {"booking"} == {HOURS_TOPIC}
+    if not (turn.tools.service_index.weekly_hours and (is_on_topic or is_follow_up)):
+        return None
+    message = parse_message(request.text, turn)
+    # The weekly hours say nothing about "Christmas".
+    has_other_subject = not all(map(turn.lexicon.contains_word, message.unknown_words))
+    if has_other_subject or not (is_on_topic or message.time.days):
+        return None
+    asks_for_shop_hours = turn.tools.is_shop and request.topics == {HOURS_TOPIC}
+    if asks_for_shop_hours and (answer := answer_from_knowledge(request, turn)):
+        return answer
+    turn.state.referent = Referent(product_ids=referent.product_ids, source_id=HOURS_SOURCE.id)
+    return describe_hours(message.time.days, turn)

@@ -1,0 +1,87 @@
+"""Questions about the price, duration or description of services."""
+
+from shopbell.bot.booking.dialog import allows_bookings
+from shopbell.bot.built_in.booking.message import DIALOG_TOPIC, Cue, parse_message
+from shopbell.bot.built_in.booking.targets import list_services
+from shopbell.bot.built_in.coverage import TextCoverage
+from shopbell.bot.built_in.dialogs.products import quote_descriptions, select_description_excerpt
+from shopbell.bot.built_in.labels import Intent
+from shopbell.bot.built_in.request import CustomerRequest
+from shopbell.bot.built_in.service_text import describe_services
+from shopbell.bot.built_in.turn import Answer, DialogTurn, join_answers
+from shopbell.bot.retrieval.services import ServiceInfo
+from shopbell.services.localization import load_topic
+
+BOOKING_TOPICS = frozenset({"booking", "cancellation"})
+
+
+def answer_service_question(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
+    all_services = turn.tools.service_index.services
+    if not all_services:
+        return None
+    message = parse_message(request.text, turn)
+    named_services = message.mentions.services
+    if message.topics - BOOKING_TOPICS or message.has_cue(Cue.POLICY, Cue.REMARK, Cue.CANCEL):
+        return None
+    asks_for_fact = message.has_intent(Intent.PRICE, Intent.DETAILS) or message.has_cue(
+        Cue.DURATION
+    )
+    if not named_services:
+        if message.unknown_words or request.products:
+            return None
+        if message.has_cue(Cue.SERVICE_LIST):
+            return describe_services(all_services, turn)
+        services = list_services(turn.state.referent.product_ids, turn)
+        if not services and message.has_cue(Cue.DURATION, Cue.APPOINTMENT):
+            services = [] if turn.state.referent.source_id else all_services
+        return describe_in_detail(services, request, turn) if services and asks_for_fact else None
+    # Other words can name something else: "how much is a haircut with colour?".
+    if message.unknown_words or (request.topics & BOOKING_TOPICS and not asks_for_fact):
+        return None
+    is_service = message.mentions.is_exact or not turn.tools.is_shop
+    return describe_in_detail(named_services, request, turn) if is_service else None
+
+
+def describe_in_detail(
+    services: list[ServiceInfo], request: CustomerRequest, turn: DialogTurn
+) -> Answer:
+    answers = [describe_services(services, turn)]
+    if request.has_intent(Intent.DETAILS) and len(services) == 1:
+        answers.append(Answer(select_description_excerpt(services[0], request, turn)))
+    is_wanted = request.has_intent(Intent.BUY) and not request.has_intent(Intent.PRICE)
+    if is_wanted and (referral := refer_booking(turn)):
+        answers.append(referral)
+    return join_answers(answers)
+
+
+def answer_open_service_request(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
+    """Answer what neither the booking dialog nor the knowledge did."""
+    if not turn.tools.service_index.services:
+        return None
+    message = parse_message(request.text, turn)
+    services = message.mentions.services
+    is_booking = request.topics & BOOKING_TOPICS or (services and message.time.has_preference)
+    if is_booking and (referral := refer_booking(turn)):
+        return referral
+    if not message.mentions.is_exact:
+        return None
+    described_services = [
+        service
+        for service in services
+        if TextCoverage([service.name, service.description], request, turn.lexicon).has_all_subjects
+    ]
+    if description := quote_descriptions(list(described_services), request, turn):
+        return description
+    if message.topics or not (message.has_intent(Intent.PRICE) or message.has_cue(Cue.DURATION)):
+        return None
+    # The other words may change the price, which only the owner knows.
+    return join_answers([describe_services(services, turn), turn.forward_to_owner()])
+
+
+def refer_booking(turn: DialogTurn) -> Answer | None:
+    """Return None where the booking dialog is available."""
+    if turn.context.is_public:
+        return Answer(turn.render_text("booking.message_us"))
+    if not allows_bookings(turn.tools):
+        return Answer(turn.render_text("appointments.bookings_not_allowed"))
+    return None if load_topic(turn.context.language, DIALOG_TOPIC) else turn.forward_to_owner()

@@ -1,0 +1,132 @@
+"""The patterns of terms that name days. Each reader returns every day that its match can mean."""
+
+from collections.abc import Callable
+from datetime import date, datetime, time, timedelta
+from functools import lru_cache
+from threading import Lock
+from typing import Literal
+
+from dateparser.date import DateDataParser
+from regex import Match
+
+from shopbell.bot.dates.terms import MONTHS, WEEKDAYS
+from shopbell.services.appointments.local_times import ONE_DAY, list_days
+from shopbell.services.localization import load_topic
+
+DayReader = Callable[[Match[str], date, str], list[date]]
+DateOrder = Literal["DMY", "MDY", "YMD"]
+
+ONE_WEEK = timedelta(weeks=1)
+# A date without a year that passed this recently is a past date, not one of next year.
+RECENT_PAST = timedelta(days=30)
+NEAR_FUTURE = timedelta(days=92)
+WEEKDAY = f"(?P<weekday>{'|'.join(WEEKDAYS)})"
+MONTH = f"(?P<month>{'|'.join(MONTHS)})"
+DAY = r"(?P<day>\d{1,2})"
+DAY_PREFIX = f"(?:(?:this |next )?{WEEKDAY} (?:, )?)?(?:the )?(?:day )?"
+YEAR = r"(?: (?:, |of )?(?P<year>20\d\d))?"
+WEEK = "(?P<week>this|next) week"
+NOT_AN_HOUR = r"(?! (?:am|pm|oclock|hour|past|minus|dash|\d\d|and half)\b)"
+# dateparser keeps its settings in shared objects.
+parser_lock = Lock()
+
+
+@lru_cache(maxsize=1024)
+def parse_date_text(text: str, base_day: date, order: DateOrder = "DMY") -> datetime | None:
+    """Parse English `text`. A date without a year is the first one after `base_day`."""
+    with parser_lock:
+        parser = DateDataParser(
+            languages=["en"],
+            settings={
+                "RELATIVE_BASE": datetime.combine(base_day, time.min),
+                "PREFER_DATES_FROM": "future",
+                "DATE_ORDER": order,
+            },
+        )
+        return parser.get_date_data(text).date_obj
+
+
+def parse_days(text: str, base_day: date, order: DateOrder = "DMY") -> list[date]:
+    value = parse_date_text(text, base_day, order)
+    return [value.date()] if value else []
+
+
+def read_relative_day(match: Match[str], today: date, language: str) -> list[date]:
+    return parse_days(match[0], today)
+
+
+def read_numeric_date(match: Match[str], today: date, language: str) -> list[date]:
+    if match["year"]:
+        return parse_days(match["date"], today, "YMD")
+    first_number, second_number = int(match["first"]), int(match["second"])
+    days = {
+        day
+        for order in load_topic(language, "dates").get("date_orders", ["DMY"])
+        for day in parse_days(match["date"], today - RECENT_PAST, order)
+        # dateparser reads an impossible day as a year.
+        if {day.day, day.month} == {first_number, second_number}
+    }
+    matching_days = {day for day in days if WEEKDAYS[day.weekday()] == match["weekday"]}
+    near_days = {day for day in days if today <= day <= today + NEAR_FUTURE}
+    return add_conflicting_weekday(sorted(matching_days or near_days or days), match, today)
+
+
+def read_calendar_date(match: Match[str], today: date, language: str) -> list[date]:
+    text = f"{match['day']} {match['month']} {match['year'] or ''}"
+    days = [day for day in parse_days(text, today - RECENT_PAST) if day.day == int(match["day"])]
+    return add_conflicting_weekday(days, match, today)
+
+
+def read_day_of_month(match: Match[str], today: date, language: str) -> list[date]:
+    days = [
+        day
+        for day in list_days(today, today + NEAR_FUTURE)
+        if day.day == int(match["day"]) and not (match["next"] and day.month == today.month)
+    ]
+    return add_conflicting_weekday(days[:1], match, today)
+
+
+def add_conflicting_weekday(days: list[date], match: Match[str], today: date) -> list[date]:
+    """Return both readings of "Friday the 12th" if the 12th is no Friday."""
+    if len(days) != 1 or not match["weekday"]:
+        return days
+    nearest_days = parse_days(match["weekday"], max(days[0] - 4 * ONE_DAY, today - ONE_DAY))
+    return sorted({*days, *nearest_days})
+
+
+def list_week_days(today: date, week: str | None) -> list[date]:
+    monday = today - today.weekday() * ONE_DAY + (week == "next") * ONE_WEEK
+    return list_days(monday, monday + 6 * ONE_DAY)
+
+
+def read_weekday(match: Match[str], today: date, language: str) -> list[date]:
+    """Only "this Monday" can be today. "Next Monday" is in the next calendar week."""
+    if match["week"] == "next":
+        return [list_week_days(today, "next")[WEEKDAYS.index(match["weekday"])]]
+    return parse_days(match["weekday"], today - ONE_DAY if match["week"] else today)
+
+
+def read_week(match: Match[str], today: date, language: str) -> list[date]:
+    days = list_week_days(today, match["week"])
+    return [day for day in (days[-2:] if match["weekend"] else days) if day >= today]
+
+
+# In order of precedence.
+DAY_PATTERNS: dict[str, DayReader] = {
+    rf"{DAY_PREFIX}(?P<date>(?P<year>\d{{4}})[-/]\d\d?[-/]\d\d?"
+    r"|(?P<first>\d\d?)(?:/(?P<second>\d\d?)|[-/.](?P<second>\d\d?)[-/.](?:20)?\d\d))": (
+        read_numeric_date
+    ),
+    rf"{DAY_PREFIX}(?<!at ){DAY}(?: n?th)?(?: of)? {MONTH}(?! \d\d? th){YEAR}": read_calendar_date,
+    rf"{DAY_PREFIX}{MONTH} (?:the )?{DAY}(?: n?th|(?! (?:am|pm|oclock))){YEAR}": read_calendar_date,
+    rf"{DAY_PREFIX}(?:{DAY} th(?! one| option)|(?<=(?:the|\bday) ){DAY}{NOT_AN_HOUR}(?! _| n?th)"
+    rf"|{DAY}(?: nth)?(?= of (?:the )?(?:this|next) month))"
+    r"(?: (?:of )?(?:the )?(?:this|(?P<next>next)) month)?"
+    rf"|{WEEKDAY} (?:{DAY}(?= (?:, )?at )|(?P<day>1[3-9]|[23]\d){NOT_AN_HOUR})": read_day_of_month,
+    rf"{WEEK} (?:[~,] |the )?{WEEKDAY}|(?:next |this )?{WEEKDAY} (?:[~,] |of |the ){{0,2}}{WEEK}"
+    rf"|(?:(?P<week>this|next|today) (?:, )?)?{WEEKDAY}": read_weekday,
+    r"day after tomorrow|tomorrow|today|yesterday|in (?:\d{1,3}|one|a) (?:day|week|month)": (
+        read_relative_day
+    ),
+    rf"{WEEK}|(?:(?P<week>this|next) )?(?P<weekend>weekend)": read_week,
+}

@@ -1,0 +1,114 @@
+"""When a customer asks to come, from the mentions in their message."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime, time
+
+import regex
+
+from shopbell.bot.dates.clock_times import NOON, TimeWindow, select_daytime
+from shopbell.bot.dates.mentions import Mention, MentionKind, MentionScanner
+
+CLAUSE = regex.compile("[^,]+")
+NEGATION = regex.compile(r"\bnot\b|\bno ?\Z")
+ALTERNATIVE_GAP = regex.compile(r" (?:, )?(?:or|and) (?:~ |the )*")
+RANGE_GAP = regex.compile(r" (?:(?:and|to|one|dash) )?")
+
+
+@dataclass(frozen=True, kw_only=True)
+class TimeRequest:
+    # Several values are alternatives, or the readings of an ambiguous expression.
+    days: list[date]
+    times: list[time]
+    window: TimeWindow | None
+    # "Tuesday" in "not Tuesday", and in "move Tuesday's to Friday".
+    rejected_days: list[date]
+    rejected_times: list[time]
+    # True for "30 February" or "25:00".
+    is_impossible: bool
+    token_indexes: frozenset[int]
+
+    @property
+    def has_preference(self) -> bool:
+        return bool(self.days or self.times or self.window)
+
+
+def parse_time_request(tokens: Sequence[str], language: str, now: datetime) -> TimeRequest:
+    """`tokens` come from split_tokens, and `now` is the business's naive local time."""
+    scanner = MentionScanner(tokens, language, now)
+    mentions = scanner.find_mentions()
+    days, times, periods = (
+        select_mentions([item for item in mentions if item.kind is kind], scanner.text)
+        for kind in MentionKind
+    )
+    rejected_mentions = [item for item in mentions if item not in (*days, *times)]
+    windows = [item.window for item in periods if item.window]
+    period = TimeWindow(min(windows).start, max(windows).end) if windows else None
+    readings = [filter_by_period(item.times, period) for item in times]
+    window = build_window(times, readings, scanner.text) if times and all(readings) else None
+    return TimeRequest(
+        days=sorted({day for item in days for day in item.days}),
+        times=[] if window else sorted({value for values in readings for value in values}),
+        window=window or (None if times else period),
+        rejected_days=[day for item in rejected_mentions for day in item.days],
+        rejected_times=[value for item in rejected_mentions for value in item.times],
+        is_impossible=not all(item.days or item.times for item in (*days, *times)),
+        token_indexes=scanner.list_token_indexes(),
+    )
+
+
+def select_mentions(mentions: list[Mention], text: str) -> list[Mention]:
+    """Return the last of `mentions` that is not negated, with those coordinated with it."""
+    negated_mentions = find_negated_mentions(mentions, text)
+    selection: list[Mention] = []
+    for mention in (item for item in mentions if item not in negated_mentions):
+        if not selection:
+            selection = [mention]
+            continue
+        previous = selection[-1]
+        gap = text[previous.end : mention.start]
+        if ALTERNATIVE_GAP.fullmatch(gap) or is_range(previous, mention, text):
+            selection.append(mention)
+        # In "4 pm for 2", the number is a count.
+        elif previous.is_bare_number or not mention.is_bare_number or gap.endswith((" to ", ", ")):
+            selection = [mention]
+    return selection
+
+
+def find_negated_mentions(mentions: list[Mention], text: str) -> list[Mention]:
+    """A negation applies to the next mention in its clause, or else to the earlier ones."""
+    negated_mentions = []
+    for clause in CLAUSE.finditer(text):
+        if negation := NEGATION.search(clause[0]):
+            offset = clause.start() + negation.start()
+            earlier_mentions = [item for item in mentions if clause.start() <= item.start < offset]
+            later_mentions = [item for item in mentions if offset < item.start < clause.end()]
+            has_object = regex.search(r"\d|day\b|tomorrow", text[offset : clause.end()])
+            negated_mentions += later_mentions[:1] or ([] if has_object else earlier_mentions)
+    return negated_mentions
+
+
+def is_range(first: Mention, second: Mention, text: str) -> bool:
+    gap = text[first.end : second.start]
+    has_opening = first.relation in ("between", "from") or second.relation == "before"
+    is_connected = gap == " dash " or (has_opening and RANGE_GAP.fullmatch(gap))
+    if not (is_connected and first.times and second.times):
+        return False
+    return select_daytime(first.times) < select_daytime(second.times)
+
+
+def filter_by_period(times: list[time], period: TimeWindow | None) -> list[time]:
+    if period is None:
+        return times
+    return [value for value in times if (value < NOON) == (period.start < NOON)] or times
+
+
+def build_window(
+    mentions: list[Mention], readings: list[list[time]], text: str
+) -> TimeWindow | None:
+    first_time, last_time = select_daytime(readings[0]), select_daytime(readings[-1])
+    if len(mentions) == 2 and is_range(mentions[0], mentions[1], text):
+        return TimeWindow(first_time, last_time)
+    if mentions[0].relation == "after":
+        return TimeWindow(start=first_time)
+    return TimeWindow(end=last_time) if mentions[0].relation == "before" else None

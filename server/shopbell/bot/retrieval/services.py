@@ -1,0 +1,74 @@
+"""A business's services and weekly hours. Service names are matched like product names."""
+
+from dataclasses import dataclass
+from datetime import date, time
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+
+from shopbell.bot.retrieval.index_cache import fetch_rows
+from shopbell.bot.retrieval.products import ProductIndex, ProductInfo
+from shopbell.models.availability import Availability
+from shopbell.models.message_details import SourceType
+from shopbell.models.service import Service
+
+
+@dataclass(frozen=True, slots=True, kw_only=True)
+class ServiceInfo(ProductInfo):
+    price: Decimal
+    currency: str
+    duration_min: int
+    is_prepaid: bool
+
+
+class HoursRange(NamedTuple):
+    weekday: int
+    start: time
+    # 00:00 is the end of the day.
+    end: time
+
+
+class ServiceIndex(ProductIndex):
+    def __init__(self, services: list[ServiceInfo], weekly_hours: list[HoursRange]) -> None:
+        super().__init__(services)
+        self.services = services
+        self.services_by_id = {service.id: service for service in services}
+        self.weekly_hours = weekly_hours
+
+    def list_hours(self, weekday: int) -> list[tuple[time, time]]:
+        return [(item.start, item.end) for item in self.weekly_hours if item.weekday == weekday]
+
+    def is_open(self, day: date, value: time) -> bool:
+        return any(
+            start <= value and (value < end or end == time.min)
+            for start, end in self.list_hours(day.weekday())
+        )
+
+
+def load_service_index(business_id: UUID) -> ServiceIndex:
+    """Not cached: a business has at most MAX_SERVICE_COUNT services."""
+    service_rows = fetch_rows(
+        select(Service).filter_by(business_id=business_id).order_by(Service.name)
+    )
+    hours_rows = fetch_rows(
+        select(Availability.weekday, Availability.start, Availability.end)
+        .filter_by(business_id=business_id)
+        .order_by(Availability.weekday, Availability.start)
+    )
+    services = [
+        ServiceInfo(
+            id=str(row.id),
+            name=row.name,
+            description=row.description,
+            price=row.price,
+            currency=row.currency,
+            available_quantity=None,
+            source_type=SourceType.SERVICE,
+            duration_min=row.duration_min,
+            is_prepaid=row.prepaid,
+        )
+        for row in service_rows
+    ]
+    return ServiceIndex(services, [HoursRange(*row) for row in hours_rows])

@@ -1,0 +1,82 @@
+# The built-in engine books only in a language that has this file and dates.yaml.
+ask_service:
+  friendly: 'What would you like to book?'
+  formal: 'Which service would you like to book?'
+  brief: 'Which service?'
+ask_first_service: "Let's book those one after the other. Which one first?"
+ask_other_time:
+  friendly: 'No problem. What day or time would suit you better?'
+  formal: 'Of course. Which day or time would you prefer?'
+  brief: 'Which day and time?'
+impossible_time: "I couldn't find that date or time on the calendar. Which day and time do you mean?"
+one_person: "Each appointment is for one person, so let's start with the first."
+ask_appointment_to_move: 'Which appointment would you like to move?'
+ask_appointment_to_cancel: 'Which appointment would you like to cancel?'
+appointment_option: '• {service}: {time}'
+move_introduction: "Let's find a new time for your {service}, currently on {time}."
+absence: 'No problem. I can cancel your {service} on {time}, or move it.'
+no_appointment: "I can't find an upcoming appointment for you in this chat."
+status_confirmed: 'Your {service} is confirmed for {time}.'
+status_unpaid: "We're holding {time} for your {service}, and will confirm it once we've checked your payment."
+not_booked: "No problem[, {name}], I haven't booked anything. Write whenever you'd like a time."
+not_changed: "No problem[, {name}], I haven't changed anything."
+
+# "Can't" is written "can t" here. A phrase inside a longer one is ignored.
+phrases:
+  book: book, reserve, schedule, sign me up, put me down, pencil me in, set up
+  appointment: appointment*, appt, apt, booking, reservation, session
+  own_appointment: >-
+    my appointment*, my appt, my booking*, my reservation, my slot, my session, my next appointment,
+    my other appointment, i have an appointment, i have a booking, i've got an appointment, i booked,
+    am i booked
+  availability: >-
+    slot, slots, spot, spots, an opening, any opening, openings, availability, anything available,
+    anything free, anything open, you free, you available, what times, which times, free times,
+    times available, available times, any space, have space, have room, have time, fit me in, squeeze
+    me in, get me in, can i come, could i come, like to come, want to come, what do you have, what have
+    you got, what's available, what's free, other times, another time, different time
+  reschedule: >-
+    reschedul*, rebook, move, moved, change, changed, switch, push, postpone, shift, swap, bring
+    forward, instead, make it, make that
+  cancel: cancel*, call off, call it off
+  absence: >-
+    can t make, can t make it, cant make, cant make it, cannot make, cannot make it, can t come, cant
+    come, cannot come, won t make it, wont make it, won t be able, wont be able, not going to make it,
+    unable to, something came up, not coming
+  status: >-
+    when is my, when's my, what time is my, what day is my, still on, is it confirmed, be there, confirm,
+    confirming, confirmed, remind me
+  abandon: >-
+    never mind, nevermind, nvm, forget it, forget about it, no thanks, no thank you, not now, maybe
+    later, think about it, get back to you, let you know, leave it, keep it, keep my, keep the, don t
+    cancel, dont cancel, do not cancel, don t book, dont book, do not book, changed my mind, not
+    interested, just asking, don t want, dont want, let me check
+  earlier: earlier, sooner, too late, before that
+  later: later, too early
+  earliest: >-
+    asap, as soon as, earliest, soonest, first available, next available, first free, next free, first
+    thing, right now, right away
+  any_time: any time, anytime, whenever, whichever, any of, either, don t mind, doesn t matter
+  other_day: another day, other day, other days, different day, another date, next day, day after that
+  directly_after: right after, straight after, just after, after that, after it, afterwards
+  rejection: >-
+    none, neither, doesn t work, doesnt work, don t work, dont work, won t work, can t do, cant do,
+    no good
+  objection: but, if, unless, maybe, only, although
+  group: people, of us, both of, me and my, and my friend
+  duration: how long, duration, how much time, how many minutes, how many hours
+  service_list: services, treatments, what do you do, what can i book
+  policy: >-
+    policy, policies, do i need, do i have to, need to book ahead, in advance, required, necessary,
+    without an appointment, appointment only, what if i, what happens if, notice, cancellation fee, if
+    i cancel, cancel later, change it later
+  remark: >-
+    see you, see ya, thanks for, thank you for, i had, i got my, last time, running late, be late, i'm
+    late, minutes late, min late, on my way, talk later
+  filler: >-
+    time, times, same, suit, prefer, rather, better, best, try, done, able, hoping, sometime, went, bit,
+    little, back, forward, anymore, definitely, takes, usually, roughly, first time, another, new,
+    original, quick, simple, regular, basic, guess, lets, sick, ill
+# In the owner's text, these verbs state how long a service takes.
+statements:
+  duration: takes, take, lasts, duration

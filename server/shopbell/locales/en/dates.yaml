@@ -1,0 +1,99 @@
+# The orders in which customers write a numeric date. With two valid readings, the bot asks.
+date_orders: [MDY, DMY]
+# Each key is a sequence of the terms that the patterns in bot/dates/ match. "~" is a word without
+# meaning of its own, "_" is any other word, and "," starts a clause. "Can't" is "can t" here.
+# The full names of weekdays and the names of months come from CLDR.
+terms:
+  today: today, todays, 2day
+  tomorrow: tomorrow, tomorrows, tomorow, tommorow, tommorrow, tomoro, tmrw, tmr, tmw, 2moro
+  day after tomorrow: day after tomorrow, after tomorrow
+  yesterday: yesterday
+  today morning: this morning
+  today afternoon: this afternoon
+  today evening: tonight, tonite, this evening
+  monday: mon, mondays
+  tuesday: tue, tues, tuesdays, teusday
+  wednesday: wed, weds, wednesdays, wensday, wendsday, wednsday
+  thursday: thu, thur, thurs, thursdays, thrusday
+  friday: fri, fridays, firday
+  saturday: sat, saturdays, saterday
+  sunday: sun, sundays
+  sep: sept
+  morning: morning, mornings, in the morning
+  lunchtime: lunchtime, lunch time, lunch break
+  afternoon: afternoon, afternoons, in the afternoon, after lunch, arvo
+  evening: evening, evenings, in the evening, at night, in the night, night, after work
+  12 pm: noon, midday, 12 noon
+  12 am: midnight
+  am: am, a m
+  pm: pm, p m
+  oclock: o clock, oclock, ish, sharp, h
+  at: at, around, round about, at about
+  half: half
+  quarter: quarter
+  past: past
+  quarter past: quarter after
+  to: to, till, til
+  after: after, later than, not before, no earlier than
+  before: before, by, until, earlier than, no later than
+  between: between
+  from: from, my
+  and: and
+  or: or
+  in: in
+  in 2 week: in a fortnight, in a couple of weeks
+  in 2 day: in a couple of days
+  in 2 hour: in a couple of hours
+  in 7 day: a week from today, a week from now, a week today
+  in 8 day: a week from tomorrow, a week tomorrow
+  a: a, an
+  minute: minute, minutes, min, mins
+  hour: hour, hours, hr, hrs
+  day: day, days
+  week: week, weeks
+  weekend: weekend, weekends
+  month: month, months
+  this: this, this coming, coming, current
+  next: next, following
+  the: the
+  of: of
+  th: st, nd, rd, th
+  option: option, number
+  1 nth: first
+  2 nth: second
+  3 nth: third
+  4 th: fourth
+  5 th: fifth
+  6 th: sixth
+  7 th: seventh
+  8 th: eighth
+  9 th: ninth
+  10 th: tenth
+  11 th: eleventh
+  12 th: twelfth
+  13 th: thirteenth
+  14 th: fourteenth
+  15 th: fifteenth
+  16 th: sixteenth
+  17 th: seventeenth
+  18 th: eighteenth
+  19 th: nineteenth
+  20 th: twentieth
+  21 th: twenty first
+  22 th: twenty second
+  23 th: twenty third
+  24 th: twenty fourth
+  25 th: twenty fifth
+  26 th: twenty sixth
+  27 th: twenty seventh
+  28 th: twenty eighth
+  29 th: twenty ninth
+  30 th: thirtieth
+  31 th: thirty first
+  not: >-
+    not, can t, cant, cannot, won t, wont, doesn t, doesnt, isn t, no good, instead of, rather than,
+    except, busy, unable
+  ',': but, so, how about, what about, can we, can i, can you, could we, could i, could you, make it, if not
+  '~': >-
+    i am, may i, may we, may be, good morning, good afternoon, good evening, good night, or not, why
+    not, not sure, works, work, suits, sounds, instead, ok, okay, fine, good, thanks, thank, available
