@@ -36,3 +36,20 @@ export const navigationTheme = {
     notification: colors.dangerFill,
   },
 };
+
+export const chartTheme = {
+  background: colors.transparent,
+  plotBackground: colors.card,
+  grid: colors.cardBorder,
+  axis: colors.cardBorder,
+  text: colors.textPrimary,
+  mutedText: colors.textSecondary,
+  series: [colors.accent],
+  typography: { axisLabelSize: 11 },
+  tooltip: {
+    background: colors.raised,
+    border: colors.cardBorder,
+    text: colors.textPrimary,
+    mutedText: colors.textBody,
+  },
+};

@@ -39,8 +39,5 @@ export function createHandlers() {
         ? createTokenResponse()
         : createFieldErrorResponse(422, 'validation_error', 'code', 'That code is wrong.');
     }),
-    http.get(buildApiUrl('/account'), () =>
-      HttpResponse.json({ id: 'user-1', email: OWNER.email, hasPassword: true }),
-    ),
   ];
 }

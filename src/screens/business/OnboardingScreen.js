@@ -8,13 +8,13 @@ import { useBusinessWithOptions } from './hooks/useBusinessWithOptions';
 
 /** Follows every sign-in. For a business that is already set up, it closes once that is loaded. */
 export function OnboardingScreen() {
-  const { t } = useTranslation('more');
+  const { t } = useTranslation('account');
   const { business, localeOptions, isLoaded, error, refetch } = useBusinessWithOptions();
   const { signOut, isSigningOut } = useSignOut();
 
   if (error) {
     const signOutAction = {
-      label: t('account.signOut'),
+      label: t('signOut.label'),
       isLoading: isSigningOut,
       onPress: signOut,
     };

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { version } from '../../package.json';
 import { loadSession } from '../../src/services/sessionStorage';
+import { account } from '../handlers/account';
 import { OWNER } from '../handlers/auth';
 import {
   failNextRequest,
@@ -27,6 +28,17 @@ test('the email, the version and the independence statement are shown', async ()
   expect(await screen.findByText(OWNER.email)).toBeOnTheScreen();
   expect(screen.getByText(version)).toBeOnTheScreen();
   expect(screen.getByText(/Shopbell is independent of the platforms/)).toBeOnTheScreen();
+});
+
+test('the plan is shown with its status, end and usage', async () => {
+  account.plan = { name: 'Growth', status: 'past_due', endsOn: '2027-02-01' };
+
+  await renderScreen('Account');
+
+  expect(await screen.findByText('Growth')).toBeOnTheScreen();
+  expect(screen.getByText('Payment overdue')).toBeOnTheScreen();
+  expect(screen.getByText('Until Feb 1, 2027')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Knowledge, 42 of 1,000')).toBeOnTheScreen();
 });
 
 test('signing out revokes the token on the server', async () => {

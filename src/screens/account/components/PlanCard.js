@@ -1,0 +1,110 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Pill, Skeleton, SkeletonGroup, Text } from '../../../components';
+import { colors, spacing } from '../../../theme';
+import { formatNumber } from '../../../utils/numbers';
+import { MeterRow } from '../../report/components/Meter';
+
+const TONES_BY_STATUS = {
+  trial: 'accent',
+  active: 'success',
+  past_due: 'warning',
+  cancelled: 'neutral',
+  expired: 'danger',
+};
+const COUNT_NAMES = ['chatCount', 'botReplyCount', 'contactCount'];
+const LIMIT_NAMES = ['channels', 'knowledgeItems', 'files'];
+const WARNING_SHARE = 0.9;
+
+function LimitRow({ name, count, limit }) {
+  const { t } = useTranslation('account');
+  const share = count / limit;
+
+  return (
+    <MeterRow
+      title={t(`usage.${name}`)}
+      value={t('usage.ofLimit', { used: count, limit })}
+      share={share}
+      color={share >= WARNING_SHARE ? 'warning' : 'accent'}
+    />
+  );
+}
+
+export function PlanCard({ plan, usage }) {
+  const { t } = useTranslation('account');
+  const month = format(parseISO(usage.periodStart), 'MMM');
+  const endKey = plan.status === 'expired' ? 'plan.endedOn' : 'plan.endsOn';
+
+  return (
+    <Card variant="accent" style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.name}>
+          <Text variant="secondary" color="textBody">
+            {t('plan.title')}
+          </Text>
+          <Text role="heading" variant="screenTitle">
+            {plan.name}
+          </Text>
+          {plan.endsOn && (
+            <Text variant="secondary" color="textBody">
+              {t(endKey, { date: format(parseISO(plan.endsOn), 'MMM d, yyyy') })}
+            </Text>
+          )}
+        </View>
+        <Pill label={t(`plan.statuses.${plan.status}`)} tone={TONES_BY_STATUS[plan.status]} />
+      </View>
+      <View style={styles.counts}>
+        {COUNT_NAMES.map((name) => (
+          <View key={name} accessible style={styles.count}>
+            <Text variant="screenTitle">{formatNumber(usage[name])}</Text>
+            <Text variant="caption" color="textBody">
+              {t(`usage.${name}`, { month })}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <View>
+        {LIMIT_NAMES.map((name) => (
+          <LimitRow key={name} name={name} {...usage[name]} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+export function PlanCardSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Card style={styles.skeleton}>
+        <Skeleton width="40%" height={40} />
+        <View style={styles.header}>
+          {COUNT_NAMES.map((name) => (
+            <Skeleton key={name} width="28%" height={44} />
+          ))}
+        </View>
+        {LIMIT_NAMES.map((name) => (
+          <Skeleton key={name} height={24} />
+        ))}
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  name: { flex: 1 },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingBottom: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.accentBorder,
+  },
+  count: { flexGrow: 1 },
+  skeleton: { gap: spacing.xxl },
+});

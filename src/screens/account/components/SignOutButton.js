@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, useConfirm } from '../../../components';
+import { LogOutIcon } from '../../../components/icons';
+import { useSignOut } from '../../../hooks';
+import { useServices } from '../../../services/ServicesContext';
+
+export function SignOutButton() {
+  const { t } = useTranslation('account');
+  const confirm = useConfirm();
+  const { fileSharing } = useServices();
+  const { signOut, isSigningOut } = useSignOut();
+
+  async function confirmSignOut() {
+    const isConfirmed = await confirm({
+      title: t('signOut.title'),
+      message: t('signOut.message'),
+      confirmLabel: t('signOut.label'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await signOut();
+      fileSharing.deleteDownloads();
+    }
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      icon={LogOutIcon}
+      label={t('signOut.label')}
+      isLoading={isSigningOut}
+      onPress={confirmSignOut}
+    />
+  );
+}

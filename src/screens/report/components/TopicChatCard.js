@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+import { Card, Row, Text } from '../../../components';
+import { ContactAvatar } from '../../inbox/components/ContactAvatar';
+import { getChannelName, getContactName } from '../../inbox/labels';
+
+export function TopicChatCard({ chat: { conversation, text }, timeLabel, onPress }) {
+  const name = getContactName(conversation);
+
+  return (
+    <Card
+      aria-label={[name, getChannelName(conversation.channel), text, timeLabel].join(', ')}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <Row
+        leading={<ContactAvatar conversation={conversation} size={44} />}
+        title={name}
+        subtitle={text}
+        trailing={
+          <Text variant="caption" color="textSecondary">
+            {timeLabel}
+          </Text>
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 2 },
+});
