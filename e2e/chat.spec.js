@@ -70,6 +70,9 @@ test.describe('a long chat', () => {
     }
     await openChat(page, CUSTOMER_NAME);
     await expect(locateText(page, `Note ${MESSAGE_COUNT}`)).toBeInViewport();
+    await expect
+      .poll(() => owner.api.get(`/conversations/${conversationId}`), { timeout: 40_000 })
+      .toMatchObject({ lastMessage: { status: 'sent' } });
     await expect(locateText(page, 'Sending')).toHaveCount(0);
   });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import axios from 'axios';
+import { create as createHttpClient } from 'axios';
 
 import { simulatorUrl } from './addresses';
 
@@ -8,7 +8,7 @@ const RETURN_URL = 'shopbell://connections';
 // The server replies at most 4 s after a customer's first unanswered message.
 const REPLY_DEADLINE_MS = 5000;
 
-const simulator = axios.create({ baseURL: `${simulatorUrl}/api` });
+const simulator = createHttpClient({ baseURL: `${simulatorUrl}/api` });
 simulator.interceptors.response.use((response) => response.data);
 
 /** Allows access on the provider's consent page, and returns the deep link's query parameters. */

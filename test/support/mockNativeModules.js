@@ -32,7 +32,11 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-audio', () => require('./fakes/audio'));
 jest.mock('expo-video', () => {
-  const player = { status: 'readyToPlay', addListener: () => ({ remove: () => {} }) };
+  const player = {
+    status: 'readyToPlay',
+    play: () => {},
+    addListener: () => ({ remove: () => {} }),
+  };
   return { useVideoPlayer: jest.fn(() => player), VideoView: require('react-native').View };
 });
 jest.mock('react-native-zoom-toolkit', () => ({

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { isDeepEqual } from '../../../utils/equality';
 import { MessageBubble } from './MessageBubble';
@@ -12,7 +11,6 @@ import { DeliveryFailureCaption, OutboxCaption } from './UnsentCaptions';
 /** Takes the fields of a MessageRow. */
 export const MessageItem = memo(function MessageItem({
   message,
-  startsDay,
   endsGroup,
   trace,
   channelName,
@@ -42,11 +40,6 @@ export const MessageItem = memo(function MessageItem({
 
   return (
     <View style={[styles.item, endsGroup && styles.groupEnd]}>
-      {startsDay && (
-        <Text role="heading" variant="pill" color="textSecondary" align="center" style={styles.day}>
-          {dateFormatter.formatDayLabel(message.sentAt)}
-        </Text>
-      )}
       <MessageBubble message={message} />
       {endsGroup && renderCaption()}
     </View>
@@ -56,5 +49,4 @@ export const MessageItem = memo(function MessageItem({
 const styles = StyleSheet.create({
   item: { paddingHorizontal: spacing.gutter, paddingBottom: 3 },
   groupEnd: { paddingBottom: 14 },
-  day: { paddingBottom: spacing.md },
 });

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { ListFooter, Skeleton, SkeletonGroup } from '../../../components';
+import { ListFooter, Skeleton, SkeletonGroup, Text } from '../../../components';
 import { useDateFormatter } from '../../../hooks';
 import { radii, spacing } from '../../../theme';
 import { AUTOSCROLL_THRESHOLD, useScrollToNewest } from '../hooks/useScrollToNewest';
@@ -24,6 +24,21 @@ const SKELETON_BUBBLES = [
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.message.type;
 
+function DayLabel({ row }) {
+  const { formatDayLabel } = useDateFormatter();
+
+  return (
+    <Text role="heading" variant="pill" color="textSecondary" align="center" style={styles.day}>
+      {formatDayLabel(row.message.sentAt)}
+    </Text>
+  );
+}
+
+/** Outside the rows, so that loading older messages changes the height of no visible row. */
+function DaySeparator({ trailingItem }) {
+  return trailingItem.startsDay && <DayLabel row={trailingItem} />;
+}
+
 /**
  * @param {object} props
  * @param {import('../messageRows').MessageRow[]} props.rows At least one, oldest first.
@@ -36,10 +51,9 @@ export function MessageList({ rows, history, channelName }) {
   const listRef = useRef(null);
   const scroll = useScrollToNewest(listRef, rows);
 
-  const renderItem = ({ item: { message, startsDay, endsGroup, trace } }) => (
+  const renderItem = ({ item: { message, endsGroup, trace } }) => (
     <MessageItem
       message={message}
-      startsDay={startsDay}
       endsGroup={endsGroup}
       trace={trace}
       channelName={channelName}
@@ -66,9 +80,10 @@ export function MessageList({ rows, history, channelName }) {
         onStartReached={history.loadNextPage}
         onStartReachedThreshold={0.5}
         onScroll={scroll.handleScroll}
+        ItemSeparatorComponent={DaySeparator}
         ListHeaderComponent={
-          <View style={history.pages?.[0].nextCursor ? styles.pagingHeader : styles.header}>
-            <ListFooter list={history} />
+          <View style={[styles.header, history.pages?.[0].nextCursor && styles.pagingHeader]}>
+            {history.hasNextPage ? <ListFooter list={history} /> : <DayLabel row={rows[0]} />}
           </View>
         }
       />
@@ -95,7 +110,8 @@ export function MessageListSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  header: { height: spacing.md },
+  day: { paddingBottom: spacing.md },
+  header: { justifyContent: 'flex-end', paddingTop: spacing.md },
   // Keeps its height after the last page has loaded, so that the messages do not move.
   pagingHeader: { minHeight: 60 },
   skeleton: { flex: 1, justifyContent: 'flex-end', gap: spacing.lg, padding: spacing.gutter },
