@@ -49,10 +49,10 @@ test('Authorization results', async ({ page }) => {
 test('Revoked channel', async ({ page }) => {
   const owner = await registerOwner();
   const account = await connectChannel(owner, 'instagram');
-  // The server detects the revocation when it sends the reply.
   await account.sendCustomerMessage('Maya', 'Hello');
   await account.revokeAccess();
   await signIn(page, owner, '/channels');
+  // The server detects the revocation when it sends the reply.
   await locateText(page, 'Access was removed').waitFor();
   await captureState(page, 'channels-revoked');
 

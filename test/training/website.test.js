@@ -49,6 +49,14 @@ test('Retry restarts a failed crawl', async () => {
   expect(await screen.findByText('Getting ready to read…')).toBeOnTheScreen();
 });
 
+test('an address that was not found can be edited', async () => {
+  const { user } = await renderWithWebsite({ status: 'failed', failureReason: 'not_found' });
+
+  await pressButton(user, 'Edit');
+
+  expect(await screen.findByLabelText('Website address')).toHaveDisplayValue(websiteCrawl.url);
+});
+
 test('a crawl that reached a limit says so', async () => {
   await renderWithWebsite({ limitReached: 'pages' });
 

@@ -27,6 +27,7 @@ import { formatAddress } from '../formatAddress';
 import { useWebsiteActions } from '../hooks/useWebsiteActions';
 
 const TONES_BY_STATUS = { ready: 'success', failed: 'danger' };
+const ADDRESS_FAILURE_REASONS = ['not_found', 'private_address'];
 
 function WebsiteCard({ crawl }) {
   const { t } = useTranslation('training');
@@ -36,6 +37,8 @@ function WebsiteCard({ crawl }) {
   const address = formatAddress(crawl.url);
   const isRunning = crawl.status === 'queued' || crawl.status === 'crawling';
   const hasFailed = crawl.status === 'failed';
+  const isAddressInvalid = ADDRESS_FAILURE_REASONS.includes(crawl.failureReason);
+  const openAddressForm = () => navigation.navigate('WebsiteAddress');
   const statusText = t(`website.${crawl.status}`, {
     count: crawl.readPageCount,
     time: crawl.crawledAt && formatRelativeTime(crawl.crawledAt),
@@ -50,7 +53,7 @@ function WebsiteCard({ crawl }) {
     {
       label: t('website.change'),
       icon: PencilIcon,
-      onPress: () => navigation.navigate('WebsiteAddress'),
+      onPress: openAddressForm,
     },
     { label: t('website.remove'), icon: TrashIcon, isDestructive: true, onPress: confirmRemoval },
   ].filter(Boolean);
@@ -81,9 +84,9 @@ function WebsiteCard({ crawl }) {
             <Banner
               tone="danger"
               message={t(`website.failures.${crawl.failureReason}`)}
-              actionLabel={t('common:actions.retry')}
+              actionLabel={t(isAddressInvalid ? 'common:actions.edit' : 'common:actions.retry')}
               isActionLoading={isRequestPending}
-              onAction={refreshWebsite}
+              onAction={isAddressInvalid ? openAddressForm : refreshWebsite}
               style={styles.statusDetail}
             />
           )}
