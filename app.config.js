@@ -1,6 +1,7 @@
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.shopbell';
+const ACCENT_COLOR = '#17CBE8';
 const PAGE_COLOR = '#020406';
 const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 
@@ -34,6 +35,7 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // AsyncStorage holds the bearer token, which must not reach a cloud backup.
     allowBackup: false,
     adaptiveIcon: {
@@ -45,9 +47,11 @@ module.exports = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     [
       'expo-splash-screen',
@@ -64,9 +68,18 @@ module.exports = {
     ],
     '@react-native-community/datetimepicker',
     'expo-asset',
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Shopbell sends your contacts’ phone numbers, never their names, to its server so that your bot can skip family and friends.',
+      },
+    ],
     'expo-image',
     // The interface is English, so it must not be mirrored on a right-to-left phone.
     ['expo-localization', { supportsRTL: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    'expo-sqlite',
     'expo-video',
     'expo-web-browser',
     ...listGoogleSignInPlugins(),

@@ -7,9 +7,15 @@ import { io } from 'socket.io-client';
 
 import { App } from '../src/App';
 import { DateTimePicker } from '../src/services/device/DateTimePicker';
+import { fileSharing } from '../src/services/device/fileSharing';
+import { createOfflineDatabase } from '../src/services/device/offlineDatabase';
+import { sampleAddressBook } from './services/addressBook';
+import { browserAttachmentStorage } from './services/attachmentStorage';
 import { BrowserDateTimePicker } from './services/BrowserDateTimePicker';
+import { browserFileSharing } from './services/fileSharing';
 import { createSimulatedGoogleSignIn } from './services/googleSignIn';
 import { documentMediaPicker } from './services/mediaPicker';
+import { simulatedNotifications } from './services/notifications';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -27,12 +33,14 @@ function createDeviceServices() {
     return {
       googleSignIn: createSimulatedGoogleSignIn(simulatorUrl),
       mediaPicker: documentMediaPicker,
+      notifications: simulatedNotifications,
     };
   }
   // Required lazily, because importing a native module that the runtime lacks throws.
   return {
     googleSignIn: require('../src/services/device/googleSignIn').googleSignIn,
     mediaPicker: require('../src/services/device/mediaPicker').mediaPicker,
+    notifications: require('../src/services/device/notifications').notifications,
   };
 }
 
@@ -40,6 +48,14 @@ const services = {
   apiUrl,
   createSocket: io,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
+  fileSharing: isBrowser ? browserFileSharing : fileSharing,
+  addressBook: isBrowser
+    ? sampleAddressBook
+    : require('../src/services/device/addressBook').addressBook,
+  attachmentStorage: isBrowser
+    ? browserAttachmentStorage
+    : require('../src/services/device/attachmentStorage').attachmentStorage,
+  offlineDatabase: createOfflineDatabase(),
   ...createDeviceServices(),
 };
 

@@ -1,4 +1,4 @@
-// Draws the app icon, the Android adaptive icon and the splash image into assets/.
+// Draws the app icon, Android's adaptive and notification icons and the splash image into assets/.
 // Usage: node scripts/generate-icons.mjs CHROMIUM_PATH
 import { chromium } from '@playwright/test';
 import path from 'node:path';
@@ -35,6 +35,8 @@ const IMAGES = {
   // Launchers mask everything outside the central 61%.
   'adaptive-icon.png': renderBell(0.44),
   'adaptive-icon-background.png': BACKGROUND,
+  // Android draws only its alpha channel.
+  'notification-icon.png': renderBell(0.96),
   'splash.png': renderBell(0.62),
 };
 

@@ -7,6 +7,7 @@ import { linking } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';
 import { restoreSession } from './redux/sessionEffects';
 import { createStore } from './redux/store';
+import { retryPendingSignOuts } from './services/offline/pendingSignOuts';
 
 // The splash screen stays until the stored session has decided which screen comes first.
 SplashScreen.preventAutoHideAsync();
@@ -17,6 +18,7 @@ export function App({ services }) {
 
   useEffect(() => {
     store.dispatch(restoreSession());
+    return retryPendingSignOuts(store.dispatch);
   }, [store]);
 
   return (

@@ -1,7 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-const pickedFilesByUri = new Map();
-
 async function pickDocument({ mimeTypes = ['*/*'] } = {}) {
   const result = await getDocumentAsync({ type: mimeTypes, base64: false });
   if (result.canceled) {
@@ -12,14 +10,12 @@ async function pickDocument({ mimeTypes = ['*/*'] } = {}) {
   const file = browserFile
     ? Object.assign(browserFile, { uri })
     : { uri, name, type: mimeType, size };
-  pickedFilesByUri.set(uri, file);
   return { status: 'picked', file };
 }
 
 /** Stands in for the photo library with the document picker, which Expo Go and browsers have. */
 export const documentMediaPicker = {
   pickDocument,
-  getFormDataPart: ({ uri }) => pickedFilesByUri.get(uri),
   pickFromLibrary: ({ allowsVideo = false } = {}) =>
     pickDocument({ mimeTypes: allowsVideo ? ['image/*', 'video/*'] : ['image/*'] }),
 };

@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import axios, { AxiosError, isAxiosError } from 'axios';
 
 import { i18n } from '../i18n';
@@ -11,30 +12,33 @@ const UPLOAD_TIMEOUT_MS = 240_000;
 /**
  * @typedef {object} ApiError
  * @property {number | null} status The HTTP status, or null if no response arrived.
- * @property {string} code The server's code, or `timeout`, `unreachable` or `unexpected`.
+ * @property {string} code The server's code, or `offline`, `timeout`, `unreachable` or `unexpected`.
  * @property {string} message Text to show to the owner.
  * @property {{ field: string, message: string }[]} details
  */
 
-function getFallbackCode(axiosError) {
+async function getFallbackCode(axiosError) {
   if (axiosError.response) {
     return 'unexpected';
+  }
+  if ((await NetInfo.fetch()).isConnected === false) {
+    return 'offline';
   }
   return axiosError.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable';
 }
 
-/** @returns {ApiError} */
-function convertError(axiosError) {
+/** @returns {Promise<ApiError>} */
+async function convertError(axiosError) {
   const status = axiosError.response?.status ?? null;
   const serverError = axiosError.response?.data?.error;
   if (serverError?.message) {
     return { ...serverError, status, details: serverError.details ?? [] };
   }
-  const code = getFallbackCode(axiosError);
+  const code = await getFallbackCode(axiosError);
   return { status, code, message: i18n.t(`errors.${code}`), details: [] };
 }
 
-function getBodyOptions(body) {
+function getBodyOptions(body, timeoutMs = REQUEST_TIMEOUT_MS) {
   if (body instanceof MultipartBody) {
     return {
       data: body.formData,
@@ -44,14 +48,17 @@ function getBodyOptions(body) {
       onUploadProgress: ({ progress = 0 }) => body.onProgress?.(Math.min(progress, 1)),
     };
   }
-  return { data: body, timeout: REQUEST_TIMEOUT_MS };
+  return { data: body, timeout: timeoutMs };
 }
 
-/** The RTK Query base query. */
-export async function sendRequest({ url, method, params, body }, queryApi) {
+/**
+ * The RTK Query base query. `request.token` replaces the current session's token, and a slow
+ * endpoint sets `extraOptions.timeoutMs`.
+ */
+export async function sendRequest(request, queryApi, extraOptions) {
   const { dispatch, extra: services, getState, signal } = queryApi;
-  const token = selectToken(getState());
-  const { headers, ...bodyOptions } = getBodyOptions(body);
+  const { url, method, params, body, token = selectToken(getState()) } = request;
+  const { headers, ...bodyOptions } = getBodyOptions(body, extraOptions?.timeoutMs);
 
   try {
     const response = await axios.request({
@@ -74,7 +81,7 @@ export async function sendRequest({ url, method, params, body }, queryApi) {
     if (!isAxiosError(cause)) {
       throw cause;
     }
-    const error = convertError(cause);
+    const error = await convertError(cause);
     const isTokenRejected = error.status === 401 && error.code !== 'invalid_credentials';
     // A late response to an earlier session's request must not end the current session.
     if (isTokenRejected && token && token === selectToken(getState())) {

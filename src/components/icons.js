@@ -7,6 +7,7 @@ export { default as AtSignIcon } from 'lucide-react-native/icons/at-sign';
 export { default as BanIcon } from 'lucide-react-native/icons/ban';
 export { default as BanknoteIcon } from 'lucide-react-native/icons/banknote';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
+export { default as BellOffIcon } from 'lucide-react-native/icons/bell-off';
 export { default as BookOpenIcon } from 'lucide-react-native/icons/book-open';
 export { default as BotIcon } from 'lucide-react-native/icons/bot';
 export { default as BotOffIcon } from 'lucide-react-native/icons/bot-off';
@@ -15,6 +16,7 @@ export { default as CalendarDaysIcon } from 'lucide-react-native/icons/calendar-
 export { default as CalendarOffIcon } from 'lucide-react-native/icons/calendar-off';
 export { default as CalendarSearchIcon } from 'lucide-react-native/icons/calendar-search';
 export { default as CameraIcon } from 'lucide-react-native/icons/camera';
+export { default as ChartColumnIcon } from 'lucide-react-native/icons/chart-column';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as CheckCheckIcon } from 'lucide-react-native/icons/check-check';
 export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-down';

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 
 import { selectSession } from '../redux/sessionSlice';
+import { PushNotifications } from '../screens/alerts/PushNotifications';
 import { authRoutes } from '../screens/auth/routes';
 import { onboardingRoute } from '../screens/business/routes';
 import { useRealtime } from '../services/realtime/useRealtime';
@@ -51,6 +52,7 @@ export function RootNavigator() {
           />
         ))}
       </Stack.Navigator>
+      {session.token && <PushNotifications />}
     </>
   );
 }

@@ -1,14 +1,20 @@
+import * as account from '../screens/account/routes';
 import * as agenda from '../screens/agenda/routes';
+import * as alerts from '../screens/alerts/routes';
+import * as blacklist from '../screens/blacklist/routes';
 import * as bot from '../screens/bot/routes';
 import * as business from '../screens/business/routes';
 import * as channels from '../screens/channels/routes';
 import * as chat from '../screens/chat/routes';
 import * as comments from '../screens/comments/routes';
+import * as contacts from '../screens/contacts/routes';
 import * as inbox from '../screens/inbox/routes';
 import * as more from '../screens/more/routes';
 import * as orders from '../screens/orders/routes';
 import * as payments from '../screens/payments/routes';
 import * as products from '../screens/products/routes';
+import * as report from '../screens/report/routes';
+import * as search from '../screens/search/routes';
 import * as training from '../screens/training/routes';
 
 /**
@@ -38,6 +44,10 @@ export const stackRoutes = [
   inbox,
   chat,
   comments,
+  search,
+  alerts,
+  contacts,
+  blacklist,
   orders,
   products,
   payments,
@@ -45,6 +55,8 @@ export const stackRoutes = [
   bot,
   training,
   channels,
+  report,
   business,
+  account,
   more,
 ].flatMap((area) => area.stackRoutes);

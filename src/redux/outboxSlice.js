@@ -1,5 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
+import { contactDeleted, unsentMessagesRestored } from './actions';
+
 /**
  * An owner's message that the server has not confirmed yet.
  *
@@ -8,7 +10,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
  * @property {string} conversationId
  * @property {string} createdAt
  * @property {string} [text]
- * @property {import('../services/device/mediaPicker').PickedFile} [file]
+ * @property {{ name: string, type: string, size: number }} [file] Kept in attachmentStorage.
  * @property {'queued' | 'sending' | 'interrupted' | 'refused'} status An interrupted entry failed
  *   temporarily and blocks the later entries of its conversation. A refused entry does not.
  * @property {string} [errorMessage]
@@ -25,7 +27,7 @@ function updateEntry(state, clientId, changes) {
 
 export const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: { entries: [], progressByClientId: {} },
+  initialState: { entries: [], progressByClientId: {}, isRestored: false },
   reducers: {
     entryAdded(state, { payload: entry }) {
       state.entries.push({ ...entry, status: 'queued' });
@@ -47,7 +49,23 @@ export const outboxSlice = createSlice({
       state.progressByClientId[clientId] = progress;
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(unsentMessagesRestored, (state, { payload: { outboxEntries } }) => {
+        // A request that was in flight ended with the process.
+        const restoredEntries = outboxEntries.map((entry) =>
+          entry.status === 'refused' ? entry : { ...entry, status: 'queued' },
+        );
+        state.entries = [...restoredEntries, ...state.entries];
+        state.isRestored = true;
+      })
+      .addCase(contactDeleted, (state, { payload: { conversationIds } }) => {
+        state.entries = state.entries.filter(
+          ({ conversationId }) => !conversationIds.includes(conversationId),
+        );
+      }),
   selectors: {
+    selectIsOutboxRestored: (state) => state.isRestored,
     selectOutboxEntries: (state) => state.entries,
     selectConversationOutbox: createSelector(
       [(state) => state.entries, (_state, conversationId) => conversationId],
@@ -66,5 +84,9 @@ export const {
   sendStarted,
   uploadProgressed,
 } = outboxSlice.actions;
-export const { selectConversationOutbox, selectOutboxEntries, selectUploadProgress } =
-  outboxSlice.selectors;
+export const {
+  selectConversationOutbox,
+  selectIsOutboxRestored,
+  selectOutboxEntries,
+  selectUploadProgress,
+} = outboxSlice.selectors;

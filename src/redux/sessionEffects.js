@@ -25,8 +25,8 @@ export function restoreSession() {
   };
 }
 
-/** Mirrors the session to storage, and cancels the account's requests when the session ends. */
-export function createSessionMiddleware() {
+/** Mirrors the session to storage. Its end cancels requests and removes delivered pushes. */
+export function createSessionMiddleware({ notifications }) {
   const listener = createListenerMiddleware();
   listener.startListening({
     matcher: isAnyOf(sessionStarted, onboardingCompleted),
@@ -48,6 +48,10 @@ export function createSessionMiddleware() {
       dispatch(api.util.resetApiState());
       return deleteSession();
     },
+  });
+  listener.startListening({
+    actionCreator: sessionEnded,
+    effect: () => notifications.dismissAll(),
   });
   return listener.middleware;
 }

@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { jwtDecode } from 'jwt-decode';
 
 const initialState = { isRestored: false, token: null, isOnboarded: false, hasExpired: false };
 
@@ -24,8 +25,11 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSession: (state) => state,
     selectToken: (state) => state.token,
+    selectAccountId: createSelector([(state) => state.token], (token) =>
+      token ? jwtDecode(token).uid : undefined,
+    ),
   },
 });
 
 export const { onboardingCompleted, sessionEnded, sessionStarted } = sessionSlice.actions;
-export const { selectSession, selectToken } = sessionSlice.selectors;
+export const { selectAccountId, selectSession, selectToken } = sessionSlice.selectors;

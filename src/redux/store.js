@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { baseApi } from '../api/baseApi';
+import { createOfflineMiddleware } from '../services/offline/middleware';
 import { chatSlice } from './chatSlice';
 import { outboxSlice } from './outboxSlice';
 import { createSessionMiddleware } from './sessionEffects';
@@ -24,7 +25,7 @@ export function createStore(services) {
         immutableCheck: { ignoredPaths: [baseApi.reducerPath] },
         serializableCheck: { ignoredPaths: [baseApi.reducerPath] },
       })
-        .prepend(createSessionMiddleware())
+        .prepend(createSessionMiddleware(services), createOfflineMiddleware(services))
         .concat(baseApi.middleware),
   });
 }

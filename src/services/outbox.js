@@ -18,7 +18,7 @@ import { storeNewMessage } from './cache/messages';
 const TOO_MANY_REQUESTS = 429;
 
 function postEntry({ clientId, conversationId, text, file }) {
-  return (dispatch, _getState, { mediaPicker }) => {
+  return async (dispatch, _getState, { attachmentStorage }) => {
     const sendBody = (endpoint, body) =>
       dispatch(endpoint.initiate({ body }, { track: false })).unwrap();
 
@@ -26,7 +26,7 @@ function postEntry({ clientId, conversationId, text, file }) {
       return sendBody(api.endpoints.sendMessage, { conversationId, clientId, text });
     }
     const body = new MultipartBody(
-      { conversationId, clientId, file: mediaPicker.getFormDataPart(file) },
+      { conversationId, clientId, file: await attachmentStorage.getFormDataPart(clientId, file) },
       (progress) => dispatch(uploadProgressed({ clientId, progress })),
     );
     return sendBody(api.endpoints.sendAttachment, body);
@@ -63,20 +63,25 @@ function sendEntries(conversationId) {
   };
 }
 
-function queueEntry(conversationId, content) {
+function queueEntry(entry) {
   return (dispatch) => {
-    const createdAt = new Date().toISOString();
-    dispatch(entryAdded({ clientId: randomUUID(), conversationId, createdAt, ...content }));
-    dispatch(sendEntries(conversationId));
+    dispatch(entryAdded({ ...entry, createdAt: new Date().toISOString() }));
+    dispatch(sendEntries(entry.conversationId));
   };
 }
 
 export function queueText(conversationId, text) {
-  return queueEntry(conversationId, { text });
+  return queueEntry({ clientId: randomUUID(), conversationId, text });
 }
 
-export function queueFile(conversationId, { uri, name, type, size }) {
-  return queueEntry(conversationId, { file: { uri, name, type, size } });
+/** Rejects if `pickedFile` cannot be copied to durable storage. */
+export function queueFile(conversationId, pickedFile) {
+  return async (dispatch, _getState, { attachmentStorage }) => {
+    const clientId = randomUUID();
+    const { name, type, size } = pickedFile;
+    await attachmentStorage.saveFile(clientId, pickedFile);
+    dispatch(queueEntry({ clientId, conversationId, file: { name, type, size } }));
+  };
 }
 
 export function retryEntry({ clientId, conversationId }) {

@@ -152,7 +152,6 @@ describe('attachments', () => {
   function renderChatWithPicker(pickResult) {
     const mediaPicker = {
       pickFromLibrary: async () => pickResult,
-      getFormDataPart: ({ uri }) => uri,
     };
     return renderChat({ services: { mediaPicker } });
   }

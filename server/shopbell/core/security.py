@@ -22,8 +22,8 @@ def load_signing_key() -> jwt.Key:
     return jwt.Key.load(derive_key("token"), SIGNING_ALGORITHM)
 
 
-def encode_token(audience: str, subject: str, expires_at: datetime) -> str:
-    claims = {"aud": audience, "sub": subject, "exp": expires_at}
+def encode_token(audience: str, subject: str, expires_at: datetime, **extra_claims: str) -> str:
+    claims = {"aud": audience, "sub": subject, "exp": expires_at, **extra_claims}
     return jwt.encode(claims, load_signing_key(), SIGNING_ALGORITHM)
 
 

@@ -19,7 +19,10 @@ def issue_owner_token(user: User) -> str:
     auth_session = AuthSession(user=user, expires_at=get_current_time() + SESSION_LIFETIME)
     db.session.add(auth_session)
     db.session.flush()
-    return encode_token(OWNER_AUDIENCE, str(auth_session.id), auth_session.expires_at)
+    # The app keys its offline data by `uid`, which outlives the session.
+    return encode_token(
+        OWNER_AUDIENCE, str(auth_session.id), auth_session.expires_at, uid=str(user.id)
+    )
 
 
 def authenticate_owner_token(token: str) -> AuthSession:

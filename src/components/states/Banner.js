@@ -1,9 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, tones } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { Text } from '../display/Text';
-import { CircleAlertIcon, CircleCheckIcon, InfoIcon, TriangleAlertIcon } from '../icons';
+import { CircleAlertIcon, CircleCheckIcon, InfoIcon, TriangleAlertIcon, XIcon } from '../icons';
 import { Spinner } from './Spinner';
 
 const ICONS_BY_TONE = {
@@ -21,10 +22,12 @@ export function Banner({
   icon: Icon = ICONS_BY_TONE[tone],
   actionLabel,
   onAction,
+  onDismiss,
   isActionLoading = false,
   isFullWidth = false,
   style,
 }) {
+  const { t } = useTranslation();
   const { foreground, background } = tones[tone];
 
   return (
@@ -61,6 +64,15 @@ export function Banner({
           )}
         </Touchable>
       )}
+      {onDismiss && (
+        <Touchable
+          aria-label={t('actions.dismiss')}
+          onPress={onDismiss}
+          style={[styles.action, styles.dismiss]}
+        >
+          <XIcon size={16} color={foreground} />
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -76,6 +88,7 @@ const styles = StyleSheet.create({
   rounded: { borderRadius: radii.field },
   message: { flex: 1, paddingVertical: spacing.md },
   stripMessage: { flexShrink: 1, paddingVertical: 7 },
+  dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

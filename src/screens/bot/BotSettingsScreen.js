@@ -21,18 +21,29 @@ import {
 } from '../../components';
 import { useSaveAndClose } from '../../hooks';
 import { ReminderRow } from '../agenda/components/ReminderRow';
+import { SavedContactsSettings } from '../contacts/components/SavedContactsSettings';
 import { CharacterPicker } from './components/CharacterPicker';
 import { DurationRow } from './components/DurationRow';
+import { FollowUpDelayRow, FollowUpMessageField } from './components/FollowUpSettings';
 
+const FIELD_NAMES = [
+  'characterId',
+  'instructions',
+  'followUpMinutes',
+  'followUpText',
+  'takeoverMinutes',
+  'reminderLeadMinutes',
+  'skipSavedContacts',
+  'discloseBot',
+];
 const TAKEOVER_PRESET_MINUTES = [15, 30, 60, 120, 240, 720, 1440, 10080];
 
 function BotSettingsForm({ header, business }) {
   const { t } = useTranslation('bot');
   const { data: status } = useGetBotStatusQuery();
   const [updateBusiness] = useUpdateBusinessMutation();
-  const { characterId, instructions, takeoverMinutes, reminderLeadMinutes, discloseBot } = business;
   const form = useForm({
-    values: { characterId, instructions, takeoverMinutes, reminderLeadMinutes, discloseBot },
+    values: Object.fromEntries(FIELD_NAMES.map((name) => [name, business[name]])),
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { isDirty } = form.formState;
@@ -56,6 +67,7 @@ function BotSettingsForm({ header, business }) {
       />
       <Section title={t('settings.timing')}>
         <RowGroup>
+          <FollowUpDelayRow control={form.control} />
           <DurationRow
             control={form.control}
             name="takeoverMinutes"
@@ -66,6 +78,8 @@ function BotSettingsForm({ header, business }) {
           <ReminderRow control={form.control} />
         </RowGroup>
       </Section>
+      <FollowUpMessageField control={form.control} />
+      <SavedContactsSettings control={form.control} />
       <RowGroup>
         <Controller
           control={form.control}

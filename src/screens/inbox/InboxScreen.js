@@ -6,8 +6,13 @@ import {
   useGetCommentSummaryQuery,
   useGetInboxSummaryQuery,
 } from '../../api/generated/endpoints';
-import { Screen, SegmentedControl, TabHeader } from '../../components';
+import { IconButton, Screen, SegmentedControl, TabHeader } from '../../components';
+import { SearchIcon } from '../../components/icons';
+import { usePagedList } from '../../hooks';
+import { conversationPages } from '../../services/cache/conversations';
 import { spacing } from '../../theme';
+import { AlertsButton } from '../alerts/components/AlertsButton';
+import { DismissiblePermissionBanner } from '../alerts/components/PermissionBanner';
 import { CommentsPane } from '../comments/CommentsPane';
 import { ChatsPane } from './ChatsPane';
 import { appendCount } from './labels';
@@ -17,6 +22,7 @@ export function InboxScreen({ navigation, route }) {
   const { data: business } = useGetBusinessQuery();
   const { data: inboxSummary } = useGetInboxSummaryQuery();
   const { data: commentSummary } = useGetCommentSummaryQuery();
+  const hasChats = usePagedList(conversationPages).items.length > 0;
   const segment = route.params?.segment === 'comments' ? 'comments' : 'chats';
   const replyCount = inboxSummary?.botReplyCountToday;
   const subtitle = replyCount ? t('subtitle', { count: replyCount }) : business?.name;
@@ -27,9 +33,22 @@ export function InboxScreen({ navigation, route }) {
       label: appendCount(t('segments.comments'), commentSummary?.needsAttentionCount),
     },
   ];
+  const actions = (
+    <>
+      {hasChats && (
+        <IconButton
+          icon={SearchIcon}
+          label={t('common:search.label')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      )}
+      <AlertsButton />
+    </>
+  );
 
   return (
-    <Screen header={<TabHeader title={t('title')} subtitle={subtitle} />}>
+    <Screen header={<TabHeader title={t('title')} subtitle={subtitle} actions={actions} />}>
+      {hasChats && <DismissiblePermissionBanner style={styles.banner} />}
       <SegmentedControl
         options={segments}
         value={segment}
@@ -42,5 +61,6 @@ export function InboxScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   segments: { marginHorizontal: spacing.gutter, marginBottom: 6 },
 });

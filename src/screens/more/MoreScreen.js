@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetAccountQuery } from '../../api/generated/endpoints';
 import { ErrorBanner, Row, RowGroup, ScrollScreen, Section, TabHeader } from '../../components';
-import { StoreIcon, UserIcon } from '../../components/icons';
+import { ChartColumnIcon, StoreIcon, UserIcon } from '../../components/icons';
 import { useBusinessWithOptions } from '../business/hooks/useBusinessWithOptions';
 import { BusinessCard, BusinessCardSkeleton } from './components/BusinessCard';
+import { CustomerRows } from './components/CustomerRows';
 
 export function MoreScreen({ navigation }) {
   const { t } = useTranslation('more');
@@ -33,6 +34,15 @@ export function MoreScreen({ navigation }) {
       )}
       {error && <ErrorBanner error={error} onRetry={refetchAll} />}
       {!isLoaded && !error && <BusinessCardSkeleton />}
+      <RowGroup>
+        <Row
+          icon={ChartColumnIcon}
+          title={t('report:title')}
+          subtitle={t('report:hint')}
+          onPress={() => navigation.navigate('Report')}
+        />
+      </RowGroup>
+      <CustomerRows />
       <Section title={t('settings')}>
         <RowGroup>
           <Row
@@ -43,8 +53,8 @@ export function MoreScreen({ navigation }) {
           />
           <Row
             icon={UserIcon}
-            title={t('account.title')}
-            subtitle={t('accountHint')}
+            title={t('account:title')}
+            subtitle={t('account:hint')}
             onPress={() => navigation.navigate('Account')}
           />
         </RowGroup>

@@ -42,9 +42,4 @@ async function pickDocument({ mimeTypes = ['*/*'] } = {}) {
   return { status: 'picked', file: { uri, name, type: mimeType ?? FALLBACK_MIME_TYPE, size } };
 }
 
-/** Converts a stored copy of a PickedFile to the value that FormData uploads. */
-function getFormDataPart({ uri, name, type }) {
-  return { uri, name, type };
-}
-
-export const mediaPicker = { pickFromLibrary, pickDocument, getFormDataPart };
+export const mediaPicker = { pickFromLibrary, pickDocument };

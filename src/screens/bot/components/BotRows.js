@@ -47,9 +47,14 @@ function summarizeChannels(t, channels) {
   return { subtitle: t(key, { count: connectedChannels.length, pausedCount }) };
 }
 
-function summarizeSettings(t, { characterId, takeoverMinutes }) {
+function summarizeSettings(t, { characterId, followUpMinutes, takeoverMinutes }) {
   const { key } = CHARACTERS.find(({ id }) => id === characterId);
-  const values = { character: t(`characters.${key}`), duration: formatMinutes(takeoverMinutes) };
+  const character = t(`characters.${key}`);
+  if (followUpMinutes !== null) {
+    const duration = formatMinutes(followUpMinutes);
+    return { subtitle: t('rows.settingsWithFollowUp', { character, duration }) };
+  }
+  const values = { character, duration: formatMinutes(takeoverMinutes) };
   return {
     subtitle: t(takeoverMinutes > 0 ? 'rows.settings' : 'rows.settingsWithoutTimeout', values),
   };

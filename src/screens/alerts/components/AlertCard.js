@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, IconTile, Text } from '../../../components';
+import { BellIcon } from '../../../components/icons';
+import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '../../../theme';
+import { CATEGORY_TILES } from '../categories';
+
+export function AlertCard({ alert: { category, title, body, seen }, timeLabel, onPress }) {
+  const { t } = useTranslation('alerts');
+  const label = [title, body, timeLabel, !seen && t('feed.new')].filter(Boolean).join(', ');
+
+  return (
+    <Card aria-label={label} onPress={onPress} style={styles.card}>
+      <IconTile icon={BellIcon} {...CATEGORY_TILES[category]} />
+      <View style={styles.texts}>
+        <Text
+          variant="row"
+          color={seen ? 'textBody' : 'textPrimary'}
+          align="left"
+          numberOfLines={3}
+        >
+          {title}
+        </Text>
+        {Boolean(body) && (
+          <Text variant="secondary" color="textSecondary" align="left" numberOfLines={3}>
+            {body}
+          </Text>
+        )}
+      </View>
+      <View style={styles.status}>
+        <Text
+          variant={seen ? 'caption' : 'pill'}
+          color={seen ? 'textSecondary' : 'accent'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {timeLabel}
+        </Text>
+        {!seen && <View style={styles.unseenDot} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  texts: { flex: 1, justifyContent: 'center', gap: 2 },
+  status: { alignItems: 'flex-end', gap: spacing.sm, paddingTop: 2 },
+  unseenDot: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.accent },
+});

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Pill, Text, Touchable } from '../../../components';
+import { BanIcon } from '../../../components/icons';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../../theme';
+import { ContactAvatar } from '../../inbox/components/ContactAvatar';
+import { ConversationRowsSkeleton } from '../../inbox/components/ConversationRow';
+import { getChannelName, getContactName } from '../../inbox/labels';
+
+/** `children` replace the second line, which by default has the channel and the phone or handle. */
+export function ContactRow({ contact, channel, timeLabel, onPress, children }) {
+  const { t } = useTranslation('contacts');
+  const name = getContactName({ contact, channel });
+  const address = contact.phone || (contact.handle && `@${contact.handle}`);
+  const details = [getChannelName(channel), address !== name && address];
+
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <ContactAvatar conversation={{ contact, channel }} size={48} />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="row" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          {contact.blocked && <Pill label={t('page.blocked')} icon={BanIcon} tone="danger" />}
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.time}
+          >
+            {timeLabel}
+          </Text>
+        </View>
+        {children ?? (
+          <Text variant="preview" color="textSecondary" numberOfLines={1}>
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export function ContactRowsSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <ConversationRowsSkeleton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  texts: { flex: 1, gap: 3 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  name: { flexShrink: 1 },
+  time: { flexShrink: 0, marginLeft: 'auto' },
+  // The list and the skeleton each add a gutter.
+  skeleton: { marginHorizontal: -spacing.gutter },
+});

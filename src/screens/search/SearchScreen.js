@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState, Screen, ScreenHeader, SearchField } from '../../components';
+import { SearchIcon } from '../../components/icons';
+import { useSearchText } from '../../hooks';
+import { spacing } from '../../theme';
+import { SearchResults } from './components/SearchResults';
+
+export function SearchScreen() {
+  const { t } = useTranslation('search');
+  const { search, fieldProps } = useSearchText();
+
+  return (
+    <Screen header={<ScreenHeader title={t('common:search.label')} />}>
+      <SearchField autoFocus label={t('label')} style={styles.field} {...fieldProps} />
+      {search ? (
+        <SearchResults key={search} search={search} />
+      ) : (
+        <EmptyState
+          icon={SearchIcon}
+          title={t('introTitle')}
+          message={t('introMessage')}
+          style={styles.intro}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: spacing.gutter, marginBottom: spacing.xs },
+  // Centred, it would be behind the keyboard.
+  intro: { flexGrow: 0 },
+});
