@@ -45,6 +45,8 @@ def save_preview_turn(preview: BotPreview, context: ReplyContext, draft: ReplyDr
     preview.channel_kind = context.channel_kind
     preview.language = draft.language
     preview.dialog_state = draft.dialog_state
+    for command in draft.commands:
+        preview.dialog_state = preview.dialog_state | command.expected_result.dialog_state
     preview.fallback_reason = draft.fallback_reason
     preview.updated_at = get_current_time()
     db.session.add(preview)

@@ -21,6 +21,9 @@ from shopbell.integrations.model_server import ModelError
 from shopbell.models.message_details import ContextKind
 from shopbell.services.translations import load_template_translations
 
+# A catalog cart is already structured, so there is nothing for a model to interpret.
+BUILT_IN_KINDS = (ContextKind.UNSUPPORTED, ContextKind.CART)
+
 logger = structlog.get_logger()
 
 
@@ -40,16 +43,14 @@ def draft_answer(context: ReplyContext) -> ReplyDraft:
     context = localize_context(context, detect_reply_language(context))
     # Unreadable media gets a fixed request for text, which a model could only guess around.
     uses_model = get_integrations().model_client.is_configured and any(
-        map(is_readable, context.unanswered)
+        map(needs_model, context.unanswered)
     )
     draft = draft_model_reply(context) if uses_model else draft_built_in_reply(context)
     return apply_content_rules(draft, context)
 
 
-def is_readable(message: HistoryMessage) -> bool:
-    has_context = (
-        message.context is not None and message.context.kind is not ContextKind.UNSUPPORTED
-    )
+def needs_model(message: HistoryMessage) -> bool:
+    has_context = message.context is not None and message.context.kind not in BUILT_IN_KINDS
     return bool(message.text or message.transcript or has_context)
 
 

@@ -1,6 +1,7 @@
 """Replies to what a message carries besides its text: media, a cart, a location or a quote."""
 
 from shopbell.bot.built_in.dialogs.small_talk import build_small_talk
+from shopbell.bot.built_in.ordering.attachments import is_order_attachment
 from shopbell.bot.built_in.product_text import describe_products
 from shopbell.bot.built_in.quoting import find_named_products
 from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent, join_answers
@@ -43,6 +44,8 @@ def answer_attachment(message: HistoryMessage, turn: DialogTurn) -> Answer | Non
 
 
 def answer_context(context: MessageContext, turn: DialogTurn) -> Answer | None:
+    if is_order_attachment(context, turn):
+        return None
     match context.kind:
         case ContextKind.CART:
             return answer_cart(context, turn)

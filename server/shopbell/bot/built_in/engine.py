@@ -37,7 +37,7 @@ class BuiltInReplyEngine:
             reply = join_answers([*opening, *answers, Answer(render_closing(answers, turn))])
         else:
             answers = select_answers([answer for answer in answers if not answer.is_small_talk])
-            reply = append_paragraph(join_answers([*opening, *answers]), dialog_reply.answer)
+            reply = join_answers([*opening, append_paragraph(answers, dialog_reply.answer)])
         tools.dialog_state[STATE_KEY] = turn.state.model_dump()
         # The tools record every relevant hit. The draft cites only those that it quotes.
         return replace(tools.build_draft(reply.text, EngineName.BUILT_IN), sources=reply.sources)
@@ -48,9 +48,9 @@ def is_greeting_due(turn: DialogTurn) -> bool:
     return turn.is_opening or any(match.label == Intent.GREETING for match in matches)
 
 
-def append_paragraph(answer: Answer, paragraph: Answer) -> Answer:
-    text = join_paragraphs(answer.text, paragraph.text)
-    return replace(join_answers([answer, paragraph]), text=text)
+def append_paragraph(answers: list[Answer], paragraph: Answer) -> Answer:
+    text = join_paragraphs(join_answers(answers).text if answers else "", paragraph.text)
+    return replace(join_answers([*answers, paragraph]), text=text)
 
 
 def answer_messages(turn: DialogTurn) -> tuple[list[Answer], DialogReply | None]:

@@ -11,4 +11,5 @@ phrases:
     not really, not yet, not now, not sure, not ok, not good, wait, hold on, hang on
   courtesy: >-
     please, pls, plz, thanks, thank you, thx, ty, cheers, so much, very much, a lot, that, thats, it,
-    its, is, all, everything, i, oh, ah, well, then, and, very, sorry, hi, hello, hmm, um, actually
+    its, is, all, everything, i, oh, ah, well, then, and, very, sorry, hi, hello, hmm, um, actually,
+    sir, madam, mate, dear, would be, will be

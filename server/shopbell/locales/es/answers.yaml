@@ -8,4 +8,4 @@ phrases:
     correcto, no sé, espera, espere, un momento
   courtesy: >-
     por favor, porfa, porfavor, gracias, muchas, mil, está, es, todo, así, eso, muy, pues, entonces, y,
-    ya, ah, lo, perdón, hola
+    ya, ah, lo, perdón, hola, señor, señora, señorita, amigo, amiga

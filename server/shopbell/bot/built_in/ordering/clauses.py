@@ -1,0 +1,102 @@
+"""Division of a sentence into clauses, and whether a clause orders something or asks."""
+
+from collections.abc import Sequence
+
+from shopbell.bot.built_in.labels import LIST_INTENTS, SENSITIVE_TOPICS, Intent
+from shopbell.bot.built_in.ordering.cues import EDIT_CUES, FULFILMENT_CUES, Cue
+from shopbell.bot.built_in.ordering.items import demote_modifiers, find_phrase_start
+from shopbell.bot.built_in.ordering.tokens import (
+    Token,
+    collect_topics,
+    has_cue,
+    has_detail,
+    has_intent,
+    has_name,
+)
+from shopbell.core.sentences import has_question_mark
+
+REQUEST_CUES = (Cue.WANT, *EDIT_CUES)
+CLAUSE_START_CUES = (Cue.WANT, Cue.ADD, Cue.REMOVE, Cue.NEGATION, Cue.ONLY, Cue.POLITE_QUESTION)
+INQUIRY_INTENTS = (
+    *LIST_INTENTS,
+    Intent.QUESTION,
+    Intent.PRICE,
+    Intent.STOCK,
+    Intent.QUANTITY,
+    Intent.DETAILS,
+    Intent.FILE,
+    Intent.CONDITION,
+    Intent.PRAISE,
+    Intent.IDENTITY,
+)
+UNRELATED_TOPICS = {"hours", "parking", "booking", "refund", "discount", "warranty", "payment"}
+# "With oat milk" is a preference. "Without milk" can be a matter of health.
+INGREDIENT_TOPICS = {"dairy", "egg", "nuts"}
+
+
+def split_clauses(tokens: Sequence[Token]) -> list[list[Token]]:
+    clauses: list[list[Token]] = [[]]
+    for index, token in enumerate(tokens):
+        clause = clauses[-1]
+        is_last = index == len(tokens) - 1
+        has_object = any(item.name or item.number is not None for item in clause)
+        is_new_request = has_object and token.has_cue(*CLAUSE_START_CUES)
+        is_boundary = token.follows_punctuation or (
+            (token.is_conjunction or is_new_request) and not is_last
+        )
+        if is_boundary and not all(item.is_conjunction for item in clause):
+            clauses.append([])
+        clauses[-1].append(token)
+    return [demote_modifiers(clause) for clause in clauses if clause]
+
+
+def select_head(clause: Sequence[Token]) -> Sequence[Token]:
+    """Return the words before the first product and its quantity."""
+    name_index = next((index for index, token in enumerate(clause) if token.name), None)
+    return clause if name_index is None else clause[: find_phrase_start(clause, name_index)]
+
+
+def has_dietary_need(tokens: Sequence[Token]) -> bool:
+    topics = collect_topics(tokens) & (SENSITIVE_TOPICS - UNRELATED_TOPICS)
+    is_restricted = has_cue(tokens, Cue.RESTRICTION, Cue.NEGATION)
+    return bool(topics if is_restricted else topics - INGREDIENT_TOPICS)
+
+
+def is_inquiry(clause: Sequence[Token]) -> bool:
+    head = select_head(clause)
+    is_health_question = has_question_mark(clause[0].sentence) and has_dietary_need(clause)
+    # As a note in the read-back, a request for a discount would seem granted.
+    if is_health_question or "discount" in collect_topics(clause):
+        return True
+    # What follows the product in a request is a wish: "I'll take two if you have them".
+    scope = head if has_cue(head, *REQUEST_CUES) else clause
+    note_index = next((i for i, token in enumerate(scope) if token.has_cue(Cue.NOTE)), len(scope))
+    scope = scope[:note_index]
+    if has_cue(scope, Cue.INQUIRY) or has_intent(scope, *INQUIRY_INTENTS):
+        return True
+    if collect_topics(token for token in scope if not token.cues) & UNRELATED_TOPICS:
+        return True
+    action_cues = (*REQUEST_CUES, *FULFILMENT_CUES, Cue.NOTE, Cue.CANCEL)
+    return has_cue(head, Cue.POLITE_QUESTION) and not has_cue(clause, *action_cues)
+
+
+def is_request(clause: Sequence[Token]) -> bool:
+    """True for "I'd like a tart", and false for "I'd like the recipe for the tart"."""
+    head = select_head(clause)
+    indexes = [index for index, token in enumerate(head) if token.has_cue(*REQUEST_CUES)]
+    return bool(indexes) and not any(token.is_unknown for token in head[indexes[-1] :])
+
+
+def is_item_list(clause: Sequence[Token], is_ordering: bool) -> bool:
+    """True for a request without a verb. A name alone is one only if `is_ordering`."""
+    if any(token.is_unknown for token in select_head(clause)):
+        return False
+    is_counted = any(token.is_quantity and not is_pronoun(token, clause) for token in clause)
+    return is_ordering or is_counted or has_cue(clause, Cue.PLEASE, *FULFILMENT_CUES)
+
+
+def is_pronoun(token: Token, clause: Sequence[Token]) -> bool:
+    """Distinguish "the large one" and "that one" from "one tart" and "make it one"."""
+    previous = clause[: clause.index(token)][-1:]
+    is_described = has_name(previous) or has_detail(previous) or has_cue(previous, Cue.PRONOUN)
+    return token.has_cue(Cue.PRONOUN) and is_described

@@ -1,0 +1,205 @@
+"""Application of a parsed message to a cart. What stays unclear becomes an open request."""
+
+from shopbell.bot.built_in.ordering.cues import Cue
+from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
+from shopbell.bot.built_in.ordering.parser import TIME_SUBJECT, OrderMessage
+from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.orders.cart import Cart, CartNote
+from shopbell.services.words import split_words
+
+
+def intersect_ids(product_ids: list[str], other_ids: list[str]) -> list[str]:
+    return [product_id for product_id in product_ids if product_id in other_ids]
+
+
+class CartEditor:
+    def __init__(self, cart: Cart, open_requests: list[ItemRequest], turn: DialogTurn) -> None:
+        self.cart = cart
+        self.products = turn.tools.product_index.products_by_id
+        self.stop_words = turn.lexicon.stop_words
+        self.open_requests = [
+            request for request in open_requests if self.products.keys() >= {*request.product_ids}
+        ]
+        self.referent_ids = [product.id for product in turn.previous_products]
+        # The quantities that this message has stated, by product id.
+        self.stated_quantities: dict[str, list[int]] = {}
+        self.removed_quantity: int | None = None
+
+    def apply_message(self, message: OrderMessage) -> None:
+        previous_ids = self.cart.product_ids
+        suggestions = [request for request in self.open_requests if request.is_suggestion]
+        if message.position is not None:
+            self.select_position(message.position)
+        # Removals come first, so that "mochas instead of the lattes" keeps the quantity.
+        for request in sorted(message.items, key=lambda item: not self.removes_line(item)):
+            self.apply_request(request.model_copy())
+        if message.items:
+            self.open_requests = [item for item in self.open_requests if item not in suggestions]
+        keeps_only = any(
+            item.operation is Operation.KEEP_ONLY and item.qty is None for item in message.items
+        )
+        if keeps_only and self.stated_quantities:
+            for product_id in set(previous_ids) - self.stated_quantities.keys():
+                self.cart.set_quantity(product_id, 0)
+        self.apply_details(message)
+
+    def apply_details(self, message: OrderMessage) -> None:
+        self.cart.fulfilment = message.fulfilment or self.cart.fulfilment
+        self.cart.address = message.address or self.cart.address
+        if Cue.CLEAR_NOTE in message.cues:
+            self.cart.notes = []
+        if message.is_correction and any(note.subject == TIME_SUBJECT for note in message.notes):
+            self.cart.remove_notes(TIME_SUBJECT)
+        self.cart.notes += [note for note in message.notes if note not in self.cart.notes]
+
+    def removes_line(self, request: ItemRequest) -> bool:
+        is_in_cart = bool(intersect_ids(request.product_ids, self.cart.product_ids))
+        return request.operation is Operation.REMOVE and is_in_cart
+
+    def select_position(self, position: int) -> None:
+        options = self.open_requests[0].product_ids if self.open_requests else self.referent_ids
+        if 0 < abs(position) <= len(options):
+            product_id = options[position - 1 if position > 0 else position]
+            self.apply_request(ItemRequest(product_ids=[product_id]))
+
+    def apply_request(self, request: ItemRequest) -> None:
+        if not self.merge_open_request(request):
+            request.product_ids = self.select_candidates(request)
+        if request.applies_to_each:
+            for product_id in request.product_ids:
+                self.edit_line(product_id, request)
+        elif self.is_unclear(request):
+            self.open_requests.append(request)
+        elif request.product_ids:
+            self.edit_line(request.product_ids[0], request)
+
+    def merge_open_request(self, request: ItemRequest) -> bool:
+        """Complete `request` with the open request that it answers, if there is one."""
+        for open_request in self.open_requests:
+            candidates = open_request.product_ids
+            if shared_ids := intersect_ids(candidates, request.product_ids or candidates):
+                self.open_requests.remove(open_request)
+                request.product_ids = shared_ids
+                request.qty = open_request.qty if request.qty is None else request.qty
+                request.note = request.note or open_request.note
+                request.is_plural = open_request.is_plural
+                request.is_suggestion = request.is_partial_name = False
+                if request.operation is not Operation.REMOVE:
+                    request.operation = open_request.operation
+                return True
+        return False
+
+    def select_candidates(self, request: ItemRequest) -> list[str]:
+        cart_ids = self.cart.product_ids
+        if not request.product_ids:
+            return self.select_referents(request)
+        if request.operation is Operation.REMOVE:
+            return intersect_ids(request.product_ids, cart_ids)
+        if request.is_partial_name and not (request.is_suggestion or request.applies_to_each):
+            is_new_item = request.qty == 1 and request.operation is Operation.SET
+            context_ids = self.referent_ids if is_new_item else cart_ids + self.referent_ids
+            variant_ids = [
+                key for key in request.product_ids if self.find_variants(key, context_ids)
+            ]
+            for product_ids in (intersect_ids(request.product_ids, context_ids), variant_ids):
+                if len(product_ids) == 1:
+                    return product_ids
+        available_ids = [key for key in request.product_ids if self.products[key].is_available]
+        return available_ids or request.product_ids[:1]
+
+    def select_referents(self, request: ItemRequest) -> list[str]:
+        """Return what "it" or a bare quantity refers to."""
+        product_ids = list(self.stated_quantities) or self.referent_ids or self.cart.product_ids
+        if request.operation is Operation.REMOVE:
+            product_ids = intersect_ids(product_ids, self.cart.product_ids)
+        if request.operation in (Operation.REPLACE, Operation.KEEP_ONLY):
+            request.operation = Operation.SET
+            product_ids = intersect_ids(product_ids, self.cart.product_ids) or (
+                self.cart.product_ids or product_ids
+            )
+        # After "two tarts and a coffee", a new number corrects the only number.
+        counted_ids = [key for key in product_ids if self.cart.get_quantity(key) > 1]
+        return counted_ids if len(counted_ids) == 1 and not request.applies_to_each else product_ids
+
+    def find_variants(self, product_id: str, other_ids: list[str]) -> list[str]:
+        """Return those of `other_ids` whose names differ from the product's in one word."""
+        words = self.get_name_words(product_id)
+        return [
+            other_id
+            for other_id in other_ids
+            if len(words) > 1 and len(words - self.get_name_words(other_id)) == 1
+        ]
+
+    def get_name_words(self, product_id: str) -> set[str]:
+        product = self.products.get(product_id)
+        return set(split_words(product.name)) - self.stop_words if product else set()
+
+    def is_unclear(self, request: ItemRequest) -> bool:
+        if len(request.product_ids) != 1:
+            return bool(request.product_ids)
+        [product_id] = request.product_ids
+        if request.operation is Operation.REMOVE or not self.products[product_id].is_available:
+            return False
+        is_in_cart = product_id in self.cart.product_ids
+        has_quantity = (
+            request.qty is not None
+            or self.removed_quantity
+            or self.find_replaced_id(product_id, request)
+            or (is_in_cart and request.operation is not Operation.ADD)
+        )
+        return (request.is_suggestion and not is_in_cart) or (
+            request.is_plural and not has_quantity
+        )
+
+    def find_replaced_id(self, product_id: str, request: ItemRequest) -> str | None:
+        cart_ids = self.cart.product_ids
+        if product_id in cart_ids or self.removed_quantity:
+            return None
+        variant_ids = self.find_variants(product_id, cart_ids)
+        if request.operation is Operation.REPLACE:
+            recent_ids = intersect_ids(cart_ids, list(self.stated_quantities) or self.referent_ids)
+            return next(reversed(variant_ids or recent_ids or cart_ids), None)
+        # "The large one" corrects the size of a line from an earlier message.
+        is_bare_variant = (
+            request.is_partial_name and request.qty is None and request.operation is Operation.SET
+        )
+        return (
+            next(iter(variant_ids), None)
+            if is_bare_variant and not self.stated_quantities
+            else None
+        )
+
+    def edit_line(self, product_id: str, request: ItemRequest) -> None:
+        if replaced_id := self.find_replaced_id(product_id, request):
+            self.remove_units(replaced_id, None)
+        if request.operation is Operation.REMOVE:
+            self.remove_units(product_id, request.qty)
+            return
+        self.cart.set_quantity(product_id, self.compute_quantity(product_id, request))
+        if request.note:
+            self.cart.notes.append(CartNote(text=request.note, subject=product_id))
+
+    def remove_units(self, product_id: str, qty: int | None) -> None:
+        current_quantity = self.cart.get_quantity(product_id)
+        self.removed_quantity = qty or current_quantity
+        self.cart.set_quantity(product_id, current_quantity - self.removed_quantity)
+
+    def compute_quantity(self, product_id: str, request: ItemRequest) -> int:
+        current_quantity = self.cart.get_quantity(product_id)
+        stated = self.stated_quantities.setdefault(product_id, [])
+        if request.qty is None:
+            is_increment = request.operation is Operation.ADD and not request.note
+            default_quantity = self.removed_quantity or 1
+            return (
+                current_quantity + default_quantity
+                if is_increment
+                else current_quantity or default_quantity
+            )
+        stated.append(request.qty)
+        if request.operation is Operation.ADD:
+            return current_quantity + request.qty
+        total, *parts = stated
+        if not parts or not request.is_named or request.operation is not Operation.SET:
+            return request.qty
+        # "Two lattes: a latte with oat milk and a latte with soy" names the same two twice.
+        return total if len(parts) > 1 and sum(parts) == total else sum(stated)

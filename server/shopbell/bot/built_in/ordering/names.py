@@ -1,0 +1,108 @@
+"""Each occurrence of a product's name in a sentence."""
+
+from collections.abc import Sequence, Set
+from dataclasses import dataclass
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from shopbell.bot.built_in.ordering.cues import LOCALE_TOPIC
+from shopbell.bot.language.lexicon import Lexicon
+from shopbell.bot.retrieval.products import ProductIndex, ProductInfo
+from shopbell.services.localization import load_topic
+from shopbell.services.words import is_inflection
+
+# Looser than for a question, because the customer sees the order before it is placed.
+MIN_TYPO_SIMILARITY = 0.75
+MAX_GAP_LENGTH = 2
+MIN_PLURAL_LENGTH = 4
+
+
+@dataclass(frozen=True)
+class NameMatch:
+    indexes: range
+    # Every product that the words can stand for.
+    products: list[ProductInfo]
+    is_full_name: bool
+
+
+def list_singulars(word: str, language: str) -> list[str]:
+    """Return the words whose plural `word` can be."""
+    endings = load_topic(language, LOCALE_TOPIC)["plural_endings"]
+    return [
+        word.removesuffix(plural) + singular
+        for plural, singular in endings.items()
+        if word.endswith(plural) and len(word) >= MIN_PLURAL_LENGTH
+    ]
+
+
+class NameFinder:
+    def __init__(
+        self, words: Sequence[str], known_indexes: Set[int], index: ProductIndex, lexicon: Lexicon
+    ) -> None:
+        """The words at `known_indexes` have a meaning of their own, so they are not typos."""
+        self.words = words
+        self.index = index
+        self.lexicon = lexicon
+        self.spellings = [
+            self.find_spellings(word, word_index in known_indexes or lexicon.contains_word(word))
+            for word_index, word in enumerate(words)
+        ]
+
+    def find_spellings(self, word: str, is_known: bool) -> set[str]:
+        if word in self.lexicon.stop_words or not word.isalpha():
+            return {word} & self.index.postings.keys()
+        forms = {word, *list_singulars(word, self.lexicon.language)}
+        spellings = self.index.find_spellings(word)
+        inflections = {spelling for spelling in spellings if is_inflection(word, spelling)}
+        inflections |= forms & self.index.postings.keys()
+        if is_known or inflections:
+            return inflections
+        return spellings or {
+            spelling for form in forms for spelling in self.find_similar_words(form)
+        }
+
+    def find_similar_words(self, word: str) -> list[str]:
+        matches = process.extract(
+            word,
+            self.index.spellings,
+            scorer=OSA.normalized_similarity,
+            score_cutoff=MIN_TYPO_SIMILARITY,
+        )
+        return [spelling for spelling, _, _ in matches if spelling[0] == word[0]]
+
+    def find_product_indexes(self, word_index: int, used_words: Set[str]) -> set[int]:
+        spellings = self.spellings[word_index] - used_words
+        return {index for spelling in spellings for index in self.index.postings[spelling]}
+
+    def list_matches(self, start: int, stop_indexes: Set[int]) -> list[NameMatch]:
+        """Return the ever longer names that begin at `start`. No gap has any of `stop_indexes`."""
+        candidates = self.find_product_indexes(start, set())
+        if not candidates or self.words[start] in self.lexicon.stop_words:
+            return []
+        used_words = set(self.spellings[start])
+        matches = [self.build_match(range(start, start + 1), candidates, used_words)]
+        for word_index in range(start + 1, len(self.words)):
+            narrowed = candidates & self.find_product_indexes(word_index, used_words)
+            gap_length = word_index + 1 - matches[-1].indexes.stop
+            # A stop word is significant only where a number is all that precedes it: "7 Up".
+            is_significant = self.words[word_index] not in self.lexicon.stop_words or (
+                "".join(self.words[start:word_index]).isdecimal()
+            )
+            if narrowed and is_significant:
+                candidates = narrowed
+                used_words |= self.spellings[word_index]
+                matches.append(
+                    self.build_match(range(start, word_index + 1), candidates, used_words)
+                )
+            elif not narrowed and (word_index in stop_indexes or gap_length > MAX_GAP_LENGTH):
+                break
+        return matches
+
+    def build_match(self, indexes: range, candidates: Set[int], used_words: Set[str]) -> NameMatch:
+        covered_words = self.lexicon.stop_words.union(used_words)
+        full_names = [
+            index for index in candidates if covered_words.issuperset(self.index.name_words[index])
+        ]
+        products = [self.index.products[index] for index in sorted(full_names or candidates)]
+        return NameMatch(indexes, products, bool(full_names))

@@ -1,0 +1,62 @@
+"""What the steps of the order dialog share during one turn."""
+
+from collections.abc import Sequence
+from functools import cached_property
+
+from pydantic import BaseModel
+
+from shopbell.bot.built_in.ordering.cues import LOCALE_TOPIC
+from shopbell.bot.built_in.ordering.items import ItemRequest
+from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.orders.cart import ORDER_DIALOG, OrderQuestion
+from shopbell.bot.orders.checkout import Checkout
+from shopbell.bot.orders.placed_orders import list_orders
+from shopbell.models.order import Order
+
+STATE_KEY = "built_in_order"
+
+
+class SessionState(BaseModel):
+    # The requests that need a clarification. The pending question is about the first.
+    open_requests: list[ItemRequest] = []
+    # The orders that the pending question offers to cancel.
+    cancellable_numbers: list[int] = []
+    reminder_count: int = 0
+
+
+class OrderSession:
+    def __init__(self, turn: DialogTurn) -> None:
+        self.turn = turn
+        self.tools = turn.tools
+        self.language = turn.context.language
+        self.checkout = Checkout(turn.tools)
+        self.state = SessionState()
+        # True if the pending question is this dialog's, even if other messages have followed it.
+        self.is_asking = False
+        # The name of the question that the customer's message directly follows.
+        self.question: str | None = None
+        question = turn.tools.pending_question
+        if question is not None and question.dialog == ORDER_DIALOG:
+            self.is_asking = True
+            self.state = SessionState.model_validate(turn.tools.dialog_state.get(STATE_KEY, {}))
+            self.question = question.name if question.is_latest_message(turn.context) else None
+
+    @property
+    def has_draft(self) -> bool:
+        return bool(self.checkout.state.cart.lines or self.state.open_requests)
+
+    @cached_property
+    def orders(self) -> Sequence[Order]:
+        return list_orders(self.tools)
+
+    def save_state(self) -> None:
+        if self.state == SessionState():
+            self.tools.dialog_state.pop(STATE_KEY, None)
+        else:
+            self.tools.dialog_state[STATE_KEY] = self.state.model_dump(mode="json")
+
+    def ask_question(self, name: OrderQuestion, template: str, /, **values: object) -> str:
+        return self.checkout.ask_question(name, self.render_text(template, **values))
+
+    def render_text(self, template: str, /, **values: object) -> str:
+        return self.turn.render_text(f"{LOCALE_TOPIC}.{template}", **values)

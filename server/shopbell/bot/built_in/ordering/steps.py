@@ -1,0 +1,210 @@
+"""The steps of taking an order. Each returns the text for the customer."""
+
+from shopbell.bot.built_in.ordering.editor import CartEditor
+from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
+from shopbell.bot.built_in.ordering.parser import OrderMessage
+from shopbell.bot.built_in.ordering.session import OrderSession, SessionState
+from shopbell.bot.built_in.product_text import (
+    MAX_LIST_LENGTH,
+    find_similar_products,
+    format_price,
+    offer_alternatives,
+)
+from shopbell.bot.draft import join_paragraphs
+from shopbell.bot.orders.cart import Cart, OrderQuestion
+from shopbell.bot.orders.checkout import get_max_quantity
+from shopbell.models.conversation import AttentionReason
+from shopbell.services.orders.errors import OrderRefusedError
+
+MAX_INLINE_OPTIONS = 3
+MAX_QUOTE_LENGTH = 60
+
+
+def apply_changes(message: OrderMessage, session: OrderSession) -> str:
+    checkout, turn = session.checkout, session.turn
+    previous_state = checkout.state
+    previous_lines = previous_state.cart.lines
+    editor = CartEditor(checkout.cart, session.state.open_requests, turn)
+    editor.apply_message(message)
+    session.state = SessionState(open_requests=editor.open_requests)
+    remarks = []
+    if editor.cart != Cart() or previous_lines:
+        remarks += [
+            checkout.update_draft_order(editor.cart),
+            offer_substitutes(editor.cart, session),
+        ]
+    remarks.append(report_unknown_items(message, session))
+    if message.has_dietary_need:
+        session.tools.request_handoff(AttentionReason.UNSURE)
+        remarks.append(session.render_text("dietary_need"))
+    cart = checkout.cart
+    if message.items or message.position:
+        product_ids = [key for key in cart.product_ids if key in editor.stated_quantities]
+        turn.remember_products([editor.products[key] for key in product_ids])
+    if not session.has_draft and (previous_lines or any(remarks)):
+        template = "ask_for_other_items" if any(remarks) else "ask_after_emptying"
+        return join_sentences(*remarks, session.ask_question(OrderQuestion.ITEMS, template))
+
+    question = ask_next_question(session)
+    if checkout.state.quoted_total is not None and not session.state.open_requests:
+        if any(remarks):
+            return join_paragraphs(join_sentences(*remarks), question)
+        is_revision = previous_state.quoted_total is not None and cart != previous_state.cart
+        return join_sentences(session.render_text("changed") if is_revision else "", question)
+    if cart.lines and cart.lines != previous_lines:
+        remarks.insert(0, session.render_text("noted", items=format_cart(cart, session)))
+    return join_sentences(*remarks, question)
+
+
+def changes_order(message: OrderMessage, session: OrderSession) -> bool:
+    editor = CartEditor(session.checkout.cart, [], session.turn)
+    editor.apply_message(message)
+    is_unclear = any(request.is_named or request.qty for request in editor.open_requests)
+    return is_unclear or editor.cart != session.checkout.cart
+
+
+def join_sentences(*sentences: str) -> str:
+    return " ".join(filter(None, sentences))
+
+
+def format_cart(cart: Cart, session: OrderSession) -> str:
+    products = session.tools.product_index.products_by_id
+    return session.turn.localizer.format_list(
+        [f"{line.qty} × {products[line.product_id].name}" for line in cart.lines]
+    )
+
+
+def report_unknown_items(message: OrderMessage, session: OrderSession) -> str:
+    if not message.unknown_items:
+        return ""
+    names = [f"“{text[:MAX_QUOTE_LENGTH]}”" for text in message.unknown_items]
+    items = session.turn.localizer.format_list(names[:MAX_INLINE_OPTIONS], "or")
+    return session.render_text("unknown_items", items=items)
+
+
+def offer_substitutes(requested_cart: Cart, session: OrderSession) -> str:
+    """Offer the remaining units of a scarce product, and products like a sold-out one."""
+    alternatives = []
+    for line in requested_cart.lines:
+        product = session.tools.product_index.products_by_id.get(line.product_id)
+        max_quantity = get_max_quantity(product)
+        if product is not None and not product.is_available:
+            alternatives += find_similar_products(product, session.turn)
+        elif session.checkout.state.cart.get_quantity(line.product_id) < max_quantity < line.qty:
+            offer = ItemRequest(product_ids=[line.product_id], qty=max_quantity, is_suggestion=True)
+            session.state.open_requests.insert(0, offer)
+    alternatives = [item for item in alternatives if item.id not in requested_cart.product_ids]
+    return offer_alternatives(alternatives, session.turn).text
+
+
+def ask_next_question(session: OrderSession) -> str:
+    if session.state.open_requests:
+        return ask_for_clarification(session.state.open_requests[0], session)
+    if session.has_draft:
+        return session.checkout.ask_next_question()
+    return session.ask_question(OrderQuestion.ITEMS, "ask_for_items")
+
+
+def ask_for_clarification(request: ItemRequest, session: OrderSession) -> str:
+    turn = session.turn
+    del request.product_ids[MAX_LIST_LENGTH:]
+    products = [session.tools.product_index.products_by_id[key] for key in request.product_ids]
+    for product in products:
+        session.tools.add_source(product.source)
+    names = [f"{product.name} ({format_price(product, turn)})" for product in products]
+    if len(products) > MAX_INLINE_OPTIONS:
+        template, options = "ask_from_list", "\n".join(f"• {name}" for name in names)
+    else:
+        template = select_clarification_template(request, session.checkout.cart)
+        options = turn.localizer.format_list(names, "or")
+    return session.ask_question(
+        OrderQuestion.CLARIFICATION,
+        template,
+        options=options,
+        product=products[0].name,
+        count=request.qty,
+    )
+
+
+def select_clarification_template(request: ItemRequest, cart: Cart) -> str:
+    if len(request.product_ids) > 1:
+        is_edit = request.operation is Operation.REMOVE or {*request.product_ids} <= {
+            *cart.product_ids
+        }
+        return "ask_which_line" if is_edit else "ask_which_product"
+    if not request.is_suggestion:
+        return "ask_quantity"
+    return "suggest_product" if request.is_partial_name else "suggest_quantity"
+
+
+def answer_yes_no(is_agreed: bool, session: OrderSession) -> str:
+    open_requests = session.state.open_requests
+    if session.question == OrderQuestion.CLARIFICATION and open_requests:
+        if is_agreed:
+            is_single = len(open_requests[0].product_ids) == 1
+            return apply_changes(OrderMessage(position=1 if is_single else None), session)
+        del open_requests[0]
+        if session.has_draft:
+            return resume_order(session)
+        return session.ask_question(OrderQuestion.ITEMS, "ask_for_other_items")
+    if session.question == OrderQuestion.CONFIRMATION and is_agreed and session.has_draft:
+        session.turn.remember_products([])
+        return session.checkout.submit_order()
+    if is_agreed:
+        return resume_order(session)
+    if session.question == OrderQuestion.CHANGE or not session.has_draft:
+        return abandon_order(session)
+    return session.ask_question(OrderQuestion.CHANGE, "ask_for_change")
+
+
+def resume_order(session: OrderSession) -> str:
+    """Check the cart against the current stock, and ask the next question."""
+    return apply_changes(OrderMessage(), session)
+
+
+def summarize_order(session: OrderSession) -> str:
+    """Give the items and their total, also before the read-back is due."""
+    question = resume_order(session)
+    cart = session.checkout.cart
+    if session.checkout.state.quoted_total is not None or not (total := format_total(session)):
+        return question
+    subtotal = session.render_text("subtotal", items=format_cart(cart, session), total=total)
+    return join_sentences(subtotal, question)
+
+
+def format_total(session: OrderSession) -> str:
+    """Return "" for a cart that cannot be ordered as it is."""
+    if not session.checkout.state.cart.lines:
+        return ""
+    try:
+        order = session.checkout.quote_cart()
+    except OrderRefusedError:
+        return ""
+    return session.turn.localizer.format_money(order.total, order.currency)
+
+
+def repeat_question(session: OrderSession) -> str:
+    """After an answer to something else, say again what the order is waiting for."""
+    question = session.tools.pending_question
+    if question is None or not session.has_draft:
+        return ""
+    if question.name == OrderQuestion.CONFIRMATION and (total := format_total(session)):
+        items = format_cart(session.checkout.cart, session)
+        return session.ask_question(
+            OrderQuestion.CONFIRMATION, "ask_to_place_again", items=items, total=total
+        )
+    return question.text
+
+
+def abandon_order(session: OrderSession) -> str:
+    had_draft = session.has_draft
+    if had_draft:
+        session.checkout.update_draft_order(Cart())
+    session.checkout.discard_cart()
+    session.state = SessionState()
+    session.turn.remember_products([])
+    return (
+        session.checkout.render_text("discarded")
+        if had_draft
+        else session.turn.render_reply("acknowledgement")
+    )

@@ -1,0 +1,141 @@
+from collections.abc import Iterable
+
+import regex
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from shopbell.bot.built_in.ordering.cues import DETAIL_CUES, LOCALE_TOPIC, Cue
+from shopbell.bot.built_in.ordering.names import NameFinder, NameMatch
+from shopbell.bot.built_in.ordering.tokens import Token
+from shopbell.bot.built_in.request import collect_phrase_indexes
+from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.language.dialog_phrases import load_dialog_phrases
+from shopbell.bot.language.lexicon import PhraseMatch
+from shopbell.bot.language.numbers import find_numbers
+from shopbell.core.sentences import split_prose
+from shopbell.services.words import is_misspelling, split_words
+
+# A time, a date, a fraction, a percentage, an amount or a negative number.
+NON_QUANTITY = r"\d+(?:[.,:/]\d+)+|\d+ ?%|(?:\p{Sc}|#|(?<= )-)\d+"
+CHUNK = regex.compile(rf"({NON_QUANTITY})|[\p{{L}}\p{{M}}\p{{N}}'’]+")
+PUNCTUATION = regex.compile(r"[,;.!+&(—–]| - ")
+NAME_PUNCTUATION = regex.compile(r"[^\w\s]")
+
+
+def tokenize_text(text: str, turn: DialogTurn) -> list[list[Token]]:
+    """Return the tokens of each sentence that has any."""
+    sentences = (Tokenizer(sentence, turn).list_tokens() for sentence in split_prose(text))
+    return list(filter(None, sentences))
+
+
+def select_labels(matches: Iterable[PhraseMatch], indexes: range) -> frozenset[str]:
+    return frozenset(match.label for match in matches if indexes.start in match.indexes)
+
+
+class Tokenizer:
+    def __init__(self, sentence: str, turn: DialogTurn) -> None:
+        self.sentence = sentence
+        self.lexicon = turn.lexicon
+        self.product_index = turn.tools.product_index
+        self.phrases = load_dialog_phrases(self.lexicon.language, LOCALE_TOPIC)
+        chunks = [
+            (word, chunk.span())
+            for chunk in CHUNK.finditer(sentence)
+            for word in ([chunk[1]] if chunk[1] else split_words(chunk[0]))
+        ]
+        self.words = [self.correct_spelling(word) for word, _ in chunks]
+        self.spans = [span for _, span in chunks]
+        self.cues = self.phrases.find_matches(self.words)
+        self.intents = self.lexicon.intents.find_matches(self.words)
+        self.topics = self.lexicon.topics.find_matches(self.words)
+        self.numbers = find_numbers(self.words, self.lexicon.language)
+        self.number_indexes = {index for number in self.numbers for index in number.indexes}
+        self.instruction_indexes = self.number_indexes | collect_phrase_indexes(
+            match for match in self.cues if match.label not in (*DETAIL_CUES, Cue.LINK)
+        )
+        known_indexes = self.number_indexes | collect_phrase_indexes(self.cues)
+        self.names = NameFinder(self.words, known_indexes, self.product_index, self.lexicon)
+
+    def correct_spelling(self, word: str) -> str:
+        is_known = self.phrases.find_patterns(word) or self.lexicon.contains_word(word)
+        if is_known or self.product_index.find_spellings(word):
+            return word
+        candidates = process.extract(
+            word, sorted(self.phrases.words), scorer=OSA.distance, score_cutoff=1
+        )
+        corrections = (
+            known
+            for known, _, _ in candidates
+            if is_misspelling(word, known) or sorted(word) == sorted(known)
+        )
+        return next(corrections, None) or self.lexicon.correct_spelling(word)
+
+    def list_tokens(self) -> list[Token]:
+        tokens: list[Token] = []
+        start = 0
+        while start < len(self.words):
+            name = self.find_name(start)
+            ranges = [match.indexes for match in self.cues] + [
+                number.indexes for number in self.numbers
+            ]
+            stops = [indexes.stop for indexes in ranges if indexes.start == start]
+            indexes = name.indexes if name else range(start, max(stops, default=start + 1))
+            tokens.append(self.build_token(indexes, name))
+            start = indexes.stop
+        return tokens
+
+    def find_name(self, start: int) -> NameMatch | None:
+        if not self.names.spellings[start]:
+            return None
+        stop_indexes = self.instruction_indexes | {
+            index for index, word in enumerate(self.words) if word in self.lexicon.conjunctions
+        }
+        matches = self.names.list_matches(start, stop_indexes)
+        return next(filter(self.is_plausible_name, reversed(matches)), None)
+
+    def is_plausible_name(self, name: NameMatch) -> bool:
+        start = name.indexes.start
+        if any(map(self.follows_punctuation, name.indexes[1:])):
+            return NAME_PUNCTUATION.search(name.products[0].name) is not None
+        if name.is_full_name:
+            return not all(self.words[index].isdecimal() for index in name.indexes)
+        is_phrase = start in self.instruction_indexes or select_labels(self.intents, name.indexes)
+        return start not in self.number_indexes and (len(name.indexes) > 1 or not is_phrase)
+
+    def follows_punctuation(self, index: int) -> bool:
+        gap = self.sentence[self.spans[index - 1][1] : self.spans[index][0]] if index else ""
+        return PUNCTUATION.search(gap) is not None
+
+    def build_token(self, indexes: range, name: NameMatch | None) -> Token:
+        word = self.words[indexes.start]
+        cues = {match.label for match in self.cues if match.indexes == indexes and not name}
+        values = [number.value for number in self.numbers if number.indexes == indexes]
+        number = values[0] if values and not name else None
+        if number is not None and (number_cue := self.classify_number(indexes)):
+            number, cues = None, {number_cue}
+        is_plain = not (name or cues or values)
+        intents = select_labels(self.intents, indexes) if not name else frozenset()
+        is_content = is_plain and not intents and word not in self.lexicon.stop_words
+        return Token(
+            sentence=self.sentence,
+            start=self.spans[indexes.start][0],
+            end=self.spans[indexes[-1]][1],
+            words=tuple(self.words[indexes.start : indexes.stop]),
+            name=name,
+            number=number,
+            cues=frozenset(cues),
+            intents=intents if is_plain else frozenset(),
+            topics=frozenset() if name else select_labels(self.topics, indexes),
+            is_detail=is_content or not cues.isdisjoint(DETAIL_CUES),
+            is_conjunction=len(indexes) == 1 and word in self.lexicon.conjunctions,
+            follows_punctuation=self.follows_punctuation(indexes.start),
+        )
+
+    def classify_number(self, indexes: range) -> Cue | None:
+        """Return the cue of a number that counts no products: "at 5", "12 oz"."""
+        for match in self.cues:
+            if match.label == Cue.HOUR_PREFIX and match.indexes.stop == indexes.start:
+                return Cue.TIME
+            if match.label == Cue.MEASURE and match.indexes.start == indexes.stop:
+                return None if self.find_name(indexes.stop) else Cue.MEASURE
+        return None

@@ -1,0 +1,62 @@
+"""A sentence as tokens: product names, numbers, cue phrases and single words."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+from shopbell.bot.built_in.ordering.cues import Cue
+from shopbell.bot.built_in.ordering.names import NameMatch
+
+
+@dataclass(frozen=True, kw_only=True)
+class Token:
+    sentence: str
+    # Character offsets in `sentence`.
+    start: int
+    end: int
+    words: tuple[str, ...]
+    name: NameMatch | None
+    # None also for a number that is an hour or a measure.
+    number: int | None
+    cues: frozenset[str]
+    intents: frozenset[str]
+    topics: frozenset[str]
+    # True if the token says something that is neither a product, a quantity nor an instruction.
+    is_detail: bool
+    is_conjunction: bool
+    follows_punctuation: bool
+
+    @property
+    def is_quantity(self) -> bool:
+        return self.number is not None or Cue.ARTICLE in self.cues
+
+    @property
+    def is_unknown(self) -> bool:
+        return self.is_detail and not self.cues
+
+    def has_cue(self, *cues: Cue) -> bool:
+        return not self.cues.isdisjoint(cues)
+
+
+def has_cue(tokens: Iterable[Token], *cues: Cue) -> bool:
+    return any(token.has_cue(*cues) for token in tokens)
+
+
+def has_intent(tokens: Iterable[Token], *intents: str) -> bool:
+    return any(not token.intents.isdisjoint(intents) for token in tokens)
+
+
+def has_name(tokens: Iterable[Token]) -> bool:
+    return any(token.name for token in tokens)
+
+
+def has_detail(tokens: Iterable[Token]) -> bool:
+    return any(token.is_detail for token in tokens)
+
+
+def collect_topics(tokens: Iterable[Token]) -> set[str]:
+    return {topic for token in tokens for topic in token.topics}
+
+
+def quote_tokens(tokens: Sequence[Token]) -> str:
+    """Return the customer's own text of consecutive `tokens`."""
+    return tokens[0].sentence[tokens[0].start : tokens[-1].end] if tokens else ""

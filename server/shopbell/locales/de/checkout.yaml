@@ -1,0 +1,8 @@
+heading: 'Hier ist die Bestellung:'
+pickup_heading: 'Hier ist die Bestellung zur Abholung:'
+ask_to_place: 'Soll ich sie aufgeben?'
+ask_fulfilment: 'Abholung oder Lieferung[ für {fee}]?'
+ask_address: 'An welche Adresse sollen wir liefern?'
+ask_to_continue: 'Sollen wir mit der Bestellung weitermachen?'
+too_many_lines: 'Eine Bestellung kann bis zu {count} verschiedene Produkte enthalten. Den Rest habe ich weggelassen.'
+discarded: 'Kein Problem, ich habe die Bestellung verworfen.'

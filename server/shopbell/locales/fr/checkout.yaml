@@ -1,0 +1,8 @@
+heading: 'Voici votre commande :'
+pickup_heading: 'Voici votre commande, à retirer sur place :'
+ask_to_place: 'Je passe la commande ?'
+ask_fulfilment: 'Préférez-vous le retrait sur place ou la livraison[ pour {fee}] ?'
+ask_address: 'À quelle adresse devons-nous livrer ?'
+ask_to_continue: 'Voulez-vous poursuivre votre commande ?'
+too_many_lines: 'Une commande peut contenir {count} produits différents au plus. Je n’ai pas ajouté les autres.'
+discarded: 'Pas de souci, j’ai abandonné cette commande.'

@@ -1,0 +1,8 @@
+heading: 'Ini pesanan Anda:'
+pickup_heading: 'Ini pesanan Anda, untuk diambil sendiri:'
+ask_to_place: 'Saya buatkan pesanannya?'
+ask_fulfilment: 'Mau diambil sendiri atau diantar[ dengan ongkir {fee}]?'
+ask_address: 'Ke alamat mana kami antar?'
+ask_to_continue: 'Mau melanjutkan pesanan?'
+too_many_lines: 'Satu pesanan bisa berisi hingga {count} produk berbeda, jadi sisanya tidak saya masukkan.'
+discarded: 'Tidak masalah, pesanan itu sudah saya hapus.'

@@ -1,0 +1,8 @@
+heading: 'Ecco l’ordine:'
+pickup_heading: 'Ecco l’ordine, con ritiro in negozio:'
+ask_to_place: 'Procedo con l’ordine?'
+ask_fulfilment: 'Ritiro in negozio o consegna a domicilio[ a {fee}]?'
+ask_address: 'A quale indirizzo consegniamo?'
+ask_to_continue: 'Continuiamo con l’ordine?'
+too_many_lines: 'Un ordine può contenere fino a {count} prodotti diversi, quindi ho escluso gli altri.'
+discarded: 'Nessun problema, ho scartato l’ordine.'

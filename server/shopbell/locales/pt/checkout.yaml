@@ -1,0 +1,8 @@
+heading: 'Este é o seu pedido:'
+pickup_heading: 'Este é o seu pedido, para retirada:'
+ask_to_place: 'Posso fazer o pedido?'
+ask_fulfilment: 'É para retirada ou para entrega[ por {fee}]?'
+ask_address: 'Qual é o endereço de entrega?'
+ask_to_continue: 'Quer continuar com o pedido?'
+too_many_lines: 'Um pedido pode ter até {count} produtos diferentes, então deixei o restante de fora.'
+discarded: 'Sem problema, descartei esse pedido.'

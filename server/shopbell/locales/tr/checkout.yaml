@@ -1,0 +1,8 @@
+heading: 'Siparişiniz:'
+pickup_heading: 'Mağazadan teslim alınacak siparişiniz:'
+ask_to_place: 'Siparişi oluşturayım mı?'
+ask_fulfilment: 'Gelip alacak mısınız, yoksa adrese teslimat[ ({fee})] mı istersiniz?'
+ask_address: 'Hangi adrese teslim edelim?'
+ask_to_continue: 'Siparişe devam edelim mi?'
+too_many_lines: 'Bir siparişte en fazla {count} farklı ürün olabilir, bu yüzden kalanları eklemedim.'
+discarded: 'Sorun değil, bu siparişi sildim.'

@@ -1,0 +1,8 @@
+heading: '您的订单如下：'
+pickup_heading: '您的订单如下（到店自取）：'
+ask_to_place: '现在为您下单吗？'
+ask_fulfilment: '您是到店自取，还是需要配送[（{fee}）]？'
+ask_address: '请问配送地址是哪里？'
+ask_to_continue: '要继续这个订单吗？'
+too_many_lines: '一个订单最多包含 {count} 种商品，其余的没有加入。'
+discarded: '好的，已放弃这个订单。'
