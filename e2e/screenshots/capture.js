@@ -1,5 +1,6 @@
 import demoAccount from '../../dev/demo-account.json';
 import { signIn } from '../support/app';
+import { reloadWithoutCache } from '../support/offline';
 import { logInOwner } from '../support/owner';
 
 // Sheets and lists animate in JavaScript, which Playwright cannot fast-forward.
@@ -26,12 +27,12 @@ export async function captureState(page, name) {
 /** Reloads the page twice, to capture `<name>-loading` and `<name>-error` for one request. */
 export async function captureLoadingAndError(page, name, urlPattern) {
   await page.route(urlPattern, () => {});
-  await page.reload();
+  await reloadWithoutCache(page);
   await page.getByRole('progressbar').last().waitFor();
   await captureState(page, `${name}-loading`);
 
   await page.route(urlPattern, (route) => route.abort());
-  await page.reload();
+  await reloadWithoutCache(page);
   await page.getByRole('button', { name: 'Retry' }).last().waitFor();
   await captureState(page, `${name}-error`);
   await page.unroute(urlPattern);

@@ -24,6 +24,7 @@ export function usePagedList(endpoint, queryArguments = {}, options) {
   const items = useMemo(() => mergePages(pages ?? []), [pages]);
   const error = query.isError ? query.error : undefined;
   const nextPageError = query.isFetchNextPageError ? error : undefined;
+  const previousPageError = query.isFetchPreviousPageError ? error : undefined;
 
   return {
     items,
@@ -37,6 +38,16 @@ export function usePagedList(endpoint, queryArguments = {}, options) {
     isFetchingNextPage: query.isFetchingNextPage,
     nextPageError,
     retryNextPage: query.fetchNextPage,
+    /** These apply only to an endpoint with getPreviousPageParam. */
+    hasPreviousPage: query.hasPreviousPage,
+    isFetchingPreviousPage: query.isFetchingPreviousPage,
+    previousPageError,
+    retryPreviousPage: query.fetchPreviousPage,
+    loadPreviousPage() {
+      if (query.hasPreviousPage && !query.isFetching && !previousPageError) {
+        query.fetchPreviousPage();
+      }
+    },
     /** For onEndReached. After a failure, only retryNextPage requests the page again. */
     loadNextPage() {
       if (query.hasNextPage && !query.isFetching && !nextPageError) {

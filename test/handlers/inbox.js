@@ -3,6 +3,8 @@ import { http, HttpResponse } from 'msw';
 import { buildApiUrl, createErrorResponse, createPageResponse } from '../support/api';
 import { buildMessage } from '../support/chatFactories';
 
+const MESSAGE_PAGE_SIZE = 30;
+
 /** The stored rows, reset before each test. Conversations are newest first, messages oldest first. */
 export const inbox = { conversations: [], messages: [] };
 
@@ -24,6 +26,25 @@ function listConversations({ request }) {
       (!query.updatedSince || conversation.updatedAt >= query.updatedSince),
   );
   return createPageResponse(request, items);
+}
+
+/** A cursor is the index of its page's first item, and is negative for a partial newest page. */
+function listMessages({ params, request }) {
+  const { cursor, aroundMessageId } = Object.fromEntries(new URL(request.url).searchParams);
+  const items = inbox.messages
+    .filter(({ conversationId }) => conversationId === params.id)
+    .reverse();
+  const centerIndex = aroundMessageId ? items.findIndex(({ id }) => id === aroundMessageId) : 0;
+  if (centerIndex === -1) {
+    return createErrorResponse(404, 'not_found', 'Not found.');
+  }
+  const startIndex = Number(cursor ?? Math.max(centerIndex - MESSAGE_PAGE_SIZE / 2, 0));
+  const endIndex = startIndex + MESSAGE_PAGE_SIZE;
+  return HttpResponse.json({
+    items: items.slice(Math.max(startIndex, 0), endIndex),
+    nextCursor: endIndex < items.length ? String(endIndex) : null,
+    previousCursor: startIndex > 0 ? String(startIndex - MESSAGE_PAGE_SIZE) : null,
+  });
 }
 
 function storeOwnerMessage(fields) {
@@ -56,10 +77,7 @@ export function createHandlers() {
     http.patch(buildApiUrl('/conversations/:id'), async ({ params, request }) =>
       HttpResponse.json(updateConversation(findConversation(params.id), await request.json())),
     ),
-    http.get(buildApiUrl('/conversations/:id/messages'), ({ params, request }) => {
-      const items = inbox.messages.filter(({ conversationId }) => conversationId === params.id);
-      return createPageResponse(request, items.reverse());
-    }),
+    http.get(buildApiUrl('/conversations/:id/messages'), listMessages),
     http.post(buildApiUrl('/messages'), async ({ request }) =>
       storeOwnerMessage(await request.json()),
     ),

@@ -1,7 +1,9 @@
 from datetime import timedelta
 
+import jwt
 import pytest
 
+from shopbell.core.security import OWNER_AUDIENCE, SIGNING_ALGORITHM, load_signing_key
 from shopbell.models.user import User
 from tests.support.api_client import create_bearer_client, get_error_fields
 from tests.support.concurrency import run_concurrently
@@ -25,6 +27,14 @@ def test_registration_returns_a_working_token(client):
     token = register_user(client).json["token"]
 
     assert get_account(token).json["email"] == "ana@example.com"
+
+
+def test_token_names_its_user(client):
+    token = register_user(client).json["token"]
+
+    claims = jwt.decode(token, load_signing_key(), [SIGNING_ALGORITHM], audience=OWNER_AUDIENCE)
+
+    assert [claims["uid"]] == [str(user.id) for user in list_rows(User)]
 
 
 def test_registration_creates_a_business_that_needs_onboarding(client):

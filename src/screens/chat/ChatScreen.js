@@ -10,9 +10,8 @@ import {
   Skeleton,
 } from '../../components';
 import { MessageCircleIcon, MessageCircleOffIcon } from '../../components/icons';
-import { usePagedList } from '../../hooks';
-import { messagePages } from '../../services/cache/messages';
 import { radii, sizes } from '../../theme';
+import { useMarkChatAlertsSeen } from '../alerts/hooks/useMarkChatAlertsSeen';
 import { getChannelName } from '../inbox/labels';
 import { ChatFooter } from './components/ChatFooter';
 import { ChatHeader } from './components/ChatHeader';
@@ -20,16 +19,24 @@ import { ChatNotices } from './components/ChatNotices';
 import { MessageList, MessageListSkeleton } from './components/MessageList';
 import { useConversation } from './hooks/useConversation';
 import { useMarkRead } from './hooks/useMarkRead';
+import { useMessageHistory } from './hooks/useMessageHistory';
 import { useMessageRows } from './hooks/useMessageRows';
 
 export function ChatScreen({ navigation, route }) {
   const { t } = useTranslation('chat');
-  const { conversationId } = route.params;
+  const { conversationId, messageId } = route.params;
   const { conversation, detail, error: detailError, refetch } = useConversation(conversationId);
-  const history = usePagedList(messagePages, { conversationId });
-  const rows = useMessageRows(conversationId, history.items);
+  const history = useMessageHistory(conversationId, messageId);
+  const rows = useMessageRows(conversationId, history);
   const loadError = history.error ?? (conversation ? undefined : detailError);
   useMarkRead(history.pages && detail);
+  useMarkChatAlertsSeen(conversationId);
+
+  function loadNewestPage() {
+    if (history.hasPreviousPage) {
+      navigation.setParams({ messageId: undefined });
+    }
+  }
 
   if (detailError?.status === 404) {
     return (
@@ -65,12 +72,21 @@ export function ChatScreen({ navigation, route }) {
       );
     }
     const channelName = getChannelName(conversation.channel);
-    return <MessageList rows={rows} history={history} channelName={channelName} />;
+    return (
+      <MessageList
+        key={messageId}
+        rows={rows}
+        history={history}
+        channelName={channelName}
+        highlightedMessageId={messageId}
+        onLoadNewestPage={loadNewestPage}
+      />
+    );
   }
 
   function renderFooter() {
     if (detail) {
-      return <ChatFooter conversation={detail} />;
+      return <ChatFooter conversation={detail} onSend={loadNewestPage} />;
     }
     if (detailError) {
       return <ErrorBanner error={detailError} onRetry={refetch} />;

@@ -3,11 +3,22 @@ import { injectPagedEndpoint } from '../../api/pagination';
 import { updateCacheEntries } from './cacheEntries';
 import { findItem, upsertItem } from './pages';
 
-export const messagePages = injectPagedEndpoint('listMessages');
+export const messagePages = injectPagedEndpoint('listMessages', {
+  infiniteQueryOptions: {
+    initialPageParam: '',
+    getNextPageParam: (oldestPage) => oldestPage.nextCursor,
+    getPreviousPageParam: (newestPage) => newestPage.previousCursor,
+  },
+});
+
+/** True if pages that are not loaded lie between `message` and the newest loaded page. */
+function isBeyondLoadedPages([{ items, previousCursor }], message) {
+  return Boolean(previousCursor) && message.sequence > items[0].sequence;
+}
 
 function storeMessage(message, { replacesCached }) {
   return updateCacheEntries(messagePages.name, ({ pages }, { conversationId }) => {
-    if (conversationId !== message.conversationId) {
+    if (conversationId !== message.conversationId || isBeyondLoadedPages(pages, message)) {
       return;
     }
     if (replacesCached || !findItem(pages, message.id)) {

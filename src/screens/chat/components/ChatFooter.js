@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { getFieldConstraints } from '../../../api/fieldRules';
-import { Button, IconTile, Text } from '../../../components';
+import { Button, IconTile, Text, useSnackbar } from '../../../components';
 import { CircleCheckIcon, HourglassIcon, UnplugIcon } from '../../../components/icons';
 import { draftChanged, selectDraft } from '../../../redux/chatSlice';
 import { queueFile, queueText } from '../../../services/outbox';
@@ -54,8 +54,10 @@ function RefusalNotice({ conversation: { channel, sendRules } }) {
   );
 }
 
-function ConversationComposer({ conversation }) {
+function ConversationComposer({ conversation, onSend }) {
+  const { t } = useTranslation('chat');
   const dispatch = useDispatch();
+  const { showSnackbar } = useSnackbar();
   const { id: conversationId, sendRules } = conversation;
   const draft = useSelector((state) => selectDraft(state, conversationId));
   const setDraft = (text) => dispatch(draftChanged({ conversationId, text }));
@@ -63,6 +65,17 @@ function ConversationComposer({ conversation }) {
   function sendText(text) {
     dispatch(queueText(conversationId, text));
     setDraft('');
+    onSend();
+  }
+
+  async function sendFile(file) {
+    try {
+      await dispatch(queueFile(conversationId, file));
+      onSend();
+    } catch (error) {
+      console.warn(`Copying the attachment ${file.uri} failed.`, error);
+      showSnackbar(t('attachment.copyFailed'));
+    }
   }
 
   return (
@@ -73,10 +86,7 @@ function ConversationComposer({ conversation }) {
       characterLimit={sendRules.acceptsSingleAnswer ? sendRules.textLimit : MAX_TEXT_LENGTH}
       leading={
         Object.keys(sendRules.mediaLimits).length > 0 && (
-          <AttachmentButton
-            recipientName={getContactName(conversation)}
-            onSend={(file) => dispatch(queueFile(conversationId, file))}
-          />
+          <AttachmentButton recipientName={getContactName(conversation)} onSend={sendFile} />
         )
       }
     />
@@ -84,7 +94,7 @@ function ConversationComposer({ conversation }) {
 }
 
 /** The composer, or the reason that nothing can be sent. `conversation` must be the detail. */
-export function ChatFooter({ conversation }) {
+export function ChatFooter({ conversation, onSend }) {
   const { t } = useTranslation('chat');
   const { refusalReason, acceptsSingleAnswer } = conversation.sendRules;
   const isBotSilent = getSkipReason(conversation) !== null;
@@ -101,7 +111,7 @@ export function ChatFooter({ conversation }) {
         />
       )}
       {!isBotSilent && !acceptsSingleAnswer && <ComposerHint text={t('status.takeoverHint')} />}
-      <ConversationComposer conversation={conversation} />
+      <ConversationComposer conversation={conversation} onSend={onSend} />
     </>
   );
 }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionSheet, IconButton, ScreenHeader, Text } from '../../../components';
-import { EllipsisVerticalIcon } from '../../../components/icons';
-import { colors, COMPACT_FONT_SCALE_LIMIT, spacing } from '../../../theme';
+import { ActionSheet, IconButton, ScreenHeader, Text, Touchable } from '../../../components';
+import { EllipsisVerticalIcon, NotebookPenIcon } from '../../../components/icons';
+import { colors, COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from '../../../theme';
 import { ContactAvatar } from '../../inbox/components/ContactAvatar';
 import { listMenuItems } from '../../inbox/conversationMenu';
 import { useConversationActions } from '../../inbox/hooks/useConversationActions';
@@ -39,6 +39,13 @@ export function ChatHeader({ conversation }) {
   }
 
   const menuActions = { ...actions, toggleUnread: leaveAndToggleUnread };
+  const contactItem = {
+    label: t('contacts:page.view'),
+    description: t('contacts:moreHint'),
+    icon: NotebookPenIcon,
+    onPress: () =>
+      navigation.navigate('Contact', { contactId: conversation.contactId }, { pop: true }),
+  };
 
   return (
     <ScreenHeader
@@ -52,7 +59,11 @@ export function ChatHeader({ conversation }) {
         />
       }
     >
-      <View style={styles.contact}>
+      <Touchable
+        accessibilityHint={contactItem.label}
+        onPress={contactItem.onPress}
+        style={styles.contact}
+      >
         <ContactAvatar conversation={conversation} size={40} />
         <View style={styles.texts}>
           <Text role="heading" variant="heading" {...LINE_PROPS}>
@@ -66,12 +77,12 @@ export function ChatHeader({ conversation }) {
             {t(`header.${status}`)}
           </Text>
         </View>
-      </View>
+      </Touchable>
       <ActionSheet
         isOpen={menu.isOpen}
         onClose={menu.closeSheet}
         title={name}
-        actions={menu.value ? listMenuItems(menu.value, menuActions) : []}
+        actions={menu.value ? [contactItem, ...listMenuItems(menu.value, menuActions)] : []}
       />
     </ScreenHeader>
   );
@@ -79,6 +90,11 @@ export function ChatHeader({ conversation }) {
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  contact: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  contact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
   texts: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { isDeepEqual } from '../../../utils/equality';
 import { MessageBubble } from './MessageBubble';
 import { MessageCaption, PendingCaption } from './MessageCaption';
@@ -11,6 +11,7 @@ import { DeliveryFailureCaption, OutboxCaption } from './UnsentCaptions';
 /** Takes the fields of a MessageRow. */
 export const MessageItem = memo(function MessageItem({
   message,
+  isHighlighted,
   endsGroup,
   trace,
   channelName,
@@ -39,7 +40,10 @@ export const MessageItem = memo(function MessageItem({
   }
 
   return (
-    <View style={[styles.item, endsGroup && styles.groupEnd]}>
+    <View
+      testID={isHighlighted ? 'highlighted-message' : undefined}
+      style={[styles.item, endsGroup && styles.groupEnd, isHighlighted && styles.highlighted]}
+    >
       <MessageBubble message={message} />
       {endsGroup && renderCaption()}
     </View>
@@ -49,4 +53,10 @@ export const MessageItem = memo(function MessageItem({
 const styles = StyleSheet.create({
   item: { paddingHorizontal: spacing.gutter, paddingBottom: 3 },
   groupEnd: { paddingBottom: 14 },
+  highlighted: {
+    marginBottom: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.accentSurface,
+  },
 });

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ListFooter, Skeleton, SkeletonGroup, Text } from '../../../components';
 import { useDateFormatter } from '../../../hooks';
 import { radii, spacing } from '../../../theme';
+import { useScrollToMessage } from '../hooks/useScrollToMessage';
 import { AUTOSCROLL_THRESHOLD, useScrollToNewest } from '../hooks/useScrollToNewest';
 import { useSheet } from '../hooks/useSheet';
 import { AudioPlaybackProvider } from './AudioPlayback';
@@ -39,21 +40,41 @@ function DaySeparator({ trailingItem }) {
   return trailingItem.startsDay && <DayLabel row={trailingItem} />;
 }
 
+function NewerPageFooter({ history }) {
+  const list = {
+    hasNextPage: history.hasPreviousPage,
+    isFetchingNextPage: history.isFetchingPreviousPage,
+    nextPageError: history.previousPageError,
+    retryNextPage: history.retryPreviousPage,
+  };
+  return <ListFooter list={list} />;
+}
+
 /**
  * @param {object} props
  * @param {import('../messageRows').MessageRow[]} props.rows At least one, oldest first.
- * @param {object} props.history The usePagedList result that loads older messages.
+ * @param {object} props.history The result of useMessageHistory.
+ * @param {string} [props.highlightedMessageId] The message at which the list opens.
  */
-export function MessageList({ rows, history, channelName }) {
+export function MessageList({
+  rows,
+  history,
+  channelName,
+  highlightedMessageId,
+  onLoadNewestPage,
+}) {
   const dateFormatter = useDateFormatter();
   const isMotionReduced = useReducedMotion();
   const traceSheet = useSheet();
   const listRef = useRef(null);
-  const scroll = useScrollToNewest(listRef, rows);
+  const hasNewerPage = history.hasPreviousPage;
+  const scroll = useScrollToNewest(listRef, rows, hasNewerPage);
+  const initialScrollProps = useScrollToMessage(listRef, rows, highlightedMessageId);
 
   const renderItem = ({ item: { message, endsGroup, trace } }) => (
     <MessageItem
       message={message}
+      isHighlighted={message.id === highlightedMessageId}
       endsGroup={endsGroup}
       trace={trace}
       channelName={channelName}
@@ -74,11 +95,13 @@ export function MessageList({ rows, history, channelName }) {
         renderScrollComponent={ChatScrollView}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
+          autoscrollToBottomThreshold: hasNewerPage ? undefined : AUTOSCROLL_THRESHOLD,
           animateAutoScrollToBottom: !isMotionReduced,
         }}
         onStartReached={history.loadNextPage}
         onStartReachedThreshold={0.5}
+        onEndReached={history.loadPreviousPage}
+        onEndReachedThreshold={0.5}
         onScroll={scroll.handleScroll}
         ItemSeparatorComponent={DaySeparator}
         ListHeaderComponent={
@@ -86,9 +109,14 @@ export function MessageList({ rows, history, channelName }) {
             {history.hasNextPage ? <ListFooter list={history} /> : <DayLabel row={rows[0]} />}
           </View>
         }
+        ListFooterComponent={<NewerPageFooter history={history} />}
+        {...initialScrollProps}
       />
-      {scroll.isScrolledAway && (
-        <JumpButton newMessageCount={scroll.newMessageCount} onPress={scroll.scrollToNewest} />
+      {(hasNewerPage || scroll.isScrolledAway) && (
+        <JumpButton
+          newMessageCount={scroll.newMessageCount}
+          onPress={hasNewerPage ? onLoadNewestPage : scroll.scrollToNewest}
+        />
       )}
       <ReplyTraceSheet
         trace={traceSheet.value}

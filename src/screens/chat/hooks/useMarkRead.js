@@ -1,25 +1,17 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { isApiError } from '../../../api/errors';
-import { useIsOffline } from '../../../hooks';
+import { useIsInForeground, useIsOffline } from '../../../hooks';
 import { changeConversation } from '../../../services/cache/conversations';
-
-function subscribeToAppState(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-const isInForeground = () => AppState.currentState !== 'background';
 
 /** Marks each new version of `conversation` as read while the owner can see the screen. */
 export function useMarkRead(conversation) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const isAppVisible = useSyncExternalStore(subscribeToAppState, isInForeground);
+  const isAppVisible = useIsInForeground();
   const isOffline = useIsOffline();
 
   const markRead = useEffectEvent(async () => {

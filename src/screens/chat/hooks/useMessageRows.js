@@ -5,8 +5,8 @@ import { useDateFormatter } from '../../../hooks';
 import { selectConversationOutbox } from '../../../redux/outboxSlice';
 import { buildMessageRows, convertOutboxEntry } from '../messageRows';
 
-/** Merges the stored `messages`, newest first, with the conversation's outbox entries. */
-export function useMessageRows(conversationId, messages) {
+/** Lists the loaded messages and, if they include the newest one, the outbox entries after it. */
+export function useMessageRows(conversationId, { items: messages, hasPreviousPage }) {
   const { isSameDay } = useDateFormatter();
   const outboxEntries = useSelector(
     (state) => selectConversationOutbox(state, conversationId),
@@ -16,8 +16,8 @@ export function useMessageRows(conversationId, messages) {
   return useMemo(() => {
     const storedClientIds = new Set(messages.map((message) => message.clientId));
     const unsentMessages = outboxEntries
-      .filter((entry) => !storedClientIds.has(entry.clientId))
+      .filter((entry) => !hasPreviousPage && !storedClientIds.has(entry.clientId))
       .map(convertOutboxEntry);
     return buildMessageRows([...messages].reverse().concat(unsentMessages), isSameDay);
-  }, [messages, outboxEntries, isSameDay]);
+  }, [messages, hasPreviousPage, outboxEntries, isSameDay]);
 }

@@ -4,8 +4,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 /** Within this fraction of the viewport from the bottom, the list follows new messages. */
 export const AUTOSCROLL_THRESHOLD = 0.2;
 
-/** Tracks whether the owner has scrolled away from the newest of `rows`, and scrolls back. */
-export function useScrollToNewest(listRef, rows) {
+/**
+ * Tracks whether the owner has scrolled away from the newest of `rows`, and scrolls back. It is
+ * inactive while `hasNewerPage`, whose rows would be counted as new messages.
+ */
+export function useScrollToNewest(listRef, rows, hasNewerPage) {
   const isMotionReduced = useReducedMotion();
   // The newest row at the time that the owner scrolled away, or null while near the bottom.
   const [lastSeenKey, setLastSeenKey] = useState(null);
@@ -23,7 +26,7 @@ export function useScrollToNewest(listRef, rows) {
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     const isNearEnd = distanceToEnd <= layoutMeasurement.height * AUTOSCROLL_THRESHOLD;
-    setLastSeenKey((key) => (isNearEnd ? null : (key ?? newestRow.key)));
+    setLastSeenKey((key) => (isNearEnd || hasNewerPage ? null : (key ?? newestRow.key)));
   }
 
   return {
