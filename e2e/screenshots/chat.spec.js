@@ -14,7 +14,7 @@ import { captureLoadingAndError, captureState, signInAsDemoOwner } from './captu
 
 async function openDemoChat(page, contactName) {
   const { api } = await signInAsDemoOwner(page);
-  const { items } = await api.get('/conversations');
+  const { items } = await api.get('/conversations', { params: { limit: 200 } });
   await page.goto(`/chats/${items.find(({ contact }) => contact.displayName === contactName).id}`);
   await page.getByTestId('message-list').waitFor();
 }
