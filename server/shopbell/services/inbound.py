@@ -45,6 +45,7 @@ def receive_message(
     message = Message(author=MessageAuthor.CUSTOMER, client_id=client_id, media_file=media_file)
     if event.is_history:
         store_event_message(conversation, message, event)
+        skip_last_message(conversation)
     else:
         record_customer_activity(conversation, get_sent_time(event))
         store_event_message(conversation, message, event)
@@ -106,6 +107,11 @@ def decide_reply(conversation: Conversation, event: MessageReceived) -> None:
         return
     if event.expects_reply:
         flag_conversation(conversation, AttentionReason.LATE_MESSAGE)
+    skip_last_message(conversation)
+
+
+def skip_last_message(conversation: Conversation) -> None:
+    """Exclude the newest message from the next reply, unless a reply is already pending."""
     if conversation.reply_due_at is None:
         conversation.last_answered_sequence = conversation.last_sequence
 
