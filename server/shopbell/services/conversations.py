@@ -1,15 +1,20 @@
 """Conversation state. Callers hold the conversation's row lock when they change it."""
 
-from sqlalchemy import select
+from datetime import timedelta
+
+from sqlalchemy import exists, select
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.events import emit_to_owner
 from shopbell.models.contact import Contact
 from shopbell.models.conversation import HANDOFF_REASONS, AttentionReason, Conversation
-from shopbell.models.notification import NotificationType
+from shopbell.models.notification import Notification, NotificationType
 from shopbell.schemas.conversations import ConversationResponse
 from shopbell.services.notifications import notify_owner
+
+# While a conversation stays flagged, each reason notifies at most this often.
+ALERT_INTERVAL = timedelta(minutes=30)
 
 
 def lock_or_create_conversation(contact: Contact, external_thread_id: str) -> Conversation:
@@ -33,14 +38,17 @@ def lock_or_create_conversation(contact: Contact, external_thread_id: str) -> Co
 
 
 def flag_conversation(conversation: Conversation, reason: AttentionReason) -> None:
-    """Set needsAttention, and notify the owner unless it was already set for `reason`."""
+    """Set needsAttention, and notify the owner unless `reason` was notified recently."""
     if reason in HANDOFF_REASONS:
         conversation.handoff_sequence = conversation.last_answered_sequence
         db.session.expire(conversation, ["handoff_message"])
-    if conversation.attention_reason is reason:
-        return
-    conversation.attention_reason = reason
+    was_flagged = conversation.needs_attention
     is_send_failure = reason is AttentionReason.SEND_FAILED
+    # A retry or an echo clears SEND_FAILED, so it must not replace another reason.
+    if not (was_flagged and is_send_failure):
+        conversation.attention_reason = reason
+    if was_flagged and has_recent_alert(conversation, reason):
+        return
     notify_owner(
         conversation.business_id,
         NotificationType.SEND_FAILED if is_send_failure else NotificationType.HANDOFF,
@@ -48,6 +56,15 @@ def flag_conversation(conversation: Conversation, reason: AttentionReason) -> No
         parameters={"contactName": conversation.contact.display_name, "reason": reason},
         conversation_id=conversation.id,
     )
+
+
+def has_recent_alert(conversation: Conversation, reason: AttentionReason) -> bool:
+    has_alert = exists().where(
+        Notification.conversation_id == conversation.id,
+        Notification.created_at > get_current_time() - ALERT_INTERVAL,
+        Notification.parameters.contains({"reason": reason}),
+    )
+    return db.session.scalars(select(has_alert)).one()
 
 
 def publish_conversation(conversation: Conversation) -> None:
