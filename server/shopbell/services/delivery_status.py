@@ -57,12 +57,13 @@ def apply_delivery_update(channel: Channel, event: DeliveryUpdated) -> None:
         message = db.session.scalar(statement)
     if message is None or message.author is MessageAuthor.CUSTOMER:
         return
-    if message.external_id is None:
-        mark_sent(lock_message_conversation(message), message, event.external_id)
+    conversation = lock_message_conversation(message)
+    mark_sent(conversation, message, event.external_id)
     if event.state is not DeliveryState.FAILED:
         record_delivery_state(message, event.state, event.occurred_at)
-    elif message.delivered_at is None:
-        mark_failed(lock_message_conversation(message), message, event.failure_reason)
+    # A failure with another external_id belongs to an attempt that the owner has retried.
+    elif message.delivered_at is None and message.external_id == event.external_id:
+        mark_failed(conversation, message, event.failure_reason)
 
 
 def apply_delivery_watermark(channel: Channel, event: DeliveryWatermark) -> None:
