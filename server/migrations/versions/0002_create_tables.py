@@ -1153,6 +1153,7 @@ def upgrade() -> None:
         sa.Column("delivery_attempt_count", sa.Integer(), nullable=False),
         sa.Column("delivery_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("delivery_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("echo_deadline", sa.DateTime(timezone=True), nullable=True),
         sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
