@@ -127,6 +127,8 @@ class Message(BusinessRecord):
     delivery_due_at: Mapped[datetime | None]
     # Set while a provider call is in flight.
     delivery_started_at: Mapped[datetime | None]
+    # Set after an unknown outcome. An echo of the same content sent until then is this message.
+    echo_deadline: Mapped[datetime | None]
     delivered_at: Mapped[datetime | None]
     read_at: Mapped[datetime | None]
 

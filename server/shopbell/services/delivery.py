@@ -27,7 +27,7 @@ from shopbell.models.conversation import Conversation
 from shopbell.models.message import FailureReason, Message, MessageStatus
 from shopbell.models.message_details import ContextKind
 from shopbell.services.channels import get_capabilities
-from shopbell.services.delivery_status import mark_failed, mark_sent
+from shopbell.services.delivery_status import extend_echo_deadline, mark_failed, mark_sent
 from shopbell.services.message_media import attach_outbound_media
 from shopbell.services.messages import lock_message_conversation
 from shopbell.services.records import lock_record
@@ -72,6 +72,9 @@ def claim_delivery(conversation_id: UUID) -> Delivery | None:
         message.delivery_attempt_count += 1
         message.delivery_started_at = now
         message.delivery_due_at = now + IN_FLIGHT_TIMEOUT
+        if message.echo_deadline is not None:
+            # Both attempts may be echoed, and the message stores only one external_id.
+            extend_echo_deadline(message)
         outbound_message = build_outbound_message(conversation, message, uses_template)
         return Delivery(conversation, message, outbound_message)
     return None

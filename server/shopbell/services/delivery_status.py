@@ -1,10 +1,11 @@
 """Status transitions of outbound messages. Callers of mark_* hold the conversation's row lock."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import select
 
 from shopbell.channels.events import Customer, DeliveryState, DeliveryUpdated, DeliveryWatermark
+from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.models.channel import Channel
 from shopbell.models.conversation import AttentionReason, Conversation
@@ -17,6 +18,9 @@ from shopbell.services.messages import (
     publish_message_change,
 )
 from shopbell.services.visitor_events import publish_visitor_message
+
+# How long a provider may take to process a request whose response was lost.
+ECHO_TIMEOUT = timedelta(minutes=5)
 
 
 def mark_sent(conversation: Conversation, message: Message, external_id: str) -> None:
@@ -45,9 +49,15 @@ def mark_failed(conversation: Conversation, message: Message, reason: FailureRea
     message.status = MessageStatus.FAILED
     message.failure_reason = reason
     message.delivery_started_at = None
+    if reason is FailureReason.OUTCOME_UNKNOWN:
+        extend_echo_deadline(message)
     flag_conversation(conversation, AttentionReason.SEND_FAILED)
     publish_message_change(message)
     publish_conversation(conversation)
+
+
+def extend_echo_deadline(message: Message) -> None:
+    message.echo_deadline = get_current_time() + ECHO_TIMEOUT
 
 
 def apply_delivery_update(channel: Channel, event: DeliveryUpdated) -> None:

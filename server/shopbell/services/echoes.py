@@ -6,7 +6,7 @@ from shopbell.channels.events import MessageEchoed
 from shopbell.core.database import db
 from shopbell.models.channel import Channel
 from shopbell.models.conversation import Conversation
-from shopbell.models.message import FailureReason, Message, MessageAuthor, MessageType
+from shopbell.models.message import Message, MessageAuthor, MessageType
 from shopbell.services.conversations import publish_conversation
 from shopbell.services.delivery_status import mark_sent
 from shopbell.services.inbound import lock_event_conversation, store_event_message
@@ -34,8 +34,7 @@ def find_own_message(conversation: Conversation, event: MessageEchoed) -> Messag
     if event.message_id is not None:
         return db.session.scalar(messages.where(Message.id == event.message_id))
     is_unconfirmed = or_(
-        Message.delivery_started_at.is_not(None),
-        Message.failure_reason == FailureReason.OUTCOME_UNKNOWN,
+        Message.delivery_started_at.is_not(None), Message.echo_deadline >= event.sent_at
     )
     candidates = db.session.scalars(messages.where(is_unconfirmed).order_by(Message.sequence))
     return next((message for message in candidates if has_same_content(message, event)), None)
