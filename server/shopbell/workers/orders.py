@@ -18,6 +18,8 @@ PERIODIC_TASKS = {"enqueue_overdue_confirmations": 10}
 def process_paid_order(order_id: UUID) -> None:
     """Runs after the payment of an order whose business has a spreadsheet."""
     sync_sheet_row(order_id)
+    # A row that was not due leaves the order locked, and its conversation must be locked first.
+    db.session.commit()
     send_order_confirmation(order_id)
 
 
