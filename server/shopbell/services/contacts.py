@@ -91,4 +91,5 @@ def lock_contact_conversations(contact: Contact) -> Sequence[Conversation]:
         .where(Conversation.contact_id == contact.id)
         .order_by(Conversation.id)
         .with_for_update(of=Conversation, key_share=True)
+        .execution_options(populate_existing=True)
     ).all()
