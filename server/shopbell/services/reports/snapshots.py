@@ -162,6 +162,12 @@ def store_snapshot(
 
 def lock_undeleted_messages(sample: MessageSample) -> set[UUID]:
     """A concurrent deletion is either seen here, or waits and then deletes the new mentions."""
+    # A deletion cascades from a conversation to its messages, so lock them in that order.
+    db.session.execute(
+        select(Conversation.id)
+        .where(Conversation.id.in_({message.conversation_id for message in sample.messages}))
+        .with_for_update(read=True, key_share=True)
+    )
     statement = select(Message.id).where(
         Message.id.in_([message.id for message in sample.messages]), Message.deleted_at.is_(None)
     )
