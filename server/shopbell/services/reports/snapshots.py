@@ -113,7 +113,7 @@ def load_message_sample(business: Business, limit: int = MAX_MESSAGE_COUNT) -> M
             text != "",
             ~Contact.blocked,
         )
-        .order_by(Message.sent_at.desc())
+        .order_by(Message.created_at.desc())
         .limit(limit + 1)
     ).all()
     messages = [CustomerMessage(*row) for row in rows[:limit]]
