@@ -20,7 +20,10 @@ class Business(Record):
     __tablename__ = "businesses"
     __table_args__ = (CheckConstraint("character_id BETWEEN 1 AND 5", name="character_id"),)
 
-    owner_uid: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), unique=True)
+    # None once the account is deleted, until a worker has deleted the business too.
+    owner_uid: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), unique=True
+    )
     name: Mapped[str] = mapped_column(default="")
     language: Mapped[str] = mapped_column(default="en")
     time_zone: Mapped[str] = mapped_column(default="UTC")

@@ -1,5 +1,7 @@
 """Deletion of a user, their business and everything that belongs to it."""
 
+from uuid import UUID
+
 from sqlalchemy import delete, select
 
 from shopbell.channels.events import AccountEvent, ChannelEvent
@@ -13,19 +15,36 @@ from shopbell.models.webhook_event import WebhookEvent
 from shopbell.services.auth_sessions import revoke_user_sessions
 from shopbell.services.channel_events import build_address_condition, list_event_channels
 from shopbell.services.records import count_rows
+from shopbell.services.recovery import requeue_rows
 from shopbell.services.visitor_connections import close_visitor_connections
 from shopbell.services.webhook_events import parse_webhook_event
 
+CONTACT_BATCH_SIZE = 500
+
 
 def delete_user(user: User) -> None:
-    """The caller has disconnected the providers. Foreign keys cascade to every other row."""
+    """The caller has disconnected the providers."""
     delete_webhook_bodies(user.business)
     revoke_user_sessions(user)
     close_visitor_connections(user.business)
-    # Workers lock a contact and its conversation before the business. So must this transaction.
-    db.session.execute(delete(Contact).filter_by(business_id=user.business.id))
+    purge_business(user.business.id)
     db.session.execute(delete(User).filter_by(id=user.id))
-    enqueue_task("purge_media_storage")
+
+
+def purge_business(business_id: UUID) -> None:
+    """Delete one batch of contacts. After the last, delete the business and all that it owns."""
+    contact_ids = select(Contact.id).filter_by(business_id=business_id)
+    # Workers lock a contact and its conversation before the business. So must this transaction.
+    db.session.execute(delete(Contact).where(Contact.id.in_(contact_ids.limit(CONTACT_BATCH_SIZE))))
+    if db.session.scalar(contact_ids.limit(1)):
+        enqueue_task("purge_business", business_id)
+    else:
+        db.session.execute(delete(Business).filter_by(id=business_id))
+        enqueue_task("purge_media_storage")
+
+
+def requeue_business_purges() -> None:
+    requeue_rows("purge_business", select(Business.id).filter_by(owner_uid=None))
 
 
 def delete_webhook_bodies(business: Business) -> None:

@@ -6,14 +6,22 @@ from sqlalchemy import select
 
 from dev.sample_media import create_photo
 from shopbell.core.database import db
+from shopbell.models.business import Business
 from shopbell.models.channel import Provider
+from shopbell.models.contact import Contact
 from shopbell.models.user import User
 from shopbell.models.webhook_event import WebhookEvent
 from shopbell.services.webhook_events import store_webhook_event
 from tests.support.api_client import create_owner_client, get_error_fields
 from tests.support.chats import create_chat
 from tests.support.database import list_rows
-from tests.support.factories import PASSWORD, BusinessFactory, KnowledgeItemFactory, ProductFactory
+from tests.support.factories import (
+    PASSWORD,
+    BusinessFactory,
+    ContactFactory,
+    KnowledgeItemFactory,
+    ProductFactory,
+)
 from tests.support.google import connect_google
 from tests.support.media import list_stored_paths, upload_asset
 from tests.support.notifications import add_keyword, register_device
@@ -51,17 +59,17 @@ def dump_tables():
     return {name: sorted(map(repr, db.session.execute(rows))) for name, rows in statements.items()}
 
 
-def cascades_from_users(table):
-    return table is User.__table__ or any(
+def is_deleted_by_cascade(table):
+    return table in (User.__table__, Business.__table__) or any(
         key.ondelete == "CASCADE"
         and not key.parent.nullable
-        and cascades_from_users(key.column.table)
+        and is_deleted_by_cascade(key.column.table)
         for key in table.foreign_keys
     )
 
 
-def test_every_table_cascades_from_users_or_has_its_own_cleanup():
-    names = {name for name, table in db.metadata.tables.items() if not cascades_from_users(table)}
+def test_every_table_cascades_or_has_its_own_cleanup():
+    names = {name for name, table in db.metadata.tables.items() if not is_deleted_by_cascade(table)}
 
     # A translation has a business_id, which cascades, unless it is of a shared template.
     assert names == {"storage_entries", "translations", "webhook_events"}
@@ -79,6 +87,34 @@ def test_deletion_removes_one_business_and_changes_nothing_of_another(simulator,
 
     assert dump_tables() == expected_tables
     assert (list_stored_paths(business_id), list_stored_paths(other_id)) == ([], expected_paths)
+
+
+@pytest.fixture
+def large_business(business, monkeypatch):
+    monkeypatch.setattr("shopbell.services.account_deletion.CONTACT_BATCH_SIZE", 1)
+    ContactFactory.create_batch(3, business=business)
+
+
+@pytest.mark.usefixtures("large_business")
+def test_worker_deletes_the_contacts_beyond_one_batch(owner_client, worker):
+    delete_account(owner_client)
+    assert (len(list_rows(Contact)), list_rows(User)) == (2, [])
+
+    worker.run_queued_tasks()
+
+    assert list_rows(Business) == []
+
+
+@pytest.mark.usefixtures("large_business")
+def test_lost_purge_is_requeued_for_the_deleted_business_only(owner_client, worker):
+    other_business = BusinessFactory()
+    delete_account(owner_client)
+    worker.queued_tasks.clear()
+
+    worker.run_task("requeue_business_purges")
+    worker.run_queued_tasks()
+
+    assert list_rows(Business) == [other_business]
 
 
 def test_shared_webhook_still_reaches_the_other_business(chat, owner_client, worker):
