@@ -73,7 +73,7 @@ class Channel(BusinessRecord):
     paused: Mapped[bool] = mapped_column(default=False)
     last_error: Mapped[ChannelErrorReason | None]
     connected_at: Mapped[datetime | None]
-    allowed_domain: Mapped[str | None]
+    allowed_domain: Mapped[str | None] = mapped_column(index=True)
 
     # Deferred, so that only code which calls the provider decrypts them.
     credentials: Mapped[dict[str, Any]] = mapped_column(EncryptedJson, default=dict, deferred=True)

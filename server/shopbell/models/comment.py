@@ -79,6 +79,7 @@ class CommentReply(BusinessRecord):
         ),
         Index(None, "business_id", "created_at", "id"),
         Index(None, "business_id", "post_id", "created_at", "id"),
+        Index(None, "channel_id", "post_id"),
         Index(None, "channel_id", "thread_id"),
         Index(None, "channel_id", "reply_comment_id"),
         Index(None, "business_id", postgresql_where=text("attention_reason IS NOT NULL")),

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shopbell.models.base import BusinessRecord
@@ -47,8 +47,11 @@ class AuthorizationAttempt(BusinessRecord):
 
 class ConnectionAttempt(AuthorizationAttempt):
     __tablename__ = "connection_attempts"
+    __table_args__ = (Index(None, "business_id"),)
 
     provider: Mapped[Provider]
-    channel_id: Mapped[UUID | None] = mapped_column(ForeignKey("channels.id", ondelete="CASCADE"))
+    channel_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("channels.id", ondelete="CASCADE"), index=True
+    )
 
     channel: Mapped[Channel | None] = relationship()

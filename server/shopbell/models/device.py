@@ -27,6 +27,7 @@ class PushDelivery(BusinessRecord):
     """One notification for one device. The row is deleted once the outcome is final."""
 
     __tablename__ = "push_deliveries"
+    __table_args__ = (Index(None, "business_id"),)
 
     notification_id: Mapped[UUID] = mapped_column(
         ForeignKey("notifications.id", ondelete="CASCADE"), index=True

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shopbell.models.asset import Asset
@@ -14,7 +14,10 @@ class ExtractionJob(BusinessRecord):
     """Outstanding work on the file of one message or asset. The row is deleted when it ends."""
 
     __tablename__ = "extraction_jobs"
-    __table_args__ = (CheckConstraint("num_nonnulls(message_id, asset_id) = 1", name="subject"),)
+    __table_args__ = (
+        CheckConstraint("num_nonnulls(message_id, asset_id) = 1", name="subject"),
+        Index(None, "business_id"),
+    )
 
     message_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("messages.id", ondelete="CASCADE"), unique=True

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from typing import Any
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shopbell.models.base import BusinessRecord
@@ -29,6 +29,7 @@ class GoogleErrorReason(StrEnum):
 
 class GoogleAttempt(AuthorizationAttempt):
     __tablename__ = "google_attempts"
+    __table_args__ = (Index(None, "business_id"),)
 
 
 class GoogleConnection(BusinessRecord):
