@@ -1,20 +1,34 @@
 """The date and time that the bot reads from a customer's message."""
 
+from dataclasses import replace
 from datetime import date, time
+from decimal import Decimal
+from itertools import starmap
 from pathlib import Path
+from zoneinfo import ZoneInfo
 
+import time_machine
 from pydantic import BaseModel, NaiveDatetime
 
 from benchmarks.measurement import Measurement
 from evaluation.data_files import group_items, read_rows
-from evaluation.rates import measure_rate
+from evaluation.rates import measure_fallbacks, measure_rate
+from evaluation.replies import build_context, create_business
+from shopbell.bot.booking.state import BookingQuestion, BookingState
+from shopbell.bot.context import BusinessProfile, HistoryMessage
 from shopbell.bot.dates.clock_times import DAY_PERIODS, TimeWindow
 from shopbell.bot.dates.parsing import parse_time_request
 from shopbell.bot.dates.terms import split_tokens
+from shopbell.bot.draft import ReplyDraft
+from shopbell.bot.replies import draft_reply
+from shopbell.models.availability import Availability
+from shopbell.models.message import MessageAuthor
+from shopbell.models.service import Service
 
 DATA_FILE = "booking_times.jsonl"
 # The rows name no business. These hours decide between the readings of "at 4".
 OPENING_HOURS = TimeWindow(time(8), time(20))
+TIME_QUESTION = "Which day and time would you like to book?"
 
 
 class BookingTimeRow(BaseModel):
@@ -41,6 +55,47 @@ def is_parsed_correctly(row: BookingTimeRow) -> bool:
     return request.days in expected_days and times == expected_times
 
 
+def create_salon() -> tuple[BusinessProfile, BookingState]:
+    service = Service(name="Consultation", duration_min=15, price=Decimal(20), currency="USD")
+    hours = [Availability(weekday=weekday, **OPENING_HOURS._asdict()) for weekday in range(7)]
+    return create_business(service, *hours), BookingState(service_id=str(service.id))
+
+
+def answer_time_question(
+    row: BookingTimeRow, business: BusinessProfile, state: BookingState
+) -> ReplyDraft:
+    now = row.reference_time.replace(tzinfo=ZoneInfo(business.time_zone))
+    with time_machine.travel(now.timestamp()):
+        context = replace(
+            build_context(business, row.text),
+            history=[HistoryMessage(author=MessageAuthor.BOT, text=TIME_QUESTION)],
+            dialog_state=state.build_entries(BookingQuestion.TIME, TIME_QUESTION),
+        )
+        return draft_reply(context)
+
+
+def is_requested_correctly(row: BookingTimeRow, draft: ReplyDraft) -> bool:
+    name, expected_value = (
+        ("start", f"{row.expected_date}T{row.expected_time:%H:%M}")
+        if row.expected_time
+        else ("days", [str(row.expected_date)])
+    )
+    return any(call.arguments.get(name) == expected_value for call in draft.tool_calls)
+
+
+def score_engine(rows: list[BookingTimeRow]) -> list[Measurement]:
+    """Score the tool calls of the configured engine, on the rows that name a day."""
+    business, state = create_salon()
+    rows = [row for row in rows if row.expected_date]
+    drafts = [answer_time_question(row, business, state) for row in rows]
+    measurements = []
+    pairs = zip(rows, drafts, strict=True)
+    for dataset, group in group_items(pairs, lambda pair: pair[0].dataset).items():
+        outcomes = starmap(is_requested_correctly, group)
+        measurements += measure_rate(f"en, {dataset}: right slot requested in a chat", outcomes)
+    return measurements + measure_fallbacks(drafts)
+
+
 def score_directory(directory: Path) -> list[Measurement]:
     rows_by_language = group_items(
         read_rows(directory / DATA_FILE, BookingTimeRow), lambda row: row.language
@@ -52,4 +107,4 @@ def score_directory(directory: Path) -> list[Measurement]:
     groups = group_items(english_rows, lambda row: f"en, {row.dataset}") | rows_by_language
     for name, rows in groups.items():
         measurements += measure_rate(f"{name}: right date and time", map(is_parsed_correctly, rows))
-    return measurements
+    return measurements + score_engine(english_rows)

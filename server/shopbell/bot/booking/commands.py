@@ -35,7 +35,7 @@ def build_booking_result(localizer: Localizer, appointment: Appointment) -> Comm
 
 
 def build_refusal_result(
-    localizer: Localizer, error: BookingRefusedError, state: BookingState
+    localizer: Localizer, error: BookingRefusedError, state: BookingState, reason_key: str = ""
 ) -> CommandResult:
     """A refusal with alternatives keeps the dialog open."""
     text = render_refusal(localizer, error)
@@ -47,10 +47,11 @@ def build_refusal_result(
         return CommandResult(text, is_refusal=True, needs_attention=True)
 
     starts = [convert_to_local(start, error.time_zone) for start in error.alternatives]
+    reason = localizer.render_text(reason_key or f"appointments.{error.code}")
     offer = render_offer(localizer, "appointments.alternatives", starts)
     state = state.model_copy(update={"offered_starts": starts})
     return CommandResult(
-        f"{localizer.render_text(f'appointments.{error.code}')} {offer}",
+        f"{reason} {offer}",
         is_refusal=True,
         dialog_state=state.build_entries(BookingQuestion.SLOT, offer),
     )

@@ -74,8 +74,8 @@ class BookingDialog:
             self.tools.stage_action(command)
         return ""
 
-    def refuse_request(self, error: BookingRefusedError) -> str:
-        result = build_refusal_result(self.localizer, error, self.state)
+    def refuse_request(self, error: BookingRefusedError, reason_key: str = "") -> str:
+        result = build_refusal_result(self.localizer, error, self.state, reason_key)
         self.end_dialog()
         self.tools.dialog_state |= result.dialog_state
         if result.needs_attention:

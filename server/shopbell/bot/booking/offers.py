@@ -67,13 +67,14 @@ class SlotFinder:
         if starts:
             return starts[:OFFER_COUNT] if times else self.spread_over_days(starts, days)
         first_day = min(bookable_days, default=self.today)
-        alternatives = self.list_next_starts(first_day, (), window) or self.list_next_starts(
-            first_day, (), TimeWindow()
+        starts = self.list_next_starts(first_day, times, window)
+        alternatives = (starts[:OFFER_COUNT] if times else select_spread(starts)) or select_spread(
+            self.list_next_starts(first_day, (), TimeWindow())
         )
         reason = self.get_refusal_reason(days, times, window)
         raise SlotUnavailableError(
             reason,
-            [start.replace(tzinfo=self.time_zone) for start in select_spread(alternatives)],
+            [start.replace(tzinfo=self.time_zone) for start in alternatives],
             self.time_zone,
         )
 

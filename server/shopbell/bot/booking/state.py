@@ -11,6 +11,7 @@ from shopbell.bot.dates.clock_times import TimeWindow
 from shopbell.bot.questions import QUESTION_KEY, PendingQuestion
 
 BOOKING_DIALOG = "booking"
+MAX_NOTE_LENGTH = 500
 
 
 class BookingQuestion(StrEnum):

@@ -54,7 +54,7 @@ class BookingTools(BookingDialog):
                 finder = SlotFinder(session, self.select_target(target), self.time_zone)
                 starts = finder.find_offer(days, times, window or TimeWindow())
         except BookingRefusedError as error:
-            return self.refuse_request(error)
+            return self.refuse_request(error, self.select_reason_key(error, days))
         self.state.offered_starts = starts
         key = "booking.offer" if days or times else "booking.earliest_offer"
         return self.ask_question(BookingQuestion.SLOT, render_offer(self.localizer, key, starts))
@@ -141,6 +141,13 @@ class BookingTools(BookingDialog):
             duration_min=target.duration_min,
             excluded_appointment_id=self.state.appointment_id,
         )
+
+    def select_reason_key(self, error: BookingRefusedError, days: Sequence[date]) -> str:
+        """The default texts of these refusals speak of a single time, not of a period."""
+        if error.reason not in (BookingRefusal.SLOT_CLOSED, BookingRefusal.SLOT_TAKEN):
+            return ""
+        is_open = any(self.tools.service_index.list_hours(day.weekday()) for day in days)
+        return "booking.day_closed" if days and not is_open else "booking.no_free_times"
 
     def ask_to_confirm(self, start: datetime, text: str) -> str:
         self.state.offered_starts = [start]

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 
 from shopbell.bot.booking.state import BOOKING_DIALOG
-from shopbell.bot.built_in.booking.dialog import answer_booking
+from shopbell.bot.built_in.booking.dialog import answer_booking, names_booking
 from shopbell.bot.built_in.clauses import split_requests
 from shopbell.bot.built_in.dialogs.handoff import is_complaint, is_person_request
 from shopbell.bot.built_in.labels import Intent
@@ -21,17 +21,24 @@ HANDOFF_INTENTS = (Intent.PERSON, Intent.TALK, Intent.COMPLAINT)
 
 
 def run_task_dialogs(text: str, turn: DialogTurn) -> DialogReply | None:
-    """Return the first reply that is more than a reminder. The dialog that asked last starts."""
+    """Return the first reply that is more than a reminder."""
     if needs_person(text, turn):
         return None
-    question = turn.tools.pending_question
+    first_name = select_first_dialog(text, turn)
     reminder = None
-    for name in sorted(TASK_DIALOGS, key=lambda name: not question or name != question.dialog):
+    for name in sorted(TASK_DIALOGS, key=lambda name: name != first_name):
         reply = TASK_DIALOGS[name](text, turn)
         if reply is not None and not reply.is_reminder:
             return reply
         reminder = reminder or reply
     return reminder
+
+
+def select_first_dialog(text: str, turn: DialogTurn) -> str:
+    if question := turn.tools.pending_question:
+        return question.dialog
+    # The order dialog would read the service "Beard trim" as the product "Beard oil".
+    return BOOKING_DIALOG if names_booking(text, turn) else ORDER_DIALOG
 
 
 def needs_person(text: str, turn: DialogTurn) -> bool:

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from enum import Enum, auto
 
 import regex
@@ -14,13 +14,13 @@ from shopbell.bot.dates.clock_times import (
     is_marked_as_time,
     read_clock_time,
 )
-from shopbell.bot.dates.days import DAY_PATTERNS, NEAR_FUTURE, parse_date_text
+from shopbell.bot.dates.days import DAY_PATTERNS, NEAR_FUTURE, parse_date_text, read_week
 from shopbell.bot.dates.terms import WEEKDAYS, translate_tokens
 from shopbell.services.appointments.local_times import list_days
 
 # Overwrites the terms of a mention, so that no later pattern matches them.
 MASK = "#"
-TIME_OFFSET = r"in (?:(?P<count>\d{1,3}|one|a) (?P<unit>minute|hour|oclock)|half (?:a )?hour)"
+DURATION = r"(?:half (?:a )?hour|(?P<count>\d{1,3}|one|a) (?P<unit>minute|hour|oclock))"
 COUNTED_NOUN = regex.compile(r" (?:_|n?th|of|minute|day|week|month)(?!\S)")
 
 
@@ -42,6 +42,7 @@ class Mention:
     window: TimeWindow | None = None
     relation: str | None = None
     is_bare_number: bool = False
+    is_ambiguous: bool = False
 
 
 class MentionScanner:
@@ -74,21 +75,28 @@ class MentionScanner:
     def match_terms(self, pattern: str) -> Iterator[regex.Match[str]]:
         return regex.finditer(rf"(?<!\S)(?:{pattern})(?!\S)", self.unread_text)
 
+    def find_duration(self) -> timedelta | None:
+        """Return the first duration that is no part of a mention."""
+        return next(map(self.read_duration, self.match_terms(DURATION)), None)
+
+    def read_duration(self, match: regex.Match[str]) -> timedelta | None:
+        unit = "hour" if match["unit"] in ("hour", "oclock") else "minute"
+        value = parse_date_text(f"in {match['count'] or 30} {unit}", self.now.date())
+        return value - datetime.combine(self.now.date(), time.min) if value else None
+
     def scan_offsets(self) -> Iterator[Mention]:
-        for match in self.match_terms(TIME_OFFSET):
-            unit = "hour" if match["unit"] in ("hour", "oclock") else "minute"
-            if value := parse_date_text(f"in {match['count'] or 30} {unit}", self.now.date()):
-                value += self.now - datetime.combine(self.now.date(), time.min)
+        for match in self.match_terms(f"in {DURATION}"):
+            if duration := self.read_duration(match):
+                value = self.now.replace(second=0, microsecond=0) + duration
                 yield Mention(MentionKind.DAY, *match.span(), days=[value.date()])
-                yield Mention(
-                    MentionKind.TIME, *match.span(), times=[time(value.hour, value.minute)]
-                )
+                yield Mention(MentionKind.TIME, *match.span(), times=[value.time()])
 
     def scan_days(self) -> Iterator[Mention]:
         for pattern, read_days in DAY_PATTERNS.items():
             for match in self.match_terms(pattern):
                 days = read_days(match, self.now.date(), self.language)
-                yield Mention(MentionKind.DAY, *match.span(), days=days)
+                is_ambiguous = len(days) > 1 and read_days is not read_week
+                yield Mention(MentionKind.DAY, *match.span(), days=days, is_ambiguous=is_ambiguous)
 
     def scan_periods(self) -> Iterator[Mention]:
         for match in self.match_terms("|".join(DAY_PERIODS)):

@@ -2,12 +2,13 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 
 import regex
 
 from shopbell.bot.dates.clock_times import NOON, TimeWindow, select_daytime
 from shopbell.bot.dates.mentions import Mention, MentionKind, MentionScanner
+from shopbell.bot.dates.terms import WEEKDAYS
 
 CLAUSE = regex.compile("[^,]+")
 NEGATION = regex.compile(r"\bnot\b|\bno ?\Z")
@@ -26,6 +27,11 @@ class TimeRequest:
     rejected_times: list[time]
     # True for "30 February" or "25:00".
     is_impossible: bool
+    # True for "4/5" in English, and for a weekday that contradicts its date.
+    is_ambiguous: bool
+    is_bare_weekday: bool
+    # "An hour" in "an hour later".
+    duration: timedelta | None
     token_indexes: frozenset[int]
 
     @property
@@ -42,8 +48,7 @@ def parse_time_request(tokens: Sequence[str], language: str, now: datetime) -> T
         for kind in MentionKind
     )
     rejected_mentions = [item for item in mentions if item not in (*days, *times)]
-    windows = [item.window for item in periods if item.window]
-    period = TimeWindow(min(windows).start, max(windows).end) if windows else None
+    period = merge_periods(periods, mentions)
     readings = [filter_by_period(item.times, period) for item in times]
     window = build_window(times, readings, scanner.text) if times and all(readings) else None
     return TimeRequest(
@@ -53,6 +58,9 @@ def parse_time_request(tokens: Sequence[str], language: str, now: datetime) -> T
         rejected_days=[day for item in rejected_mentions for day in item.days],
         rejected_times=[value for item in rejected_mentions for value in item.times],
         is_impossible=not all(item.days or item.times for item in (*days, *times)),
+        is_ambiguous=any(item.is_ambiguous for item in days),
+        is_bare_weekday=all(scanner.text[item.start : item.end] in WEEKDAYS for item in days),
+        duration=scanner.find_duration(),
         token_indexes=scanner.list_token_indexes(),
     )
 
@@ -95,6 +103,15 @@ def is_range(first: Mention, second: Mention, text: str) -> bool:
     if not (is_connected and first.times and second.times):
         return False
     return select_daytime(first.times) < select_daytime(second.times)
+
+
+def merge_periods(periods: list[Mention], mentions: list[Mention]) -> TimeWindow | None:
+    """Without any of `periods`, a negated one in `mentions` selects the rest of the day."""
+    if windows := [item.window for item in periods if item.window]:
+        return TimeWindow(min(windows).start, max(windows).end)
+    for window in (item.window for item in mentions if item.window):
+        return TimeWindow(start=NOON) if window.start < NOON else TimeWindow(end=window.start)
+    return None
 
 
 def filter_by_period(times: list[time], period: TimeWindow | None) -> list[time]:

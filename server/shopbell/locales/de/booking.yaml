@@ -1,5 +1,7 @@
 offer: "Diese Zeiten sind frei:\n{times}"
 earliest_offer: "Die nächsten freien Zeiten:\n{times}"
+day_closed: 'An diesem Tag gibt es leider keine Termine.'
+no_free_times: 'Da ist leider nichts frei.'
 ask_slot: 'Welche passt? Ein anderer Tag oder eine andere Uhrzeit geht auch.'
 ask_single_slot: 'Passt das, oder lieber ein anderer Tag?'
 

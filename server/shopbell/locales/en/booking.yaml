@@ -3,6 +3,8 @@ offer:
   formal: "The following times are available:\n{times}"
   brief: "Free:\n{times}"
 earliest_offer: "Our next free times are:\n{times}"
+day_closed: "Sorry, we don't take appointments on that day."
+no_free_times: 'Sorry, we have nothing free then.'
 ask_slot:
   friendly: 'Which suits you? You can also name another day or time.'
   formal: 'Which would you prefer? You may also suggest another day or time.'

@@ -9,6 +9,7 @@ ask_other_time:
   formal: 'Of course. Which day or time would you prefer?'
   brief: 'Which day and time?'
 impossible_time: "I couldn't find that date or time on the calendar. Which day and time do you mean?"
+ambiguous_date: 'That could be either of two dates.'
 one_person: "Each appointment is for one person, so let's start with the first."
 ask_appointment_to_move: 'Which appointment would you like to move?'
 ask_appointment_to_cancel: 'Which appointment would you like to cancel?'
@@ -36,8 +37,8 @@ phrases:
     me in, get me in, can i come, could i come, like to come, want to come, what do you have, what have
     you got, what's available, what's free, other times, another time, different time
   reschedule: >-
-    reschedul*, rebook, move, moved, change, changed, switch, push, postpone, shift, swap, bring
-    forward, instead, make it, make that
+    reschedul*, rebook, move, moved, change, changed, switch, push, postpone, shift, swap, forward,
+    instead, make it, make that
   cancel: cancel*, call off, call it off
   absence: >-
     can t make, can t make it, cant make, cant make it, cannot make, cannot make it, can t come, cant
@@ -51,13 +52,14 @@ phrases:
     later, think about it, get back to you, let you know, leave it, keep it, keep my, keep the, don t
     cancel, dont cancel, do not cancel, don t book, dont book, do not book, changed my mind, not
     interested, just asking, don t want, dont want, let me check
-  earlier: earlier, sooner, too late, before that
-  later: later, too early
+  earlier: earlier, sooner, too late, before that, forward
+  later: later, too early, push, postpone
   earliest: >-
     asap, as soon as, earliest, soonest, first available, next available, first free, next free, first
     thing, right now, right away
   any_time: any time, anytime, whenever, whichever, any of, either, don t mind, doesn t matter
   other_day: another day, other day, other days, different day, another date, next day, day after that
+  same_time: same time
   directly_after: right after, straight after, just after, after that, after it, afterwards
   rejection: >-
     none, neither, doesn t work, doesnt work, don t work, dont work, won t work, can t do, cant do,
@@ -75,8 +77,8 @@ phrases:
     late, minutes late, min late, on my way, talk later
   filler: >-
     time, times, same, suit, prefer, rather, better, best, try, done, able, hoping, sometime, went, bit,
-    little, back, forward, anymore, definitely, takes, usually, roughly, first time, another, new,
-    original, quick, simple, regular, basic, guess, lets, sick, ill
+    little, back, both, anymore, definitely, takes, usually, roughly, first time, another, new,
+    original, quick, simple, regular, basic, guess, lets, sick, ill, meant
 # In the owner's text, these verbs state how long a service takes.
 statements:
   duration: takes, take, lasts, duration

@@ -92,7 +92,8 @@ terms:
   31 th: thirty first
   not: >-
     not, can t, cant, cannot, won t, wont, doesn t, doesnt, isn t, no good, instead of, rather than,
-    except, busy, unable
+    except, busy, unable, too early, too late,
+    can t make it, cant make it, cannot make it, t make it, to make it
   ',': but, so, how about, what about, can we, can i, can you, could we, could i, could you, make it, if not
   '~': >-
     i am, may i, may we, may be, good morning, good afternoon, good evening, good night, or not, why

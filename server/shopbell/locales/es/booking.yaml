@@ -1,5 +1,7 @@
 offer: "Tenemos estos horarios libres:\n{times}"
 earliest_offer: "Los próximos horarios libres son:\n{times}"
+day_closed: 'Lo siento, ese día no damos citas.'
+no_free_times: 'Lo siento, no tenemos nada libre en ese momento.'
 ask_slot:
   friendly: '¿Cuál te viene bien? También puedes decirme otro día u hora.'
   formal: '¿Cuál prefiere? También puede indicarme otro día u hora.'

@@ -8,6 +8,7 @@ ask_other_time:
   formal: 'Por supuesto. ¿Qué día u hora prefiere?'
   brief: '¿Qué día y hora?'
 impossible_time: 'No encuentro esa fecha u hora en el calendario. ¿Qué día y a qué hora sería?'
+ambiguous_date: 'Eso puede referirse a dos fechas.'
 one_person: 'Cada cita es para una persona, así que empecemos por la primera.'
 ask_appointment_to_move: '¿Qué cita cambiamos?'
 ask_appointment_to_cancel: '¿Qué cita cancelamos?'
@@ -46,13 +47,14 @@ phrases:
     olvídalo, déjalo, déjala, no gracias, mejor no, ahora no, lo pienso, lo voy a pensar, lo pensaré, te
     aviso, les aviso, no la cancel*, no lo cancel*, no canceles, no cancele, ya no quiero, no quiero,
     mantener*, la dejo, la dejamos, solo preguntaba
-  earlier: más temprano, más pronto, antes, muy tarde
-  later: más tarde, muy temprano, muy pronto, después
+  earlier: más temprano, más pronto, antes, muy tarde, adelantar*
+  later: más tarde, muy temprano, muy pronto, después, retrasar*, atrasar*
   earliest: >-
     lo antes posible, cuanto antes, lo más pronto, lo más temprano, primera hora, ahora mismo, ahorita,
     más próxim*
   any_time: cualquier hora, cualquiera, cuando sea, me da igual, la que sea, hora que sea
   other_day: otro día, otros días, otra fecha, día siguiente
+  same_time: misma hora, mismo horario
   directly_after: justo después, a continuación, después de eso, seguido
   rejection: ninguna, ninguno, no me sirve*, no me va*, no me viene*, no me queda*, no puedo
   objection: pero, solo si, quizá*, tal vez, aunque
@@ -67,6 +69,6 @@ phrases:
     llegar tarde, minutos tarde, en camino
   filler: >-
     viene, vendría, queda, mismo, misma, prefiero, sacar, hacerme, dar, darme, dan, quería, tendrán,
-    tendrías, tendrás, poco, primera vez, nueva, pensándolo, final, primer horario
+    tendrías, tendrás, poco, primera vez, nueva, pensándolo, final, primer horario, ambas, todas
 statements:
   duration: dura, duran, duración, tarda, demora

@@ -53,9 +53,9 @@ terms:
   1 nth: primero
   not: >-
     no puedo, no podré, no voy a poder, no me, no llego, no alcanzo, en vez de, en vez del, en lugar
-    de, en lugar del, excepto, imposible
+    de, en lugar del, excepto, imposible, muy tarde, muy temprano, muy pronto
   'no': 'no'
   ',': pero, sino, mejor, qué tal, puede ser, podría ser, podemos, si no
   '~': >-
-    buenas tardes, buenas noches, buenos días, más tarde, muy tarde, más temprano, muy temprano, o no,
+    buenas tardes, buenas noches, buenos días, más tarde, más temprano, o no,
     próximo, gracias, entonces

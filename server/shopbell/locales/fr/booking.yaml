@@ -1,5 +1,7 @@
 offer: "Voici nos créneaux libres :\n{times}"
 earliest_offer: "Nos prochains créneaux libres :\n{times}"
+day_closed: 'Désolé, nous ne prenons pas de rendez-vous ce jour-là.'
+no_free_times: "Désolé, nous n'avons rien de libre à ce moment-là."
 ask_slot: 'Lequel vous convient ? Vous pouvez aussi proposer un autre jour ou une autre heure.'
 ask_single_slot: 'Cela vous convient, ou préférez-vous un autre jour ?'
 

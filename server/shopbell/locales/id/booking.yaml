@@ -1,5 +1,7 @@
 offer: "Jadwal yang masih kosong:\n{times}"
 earliest_offer: "Jadwal kosong terdekat:\n{times}"
+day_closed: 'Maaf, kami tidak menerima janji pada hari itu.'
+no_free_times: 'Maaf, tidak ada jadwal kosong pada waktu itu.'
 ask_slot: 'Mana yang cocok? Boleh juga sebutkan hari atau jam lain.'
 ask_single_slot: 'Apakah cocok, atau mau hari lain?'
 

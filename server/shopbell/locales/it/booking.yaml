@@ -1,5 +1,7 @@
 offer: "Abbiamo questi orari liberi:\n{times}"
 earliest_offer: "I prossimi orari liberi sono:\n{times}"
+day_closed: 'Purtroppo quel giorno non riceviamo.'
+no_free_times: "Purtroppo in quel momento non c'è niente di libero."
 ask_slot: 'Quale va bene? È possibile anche un altro giorno o orario.'
 ask_single_slot: 'Va bene, o cerchiamo un altro giorno?'
 

@@ -1,5 +1,7 @@
 offer: "Temos estes horários livres:\n{times}"
 earliest_offer: "Os próximos horários livres são:\n{times}"
+day_closed: 'Desculpe, não atendemos nesse dia.'
+no_free_times: 'Desculpe, não temos nada livre nesse período.'
 ask_slot:
   friendly: 'Qual fica bom para você? Se preferir, diga outro dia ou horário.'
   formal: 'Qual prefere? Também pode indicar outro dia ou horário.'

@@ -8,6 +8,7 @@ ask_other_time:
   formal: 'Certamente. Qual dia ou horário prefere?'
   brief: 'Qual dia e horário?'
 impossible_time: 'Não encontrei essa data ou hora no calendário. Qual seria o dia e o horário?'
+ambiguous_date: 'Isso pode indicar duas datas.'
 one_person: 'Cada horário é para uma pessoa, então vamos começar pela primeira.'
 ask_appointment_to_move: 'Qual horário vamos remarcar?'
 ask_appointment_to_cancel: 'Qual horário vamos cancelar?'
@@ -45,13 +46,14 @@ phrases:
     deixa pra lá, deixa para lá, deixa assim, deixa como está, deixa quieto, esquece, não obrigad*,
     melhor não, agora não, vou pensar, vou ver, te aviso, não cancel*, não desmar*, não quero, manter,
     mantém, desisti
-  earlier: mais cedo, antes, muito tarde
-  later: mais tarde, muito cedo, depois
+  earlier: mais cedo, antes, muito tarde, adiantar, antecipar
+  later: mais tarde, muito cedo, depois, adiar
   earliest: >-
     o quanto antes, o mais cedo, o mais rápido, primeiro horário, próximo horário, mais próximo, agora
     mesmo
   any_time: qualquer hora, qualquer horário, qualquer um, tanto faz
   other_day: outro dia, outros dias, outra data, dia seguinte
+  same_time: mesma hora, mesmo horário
   directly_after: logo depois, logo após, em seguida, na sequência, depois disso
   rejection: nenhum, nenhuma, não dá, não serve*, não posso, não consigo, não rola
   objection: mas, só se, talvez, porém
@@ -64,7 +66,7 @@ phrases:
   remark: >-
     até amanhã, até lá, nos vemos, obrigad* pel*, eu fiz, vou atrasar, me atrasar, atrasad*, a caminho
   filler: >-
-    mesma, mesmo horário, esse horário, último horário, segundo horário, terceiro horário, consigo,
-    consegue, teria, seria, pouco, primeira vez, novo, pro, verdade, feira
+    mesma, esse horário, último horário, segundo horário, terceiro horário, consigo,
+    consegue, teria, seria, pouco, primeira vez, novo, pro, verdade, feira, ambos
 statements:
   duration: dura, duram, duração, leva, demora

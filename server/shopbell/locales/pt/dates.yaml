@@ -54,11 +54,11 @@ terms:
   1 nth: primeiro, 1º
   not: >-
     não posso, não dá, não consigo, não vou, não serve, não rola, em vez de, em vez da, ao invés de,
-    exceto
+    exceto, muito tarde, muito cedo
   'no': não
   ',': mas, melhor, que tal, pode ser, podemos, prefiro, se não
   # With the article, it is "the second one".
   _: a segunda, segunda opção
   '~': >-
-    boa tarde, boa noite, bom dia, mais tarde, muito tarde, mais cedo, muito cedo, ou não, próximo,
+    boa tarde, boa noite, bom dia, mais tarde, mais cedo, ou não, próximo,
     próxima, obrigad*, serve, fica, mesmo

@@ -1,5 +1,7 @@
 offer: "Boş saatlerimiz:\n{times}"
 earliest_offer: "En yakın boş saatler:\n{times}"
+day_closed: 'Maalesef o gün randevu vermiyoruz.'
+no_free_times: 'Maalesef o saatlerde boş yerimiz yok.'
 ask_slot: 'Hangisi size uyar? Başka bir gün veya saat de söyleyebilirsiniz.'
 ask_single_slot: 'Uygun mu, yoksa başka bir güne mi bakalım?'
 

@@ -1,5 +1,7 @@
 offer: "以下时间可以预约：\n{times}"
 earliest_offer: "最近可预约的时间：\n{times}"
+day_closed: '抱歉，那天不接受预约。'
+no_free_times: '抱歉，那个时段没有空位。'
 ask_slot: '哪个时间方便？也可以告诉我其他日期或时间。'
 ask_single_slot: '这个时间可以吗，还是换一天？'
 

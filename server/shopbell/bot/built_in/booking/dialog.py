@@ -1,13 +1,13 @@
 """The built-in engine's dialog that books, moves and cancels appointments."""
 
 from shopbell.bot.booking.dialog import allows_bookings
-from shopbell.bot.booking.state import BookingQuestion, BookingState
+from shopbell.bot.booking.state import MAX_NOTE_LENGTH, BookingQuestion, BookingState
 from shopbell.bot.booking.texts import render_service
 from shopbell.bot.booking.tools import BookingTools
 from shopbell.bot.built_in.booking.goals import Goal, is_qualified, read_answer, select_goal
 from shopbell.bot.built_in.booking.message import DIALOG_TOPIC, BookingMessage, Cue, parse_message
 from shopbell.bot.built_in.booking.scheduling import schedule_target, update_preferences
-from shopbell.bot.built_in.booking.side_questions import split_side_questions
+from shopbell.bot.built_in.booking.side_questions import split_burst
 from shopbell.bot.built_in.booking.targets import (
     find_appointment_candidates,
     find_service_candidates,
@@ -25,13 +25,22 @@ def answer_booking(text: str, turn: DialogTurn) -> DialogReply | None:
         return None
     booking = BookingTools(turn.tools)
     booking.localizer = turn.localizer
-    booking_text, side_text = split_side_questions(text, turn)
-    message = parse_message(booking_text, turn)
+    burst = split_burst(text, turn)
+    message = burst.message
     goal = select_goal(message, booking, turn)
     if goal is None:
         return repeat_question(text, booking)
     booking.state.reminder_count = 0
-    return DialogReply(GOAL_HANDLERS[goal](message, booking, turn), side_text)
+    booking.state.note = f"{booking.state.note} {burst.note}".strip()[:MAX_NOTE_LENGTH]
+    return DialogReply(GOAL_HANDLERS[goal](message, booking, turn), burst.side_text)
+
+
+def names_booking(text: str, turn: DialogTurn) -> bool:
+    if not turn.tools.service_index.services:
+        return False
+    message = parse_message(text, turn)
+    has_cue = message.has_cue(Cue.APPOINTMENT, Cue.OWN_APPOINTMENT)
+    return has_cue or bool(message.mentions.services)
 
 
 def repeat_question(text: str, booking: BookingTools) -> DialogReply | None:
@@ -58,22 +67,31 @@ def book_service(message: BookingMessage, booking: BookingTools, turn: DialogTur
     if len(services) > 1:
         update_preferences(message, booking)
         state.service_id, state.offered_starts = None, []
-        state.option_ids = [service.id for service in services]
+        option_ids = [service.id for service in services]
+        is_listed, state.option_ids = state.option_ids == option_ids, option_ids
         name = "ask_first_service" if message.mentions.is_exact else "ask_service"
         question = booking.ask_question(BookingQuestion.SERVICE, render_answer(name, turn).text)
-        return join_answers([*answers, describe_services(services, turn, heading=question)])
+        options = Answer(question) if is_listed else describe_services(services, turn, question)
+        return join_answers([*answers, options])
 
     [service] = services
     is_described = service.id in (state.service_id, *turn.state.referent.product_ids)
-    state.option_ids = []
+    state.service_id, state.option_ids = service.id, []
     text = schedule_target(service, message, booking)
     turn.remember_products([service])
-    if not (is_described or service.name in text):
+    if not (
+        is_described or message.time.times or message.time.is_impossible or service.name in text
+    ):
         answers.append(Answer(render_service(turn.localizer, service)))
     return join_answers([*answers, Answer(text, [service.source])])
 
 
 def move_appointment(message: BookingMessage, booking: BookingTools, turn: DialogTurn) -> Answer:
+    named_services = {service.name for service in message.mentions.services}
+    booked_services = {appointment.service_name for appointment in booking.appointments}
+    if message.mentions.is_exact and booked_services and not named_services <= booked_services:
+        # A move keeps its service.
+        return turn.forward_to_owner()
     is_choice = booking.is_pending(BookingQuestion.APPOINTMENT_TO_MOVE)
     names_current_time = is_choice or message.has_cue(Cue.OWN_APPOINTMENT)
     candidates = find_appointment_candidates(message, booking, names_current_time)
@@ -84,7 +102,7 @@ def move_appointment(message: BookingMessage, booking: BookingTools, turn: Dialo
 
     [appointment] = candidates
     is_introduced = booking.state.appointment_id == appointment.id
-    booking.state.option_ids = []
+    booking.state.appointment_id, booking.state.option_ids = appointment.id, []
     if is_choice:
         # Its day and time name the appointment, not the destination.
         message = parse_message("", turn)

@@ -28,8 +28,12 @@ def read_answer(message: BookingMessage, language: str) -> bool | None:
     """Like parse_yes_no, but a yes may repeat the booking: "yes, Friday at 4 is fine"."""
     if message.has_cue(Cue.REJECTION, Cue.ABSENCE):
         return False
-    if (answer := parse_yes_no(message.text, language)) is not None:
+    answer = parse_yes_no(message.text, language)
+    if answer is False or (answer and not message.has_cue(Cue.OBJECTION)):
         return answer
+    labels, other_words = label_answer(message.text, language)
+    if REFUSAL in labels and not other_words:
+        return False
     is_agreement = may_be_agreement(message.text, language) and not is_qualified(message, language)
     return True if is_agreement else None
 
@@ -78,6 +82,8 @@ def select_next_goal(message: BookingMessage, dialog: BookingDialog) -> Goal:
         return Goal.RESCHEDULE
     if message.has_cue(Cue.BOOK) and message.mentions.services:
         return Goal.BOOK
+    if names_appointment and message.is_question and not message.time.has_preference:
+        return Goal.SHOW_STATUS
     if dialog.is_pending(*CANCELLATION_QUESTIONS):
         return Goal.CANCEL
     return Goal.SHOW_STATUS if is_new_booking else Goal.RESCHEDULE
@@ -96,6 +102,8 @@ def select_first_goal(
     ):
         return goal
     if is_booking_request(message, turn):
+        return Goal.BOOK
+    if is_implied and dialog.appointments and message.has_cue(Cue.DIRECTLY_AFTER):
         return Goal.BOOK
     asks_for_time = message.has_cue(Cue.AVAILABILITY) or is_time_proposal(message, turn)
     if not (is_implied and asks_for_time):
@@ -121,22 +129,23 @@ def select_change_goal(
 
 
 def is_booking_request(message: BookingMessage, turn: DialogTurn) -> bool:
-    mentions = message.mentions
+    mentions, is_shop = message.mentions, turn.tools.is_shop
     if message.has_cue(Cue.APPOINTMENT, Cue.OWN_APPOINTMENT):
         return True
-    if message.has_cue(Cue.BOOK):
-        # "Reserve two cakes" is an order.
-        products = turn.tools.product_index.find_matches(message.unknown_words, frozenset())
-        return bool(mentions.services) or not products
+    has_time, has_buy_intent = message.time.has_preference, message.has_intent(Intent.BUY)
     if not mentions.services:
-        return False
-    is_wanted = message.time.has_preference or message.has_intent(Intent.BUY)
+        is_request = message.has_cue(Cue.BOOK) or (has_time and has_buy_intent and not is_shop)
+        # "Reserve two cakes" is an order.
+        return is_request and not turn.tools.product_index.find_matches(
+            message.unknown_words, set()
+        )
+    if message.has_cue(Cue.BOOK, Cue.AVAILABILITY):
+        return True
     if mentions.is_exact:
-        return is_wanted or message.has_cue(Cue.AVAILABILITY) or not message.unknown_words
-    is_shop = turn.tools.product_index.size > turn.tools.service_index.size
-    return not message.unknown_words and not (
-        is_shop and message.has_intent(Intent.STOCK, Intent.BUY)
-    )
+        return has_time or has_buy_intent or not message.unknown_words
+    if is_shop:
+        return not (message.unknown_words or message.has_intent(Intent.STOCK, Intent.BUY))
+    return has_time or not message.unknown_words
 
 
 def is_time_proposal(message: BookingMessage, turn: DialogTurn) -> bool:

@@ -4,6 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
+from shopbell.bot.booking.offers import OFFER_COUNT
+from shopbell.bot.booking.state import BookingQuestion
 from shopbell.bot.built_in.booking.service_names import ServiceMentions, find_service_mentions
 from shopbell.bot.built_in.labels import CURRENCY_TOPIC, PRICE_TOPIC, Intent
 from shopbell.bot.built_in.request import collect_labels, collect_phrase_indexes
@@ -17,7 +19,7 @@ from shopbell.core.sentences import has_question_mark
 
 DIALOG_TOPIC = "booking_dialog"
 # Replaces a token that has been read, so that no later step reads it again.
-MASKED_TOKEN = "*"  # noqa: S105
+MASK = "*"
 
 
 class Cue(StrEnum):
@@ -37,6 +39,7 @@ class Cue(StrEnum):
     EARLIEST = auto()
     ANY_TIME = auto()
     OTHER_DAY = auto()
+    SAME_TIME = auto()
     DIRECTLY_AFTER = auto()
     REJECTION = auto()
     OBJECTION = auto()
@@ -78,7 +81,7 @@ class BookingMessage:
 
 
 def mask_tokens(tokens: Sequence[str], indexes: frozenset[int] | set[int]) -> list[str]:
-    return [MASKED_TOKEN if index in indexes else token for index, token in enumerate(tokens)]
+    return [MASK if index in indexes else token for index, token in enumerate(tokens)]
 
 
 def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
@@ -88,7 +91,8 @@ def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
     # A full name is read first, because it can contain a time: "Evening make-up", "Massage 60".
     full_names = find_service_mentions(tokens, turn)
     name_indexes = full_names.token_indexes if full_names.is_exact else frozenset()
-    time = parse_time_request(mask_tokens(tokens, name_indexes), language, turn.context.local_time)
+    time_tokens = [] if is_choice_by_position(tokens, turn) else mask_tokens(tokens, name_indexes)
+    time = parse_time_request(time_tokens, language, turn.context.local_time)
     cue_matches = phrases.find_matches(mask_tokens(tokens, name_indexes))
     intent_matches = lexicon.intents.find_matches(tokens)
     read_indexes = collect_phrase_indexes(cue_matches) | time.token_indexes
@@ -125,6 +129,22 @@ def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
             and token.isalpha()
             and token not in lexicon.stop_words
         ],
+    )
+
+
+def is_choice_by_position(tokens: Sequence[str], turn: DialogTurn) -> bool:
+    """In answer to an offer, "the 2nd" alone is a slot and not a day of the month."""
+    question = turn.tools.pending_question
+    if question is None or question.name != BookingQuestion.SLOT:
+        return False
+    content_indexes = [
+        index
+        for index, token in enumerate(tokens)
+        if token[0].isalnum() and token not in turn.lexicon.stop_words
+    ]
+    return any(
+        ordinal.value <= OFFER_COUNT and list(ordinal.indexes) == content_indexes
+        for ordinal in find_ordinals(tokens, turn.lexicon.language)
     )
 
 

@@ -5,9 +5,11 @@ from dataclasses import dataclass
 
 from rapidfuzz.distance import Prefix
 
+from shopbell.bot.booking.state import BOOKING_DIALOG
 from shopbell.bot.built_in.mentions import find_mentions
 from shopbell.bot.built_in.request import collect_name_indexes
 from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.retrieval.products import ProductMatch
 from shopbell.bot.retrieval.services import ServiceInfo
 
 MIN_STEM_LENGTH = 4
@@ -23,7 +25,6 @@ class ServiceMentions:
 
 
 def find_service_mentions(tokens: Sequence[str], turn: DialogTurn) -> ServiceMentions:
-    """Words that name a product at least as well ("cake" for "Cake tasting") name no service."""
     index = turn.tools.service_index
     words = join_compounds(tokens, turn)
     matches = find_mentions(words, index, turn.lexicon)
@@ -36,17 +37,23 @@ def find_service_mentions(tokens: Sequence[str], turn: DialogTurn) -> ServiceMen
         matches = [
             match
             for match in matches
-            if not any(
-                match.word_indexes < product.word_indexes
-                or (match.word_indexes == product.word_indexes and not is_exact)
-                for product in products
-            )
+            if not any(is_product_meant(product, match, turn) for product in products)
         ]
     return ServiceMentions(
         services=[index.services_by_id[match.product.id] for match in matches],
         token_indexes=frozenset(collect_name_indexes(matches)),
         is_exact=is_exact and bool(matches),
     )
+
+
+def is_product_meant(product: ProductMatch, service: ProductMatch, turn: DialogTurn) -> bool:
+    """In a shop, "cake" is a product and not "Cake tasting", unless a booking is in progress."""
+    if service.word_indexes != product.word_indexes:
+        return service.word_indexes < product.word_indexes
+    question = turn.tools.pending_question
+    if service.name_coverage == 1 or (question and question.dialog == BOOKING_DIALOG):
+        return product.name_coverage == 1 > service.name_coverage
+    return product.name_coverage == 1 or turn.tools.is_shop
 
 
 def join_compounds(tokens: Sequence[str], turn: DialogTurn) -> list[str]:

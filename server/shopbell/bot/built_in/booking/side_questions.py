@@ -1,5 +1,7 @@
 """Separation of a booking from the other questions and remarks in the same burst."""
 
+from dataclasses import dataclass, replace
+
 from shopbell.bot.built_in.booking.message import BookingMessage, Cue, parse_message
 from shopbell.bot.built_in.clauses import split_clauses
 from shopbell.bot.built_in.labels import LIST_INTENTS, SENSITIVE_TOPICS, Intent
@@ -12,18 +14,40 @@ INFORMATION_INTENTS = (Intent.PRICE, Intent.IDENTITY, Intent.COMPLAINT, Intent.F
 REQUEST_CUES = (Cue.BOOK, Cue.AVAILABILITY, Cue.RESCHEDULE, Cue.CANCEL, Cue.ABSENCE)
 
 
-def split_side_questions(text: str, turn: DialogTurn) -> tuple[str, str]:
-    """Return the clauses of `text` that can be about a booking, and the other clauses."""
-    booking_text, side_text = "", ""
+@dataclass(frozen=True)
+class BookingBurst:
+    message: BookingMessage
+    # The clauses for the request handlers.
+    side_text: str
+    # The clauses with words that the bot did not understand, for the owner to read.
+    note: str
+
+
+def split_burst(text: str, turn: DialogTurn) -> BookingBurst:
+    booking_text, side_text, note = "", "", ""
+    other_clauses = []
     is_side = False
-    for clause in split_clauses(text, turn.lexicon)[-MAX_CLAUSE_COUNT:]:
-        message = parse_message(clause, turn)
-        is_side = is_side_question(message) or (is_side and is_continuation(message, turn))
+    for clause_text in split_clauses(text, turn.lexicon)[-MAX_CLAUSE_COUNT:]:
+        clause = parse_message(clause_text, turn)
+        is_side = is_side_question(clause) or (is_side and is_continuation(clause, turn))
         if is_side:
-            side_text += clause
+            side_text += clause_text
+        elif clause.unknown_words:
+            note += clause_text
+        if is_side or (clause.unknown_words and not clause.has_booking_content):
+            other_clauses.append(clause)
         else:
-            booking_text += clause
-    return booking_text, side_text
+            booking_text += clause_text
+    message = parse_message(booking_text, turn)
+    if any(qualifies_agreement(clause, message) for clause in other_clauses):
+        message = replace(message, cues=message.cues | {Cue.OBJECTION})
+    return BookingBurst(message, side_text, note)
+
+
+def qualifies_agreement(clause: BookingMessage, message: BookingMessage) -> bool:
+    """Neither "yes, but only with Sam" nor "ok, how much is it?" agrees to a booking."""
+    is_explicit = message.has_intent(Intent.AFFIRMATION) or message.has_cue(Cue.BOOK)
+    return clause.has_cue(Cue.OBJECTION) or (clause.is_question and not is_explicit)
 
 
 def is_side_question(message: BookingMessage) -> bool:
@@ -35,12 +59,13 @@ def is_side_question(message: BookingMessage) -> bool:
         Cue.BOOK, Cue.APPOINTMENT, Cue.OWN_APPOINTMENT
     )
     is_request = message.has_cue(*REQUEST_CUES) or message.has_intent(Intent.BUY)
-    if message.topics:
+    asks_something = is_request or message.is_question or message.has_intent(Intent.STOCK)
+    if message.topics and asks_something:
         is_statement = is_request and not message.is_question
         return not (has_subject and (message.time.has_preference or is_statement))
     if message.has_intent(Intent.DETAILS, Intent.PRAISE, *LIST_INTENTS):
         return not is_request
-    return bool(message.unknown_words) and not message.has_booking_content
+    return bool(message.unknown_words) and asks_something and not message.has_booking_content
 
 
 def is_continuation(message: BookingMessage, turn: DialogTurn) -> bool:

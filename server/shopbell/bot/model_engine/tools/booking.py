@@ -6,7 +6,7 @@ from pydantic import AfterValidator, BeforeValidator, Field, WithJsonSchema
 
 from shopbell.bot.booking.appointments import AppointmentInfo
 from shopbell.bot.booking.dialog import allows_bookings
-from shopbell.bot.booking.state import BOOKING_DIALOG
+from shopbell.bot.booking.state import BOOKING_DIALOG, MAX_NOTE_LENGTH
 from shopbell.bot.booking.tools import BookingTarget, BookingTools
 from shopbell.bot.dates.clock_times import TimeWindow
 from shopbell.bot.language.answers import may_be_agreement
@@ -19,7 +19,6 @@ from shopbell.core.text import sanitize_text
 from shopbell.services.appointments.local_times import list_days
 
 MAX_SEARCH_LENGTH = timedelta(days=31)
-MAX_NOTE_LENGTH = 500
 VALID_YEARS = range(2000, 2100)
 READ_BACK_RULE = (
     " The first call asks the customer to agree. When they agree, call it again with the same "
