@@ -56,7 +56,7 @@ def upgrade() -> None:
     op.create_table(
         "businesses",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("owner_uid", sa.Uuid(), nullable=False),
+        sa.Column("owner_uid", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("language", sa.Text(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
@@ -81,7 +81,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("character_id BETWEEN 1 AND 5", name=op.f("ck_businesses_character_id")),
         sa.ForeignKeyConstraint(
-            ["owner_uid"], ["users.id"], name=op.f("fk_businesses_owner_uid"), ondelete="CASCADE"
+            ["owner_uid"], ["users.id"], name=op.f("fk_businesses_owner_uid"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
         sa.UniqueConstraint("owner_uid", name=op.f("uq_businesses_owner_uid")),
@@ -274,6 +274,9 @@ def upgrade() -> None:
             name=op.f("uq_channels_business_id_provider_external_account_id"),
         ),
     )
+    op.create_index(
+        op.f("ix_channels_allowed_domain"), "channels", ["allowed_domain"], unique=False
+    )
     op.create_index(op.f("ix_channels_poll_due_at"), "channels", ["poll_due_at"], unique=False)
     op.create_index(
         op.f("ix_channels_refresh_due_at"), "channels", ["refresh_due_at"], unique=False
@@ -331,6 +334,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_google_attempts")),
         sa.UniqueConstraint("state_hash", name=op.f("uq_google_attempts_state_hash")),
+    )
+    op.create_index(
+        op.f("ix_google_attempts_business_id"), "google_attempts", ["business_id"], unique=False
     )
     op.create_index(
         op.f("ix_google_attempts_expires_at"), "google_attempts", ["expires_at"], unique=False
@@ -720,6 +726,18 @@ def upgrade() -> None:
         sa.UniqueConstraint("state_hash", name=op.f("uq_connection_attempts_state_hash")),
     )
     op.create_index(
+        op.f("ix_connection_attempts_business_id"),
+        "connection_attempts",
+        ["business_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_connection_attempts_channel_id"),
+        "connection_attempts",
+        ["channel_id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_connection_attempts_expires_at"),
         "connection_attempts",
         ["expires_at"],
@@ -954,6 +972,12 @@ def upgrade() -> None:
         op.f("ix_comment_replies_business_id_post_id_created_at_id"),
         "comment_replies",
         ["business_id", "post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comment_replies_channel_id_post_id"),
+        "comment_replies",
+        ["channel_id", "post_id"],
         unique=False,
     )
     op.create_index(
@@ -1401,6 +1425,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("message_id", name=op.f("uq_extraction_jobs_message_id")),
     )
     op.create_index(
+        op.f("ix_extraction_jobs_business_id"), "extraction_jobs", ["business_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_extraction_jobs_requeue_at"), "extraction_jobs", ["requeue_at"], unique=False
     )
     op.create_table(
@@ -1750,6 +1777,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_push_deliveries")),
     )
     op.create_index(
+        op.f("ix_push_deliveries_business_id"), "push_deliveries", ["business_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_push_deliveries_device_id"), "push_deliveries", ["device_id"], unique=False
     )
     op.create_index(op.f("ix_push_deliveries_due_at"), "push_deliveries", ["due_at"], unique=False)
@@ -1765,6 +1795,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_push_deliveries_notification_id"), table_name="push_deliveries")
     op.drop_index(op.f("ix_push_deliveries_due_at"), table_name="push_deliveries")
     op.drop_index(op.f("ix_push_deliveries_device_id"), table_name="push_deliveries")
+    op.drop_index(op.f("ix_push_deliveries_business_id"), table_name="push_deliveries")
     op.drop_table("push_deliveries")
     op.drop_index(op.f("ix_order_items_product_id"), table_name="order_items")
     op.drop_table("order_items")
@@ -1810,6 +1841,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_business_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_extraction_jobs_requeue_at"), table_name="extraction_jobs")
+    op.drop_index(op.f("ix_extraction_jobs_business_id"), table_name="extraction_jobs")
     op.drop_table("extraction_jobs")
     op.drop_index(op.f("ix_appointments_sync_due_at"), table_name="appointments")
     op.drop_index(
@@ -1893,6 +1925,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_comment_replies_channel_id_reply_comment_id"), table_name="comment_replies"
     )
+    op.drop_index(op.f("ix_comment_replies_channel_id_post_id"), table_name="comment_replies")
     op.drop_index(
         op.f("ix_comment_replies_business_id_post_id_created_at_id"), table_name="comment_replies"
     )
@@ -1938,6 +1971,8 @@ def downgrade() -> None:
     op.drop_index("ix_contacts_blocked", table_name="contacts", postgresql_where=sa.text("blocked"))
     op.drop_table("contacts")
     op.drop_index(op.f("ix_connection_attempts_expires_at"), table_name="connection_attempts")
+    op.drop_index(op.f("ix_connection_attempts_channel_id"), table_name="connection_attempts")
+    op.drop_index(op.f("ix_connection_attempts_business_id"), table_name="connection_attempts")
     op.drop_table("connection_attempts")
     op.drop_index(
         op.f("ix_comment_posts_fetch_due_at"),
@@ -1975,6 +2010,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_google_connections_account_id"), table_name="google_connections")
     op.drop_table("google_connections")
     op.drop_index(op.f("ix_google_attempts_expires_at"), table_name="google_attempts")
+    op.drop_index(op.f("ix_google_attempts_business_id"), table_name="google_attempts")
     op.drop_table("google_attempts")
     op.drop_index(op.f("ix_devices_business_id"), table_name="devices")
     op.drop_table("devices")
@@ -1985,6 +2021,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_channels_refresh_due_at"), table_name="channels")
     op.drop_index(op.f("ix_channels_poll_due_at"), table_name="channels")
+    op.drop_index(op.f("ix_channels_allowed_domain"), table_name="channels")
     op.drop_table("channels")
     op.drop_index(op.f("ix_busy_periods_business_id_start"), table_name="busy_periods")
     op.drop_table("busy_periods")
