@@ -84,7 +84,7 @@ def add_appointment_prices(
 
 
 def delete_contact(business: Business, contact: Contact) -> None:
-    """Delete the locked `contact` and its chats. Its orders and appointments become anonymous."""
+    """Erase the locked `contact` for the owner, unless it has open records."""
     conversations = lock_contact_conversations(contact)
     if has_open_records(contact) or any(item.receipt_to_check for item in conversations):
         raise ConflictError(
@@ -95,7 +95,12 @@ def delete_contact(business: Business, contact: Contact) -> None:
         # Otherwise the next message would create a new, unblocked contact.
         identifier = contact.phone or contact.handle or contact.external_user_id
         add_entry(business, contact.channel.kind, normalize_identifier(identifier))
-    conversation_ids = [conversation.id for conversation in conversations]
+    erase_contact(contact)
+
+
+def erase_contact(contact: Contact) -> None:
+    """Delete the locked `contact` and its chats. Its orders and appointments become anonymous."""
+    conversation_ids = [conversation.id for conversation in lock_contact_conversations(contact)]
     file_ids = db.session.scalars(
         select(Message.media_file_id)
         .where(Message.conversation_id.in_(conversation_ids))
@@ -105,7 +110,7 @@ def delete_contact(business: Business, contact: Contact) -> None:
     db.session.execute(delete(Contact).filter_by(id=contact.id))
     release_files([file_id for file_id in file_ids if file_id])
     deletion = ContactDeletion(id=contact.id, conversation_ids=conversation_ids)
-    emit_to_owner(business.id, "contact.deleted", deletion)
+    emit_to_owner(contact.business_id, "contact.deleted", deletion)
 
 
 def has_open_records(contact: Contact) -> bool:

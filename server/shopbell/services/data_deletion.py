@@ -12,6 +12,7 @@ from shopbell.models.contact import Contact
 from shopbell.models.notification import Notification
 from shopbell.services.channel_accounts import disconnect_channel
 from shopbell.services.channels import lock_channel
+from shopbell.services.contact_records import erase_contact
 
 
 def delete_account_data(channel: Channel, event: AccountDeletionRequested) -> None:
@@ -23,12 +24,15 @@ def delete_account_data(channel: Channel, event: AccountDeletionRequested) -> No
 
 def delete_customer_data(provider: Provider, event: CustomerDeletionRequested) -> None:
     channel_ids = select(Channel.id).filter_by(provider=provider)
-    db.session.execute(
-        delete(Contact).where(
-            Contact.channel_id.in_(channel_ids),
-            Contact.external_user_id.in_(event.external_user_ids),
-        )
+    contacts = (
+        select(Contact)
+        .where(Contact.channel_id.in_(channel_ids))
+        .where(Contact.external_user_id.in_(event.external_user_ids))
+        .order_by(Contact.id)
+        .with_for_update(key_share=True)
     )
+    for contact in db.session.scalars(contacts).all():
+        erase_contact(contact)
     deleted_comments = db.session.execute(
         delete(CommentReply)
         .where(

@@ -11,6 +11,7 @@ from shopbell.workers.ingestion import ingest_event
 from tests.support.chats import create_chat
 from tests.support.database import list_rows, update_row
 from tests.support.factories import BusinessFactory
+from tests.support.reports import PaidOrderFactory
 
 on_whatsapp = pytest.mark.parametrize("provider", ["whatsapp"])
 
@@ -97,3 +98,16 @@ def test_customer_deletion_applies_to_that_customer_in_every_business(chat, work
 
     assert [row.external_user_id for row in list_rows(Contact)] == [other_chat.customer.id]
     assert list_rows(CommentReply) == []
+
+
+def test_customer_deletion_erases_the_address_and_note_of_their_orders(chat, business):
+    chat.send_message("Hello")
+    contact = chat.conversation.contact
+    order = PaidOrderFactory(
+        business=business, contact=contact, delivery_address="5 Mill Lane", note="Ask for Lucía"
+    )
+
+    event = events.CustomerDeletionRequested(external_user_ids=(chat.customer.id,))
+    ingest_event(chat.channel.provider, event)
+
+    assert (order.delivery_address, order.note) == ("", "")
