@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { Button, useConfirm } from '../../../components';
 import { LogOutIcon } from '../../../components/icons';
 import { useSignOut } from '../../../hooks';
+import { selectOutboxEntries } from '../../../redux/outboxSlice';
 import { useServices } from '../../../services/ServicesContext';
 
 export function SignOutButton() {
@@ -10,11 +12,12 @@ export function SignOutButton() {
   const confirm = useConfirm();
   const { fileSharing } = useServices();
   const { signOut, isSigningOut } = useSignOut();
+  const unsentCount = useSelector((state) => selectOutboxEntries(state).length);
 
   async function confirmSignOut() {
     const isConfirmed = await confirm({
       title: t('signOut.title'),
-      message: t('signOut.message'),
+      message: unsentCount > 0 ? t('signOut.unsent', { count: unsentCount }) : t('signOut.message'),
       confirmLabel: t('signOut.label'),
       isDestructive: true,
     });
