@@ -7,3 +7,5 @@ worker_class = "gevent"
 worker_connections = 10_000
 graceful_timeout = 10
 control_socket_disable = True
+# Longer than a proxy's usual 60 s, so that the client closes an idle connection first.
+keepalive = 75
