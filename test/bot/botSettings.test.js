@@ -21,7 +21,7 @@ test('Save stores the edited settings', async () => {
 
   await user.press(await screen.findByRole('radio', { name: 'Playful' }));
   await fillField(user, 'Your instructions', 'Mention the tasting.');
-  await user.press(screen.getByRole('switch'));
+  await user.press(screen.getByRole('switch', { name: 'Introduce itself as your assistant' }));
   await saveSettings(user);
 
   expect(business).toMatchObject({

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { createURL, openURL, parse } from 'expo-linking';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { createURL, openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
 import { useStartConnectionMutation } from '../../../api/generated/endpoints';
 import { useSnackbar } from '../../../components';
+import { openAuthorizationSession } from '../../../services/device/authorizationSession';
 import { CONNECTION_RETURN_PATH } from '../connectionReturnPath';
 import { useShowConnectedChannel } from './useShowConnectedChannel';
 
@@ -24,10 +24,9 @@ export function useStartConnection() {
       await openURL(authorizationUrl);
       return;
     }
-    const result = await openAuthSessionAsync(authorizationUrl, returnUrl);
-    // A dismissed attempt is left to expire: on Android the deep link can follow the dismissal.
-    if (result.type === 'success') {
-      navigation.navigate('ConnectionResult', parse(result.url).queryParams);
+    const redirectParams = await openAuthorizationSession(authorizationUrl, returnUrl);
+    if (redirectParams) {
+      navigation.navigate('ConnectionResult', redirectParams);
     }
   }
 
