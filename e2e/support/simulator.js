@@ -53,6 +53,8 @@ export async function connectChannel({ api }, provider, fields = {}) {
     channel,
     sendCustomerMessage: (customerName, text) =>
       simulator.post(`/accounts/${accountId}/messages`, { customerName, text }),
+    sendCustomerFile: (customerName, file) =>
+      simulator.postForm(`/accounts/${accountId}/messages`, { customerName, file }),
     sendComment: (customerName, text) =>
       simulator.post(`/accounts/${accountId}/comments`, { customerName, text }),
     revokeAccess: () => simulator.post(`/accounts/${accountId}/revoke`),
