@@ -84,9 +84,7 @@ class Checkout:
             self.tools.clear_question()
             return render_refusal(self.localizer, error)
         if self.business.delivery_enabled and cart.fulfilment is Fulfilment.UNDECIDED:
-            fee = self.business.delivery_fee
-            fee_text = self.localizer.format_money(fee, self.business.currency) if fee else ""
-            text = self.render_text("ask_fulfilment", fee=fee_text)
+            text = self.render_text("ask_fulfilment", fee=self.format_delivery_fee())
             return self.ask_question(OrderQuestion.FULFILMENT, text)
         if cart.fulfilment is Fulfilment.DELIVERY and not cart.address:
             return self.ask_question(OrderQuestion.ADDRESS, self.render_text("ask_address"))
@@ -137,9 +135,20 @@ class Checkout:
         return join_paragraphs(refusals, self.ask_next_question())
 
     def get_agreed_total(self) -> Decimal | None:
-        """Only the read-back of an earlier turn can be what the customer says yes to."""
+        """A yes applies to the read-back of an earlier turn, if this turn asks for no change."""
+        question = self.tools.pending_question
+        if question is None or (question.dialog, question.name) != (
+            ORDER_DIALOG,
+            OrderQuestion.CONFIRMATION,
+        ):
+            return None
         previous = OrderState.model_validate(self.tools.context.dialog_state.get(ORDER_DIALOG, {}))
-        return previous.quoted_total if previous.cart == self.state.cart else None
+        is_unchanged = all(
+            call.arguments == previous.cart.build_tool_arguments()
+            for call in self.tools.tool_calls
+            if call.name == "update_draft_order"
+        )
+        return previous.quoted_total if is_unchanged else None
 
     def quote_cart(self) -> Order:
         unpaid_count = sum(order.status in UNPAID_STATUSES for order in list_orders(self.tools))
@@ -163,6 +172,10 @@ class Checkout:
                 dialog=ORDER_DIALOG, name=name, text=text, expects_free_text=is_free_text
             )
         )
+
+    def format_delivery_fee(self) -> str:
+        fee = self.business.delivery_fee
+        return self.localizer.format_money(fee, self.business.currency) if fee else ""
 
     def render_shortage(self, product: ProductInfo | None) -> str:
         if product is None:

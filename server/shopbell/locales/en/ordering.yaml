@@ -25,6 +25,8 @@ suggest_product: 'The closest we have is {options}. Would you like that?'
 suggest_quantity: 'Would you like {count} × {product}?'
 unknown_items: "I couldn't find {items} on our list."
 dietary_need: "I can't promise that dietary request myself, so I've asked the team to reply about it here."
+delivery_offer: 'We can deliver your order[ for {fee}].'
+ask_for_full_address: 'Could you send the full address, with the street and number?'
 ask_for_change:
   friendly: 'No problem. What would you like to change? You can also say “cancel”.'
   formal: 'Of course. What would you like to change? You may also say “cancel”.'
@@ -41,13 +43,13 @@ plural_endings: { s: '', es: '', ies: 'y', ves: f }
 # bot/built_in/ordering/cues.py lists the labels. A phrase inside a longer one is ignored.
 phrases:
   want: >-
-    want, wants, wanna, need, needs, would like, i'd like, id like, we'd like, she'd like, he'd like,
+    how do i order, how can i order, how to order, want, wants, wanted, wanna, need, needs, would like, i'd like, id like, we'd like, she'd like, he'd like,
     would love, i'd love, id love, take, get, getting, grab, buy, order, ordering, purchase, try, give
     me, give us, gimme, send me, send us, bring me, make me, i'll have, ill have, we'll have, will
     have, can i have, can we have, could i have, could we have, may i have, please have, just have, also have, to
     have, me have, i'll do, can i do, let's do, go with, go for, could use, reserve, save me, set aside,
     put me down for, hook me up with, in the mood for, craving, i'll take it
-  start: order, buy, purchase, place an order, make an order, put in an order, new order, start an order
+  start: how do i order, how can i order, how to order, order, buy, purchase, place an order, make an order, put in an order, new order, start an order
   add: add, throw in, include
   more: more, another, additional, too, as well
   remove: >-
@@ -63,10 +65,11 @@ phrases:
   only: only, just
   article: a, an, another
   link: of, the, x, your, those, these, pcs, pieces, units, orders of, order of, cup of, cups of
-  pronoun: it, that, this, them, those, these, one, ones, i'll take it, it's
+  pronoun: it, that, this, them, those, these, one, ones, i'll take it, first, second
+  other: another, the other, the other one
   each: each, both, all of them
   option: >-
-    small, medium, large, big, regular, normal, plain, hot, warm, cold, iced, decaf, double, single,
+    small, medium, large, big, regular, normal, plain, hot, warm, cold, iced, decaf*, double, single,
     extra, sliced, fresh, wrapped, gift wrap*, spicy, mild
   measure: >-
     oz, ounce, ounces, ml, litre*, liter*, kg, kilo*, g, gram*, lb, lbs, inch, inches, cm, percent,
@@ -75,7 +78,8 @@ phrases:
   restriction: without, free, non
   polite_question: >-
     can i, can we, can you, can u, could i, could we, could you, may i, would you, will you, is it
-    possible, would it be possible, any chance, how about, do you think, was wondering if, was hoping
+    possible, would it be possible, any chance, how about, do you think, was wondering if,
+    was hoping, was looking, was thinking
   please: please, pls, plz
   inquiry: >-
     know, wondering, to ask, to see, bought, ordered, had, was, were, yesterday, recommend, suggest,
@@ -87,6 +91,9 @@ phrases:
     pickup, pick up, pick it up, pick them up, picking up, picking it up, collect*, takeaway, take away,
     takeout, to go, come by, stop by, come get, come and get, come for it, in store, in person
   delivery: deliver*, ship, shipped, shipping, send it, send them, bring it, bring them
+  delivery_question: >-
+    do you deliver, do you do delivery, how much is delivery, how much is the delivery, how much for
+    delivery, how much is shipping, delivery fee, delivery cost*, delivery charge*
   address: >-
     deliver* to, deliver* at, deliver it to, deliver them to, ship to, ship it to, shipped to, send
     to, send it to, send them to, sent to, bring it to, bring them to, address is, address to, i live
@@ -101,13 +108,13 @@ phrases:
   hour_prefix: at, by, around, before, after, until
   note: >-
     note, write, written, saying, that says, should say, message, name is, under the name, it's for, its
-    for, is for, it's a gift, ring, knock, leave it, leave at, leave them, call when, make sure, wrap, put
+    for, is for, it's a gift, ring, knock, leave it, leave at, leave them, call when, make sure, make one, make both, wrap, put
   clear_note: no note, remove the note, delete the note, forget the note, drop the note
   summary: >-
     total, what's the total, what is the total, whats the total, what's my total, so far, what do i
     have so far, summary, my cart, what's in my cart, what's in my order, what did i order, read it back
   done: >-
-    that's all, thats all, that is all, that's it, thats it, that will be all, nothing, nothing else,
+    no more, that's all, thats all, that is all, that's it, thats it, that will be all, nothing, nothing else,
     checkout, check out, place my order, continue, i'm ready, don't cancel, dont cancel, do not cancel
   keep: keep, don't cancel, dont cancel, do not cancel, don't want to cancel, do not want to cancel
   postpone: >-

@@ -27,7 +27,7 @@ attribute_words: size color colour model
 intents:
   greeting: >-
     hi, hii, hello, helo, hey, heya, hiya, howdy, greetings, good morning, good afternoon, good
-    evening, good day, how are you, how is it going, what's up, anyone there, are you there, help,
+    evening, good day, how are you, how is it going, how's it going, what's up, anyone there, are you there, help,
     can you help, have a question
   introduction: my name is
   thanks: >-

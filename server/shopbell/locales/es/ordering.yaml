@@ -36,6 +36,8 @@ suggest_product: 'Lo más parecido que tenemos es {options}. ¿Lo anoto?'
 suggest_quantity: '¿Anoto {count} × {product}?'
 unknown_items: 'No encontré {items} en nuestra lista.'
 dietary_need: 'No puedo garantizar ese requisito alimentario, así que pedí al equipo que responda por aquí.'
+delivery_offer: 'Podemos enviar el pedido a domicilio[ por {fee}].'
+ask_for_full_address: '¿Cuál es la dirección completa, con calle y número?'
 ask_for_change:
   friendly: 'Sin problema. ¿Qué quieres cambiar? También puedes decir “cancelar”.'
   formal: 'Por supuesto. ¿Qué desea cambiar? También puede decir “cancelar”.'
@@ -54,13 +56,13 @@ order_kept: 'De acuerdo, no cancelé nada.'
 plural_endings: { s: '', es: '', ces: z }
 phrases:
   want: >-
-    quiero, kiero, qiero, quiere, queremos, quisiera, quisiéramos, quería, querría, necesito,
+    cómo pido, cómo hago un pedido, cómo puedo pedir, quiero, kiero, qiero, quiere, queremos, quisiera, quisiéramos, quería, querría, necesito,
     necesitamos, ocupo, deseo, me gustaría, me llevo, llevaré, dame, deme, me das, me da, me dan, dar,
     darme, ponme, póngame, me pones, me pone, me regala*, regálame, mándame, me manda*, envíame, me
     envía*, tráeme, me trae*, véndeme, me vende*, pedir, pido, ordenar, encargar*, encargo, comprar*,
     compro, apartar, apártame, me aparta*, resérvame, guárdame, anótame, lo quiero, la quiero, los
     quiero, las quiero, me lo llevo, me la llevo
-  start: pedir, ordenar, encargar, comprar, hacer un pedido, hacer otro pedido, hacer pedido, nuevo pedido
+  start: cómo pido, cómo hago un pedido, cómo puedo pedir, pedir, ordenar, encargar, comprar, hacer un pedido, hacer otro pedido, hacer pedido, nuevo pedido
   add: agrega*, agregue*, añade*, añadir, añada, suma, súmale, incluye
   more: más, otro, otra, otros, otras, adicional*
   remove: >-
@@ -78,6 +80,7 @@ phrases:
   pronoun: >-
     ese, esa, eso, esos, esas, lo quiero, la quiero, los quiero, las quiero, me lo llevo, me la
     llevo, comprarlo, comprarla, quítalo, quítala, agrégalo, agrégala
+  other: otro, otra, el otro, la otra
   each: cada, cada uno, cada una, ambos, ambas
   option: >-
     pequeñ*, chico, chica, median*, grande, grandes, normal, caliente*, frío, fría, fríos, descafeinado*,
@@ -90,7 +93,7 @@ phrases:
   please: por favor, porfa, porfavor, xfa, porfis
   inquiry: saber, preguntar, ver, compré, pedí, estaba*, estuvo, ayer, recomienda*, diferencia, ingredientes
   filler: >-
-    ah, ay, eh, pues, bueno, perdón, espera, oye, entonces, en realidad, al final, pensándolo bien,
+    ah, ay, eh, tb, tmb, pues, bueno, perdón, espera, oye, entonces, en realidad, al final, pensándolo bien,
     para mí, por ahora, cambié de opinión, cambié de idea
   pickup: >-
     recog*, recoj*, retir*, para llevar, paso por, paso a, paso yo, yo paso, voy por, buscarlo, buscarla, a buscar, lo busco, en tienda, en
@@ -98,6 +101,9 @@ phrases:
   delivery: >-
     domicilio, envío, entreg*, delivery, reparto, enviar*, envíen*, envíalo, envíamelo, mandar*, manden*,
     mándalo, mándamelo, traigan, traer*
+  delivery_question: >-
+    hacen envío*, hacen entrega*, tienen envío, tienen delivery, cuánto cuesta el envío, cuánto es el
+    envío, cuánto sale el envío, costo de envío, costo del envío
   address: >-
     entreg* en, entreg* a, envío a, envi* a, mand* a, domicilio en, domicilio a, dirección es, dirección a, vivo
     en, estoy en
@@ -111,7 +117,7 @@ phrases:
   clear_note: sin nota, quita* la nota, borra* la nota, elimina* la nota
   summary: total, cuál es el total, qué llevo, cuánto llevo, qué pedí, resumen, mi carrito
   done: >-
-    eso es todo, es todo, sería todo, nada, nada más, solo eso, finalizar, finalizar pedido, continuar, no cancel*, no lo cancel*
+    no más, eso es todo, es todo, sería todo, nada, nada más, solo eso, finalizar, finalizar pedido, continuar, no cancel*, no lo cancel*
   keep: no cancel*, no lo cancel*, no quiero cancelar*, déjalo así, mantén*
   postpone: >-
     luego, más tarde, lo pienso, pensarlo, déjame pensar*, lo voy a pensar, déjame ver, todavía no, aún

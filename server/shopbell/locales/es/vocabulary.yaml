@@ -7,7 +7,7 @@ stop_words: >-
   nada necesito ni no nos nosotros nuestra nuestro otra otro para podría por porfa porque posible
   puede pueden puedes puedo que qué quien quiero quisiera saber se sé ser sería si sin sobre solo
   somos son soy su sus te tenemos tengo ti tiene tienen tienes tipo todavía todo todos tres tu tus
-  un una unas uno unos usted ustedes va vamos ver vez voy ya yo q x
+  un una unas uno unos usted ustedes va vamos ver vez voy ya yo q x porfavor
 special_characters: áéíóúñü¿¡
 common_words: >-
   agua alguien allí amigo antes año años ayer buen buena buenos casa cerca cómo conmigo contigo cosa

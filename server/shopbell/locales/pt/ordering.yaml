@@ -24,6 +24,8 @@ suggest_product: 'O mais parecido que temos é {options}. Pode ser?'
 suggest_quantity: 'Posso anotar {count} × {product}?'
 unknown_items: 'Não encontrei {items} na nossa lista.'
 dietary_need: 'Não posso garantir essa restrição alimentar, então pedi que a equipe responda por aqui.'
+delivery_offer: 'Podemos entregar o pedido[ por {fee}].'
+ask_for_full_address: 'Pode enviar o endereço completo, com rua e número?'
 ask_for_change: 'Sem problema. O que gostaria de mudar? Você também pode dizer “cancelar”.'
 ask_to_place_again: 'Posso fazer o pedido de {items} por {total}?'
 postponed: 'Sem pressa[, {name}]. Ainda não há nada reservado; escreva “finalizar pedido” quando quiser.'
@@ -36,10 +38,10 @@ order_kept: 'Tudo bem, não cancelei nada.'
 plural_endings: { s: '', es: '', aes: ao, oes: ao, is: l, ns: m }
 phrases:
   want: >-
-    quero, qro, kero, quer, queria, queremos, querer, gostaria, preciso, precisamos, desejo, vou levar,
+    como peço, como faço um pedido, como faço para pedir, quero, qro, kero, quer, queria, queremos, querer, gostaria, preciso, precisamos, desejo, vou levar,
     levo, vou de, fico com, vou ficar com, me vê, me veja, me dá, me dê, manda, me manda, me envia, me
     traz, pedir, encomendar, comprar, separa, separar, reserva, anota
-  start: pedir, encomendar, comprar, fazer um pedido, fazer outro pedido, fazer pedido, fazer uma encomenda, novo pedido
+  start: como peço, como faço um pedido, como faço para pedir, pedir, encomendar, comprar, fazer um pedido, fazer outro pedido, fazer pedido, fazer uma encomenda, novo pedido
   add: adiciona*, adicione, acrescent*, inclui*, coloca*, coloque, põe, bota
   more: mais, outro, outra, outros, outras
   remove: >-
@@ -53,6 +55,7 @@ phrases:
   article: outro, outra
   link: de, do, da, dos, das, o, a, os, as, x, desse*, dessa*, unidade, unidades, un, und
   pronoun: esse, essa, esses, essas, este, ele, ela, vou levar
+  other: outro, outra, o outro, a outra
   each: cada, cada um, cada uma, ambos, ambas
   option: >-
     pequen*, médio, média, grande, grandes, normal, quente*, gelad*, descafeinado*, duplo, extra,
@@ -64,10 +67,13 @@ phrases:
   please: por favor, por gentileza, pfv, pf, pfvr
   inquiry: saber, perguntar, ver, comprei, pedi, estava*, ontem, recomenda*, diferença, ingredientes
   filler: >-
-    ah, opa, então, desculpa, pera, peraí, na verdade, pensando bem, pensando melhor, para mim, pra mim, por enquanto,
+    ah, opa, tb, tbm, então, desculpa, pera, peraí, na verdade, pensando bem, pensando melhor, para mim, pra mim, por enquanto,
     mudei de ideia, mesmo, pode ser
   pickup: retirada, retirar, retiro, buscar, busco, pegar, pego, passo aí, na loja, no local, no balcão, para viagem, pra viagem
   delivery: entreg*, delivery, envio, enviar, mandar, motoboy, em casa
+  delivery_question: >-
+    vocês entregam, vcs entregam, faz* entrega, tem entrega, quanto é o frete, quanto é a entrega,
+    quanto fica o frete, valor do frete, taxa de entrega
   address: >-
     entreg* na, entreg* no, entreg* em, envi* para, envi* pra, mand* para, mand* pra, mand* na, endereço é,
     endereço para, moro na, moro no, moro em

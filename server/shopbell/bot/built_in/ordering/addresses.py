@@ -4,7 +4,13 @@ from collections.abc import Sequence
 
 from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, Cue
-from shopbell.bot.built_in.ordering.tokens import Token, collect_topics, has_cue, has_intent
+from shopbell.bot.built_in.ordering.tokens import (
+    Token,
+    collect_topics,
+    has_cue,
+    has_intent,
+    has_unknown_word,
+)
 from shopbell.core.sentences import has_question_mark
 
 MAX_STREET_NAME_LENGTH = 4
@@ -17,13 +23,13 @@ def find_address(tokens: Sequence[Token], is_expected: bool) -> range | None:
     """`is_expected` means that the bot has just asked for the address."""
     start = find_marked_start(tokens)
     if is_expected and is_bare_address(tokens, start):
-        start = next((index for index, token in enumerate(tokens) if is_address_word(token)), None)
+        start = find_bare_start(tokens)
     if start is None or has_intent(tokens[:start], Intent.QUESTION, Intent.PRICE):
         return None
     stop = find_end(tokens, start)
     address = tokens[start:stop]
     words = list(filter(is_address_word, address))
-    has_place = has_cue(address, *STREET_CUES) or any(token.is_unknown for token in words)
+    has_place = has_cue(address, *STREET_CUES) or has_unknown_word(words)
     is_specific = is_expected or has_cue(address, *STREET_CUES) or any(map(has_digit, address))
     is_address = has_place and is_specific and len(words) >= MIN_UNNUMBERED_WORD_COUNT
     return range(start, stop) if is_address else None
@@ -36,6 +42,15 @@ def has_digit(token: Token) -> bool:
 def is_address_word(token: Token) -> bool:
     is_content = token.is_detail or token.name is not None or has_digit(token)
     return is_content and (has_digit(token) or not token.has_cue(Cue.TIME))
+
+
+def find_bare_start(tokens: Sequence[Token]) -> int | None:
+    """Skip "yes, it's at", but not the article of "Los Olivos"."""
+    for index, token in enumerate(tokens):
+        is_name_part = token.has_cue(Cue.LINK) and token.sentence[token.start].isupper()
+        if is_name_part or is_address_word(token):
+            return index
+    return None
 
 
 def find_marked_start(tokens: Sequence[Token]) -> int | None:

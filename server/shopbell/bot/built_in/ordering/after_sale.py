@@ -11,6 +11,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_cue,
     has_intent,
     has_name,
+    has_unknown_word,
 )
 from shopbell.bot.language.answers import find_position, parse_yes_no
 from shopbell.bot.orders.cart import OrderQuestion
@@ -42,7 +43,7 @@ def answer_after_sale(tokens: Sequence[Token], session: OrderSession) -> str | N
     if not (orders := select_orders(session.orders, number)):
         return None
     is_named = number is not None or has_cue(tokens, Cue.OWN_ORDER)
-    is_bare = not any(token.is_unknown for token in tokens)
+    is_bare = not has_unknown_word(tokens)
     is_unpaid = orders[0].status in UNPAID_STATUSES
     if has_cue(tokens, Cue.PAID, Cue.HOW_TO_PAY) and not has_cue(tokens, Cue.NEGATION, Cue.CANCEL):
         return answer_payment(tokens, orders[0], session)

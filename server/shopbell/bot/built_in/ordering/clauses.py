@@ -1,6 +1,7 @@
 """Division of a sentence into clauses, and whether a clause orders something or asks."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 
 from shopbell.bot.built_in.labels import LIST_INTENTS, SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, FULFILMENT_CUES, Cue
@@ -12,9 +13,11 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_detail,
     has_intent,
     has_name,
+    has_unknown_word,
 )
 from shopbell.core.sentences import has_question_mark
 
+LOOKAHEAD_LENGTH = 5
 REQUEST_CUES = (Cue.WANT, *EDIT_CUES)
 CLAUSE_START_CUES = (Cue.WANT, Cue.ADD, Cue.REMOVE, Cue.NEGATION, Cue.ONLY, Cue.POLITE_QUESTION)
 INQUIRY_INTENTS = (
@@ -32,22 +35,41 @@ INQUIRY_INTENTS = (
 UNRELATED_TOPICS = {"hours", "parking", "booking", "refund", "discount", "warranty", "payment"}
 # "With oat milk" is a preference. "Without milk" can be a matter of health.
 INGREDIENT_TOPICS = {"dairy", "egg", "nuts"}
+HEALTH_TOPICS = SENSITIVE_TOPICS - UNRELATED_TOPICS - INGREDIENT_TOPICS
+RESTRICTION_CUES = (Cue.RESTRICTION, Cue.NEGATION)
 
 
 def split_clauses(tokens: Sequence[Token]) -> list[list[Token]]:
     clauses: list[list[Token]] = [[]]
     for index, token in enumerate(tokens):
-        clause = clauses[-1]
-        is_last = index == len(tokens) - 1
-        has_object = any(item.name or item.number is not None for item in clause)
-        is_new_request = has_object and token.has_cue(*CLAUSE_START_CUES)
-        is_boundary = token.follows_punctuation or (
-            (token.is_conjunction or is_new_request) and not is_last
-        )
-        if is_boundary and not all(item.is_conjunction for item in clause):
+        if ends_clause(clauses[-1], tokens[index : index + LOOKAHEAD_LENGTH]):
             clauses.append([])
         clauses[-1].append(token)
     return [demote_modifiers(clause) for clause in clauses if clause]
+
+
+def ends_clause(clause: Sequence[Token], next_tokens: Sequence[Token]) -> bool:
+    if all(token.is_conjunction for token in clause):
+        return False
+    # A dedication has commas of its own.
+    is_in_note = has_cue(clause, Cue.NOTE) and not (
+        has_cue(next_tokens, *CLAUSE_START_CUES, *FULFILMENT_CUES)
+        or has_intent(next_tokens, Intent.QUESTION, Intent.PRICE)
+        or has_name(next_tokens)
+    )
+    first_token = next_tokens[0]
+    if is_in_note or first_token.follows_punctuation:
+        return not is_in_note
+    is_new_request = (
+        first_token.has_cue(*CLAUSE_START_CUES)
+        and has_object(clause)
+        and (has_object(next_tokens) or first_token.has_cue(Cue.WANT, Cue.POLITE_QUESTION))
+    )
+    return len(next_tokens) > 1 and (first_token.is_conjunction or is_new_request)
+
+
+def has_object(tokens: Sequence[Token]) -> bool:
+    return any(token.name or token.number is not None for token in tokens)
 
 
 def select_head(clause: Sequence[Token]) -> Sequence[Token]:
@@ -57,9 +79,16 @@ def select_head(clause: Sequence[Token]) -> Sequence[Token]:
 
 
 def has_dietary_need(tokens: Sequence[Token]) -> bool:
-    topics = collect_topics(tokens) & (SENSITIVE_TOPICS - UNRELATED_TOPICS)
-    is_restricted = has_cue(tokens, Cue.RESTRICTION, Cue.NEGATION)
-    return bool(topics if is_restricted else topics - INGREDIENT_TOPICS)
+    words = [
+        token
+        for token in tokens
+        if token.is_detail or token.name or token.has_cue(*RESTRICTION_CUES)
+    ]
+    is_restricted = any(
+        has_cue(pair, *RESTRICTION_CUES) and collect_topics(pair) & INGREDIENT_TOPICS
+        for pair in pairwise(words)
+    )
+    return is_restricted or bool(collect_topics(tokens) & HEALTH_TOPICS)
 
 
 def is_inquiry(clause: Sequence[Token]) -> bool:
@@ -84,12 +113,12 @@ def is_request(clause: Sequence[Token]) -> bool:
     """True for "I'd like a tart", and false for "I'd like the recipe for the tart"."""
     head = select_head(clause)
     indexes = [index for index, token in enumerate(head) if token.has_cue(*REQUEST_CUES)]
-    return bool(indexes) and not any(token.is_unknown for token in head[indexes[-1] :])
+    return bool(indexes) and not has_unknown_word(head[indexes[-1] :])
 
 
 def is_item_list(clause: Sequence[Token], is_ordering: bool) -> bool:
     """True for a request without a verb. A name alone is one only if `is_ordering`."""
-    if any(token.is_unknown for token in select_head(clause)):
+    if has_unknown_word(select_head(clause)):
         return False
     is_counted = any(token.is_quantity and not is_pronoun(token, clause) for token in clause)
     return is_ordering or is_counted or has_cue(clause, Cue.PLEASE, *FULFILMENT_CUES)

@@ -20,6 +20,7 @@ class Cue(StrEnum):
     ARTICLE = auto()
     LINK = auto()
     PRONOUN = auto()
+    OTHER = auto()
     EACH = auto()
     OPTION = auto()
     MEASURE = auto()
@@ -33,6 +34,7 @@ class Cue(StrEnum):
     # The details of an order.
     PICKUP = auto()
     DELIVERY = auto()
+    DELIVERY_QUESTION = auto()
     ADDRESS = auto()
     STREET_PREFIX = auto()
     STREET_SUFFIX = auto()

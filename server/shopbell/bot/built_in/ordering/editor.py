@@ -2,7 +2,7 @@
 
 from shopbell.bot.built_in.ordering.cues import Cue
 from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
-from shopbell.bot.built_in.ordering.parser import TIME_SUBJECT, OrderMessage
+from shopbell.bot.built_in.ordering.message import TIME_SUBJECT, OrderMessage
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.orders.cart import Cart, CartNote
 from shopbell.services.words import split_words
@@ -17,9 +17,7 @@ class CartEditor:
         self.cart = cart
         self.products = turn.tools.product_index.products_by_id
         self.stop_words = turn.lexicon.stop_words
-        self.open_requests = [
-            request for request in open_requests if self.products.keys() >= {*request.product_ids}
-        ]
+        self.open_requests = list(open_requests)
         self.referent_ids = [product.id for product in turn.previous_products]
         # The quantities that this message has stated, by product id.
         self.stated_quantities: dict[str, list[int]] = {}
@@ -27,7 +25,11 @@ class CartEditor:
 
     def apply_message(self, message: OrderMessage) -> None:
         previous_ids = self.cart.product_ids
-        suggestions = [request for request in self.open_requests if request.is_suggestion]
+        suggestions = [
+            request
+            for request in self.open_requests
+            if request.is_suggestion and len(request.product_ids) == 1
+        ]
         if message.position is not None:
             self.select_position(message.position)
         # Removals come first, so that "mochas instead of the lattes" keeps the quantity.
@@ -63,6 +65,12 @@ class CartEditor:
             self.apply_request(ItemRequest(product_ids=[product_id]))
 
     def apply_request(self, request: ItemRequest) -> None:
+        if request.applies_to_each and not request.product_ids and len(self.open_requests) > 1:
+            for open_request in list(self.open_requests):
+                self.apply_request(
+                    ItemRequest(product_ids=open_request.product_ids, qty=request.qty)
+                )
+            return
         if not self.merge_open_request(request):
             request.product_ids = self.select_candidates(request)
         if request.applies_to_each:
@@ -92,7 +100,7 @@ class CartEditor:
     def select_candidates(self, request: ItemRequest) -> list[str]:
         cart_ids = self.cart.product_ids
         if not request.product_ids:
-            return self.select_referents(request)
+            return [key for key in self.select_referents(request) if key in self.products]
         if request.operation is Operation.REMOVE:
             return intersect_ids(request.product_ids, cart_ids)
         if request.is_partial_name and not (request.is_suggestion or request.applies_to_each):

@@ -6,9 +6,17 @@ from enum import StrEnum, auto
 
 from pydantic import BaseModel
 
+from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering.cues import Cue
 from shopbell.bot.built_in.ordering.names import NameMatch, list_singulars
-from shopbell.bot.built_in.ordering.tokens import Token, has_cue, has_detail, quote_tokens
+from shopbell.bot.built_in.ordering.tokens import (
+    Token,
+    has_cue,
+    has_detail,
+    has_intent,
+    has_unknown_word,
+    quote_tokens,
+)
 from shopbell.services.words import split_words
 
 
@@ -62,15 +70,16 @@ def demote_modifiers(clause: Sequence[Token]) -> list[Token]:
 def find_phrase_start(tokens: Sequence[Token], name_index: int) -> int:
     """Return where the noun phrase starts: at "two" in "two more of the large cakes"."""
     start = name_index
-    while start > 0:
-        token = tokens[start - 1]
-        if token.is_quantity:
-            return start - 1
-        is_modifier = token.is_detail and not token.has_cue(Cue.TIME)
-        if not (is_modifier or token.has_cue(Cue.LINK, Cue.MORE, Cue.LESS)):
-            break
+    while start > 0 and is_modifier(tokens[start - 1]):
         start -= 1
-    return start
+    return start - 1 if start > 0 and tokens[start - 1].is_quantity else start
+
+
+def is_modifier(token: Token) -> bool:
+    if token.is_quantity or token.has_cue(Cue.TIME, Cue.REMOVE):
+        return False
+    is_adjective = token.is_detail or has_intent([token], Intent.PRAISE, Intent.ACKNOWLEDGEMENT)
+    return is_adjective or token.has_cue(Cue.LINK, Cue.MORE, Cue.LESS, Cue.RESTRICTION)
 
 
 def parse_items(tokens: Sequence[Token], language: str) -> list[ItemRequest]:
@@ -94,7 +103,7 @@ def parse_items(tokens: Sequence[Token], language: str) -> list[ItemRequest]:
             is_named=True,
             is_partial_name=not name.is_full_name,
             is_plural=is_plural(tokens[index], name, language),
-            is_suggestion=not name.is_full_name and any(token.is_unknown for token in neighbors),
+            is_suggestion=not name.is_full_name and has_unknown_word(neighbors),
             applies_to_each=has_cue(tokens[:index], Cue.EACH),
         )
         requests.append(request)

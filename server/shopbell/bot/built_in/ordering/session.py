@@ -40,10 +40,23 @@ class OrderSession:
             self.is_asking = True
             self.state = SessionState.model_validate(turn.tools.dialog_state.get(STATE_KEY, {}))
             self.question = question.name if question.is_latest_message(turn.context) else None
+        product_ids = turn.tools.product_index.products_by_id.keys()
+        self.state.open_requests = [
+            request for request in self.state.open_requests if product_ids >= {*request.product_ids}
+        ]
 
     @property
     def has_draft(self) -> bool:
         return bool(self.checkout.state.cart.lines or self.state.open_requests)
+
+    @property
+    def is_other_dialog_asking(self) -> bool:
+        question = self.tools.pending_question
+        return (
+            not self.is_asking
+            and question is not None
+            and question.is_latest_message(self.turn.context)
+        )
 
     @cached_property
     def orders(self) -> Sequence[Order]:

@@ -2,7 +2,7 @@
 
 from shopbell.bot.built_in.ordering.editor import CartEditor
 from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
-from shopbell.bot.built_in.ordering.parser import OrderMessage
+from shopbell.bot.built_in.ordering.message import OrderMessage
 from shopbell.bot.built_in.ordering.session import OrderSession, SessionState
 from shopbell.bot.built_in.product_text import (
     MAX_LIST_LENGTH,
@@ -194,6 +194,14 @@ def repeat_question(session: OrderSession) -> str:
             OrderQuestion.CONFIRMATION, "ask_to_place_again", items=items, total=total
         )
     return question.text
+
+
+def offer_delivery(session: OrderSession) -> str:
+    offer = session.render_text("delivery_offer", fee=session.checkout.format_delivery_fee())
+    if session.question != OrderQuestion.FULFILMENT:
+        return join_sentences(offer, repeat_question(session))
+    question = session.checkout.render_text("ask_fulfilment", fee="")
+    return join_sentences(offer, session.checkout.ask_question(OrderQuestion.FULFILMENT, question))
 
 
 def abandon_order(session: OrderSession) -> str:

@@ -16,9 +16,10 @@ from shopbell.core.sentences import split_prose
 from shopbell.services.words import is_misspelling, split_words
 
 # A time, a date, a fraction, a percentage, an amount or a negative number.
-NON_QUANTITY = r"\d+(?:[.,:/]\d+)+|\d+ ?%|(?:\p{Sc}|#|(?<= )-)\d+"
+NON_QUANTITY = r"\d+(?:[.,:/]\d+)+|\d+ ?%|(?:\p{Sc}|#|(?<!\S)-)\d+"
 CHUNK = regex.compile(rf"({NON_QUANTITY})|[\p{{L}}\p{{M}}\p{{N}}'’]+")
 PUNCTUATION = regex.compile(r"[,;.!+&(—–]| - ")
+MIN_IDENTIFIER_LENGTH = 5
 NAME_PUNCTUATION = regex.compile(r"[^\w\s]")
 
 
@@ -53,6 +54,9 @@ class Tokenizer:
         self.instruction_indexes = self.number_indexes | collect_phrase_indexes(
             match for match in self.cues if match.label not in (*DETAIL_CUES, Cue.LINK)
         )
+        self.service_matches = turn.tools.service_index.find_matches(
+            self.words, self.lexicon.stop_words
+        )
         known_indexes = self.number_indexes | collect_phrase_indexes(self.cues)
         self.names = NameFinder(self.words, known_indexes, self.product_index, self.lexicon)
 
@@ -85,7 +89,7 @@ class Tokenizer:
         return tokens
 
     def find_name(self, start: int) -> NameMatch | None:
-        if not self.names.spellings[start]:
+        if start >= len(self.words) or not self.names.spellings[start]:
             return None
         stop_indexes = self.instruction_indexes | {
             index for index, word in enumerate(self.words) if word in self.lexicon.conjunctions
@@ -95,12 +99,23 @@ class Tokenizer:
 
     def is_plausible_name(self, name: NameMatch) -> bool:
         start = name.indexes.start
+        if self.is_service_name(name):
+            return False
         if any(map(self.follows_punctuation, name.indexes[1:])):
             return NAME_PUNCTUATION.search(name.products[0].name) is not None
         if name.is_full_name:
             return not all(self.words[index].isdecimal() for index in name.indexes)
         is_phrase = start in self.instruction_indexes or select_labels(self.intents, name.indexes)
         return start not in self.number_indexes and (len(name.indexes) > 1 or not is_phrase)
+
+    def is_service_name(self, name: NameMatch) -> bool:
+        """Leave "beard trim" to the booking dialog, although a product is named "Beard oil"."""
+        return any(
+            not match.word_indexes.isdisjoint(name.indexes)
+            and (len(match.word_indexes), match.name_coverage == 1)
+            >= (len(name.indexes), name.is_full_name)
+            for match in self.service_matches
+        )
 
     def follows_punctuation(self, index: int) -> bool:
         gap = self.sentence[self.spans[index - 1][1] : self.spans[index][0]] if index else ""
@@ -132,7 +147,11 @@ class Tokenizer:
         )
 
     def classify_number(self, indexes: range) -> Cue | None:
-        """Return the cue of a number that counts no products: "at 5", "12 oz"."""
+        """Return the cue of a number that counts no products: "at 5", "12 oz", a phone number."""
+        word = self.words[indexes.start]
+        is_identifier = word.isdecimal() and len(word) >= MIN_IDENTIFIER_LENGTH
+        if is_identifier and not self.find_name(indexes.stop):
+            return Cue.MEASURE
         for match in self.cues:
             if match.label == Cue.HOUR_PREFIX and match.indexes.stop == indexes.start:
                 return Cue.TIME

@@ -3,8 +3,13 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
+from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering.cues import Cue
 from shopbell.bot.built_in.ordering.names import NameMatch
+
+OPENING_MARKS = ('"', "“", "«", "(")
+CLOSING_MARKS = ('"', "”", "»", ")")
+COURTESY_INTENTS = (Intent.THANKS, Intent.GREETING, Intent.AFFIRMATION)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,6 +38,11 @@ class Token:
     def is_unknown(self) -> bool:
         return self.is_detail and not self.cues
 
+    @property
+    def is_courtesy(self) -> bool:
+        is_filler = self.is_conjunction or self.has_cue(Cue.FILLER, Cue.PLEASE, Cue.CORRECTION)
+        return not self.is_detail and (is_filler or not self.intents.isdisjoint(COURTESY_INTENTS))
+
     def has_cue(self, *cues: Cue) -> bool:
         return not self.cues.isdisjoint(cues)
 
@@ -53,10 +63,28 @@ def has_detail(tokens: Iterable[Token]) -> bool:
     return any(token.is_detail for token in tokens)
 
 
+def has_unknown_word(tokens: Iterable[Token]) -> bool:
+    return any(token.is_unknown for token in tokens)
+
+
 def collect_topics(tokens: Iterable[Token]) -> set[str]:
     return {topic for token in tokens for topic in token.topics}
 
 
 def quote_tokens(tokens: Sequence[Token]) -> str:
     """Return the customer's own text of consecutive `tokens`."""
-    return tokens[0].sentence[tokens[0].start : tokens[-1].end] if tokens else ""
+    if not tokens:
+        return ""
+    sentence, start, end = tokens[0].sentence, tokens[0].start, tokens[-1].end
+    is_closed = sentence.startswith(CLOSING_MARKS, end) and any(
+        mark in sentence[start:end] for mark in OPENING_MARKS
+    )
+    return sentence[start : end + 1 if is_closed else end]
+
+
+def quote_remark(tokens: Sequence[Token]) -> str:
+    """Quote `tokens` without the courtesies around them. Return "" if they say nothing."""
+    if not (has_detail(tokens) or has_name(tokens)):
+        return ""
+    indexes = [index for index, token in enumerate(tokens) if not token.is_courtesy]
+    return quote_tokens(tokens[indexes[0] : indexes[-1] + 1])

@@ -1,0 +1,131 @@
+"""Which step a parsed message leads to, with and without a draft order."""
+
+from shopbell.bot.built_in.labels import Intent
+from shopbell.bot.built_in.ordering import steps
+from shopbell.bot.built_in.ordering.cues import EDIT_CUES, Cue
+from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
+from shopbell.bot.built_in.ordering.message import OrderMessage
+from shopbell.bot.built_in.ordering.session import OrderSession
+from shopbell.bot.built_in.ordering.tokens import (
+    Token,
+    collect_topics,
+    has_cue,
+    has_detail,
+    has_intent,
+)
+from shopbell.bot.language.answers import filter_options, may_be_agreement
+from shopbell.bot.orders.cart import Fulfilment, OrderQuestion
+from shopbell.core.sentences import has_question_mark
+
+
+def start_order(message: OrderMessage, tokens: list[Token], session: OrderSession) -> str | None:
+    has_referent = bool(session.turn.previous_products) and not session.is_other_dialog_asking
+    message.items = [
+        item for item in message.items if item.product_ids or has_referent or len(message.items) > 1
+    ]
+    has_item = any(item.operation is not Operation.REMOVE for item in message.items)
+    if has_item or (message.position and has_referent):
+        return steps.apply_changes(message, session)
+    if session.question and message.cues & {Cue.ABANDON, Cue.CANCEL, Cue.DONE}:
+        return steps.abandon_order(session)
+    is_bare = not (message.questions or any(token.is_unknown or token.name for token in tokens))
+    if (
+        is_bare
+        and has_cue(tokens, Cue.START)
+        and not has_cue(tokens, Cue.NEGATION, Cue.REMOVE, Cue.CANCEL, Cue.POSTPONE)
+    ):
+        return steps.apply_changes(message, session)
+    return None
+
+
+def continue_order(
+    text: str, message: OrderMessage, tokens: list[Token], session: OrderSession
+) -> str | None:
+    """Return None if `message` says nothing about the draft order."""
+    is_explicit = has_cue(tokens, Cue.OWN_ORDER, Cue.DONE) or any(
+        item.is_named for item in message.items
+    )
+    if session.is_other_dialog_asking and not is_explicit:
+        return None
+    if message.cues & {Cue.ABANDON, Cue.CANCEL}:
+        farewell = steps.abandon_order(session)
+        return (start_order(message, [], session) if message.items else None) or farewell
+    if is_confirmation(text, message, tokens, session):
+        message.questions = []
+        return steps.answer_yes_no(True, session)
+    if not message.address and is_address_rejected(tokens, session):
+        cart = session.checkout.cart.model_copy(update={"address": ""})
+        return session.checkout.revise_cart(cart)
+    if message.has_changes:
+        select_option_by_number(text, message, tokens, session)
+        return steps.apply_changes(message, session)
+    return answer_without_changes(message, tokens, session)
+
+
+def is_confirmation(
+    text: str, message: OrderMessage, tokens: list[Token], session: OrderSession
+) -> bool:
+    """True for a yes whose other words change nothing: "yes, two tarts. How do I pay?"."""
+    is_agreed = message.answers == {True} or (
+        has_intent(tokens[:1], Intent.AFFIRMATION) and may_be_agreement(text, session.language)
+    )
+    # The payment request answers a question about how to pay.
+    is_payment_question = has_cue(tokens, Cue.HOW_TO_PAY) and len(message.questions) <= 1
+    has_question = (message.questions or has_question_mark(text)) and not is_payment_question
+    has_objection = message.cues - {Cue.DONE} or has_cue(tokens, Cue.NEGATION, *EDIT_CUES)
+    return (
+        session.question == OrderQuestion.CONFIRMATION
+        and is_agreed
+        and not (
+            has_question or has_objection or message.unknown_items or message.has_other_remarks
+        )
+        and not steps.changes_order(message, session)
+    )
+
+
+def select_option_by_number(
+    text: str, message: OrderMessage, tokens: list[Token], session: OrderSession
+) -> None:
+    """A lone number can be part of an option's name, or its position if the quantity is known."""
+    number = tokens[0].number if len(tokens) == 1 else None
+    if not (number and session.state.open_requests):
+        return
+    request = session.state.open_requests[0]
+    products = session.tools.product_index.products_by_id
+    names = [products[product_id].name for product_id in request.product_ids]
+    if indexes := filter_options(text, names, session.language):
+        message.items = [ItemRequest(product_ids=[request.product_ids[index] for index in indexes])]
+    elif request.qty and len(names) > 1 and number <= len(names):
+        message.items, message.position = [], number
+
+
+def is_address_rejected(tokens: list[Token], session: OrderSession) -> bool:
+    is_objection = has_intent(tokens, Intent.COMPLAINT) or has_cue(tokens, Cue.SWAP, Cue.NEGATION)
+    is_delivery = session.checkout.cart.fulfilment is Fulfilment.DELIVERY
+    return is_delivery and is_objection and "address" in collect_topics(tokens)
+
+
+def answer_without_changes(
+    message: OrderMessage, tokens: list[Token], session: OrderSession
+) -> str | None:
+    if Cue.POSTPONE in message.cues:
+        return session.render_text("postponed")
+    asks_for_delivery = has_cue(tokens, Cue.DELIVERY_QUESTION) and not (
+        has_detail(tokens) or has_intent(tokens, Intent.QUESTION)
+    )
+    if asks_for_delivery and session.checkout.business.delivery_enabled:
+        message.questions = []
+        return steps.offer_delivery(session)
+    if Cue.SUMMARY in message.cues:
+        return steps.summarize_order(session)
+    if Cue.DONE in message.cues:
+        is_read_back = session.question == OrderQuestion.CONFIRMATION
+        return steps.repeat_question(session) if is_read_back else steps.resume_order(session)
+    if message.questions or message.unknown_items or message.has_other_remarks:
+        return None
+    if has_cue(tokens, Cue.SWAP, Cue.ADD, Cue.REMOVE):
+        return session.ask_question(OrderQuestion.CHANGE, "ask_for_change")
+    if session.question and message.answers == {False}:
+        return steps.answer_yes_no(False, session)
+    is_resumed = has_cue(tokens, Cue.OWN_ORDER, Cue.START) or (session.question and message.answers)
+    return steps.resume_order(session) if is_resumed else None
