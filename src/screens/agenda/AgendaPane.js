@@ -17,6 +17,9 @@ import { WeekStrip } from './components/WeekStrip';
 import { getWeekStart, shiftDay } from './days';
 import { useMissingSetupStep } from './hooks/useBookingSetup';
 
+// On each side of the selected week, so that the dots are there during a swipe.
+const PRELOADED_DAY_COUNT = 4 * daysInWeek;
+
 export const appointmentPages = injectPagedEndpoint('listAppointments');
 
 function EmptyAgenda({ day }) {
@@ -47,10 +50,9 @@ export function AgendaPane({ day, clock, onSelectDay }) {
   const { today } = clock;
   const [excludeCancelled, setExcludeCancelled] = useState(true);
   const list = usePagedList(appointmentPages, { firstDay: day, excludeCancelled });
-  // The adjacent weeks are included, so that their dots are there during a swipe.
   const daysQuery = useListAgendaDaysQuery({
-    firstDay: shiftDay(getWeekStart(day), -daysInWeek),
-    lastDay: shiftDay(getWeekStart(day), 2 * daysInWeek - 1),
+    firstDay: shiftDay(getWeekStart(day), -PRELOADED_DAY_COUNT),
+    lastDay: shiftDay(getWeekStart(day), daysInWeek - 1 + PRELOADED_DAY_COUNT),
   });
   const dayMarks = Object.fromEntries(
     (daysQuery.data?.items ?? []).map((item) => [

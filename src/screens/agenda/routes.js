@@ -1,39 +1,50 @@
-import { AgendaScreen } from './AgendaScreen';
-import { AppointmentNoteScreen } from './AppointmentNoteScreen';
-import { AppointmentScreen } from './AppointmentScreen';
-import { DayHoursScreen } from './DayHoursScreen';
-import { NewAppointmentScreen } from './NewAppointmentScreen';
-import { RescheduleScreen } from './RescheduleScreen';
-import { NewServiceScreen, ServiceScreen } from './ServiceScreen';
-import { TimeOffScreen } from './TimeOffScreen';
-
-export const tabRoute = { name: 'Agenda', component: AgendaScreen, path: 'agenda' };
+export const tabRoute = {
+  name: 'Agenda',
+  getComponent: () => require('./AgendaScreen').AgendaScreen,
+  path: 'agenda',
+};
 
 export const stackRoutes = [
-  { name: 'NewAppointment', component: NewAppointmentScreen, path: 'appointments/new' },
+  {
+    name: 'NewAppointment',
+    getComponent: () => require('./NewAppointmentScreen').NewAppointmentScreen,
+    path: 'appointments/new',
+  },
   {
     name: 'Appointment',
-    component: AppointmentScreen,
+    getComponent: () => require('./AppointmentScreen').AppointmentScreen,
     path: 'appointments/:appointmentId',
     getId: ({ params }) => params.appointmentId,
   },
-  { name: 'Reschedule', component: RescheduleScreen, path: 'appointments/:appointmentId/time' },
+  {
+    name: 'Reschedule',
+    getComponent: () => require('./RescheduleScreen').RescheduleScreen,
+    path: 'appointments/:appointmentId/time',
+  },
   {
     name: 'AppointmentNote',
-    component: AppointmentNoteScreen,
+    getComponent: () => require('./AppointmentNoteScreen').AppointmentNoteScreen,
     path: 'appointments/:appointmentId/note',
   },
-  { name: 'NewService', component: NewServiceScreen, path: 'services/new' },
+  {
+    name: 'NewService',
+    getComponent: () => require('./ServiceScreen').NewServiceScreen,
+    path: 'services/new',
+  },
   {
     name: 'Service',
-    component: ServiceScreen,
+    getComponent: () => require('./ServiceScreen').ServiceScreen,
     path: 'services/:serviceId',
     getId: ({ params }) => params.serviceId,
   },
   {
     name: 'DayHours',
-    component: DayHoursScreen,
+    getComponent: () => require('./DayHoursScreen').DayHoursScreen,
     path: { path: 'availability/:weekday([0-6])', parse: { weekday: Number } },
   },
-  { name: 'TimeOff', component: TimeOffScreen, path: 'availability/time-off' },
+  {
+    name: 'TimeOff',
+    getComponent: () => require('./TimeOffScreen').TimeOffScreen,
+    path: 'availability/time-off',
+  },
 ];

@@ -1,5 +1,7 @@
-import { PaymentSettingsScreen } from './PaymentSettingsScreen';
-
 export const stackRoutes = [
-  { name: 'PaymentSettings', component: PaymentSettingsScreen, path: 'bot/payment' },
+  {
+    name: 'PaymentSettings',
+    getComponent: () => require('./PaymentSettingsScreen').PaymentSettingsScreen,
+    path: 'bot/payment',
+  },
 ];

@@ -1,12 +1,17 @@
-import { ProductImportScreen } from './ProductImportScreen';
-import { NewProductScreen, ProductScreen } from './ProductScreen';
-
 export const stackRoutes = [
-  { name: 'NewProduct', component: NewProductScreen, path: 'products/new' },
-  { name: 'ProductImport', component: ProductImportScreen, path: 'products/import' },
+  {
+    name: 'NewProduct',
+    getComponent: () => require('./ProductScreen').NewProductScreen,
+    path: 'products/new',
+  },
+  {
+    name: 'ProductImport',
+    getComponent: () => require('./ProductImportScreen').ProductImportScreen,
+    path: 'products/import',
+  },
   {
     name: 'Product',
-    component: ProductScreen,
+    getComponent: () => require('./ProductScreen').ProductScreen,
     path: 'products/:productId',
     getId: ({ params }) => params.productId,
   },

@@ -1,6 +1,6 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-/** While it is open, entering text in the field labelled `title` picks that value. */
 export function FakeDateTimePicker({ isOpen, title, value, onChange, onClose }) {
   function pickValue(pickedValue) {
     onClose();
@@ -8,4 +8,9 @@ export function FakeDateTimePicker({ isOpen, title, value, onChange, onClose }) 
   }
 
   return isOpen ? <TextInput aria-label={title} value={value} onChangeText={pickValue} /> : null;
+}
+
+/** Picks `value` in the open picker titled `title`. */
+export async function pickDateTime(title, value) {
+  await fireEventAsync.changeText(await screen.findByLabelText(title), value);
 }

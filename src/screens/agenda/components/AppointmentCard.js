@@ -7,7 +7,7 @@ import { getCustomerName } from '../../payments/labels';
 import { formatDate } from '../days';
 import { formatRange, getAppointmentPill } from '../labels';
 
-const TIME_COLUMN_WIDTHS = { hours24: 46, hours12: 70 };
+const TIME_COLUMN_WIDTHS = { hours24: 46, hours12: 72 };
 // Below this width the status moves to a line of its own.
 const MIN_TEXT_WIDTH = 100;
 

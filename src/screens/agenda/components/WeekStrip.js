@@ -1,14 +1,26 @@
-import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import { differenceInWeeks } from 'date-fns/differenceInWeeks';
+import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CalendarContext, CalendarProvider, WeekCalendar } from 'react-native-calendars';
 
 import { Text, Touchable } from '../../../components';
 import { playSelectionHaptic } from '../../../services/device/haptics';
-import { colors, COMPACT_FONT_SCALE_LIMIT, radii, sizes, spacing } from '../../../theme';
+import {
+  colors,
+  COMPACT_FONT_SCALE_LIMIT,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../../theme';
 import { formatDay, getWeekStart, WEEKDAYS } from '../days';
 
 const CALENDAR_THEME = { calendarBackground: colors.transparent };
 const MONDAY = 1;
+const DAY_TEXT_HEIGHT = typography.caption.lineHeight + typography.heading.lineHeight;
+const DAY_SPACING_HEIGHT = 26;
+// WeekCalendar has pages only around its initial week, so a distant week needs a new instance.
+const MAX_WEEKS_FROM_INITIAL = 26;
 
 // The library memoizes its days by their props, so they read the selection from a context.
 const StripContext = createContext(null);
@@ -54,7 +66,7 @@ function StripDay({ date: { dateString: day } }) {
   );
 }
 
-function WeekPager({ width }) {
+function WeekPager({ width, height }) {
   const { selectedDay, today, onSelectDay } = useContext(StripContext);
   const visibleWeekStart = getWeekStart(useContext(CalendarContext).date);
   const padding = Math.min(spacing.gutter, (width - WEEKDAYS.length * sizes.touchTarget) / 2);
@@ -73,6 +85,7 @@ function WeekPager({ width }) {
       hideDayNames
       allowShadow={false}
       calendarWidth={width}
+      calendarHeight={height}
       theme={CALENDAR_THEME}
       dayComponent={StripDay}
       style={[styles.week, { paddingLeft: padding, paddingRight: padding }]}
@@ -88,21 +101,28 @@ function WeekPager({ width }) {
  *   meaning for screen readers.
  */
 export function WeekStrip({ selectedDay, today, dayMarks, onSelectDay, style }) {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const height =
+    DAY_SPACING_HEIGHT + Math.ceil(DAY_TEXT_HEIGHT * Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT));
+  const weekStart = getWeekStart(selectedDay);
+  const [initialWeekStart, setInitialWeekStart] = useState(weekStart);
+
+  if (Math.abs(differenceInWeeks(weekStart, initialWeekStart)) > MAX_WEEKS_FROM_INITIAL) {
+    setInitialWeekStart(weekStart);
+  }
 
   return (
     <StripContext value={{ selectedDay, today, dayMarks, onSelectDay }}>
-      {/* Given any other day of the last seven, WeekCalendar would show the current week. */}
-      <CalendarProvider key={width} date={getWeekStart(selectedDay)} style={[styles.strip, style]}>
-        <WeekPager width={width} />
-      </CalendarProvider>
+      <View style={[{ height }, style]}>
+        <CalendarProvider key={`${initialWeekStart}:${width}:${height}`} date={weekStart}>
+          <WeekPager width={width} height={height} />
+        </CalendarProvider>
+      </View>
     </StripContext>
   );
 }
 
 const styles = StyleSheet.create({
-  // Removes the provider's `flex: 1`.
-  strip: { flex: null },
   week: { marginTop: 0, marginBottom: 0 },
   day: {
     alignItems: 'center',

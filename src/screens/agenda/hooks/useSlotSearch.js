@@ -9,7 +9,8 @@ const SEARCH_DAY_COUNT = 28;
 /** The selected day of a <SlotField>, and the `range` of days whose slots it needs. */
 export function useSlotSearch(preferredDay) {
   const clock = useBusinessClock();
-  const [day, setDay] = useState(preferredDay > clock.today ? preferredDay : clock.today);
+  const [chosenDay, setDay] = useState(null);
+  const day = chosenDay ?? (preferredDay > clock.today ? preferredDay : clock.today);
   const firstDay = getWeekStart(day);
   const range = { firstDay, lastDay: shiftDay(firstDay, SEARCH_DAY_COUNT - 1) };
 

@@ -24,7 +24,8 @@ export function CustomerAvatar({ record }) {
 export function CustomerCard({ record, detail }) {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
-  const { channel, conversationId } = record;
+  const { channel, contactId, conversationId } = record;
+  const openContact = () => navigation.navigate('Contact', { contactId }, { pop: true });
   const origin = channel ? getChannelName(channel) : t('customer.noChat');
 
   return (
@@ -34,6 +35,7 @@ export function CustomerCard({ record, detail }) {
         title={getCustomerName(record)}
         subtitle={[origin, detail].filter(Boolean).join(' · ')}
         trailing={null}
+        onPress={contactId ? openContact : undefined}
         style={styles.row}
       />
       {conversationId && (

@@ -3,14 +3,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldRules } from '../../../api/fieldRules';
-import { injectPagedEndpoint } from '../../../api/pagination';
 import { EmptyState, FormField, IconButton, Row, RowGroup, TextField } from '../../../components';
 import { UsersIcon, XIcon } from '../../../components/icons';
+import { contactPages } from '../../../services/cache/contacts';
 import { getChannelName, getContactName } from '../../inbox/labels';
 import { CustomerAvatar } from './CustomerCard';
 import { SearchSheet } from './SearchSheet';
-
-const contactPages = injectPagedEndpoint('listContacts');
 
 export const DEFAULT_CUSTOMER_VALUES = { contact: null, customerName: '' };
 

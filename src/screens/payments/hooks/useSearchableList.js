@@ -1,22 +1,9 @@
-import { useState } from 'react';
-
-import { useDebouncedValue, usePagedList } from '../../../hooks';
-
-const SEARCH_DELAY_MS = 300;
-const MAX_SEARCH_LENGTH = 100;
+import { usePagedList, useSearchText } from '../../../hooks';
 
 /** Reads a paged `endpoint` whose `search` parameter follows a <SearchField>. */
 export function useSearchableList(endpoint, queryArguments) {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const { search, fieldProps } = useSearchText();
+  const list = usePagedList(endpoint, { ...queryArguments, search });
 
-  return {
-    list: usePagedList(endpoint, { ...queryArguments, search }),
-    isSearching: search !== '',
-    searchFieldProps: {
-      value: searchText,
-      onChangeText: setSearchText,
-      maxLength: MAX_SEARCH_LENGTH,
-    },
-  };
+  return { list, isSearching: search !== '', searchFieldProps: fieldProps };
 }

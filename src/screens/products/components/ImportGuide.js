@@ -40,7 +40,7 @@ export function ImportGuide() {
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingTop: 36 },
+  hero: { paddingTop: 56 },
   row: { flexDirection: 'row', paddingVertical: spacing.md },
   nameCell: { flex: 2 },
   numberCell: { flex: 1, textAlign: 'right' },
