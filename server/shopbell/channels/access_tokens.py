@@ -1,6 +1,6 @@
 """OAuth 2.0 token pairs, as ChannelAccount.credentials holds them."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import replace
 from datetime import timedelta
 from typing import Any
@@ -8,6 +8,7 @@ from typing import Any
 from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.errors import ChannelAccessError, ProviderError, TemporaryProviderError
 from shopbell.core.clock import get_current_time
+from shopbell.models.channel import ChannelErrorReason
 
 
 def apply_token_response(account: ChannelAccount, tokens: Mapping[str, Any]) -> ChannelAccount:
@@ -27,3 +28,10 @@ def build_token_error(account: ChannelAccount, description: str) -> ProviderErro
     if account.refresh_due_at is not None and account.refresh_due_at <= get_current_time():
         return TemporaryProviderError(description)
     return ChannelAccessError(description)
+
+
+def require_scopes(required_scopes: Iterable[str], granted_scopes: Iterable[str]) -> None:
+    if missing_scopes := set(required_scopes) - set(granted_scopes):
+        raise ChannelAccessError(
+            f"token lacks scopes {sorted(missing_scopes)}", ChannelErrorReason.PERMISSION_MISSING
+        )

@@ -27,3 +27,11 @@ class OutboundMessage:
     media_url: str | None = field(default=None, repr=False)
     template: MessageTemplate | None = None
     is_catalog: bool = False
+
+
+def parse_message_id(value: Any) -> UUID | None:
+    """Read an echoed OutboundMessage.id. Another application's free text gives None."""
+    try:
+        return UUID(str(value))
+    except ValueError:
+        return None

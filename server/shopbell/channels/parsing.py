@@ -1,4 +1,5 @@
 from collections.abc import Callable, Iterable
+from datetime import UTC, datetime
 from typing import Any
 
 import structlog
@@ -15,6 +16,8 @@ MALFORMED_PAYLOAD_ERRORS = (
     OSError,
     RecursionError,
 )
+# As seconds this is the year 5138, and as milliseconds the year 1973.
+MIN_MILLISECOND_TIMESTAMP = 10**11
 
 logger = structlog.get_logger()
 
@@ -30,3 +33,10 @@ def parse_entries(
         except MALFORMED_PAYLOAD_ERRORS as error:
             logger.warning("webhook_entry_malformed", index=index, error=type(error).__name__)
     return events
+
+
+def parse_timestamp(value: str | int) -> datetime:
+    """Read a Unix time. Providers use seconds or milliseconds, depending on the event."""
+    timestamp = int(value)
+    seconds = timestamp / 1000 if timestamp >= MIN_MILLISECOND_TIMESTAMP else timestamp
+    return datetime.fromtimestamp(seconds, UTC)

@@ -11,10 +11,10 @@ from werkzeug import Request, Response
 
 from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.adapter import ChannelAdapter
+from shopbell.channels.content import is_web_url
 from shopbell.channels.errors import ChannelAccessError, PermanentProviderError
 from shopbell.channels.events import ChannelEvent
 from shopbell.channels.file_downloads import download_file
-from shopbell.channels.meta.content import is_web_url
 from shopbell.channels.meta.errors import ErrorRules
 from shopbell.channels.meta.graph import GraphClient
 from shopbell.channels.meta.owner_callbacks import OWNER_CALLBACK_OBJECT, parse_owner_callback
@@ -26,7 +26,6 @@ from shopbell.channels.response_checks import mark_repeatable
 from shopbell.core.clock import get_current_time
 from shopbell.core.security import compare_secrets
 from shopbell.core.settings import Settings
-from shopbell.models.channel import ChannelErrorReason
 
 MEGABYTE = 1024 * 1024
 # Meta unsubscribes an account after an hour of failed webhooks, so subscriptions are renewed daily.
@@ -109,13 +108,6 @@ class MetaAdapter(ChannelAdapter):
         if path.suffix:
             return media
         return replace(media, file_name=f"file{mimetypes.guess_extension(media.mime) or ''}")
-
-
-def require_scopes(required_scopes: Iterable[str], granted_scopes: Iterable[str]) -> None:
-    if missing_scopes := set(required_scopes) - set(granted_scopes):
-        raise ChannelAccessError(
-            f"token lacks scopes {sorted(missing_scopes)}", ChannelErrorReason.PERMISSION_MISSING
-        )
 
 
 def schedule_refresh(account: ChannelAccount) -> ChannelAccount:

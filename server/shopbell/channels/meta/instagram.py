@@ -5,17 +5,18 @@ from datetime import datetime, timedelta
 from typing import Any
 from urllib.parse import urlencode
 
+from shopbell.channels.access_tokens import require_scopes
 from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
 from shopbell.channels.capabilities import ChannelCapabilities
 from shopbell.channels.comments import CommentCapabilities
 from shopbell.channels.errors import PermanentProviderError
 from shopbell.channels.events import ChannelEvent, CommentReceived, Customer
-from shopbell.channels.meta.adapter import MEGABYTE, require_scopes, schedule_refresh
-from shopbell.channels.meta.content import parse_timestamp
+from shopbell.channels.meta.adapter import MEGABYTE, schedule_refresh
 from shopbell.channels.meta.graph import GraphClient, send_graph_request
 from shopbell.channels.meta.messaging.adapter import MessagingAdapter, get_attachment_type
 from shopbell.channels.meta.owner_callbacks import build_owner_state
 from shopbell.channels.outbound import OutboundMessage
+from shopbell.channels.parsing import parse_timestamp
 from shopbell.channels.response_checks import convert_malformed_response
 from shopbell.core.clock import get_current_time
 from shopbell.models.channel import ChannelKind, Provider

@@ -1,7 +1,8 @@
-"""The content of a Bot API Message, as keyword arguments of MessageEvent."""
+"""The content of a Bot API Message."""
 
 from typing import Any
 
+from shopbell.channels.content import MessageContent, build_location
 from shopbell.models.message import MessageType
 from shopbell.models.message_details import ContextKind, MessageContext
 
@@ -36,7 +37,7 @@ SERVICE_MESSAGE_KEYS = {
 RICH_TEXT_SEPARATORS = {"text": "", "blocks": "\n", "items": "\n", "cells": "\n", "caption": ""}
 
 
-def parse_content(message: dict[str, Any]) -> dict[str, Any]:
+def parse_content(message: dict[str, Any]) -> MessageContent:
     text = get_text(message)
     for key, (message_type, default_mime, default_file_name) in MEDIA_KINDS.items():
         if media := message.get(key):
@@ -80,9 +81,10 @@ def parse_context(message: dict[str, Any]) -> MessageContext | None:
     if dice := message.get("dice"):
         return MessageContext(kind=ContextKind.STICKER, text=dice["emoji"])
     if venue := message.get("venue"):
-        return build_location(venue["location"], f"{venue['title']}, {venue['address']}")
+        location, name = venue["location"], f"{venue['title']}, {venue['address']}"
+        return build_location(location["latitude"], location["longitude"], name)
     if location := message.get("location"):
-        return build_location(location)
+        return build_location(location["latitude"], location["longitude"])
     if contact := message.get("contact"):
         text = f"{format_name(contact)}, {contact['phone_number']}"
         return MessageContext(kind=ContextKind.CONTACT_CARD, text=text)
@@ -91,12 +93,3 @@ def parse_context(message: dict[str, Any]) -> MessageContext | None:
     if "reply_to_story" in message:
         return MessageContext(kind=ContextKind.STORY_REPLY)
     return None if get_text(message) else MessageContext(kind=ContextKind.UNSUPPORTED)
-
-
-def build_location(location: dict[str, Any], name: str | None = None) -> MessageContext:
-    coordinates = f"{float(location['latitude'])},{float(location['longitude'])}"
-    return MessageContext(
-        kind=ContextKind.LOCATION,
-        text=name or coordinates,
-        url=f"https://www.google.com/maps/search/?api=1&query={coordinates}",
-    )

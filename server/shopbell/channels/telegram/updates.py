@@ -6,11 +6,12 @@ connection's id. Messages name only the connection, so they match on provider_st
 
 import re
 from collections.abc import Callable, Iterator
-from datetime import UTC, datetime
 from typing import Any
 
 from shopbell.channels import events
 from shopbell.channels.accounts import ChannelAccount
+from shopbell.channels.content import is_answerable
+from shopbell.channels.parsing import parse_timestamp
 from shopbell.channels.telegram.content import (
     SERVICE_MESSAGE_KEYS,
     format_name,
@@ -68,7 +69,9 @@ def parse_message(message: dict[str, Any]) -> Events:
     if chat["id"] == SERVICE_CHAT_ID or any(message.get(key) for key in SERVICE_MESSAGE_KEYS):
         return
     quoted = message.get("reply_to_message")
-    fields: dict[str, Any] = parse_content(message) | {
+    content = parse_content(message)
+    fields: dict[str, Any] = {
+        **content,
         "state_match": build_state_match(message),
         "customer": events.Customer(
             external_user_id=str(chat["id"]),
@@ -76,13 +79,12 @@ def parse_message(message: dict[str, Any]) -> Events:
             handle=chat.get("username"),
         ),
         "external_id": build_external_id(chat, message["message_id"]),
-        "sent_at": datetime.fromtimestamp(message["date"], UTC),
+        "sent_at": parse_timestamp(message["date"]),
         "quoted_external_id": build_external_id(chat, quoted["message_id"]) if quoted else None,
     }
     sender = message.get("from") or chat
     if sender["id"] == chat["id"]:
-        is_sticker = bool(message.get("sticker") or message.get("dice"))
-        yield events.MessageReceived(**fields, expects_reply=not is_sticker)
+        yield events.MessageReceived(**fields, expects_reply=is_answerable(content))
     else:
         is_automatic = bool(message.get("is_from_offline") or message.get("sender_business_bot"))
         yield events.MessageEchoed(**fields, is_automatic=is_automatic)

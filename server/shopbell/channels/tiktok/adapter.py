@@ -6,11 +6,11 @@ from urllib.parse import urlencode
 
 from werkzeug import Request
 
-from shopbell.channels.access_tokens import apply_token_response
+from shopbell.channels.access_tokens import apply_token_response, require_scopes
 from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
 from shopbell.channels.adapter import ChannelAdapter
 from shopbell.channels.capabilities import ChannelCapabilities
-from shopbell.channels.errors import ChannelAccessError, PermanentProviderError
+from shopbell.channels.errors import PermanentProviderError
 from shopbell.channels.events import ChannelEvent, Customer
 from shopbell.channels.file_downloads import download_file
 from shopbell.channels.outbound import MediaContent, OutboundMessage
@@ -22,7 +22,7 @@ from shopbell.channels.tiktok.comments import TikTokComments
 from shopbell.channels.timestamped_signatures import verify_signature
 from shopbell.channels.webhook_registration import WebhookRegistrar, build_webhook_url
 from shopbell.core.settings import Settings
-from shopbell.models.channel import ChannelErrorReason, ChannelKind, Provider
+from shopbell.models.channel import ChannelKind, Provider
 from shopbell.models.message import FailureReason
 
 MESSAGING_SCOPES = ("message.list.read", "message.list.send", "message.list.manage")
@@ -85,10 +85,7 @@ class TikTokAdapter(ChannelAdapter, TikTokComments, WebhookRegistrar):
             auth_code=callback_parameters["code"],
             redirect_uri=request.redirect_uri,
         )
-        if missing_scopes := set(MESSAGING_SCOPES) - set(tokens["scope"].split(",")):
-            raise ChannelAccessError(
-                f"the grant lacks {sorted(missing_scopes)}", ChannelErrorReason.PERMISSION_MISSING
-            )
+        require_scopes(MESSAGING_SCOPES, tokens["scope"].split(","))
         account = apply_token_response(
             ChannelAccount(external_account_id=tokens["open_id"], display_name=""), tokens
         )

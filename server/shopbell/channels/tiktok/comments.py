@@ -1,5 +1,4 @@
 from contextlib import suppress
-from datetime import UTC, datetime
 from typing import Any
 
 from shopbell.channels.accounts import ChannelAccount
@@ -10,6 +9,7 @@ from shopbell.channels.comments import (
     PostDetails,
 )
 from shopbell.channels.events import CommentReceived, Customer
+from shopbell.channels.parsing import parse_timestamp
 from shopbell.channels.response_checks import convert_malformed_response
 from shopbell.channels.tiktok.client import ObjectNotFoundError, TikTokClient
 
@@ -81,5 +81,5 @@ def parse_comment(account: ChannelAccount, comment: dict[str, Any]) -> CommentRe
         comment_id=str(comment["comment_id"]),
         parent_comment_id=str(parent_id) if parent_id else None,
         text=comment.get("text") or "",
-        sent_at=datetime.fromtimestamp(int(comment["create_time"]), UTC),
+        sent_at=parse_timestamp(comment["create_time"]),
     )

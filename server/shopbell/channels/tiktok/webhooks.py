@@ -2,13 +2,14 @@
 
 import json
 from collections.abc import Iterator
-from datetime import UTC, datetime
 from typing import Any
 
 from shopbell.channels import events
+from shopbell.channels.content import MessageContent, build_context
+from shopbell.channels.parsing import parse_timestamp
 from shopbell.core.text import sanitize_json
 from shopbell.models.message import MessageType
-from shopbell.models.message_details import ContextKind, MessageContext
+from shopbell.models.message_details import ContextKind
 
 # A comment that moderation held back becomes visible with `set_to_public`.
 PUBLISHING_COMMENT_ACTIONS = {"insert", "set_to_public"}
@@ -52,7 +53,8 @@ def parse_echo(business_id: str, content: dict[str, Any]) -> Events:
 def parse_message(business_id: str, content: dict[str, Any], customer_side: str) -> dict[str, Any]:
     user = content.get(f"{customer_side}_user") or {}
     reference = content.get("referenced_message_info") or {}
-    return parse_content(content) | {
+    return {
+        **parse_content(content),
         "external_account_id": business_id,
         "customer": events.Customer(
             external_user_id=user.get("id") or content["unique_identifier"],
@@ -60,12 +62,12 @@ def parse_message(business_id: str, content: dict[str, Any], customer_side: str)
         ),
         "external_id": content["message_id"],
         "external_thread_id": content["conversation_id"],
-        "sent_at": parse_milliseconds(content["timestamp"]),
+        "sent_at": parse_timestamp(content["timestamp"]),
         "quoted_external_id": reference.get("referenced_message_id"),
     }
 
 
-def parse_content(content: dict[str, Any]) -> dict[str, Any]:
+def parse_content(content: dict[str, Any]) -> MessageContent:
     content_type = content["type"]
     if content_type == "text":
         return {"text": content["text"]["body"]}
@@ -79,11 +81,11 @@ def parse_content(content: dict[str, Any]) -> dict[str, Any]:
         return {"type": MessageType(content_type), "media_source": media_source}
     if content_type == "share_post":
         url = content["share_post"].get("embed_url")
-        return {"context": MessageContext(kind=ContextKind.SHARED_POST, url=url)}
+        return {"context": build_context(ContextKind.SHARED_POST, url=url)}
     if content_type == "template" and (cards := content["template"].get("elements")):
         return {"text": "\n".join(card["title"] for card in cards)}
     kind = ContextKind.STICKER if content_type in STICKER_TYPES else ContextKind.UNSUPPORTED
-    return {"context": MessageContext(kind=kind)}
+    return {"context": build_context(kind)}
 
 
 def parse_read_watermark(business_id: str, content: dict[str, Any]) -> Events:
@@ -93,7 +95,7 @@ def parse_read_watermark(business_id: str, content: dict[str, Any]) -> Events:
             external_account_id=business_id,
             external_user_id=reader_id,
             state=events.DeliveryState.READ,
-            watermark=parse_milliseconds(content["read"]["last_read_timestamp"]),
+            watermark=parse_timestamp(content["read"]["last_read_timestamp"]),
         )
 
 
@@ -102,7 +104,3 @@ def parse_comment_update(business_id: str, content: dict[str, Any]) -> Events:
     if content["comment_action"] in PUBLISHING_COMMENT_ACTIONS:
         resource = {"video_id": str(content["video_id"]), "comment_id": str(content["comment_id"])}
         yield events.ResourceChanged(external_account_id=business_id, resource=resource)
-
-
-def parse_milliseconds(timestamp: int | str) -> datetime:
-    return datetime.fromtimestamp(int(timestamp) / 1000, UTC)

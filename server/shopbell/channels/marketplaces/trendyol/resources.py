@@ -1,7 +1,6 @@
 """Conversion of Trendyol's questions and products."""
 
 import hashlib
-from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Any
 
@@ -13,6 +12,7 @@ from shopbell.channels.marketplaces.listings import (
     strip_html,
 )
 from shopbell.channels.marketplaces.questions import Answer, Question
+from shopbell.channels.parsing import parse_timestamp
 from shopbell.models.listing import Listing
 
 
@@ -26,7 +26,7 @@ def parse_question(entry: dict[str, Any]) -> Question:
         id=question_id,
         customer=Customer(external_user_id=str(entry["customerId"]), display_name=get_name(entry)),
         text=entry["text"],
-        asked_at=datetime.fromtimestamp(entry["creationDate"] / 1000, UTC),
+        asked_at=parse_timestamp(entry["creationDate"]),
         listing=Listing(
             external_id=entry.get("productMainId") or "",
             title=entry.get("productName") or "",
@@ -50,7 +50,7 @@ def parse_answer(question_id: str, answer: dict[str, Any] | None) -> Answer | No
     return Answer(
         id=build_answer_id(question_id, answer["text"]),
         text=answer["text"],
-        sent_at=datetime.fromtimestamp(answer["creationDate"] / 1000, UTC),
+        sent_at=parse_timestamp(answer["creationDate"]),
     )
 
 

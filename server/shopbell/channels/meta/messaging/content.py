@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from shopbell.channels.meta.content import MessageContent, build_context, build_location
+from shopbell.channels.content import MessageContent, build_context, build_location
 from shopbell.models.message import MessageType
 from shopbell.models.message_details import ContextKind, MessageContext
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import partial
 from typing import Any
 
+from shopbell.channels.content import MessageContent, is_answerable
 from shopbell.channels.events import (
     AccessChanged,
     ChannelEvent,
@@ -18,13 +19,9 @@ from shopbell.channels.events import (
     MessageEvent,
     MessageReceived,
 )
-from shopbell.channels.meta.content import (
-    MessageContent,
-    is_answerable,
-    parse_message_id,
-    parse_timestamp,
-)
 from shopbell.channels.meta.messaging.content import parse_parts
+from shopbell.channels.outbound import parse_message_id
+from shopbell.channels.parsing import parse_timestamp
 from shopbell.models.channel import ChannelErrorReason
 
 # By the `action` of a policy enforcement. None restores access.

@@ -5,8 +5,8 @@ import secrets
 from dataclasses import replace
 from typing import Any
 
+from shopbell.channels.access_tokens import require_scopes
 from shopbell.channels.accounts import ChannelAccount
-from shopbell.channels.meta.adapter import require_scopes
 from shopbell.channels.meta.graph import GraphClient, log_optional_failure
 from shopbell.channels.meta.owner_callbacks import build_owner_state
 

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from functools import partial
 from typing import Any
 
-from shopbell.channels.meta.content import MessageContent, build_context, build_location
+from shopbell.channels.content import MessageContent, build_context, build_location
 from shopbell.models.message import MessageType
 from shopbell.models.message_details import CartItem, ContextKind, MessageContext
 

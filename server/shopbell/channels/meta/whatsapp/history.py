@@ -5,11 +5,11 @@ from functools import partial
 from operator import attrgetter
 from typing import Any
 
+from shopbell.channels.content import build_context
 from shopbell.channels.events import ChannelEvent, Customer, MessageEchoed, MessageReceived
-from shopbell.channels.meta.content import build_context, parse_timestamp
 from shopbell.channels.meta.whatsapp.content import parse_content
 from shopbell.channels.meta.whatsapp.customers import build_customer
-from shopbell.channels.parsing import parse_entries
+from shopbell.channels.parsing import parse_entries, parse_timestamp
 from shopbell.models.message_details import ContextKind
 
 SKIPPED_TYPES = ("reaction", "system", "edit", "revoke")

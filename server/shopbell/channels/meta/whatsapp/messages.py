@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import partial
 from typing import Any
 
+from shopbell.channels.content import is_answerable
 from shopbell.channels.events import (
     ChannelEvent,
     Customer,
@@ -14,11 +15,10 @@ from shopbell.channels.events import (
     MessageEdited,
     MessageReceived,
 )
-from shopbell.channels.meta.content import is_answerable, parse_timestamp
 from shopbell.channels.meta.whatsapp.content import parse_content
 from shopbell.channels.meta.whatsapp.customers import build_customer, resolve_customer
 from shopbell.channels.meta.whatsapp.statuses import parse_status
-from shopbell.channels.parsing import parse_entries
+from shopbell.channels.parsing import parse_entries, parse_timestamp
 
 REVISION_TYPES = ("edit", "revoke")
 

@@ -3,12 +3,13 @@ from datetime import timedelta
 from typing import Any
 
 from shopbell.channels.events import AccessChanged, ChannelEvent, DeliveryState, DeliveryUpdated
-from shopbell.channels.meta.content import parse_message_id, parse_timestamp
 from shopbell.channels.meta.whatsapp.errors import (
     TEMPLATE_CALLBACK_PREFIX,
     TEMPLATE_ERROR_RULES,
     WHATSAPP_ERROR_RULES,
 )
+from shopbell.channels.outbound import parse_message_id
+from shopbell.channels.parsing import parse_timestamp
 from shopbell.models.channel import ChannelErrorReason
 from shopbell.models.message import FailureReason
 

@@ -1,14 +1,10 @@
-"""Webhook values that WhatsApp, Instagram and Messenger have in common."""
+"""The content of an inbound message or an echo, in the form that every adapter reports."""
 
-from datetime import UTC, datetime
 from typing import Any, TypedDict
-from uuid import UUID
 
 from shopbell.models.message import MessageType
 from shopbell.models.message_details import ContextKind, MessageContext
 
-# As seconds this is the year 5138, and as milliseconds the year 1973.
-MIN_MILLISECOND_TIMESTAMP = 10**11
 UNANSWERED_CONTEXT_KINDS = (ContextKind.STICKER, ContextKind.STORY_MENTION)
 
 
@@ -25,21 +21,6 @@ class MessageContent(TypedDict, total=False):
 def is_answerable(content: MessageContent) -> bool:
     context = content.get("context")
     return context is None or context.kind not in UNANSWERED_CONTEXT_KINDS
-
-
-def parse_timestamp(value: str | int) -> datetime:
-    """Meta uses seconds or milliseconds, depending on the event."""
-    timestamp = int(value)
-    seconds = timestamp / 1000 if timestamp >= MIN_MILLISECOND_TIMESTAMP else timestamp
-    return datetime.fromtimestamp(seconds, UTC)
-
-
-def parse_message_id(value: Any) -> UUID | None:
-    """Return None for the free text that another application attached to its own message."""
-    try:
-        return UUID(str(value))
-    except ValueError:
-        return None
 
 
 def is_web_url(url: str | None) -> bool:
