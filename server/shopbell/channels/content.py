@@ -1,11 +1,18 @@
 """The content of an inbound message or an echo, in the form that every adapter reports."""
 
+from collections.abc import Callable
+from functools import wraps
 from typing import Any, TypedDict
 
+import structlog
+
+from shopbell.channels.parsing import MALFORMED_PAYLOAD_ERRORS
 from shopbell.models.message import MessageType
 from shopbell.models.message_details import ContextKind, MessageContext
 
 UNANSWERED_CONTEXT_KINDS = (ContextKind.STICKER, ContextKind.STORY_MENTION)
+
+logger = structlog.get_logger()
 
 
 class MessageContent(TypedDict, total=False):
@@ -16,6 +23,23 @@ class MessageContent(TypedDict, total=False):
     media_source: dict[str, Any] | None
     context: MessageContext | None
     quoted_external_id: str | None
+
+
+ContentParser = Callable[[Any], MessageContent]
+
+
+def convert_malformed_content(parse_content: ContentParser) -> ContentParser:
+    """Report content of an unknown shape as unsupported, so that its message is still stored."""
+
+    @wraps(parse_content)
+    def parse_with_fallback(value: Any) -> MessageContent:
+        try:
+            return parse_content(value)
+        except MALFORMED_PAYLOAD_ERRORS as error:
+            logger.warning("message_content_malformed", error=type(error).__name__)
+            return {"context": build_context(ContextKind.UNSUPPORTED)}
+
+    return parse_with_fallback
 
 
 def is_answerable(content: MessageContent) -> bool:

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from shopbell.channels.content import MessageContent, build_location
+from shopbell.channels.content import MessageContent, build_location, convert_malformed_content
 from shopbell.models.message import MessageType
 from shopbell.models.message_details import ContextKind, MessageContext
 
@@ -37,6 +37,7 @@ SERVICE_MESSAGE_KEYS = {
 RICH_TEXT_SEPARATORS = {"text": "", "blocks": "\n", "items": "\n", "cells": "\n", "caption": ""}
 
 
+@convert_malformed_content
 def parse_content(message: dict[str, Any]) -> MessageContent:
     text = get_text(message)
     for key, (message_type, default_mime, default_file_name) in MEDIA_KINDS.items():

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from typing import Any
 
 from shopbell.channels import events
-from shopbell.channels.content import MessageContent, build_context
+from shopbell.channels.content import MessageContent, build_context, convert_malformed_content
 from shopbell.channels.parsing import parse_timestamp
 from shopbell.core.text import sanitize_json
 from shopbell.models.message import MessageType
@@ -67,6 +67,7 @@ def parse_message(business_id: str, content: dict[str, Any], customer_side: str)
     }
 
 
+@convert_malformed_content
 def parse_content(content: dict[str, Any]) -> MessageContent:
     content_type = content["type"]
     if content_type == "text":

@@ -74,6 +74,7 @@ def test_like_sticker_is_no_photo_and_gets_no_reply(messenger_chat, attachment_t
             "40.4,-3.7",
         ),
         ({"type": "ephemeral"}, "unsupported", None),
+        ({"type": "location", "payload": {"coordinates": {"lat": 40.4}}}, "unsupported", None),
     ],
 )
 def test_attachment_becomes_context(messenger_chat, attachment, expected_kind, expected_text):

@@ -25,7 +25,7 @@ def test_reaction_is_ignored(chat):
     assert chat.messages == []
 
 
-def test_cart_uses_the_businesss_own_price(chat, business):
+def test_cart_uses_the_business_price(chat, business):
     ProductFactory(business=business, name="Lemon tart", price=Decimal("4.50"))
     item = {"product_retailer_id": "LEMON_TART", "quantity": "2", "item_price": 1}
 
@@ -80,6 +80,11 @@ def test_tapped_option_becomes_text(chat, message_type, content):
 @pytest.mark.parametrize("message_type", ["unsupported", "interactive", "poll"])
 def test_message_without_readable_content_still_appears(chat, message_type):
     assert send_typed_content(chat, message_type, None).context.kind == "unsupported"
+
+
+@pytest.mark.parametrize("message_type", ["text", "image", "location", "order"])
+def test_message_with_content_of_an_unknown_shape_still_appears(chat, message_type):
+    assert send_typed_content(chat, message_type, {"version": 2}).context.kind == "unsupported"
 
 
 @pytest.mark.parametrize("author", ["customer", "owner"])

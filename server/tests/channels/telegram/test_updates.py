@@ -60,6 +60,7 @@ def test_media_key_sets_the_message_type(key, expected_type):
         ({"contact": {"first_name": "Eva", "phone_number": "+341"}}, ("contact_card", "Eva, +341")),
         ({"text": "How much?", "reply_to_story": {"id": 1}}, ("story_reply", None)),
         ({"poll": {"question": "Tea?"}}, ("unsupported", None)),
+        ({"venue": {"title": "Café"}}, ("unsupported", None)),
     ],
 )
 def test_content_without_a_file_becomes_context(content, expected):

@@ -2,7 +2,12 @@
 
 from typing import Any
 
-from shopbell.channels.content import MessageContent, build_context, build_location
+from shopbell.channels.content import (
+    MessageContent,
+    build_context,
+    build_location,
+    convert_malformed_content,
+)
 from shopbell.models.message import MessageType
 from shopbell.models.message_details import ContextKind, MessageContext
 
@@ -46,6 +51,7 @@ def parse_origin(message: Any) -> MessageContext | None:
     return None
 
 
+@convert_malformed_content
 def parse_attachment(attachment: Any) -> MessageContent:
     payload = attachment.get("payload")
     # A link attachment can have `url` and `title` beside its payload.

@@ -1,14 +1,20 @@
 """The content of a WhatsApp message, which has one shape in messages, echoes and history."""
 
-from collections.abc import Callable
 from functools import partial
 from typing import Any
 
-from shopbell.channels.content import MessageContent, build_context, build_location
+from shopbell.channels.content import (
+    ContentParser,
+    MessageContent,
+    build_context,
+    build_location,
+    convert_malformed_content,
+)
 from shopbell.models.message import MessageType
 from shopbell.models.message_details import CartItem, ContextKind, MessageContext
 
 
+@convert_malformed_content
 def parse_content(message: Any) -> MessageContent:
     message_type = message.get("type")
     content: MessageContent = {}
@@ -69,7 +75,7 @@ def parse_interactive_reply(interactive: Any) -> MessageContent:
     return {"text": reply.get("title") or reply.get("body")}
 
 
-CONTENT_PARSERS: dict[str, Callable[[Any], MessageContent]] = {
+CONTENT_PARSERS: dict[str, ContentParser] = {
     "text": lambda text: {"text": text["body"]},
     "button": lambda button: {"text": button.get("text")},
     "sticker": lambda sticker: {"context": build_context(ContextKind.STICKER)},
