@@ -146,3 +146,16 @@ def test_history_is_stored_in_time_order_without_a_reply_or_takeover(chat):
         ("customer", "Thanks"),
     ]
     assert (chat.conversation.mode, chat.conversation.unread) == ("bot", False)
+
+
+@pytest.mark.parametrize(
+    ("key", "parties", "expected_author"),
+    [("messages", {}, "customer"), ("message_echoes", {"to": "34600000002"}, "owner")],
+)
+def test_history_outside_a_thread_is_stored_without_a_reply_or_takeover(
+    chat, key, parties, expected_author
+):
+    send_whatsapp_change(chat, "history", {key: [build_whatsapp_text("This one", **parties)]})
+
+    assert [message.author for message in chat.messages] == [expected_author]
+    assert chat.conversation.mode == "bot"

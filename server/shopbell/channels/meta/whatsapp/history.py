@@ -9,10 +9,32 @@ from shopbell.channels.content import build_context
 from shopbell.channels.events import ChannelEvent, Customer, MessageEchoed, MessageReceived
 from shopbell.channels.meta.whatsapp.content import parse_content
 from shopbell.channels.meta.whatsapp.customers import build_customer
+from shopbell.channels.meta.whatsapp.messages import MessageBatch
 from shopbell.channels.parsing import parse_entries, parse_timestamp
 from shopbell.models.message_details import ContextKind
 
 SKIPPED_TYPES = ("reaction", "system", "edit", "revoke")
+
+
+def parse_history(account_id: str, value: Any) -> list[ChannelEvent]:
+    """Most messages arrive in threads. Those with a file arrive again, in the live shape."""
+    batch = MessageBatch(account_id, value)
+    return [
+        *parse_entries(batch.get_list("history"), partial(parse_history_chunk, account_id)),
+        *parse_entries(batch.get_list("messages"), partial(parse_single_message, batch, "from")),
+        *parse_entries(
+            batch.get_list("message_echoes"), partial(parse_single_message, batch, "to")
+        ),
+    ]
+
+
+def parse_single_message(
+    batch: MessageBatch, customer_side: str, message: Any
+) -> Iterator[ChannelEvent]:
+    customer = batch.get_customer(
+        message.get(f"{customer_side}_user_id"), message.get(customer_side)
+    )
+    return parse_message(batch.account_id, customer, message)
 
 
 def parse_history_chunk(account_id: str, chunk: Any) -> list[ChannelEvent]:

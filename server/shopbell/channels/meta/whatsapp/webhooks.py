@@ -12,7 +12,7 @@ from shopbell.channels.events import (
 )
 from shopbell.channels.meta.whatsapp.accounts import extract_digits
 from shopbell.channels.meta.whatsapp.customers import build_customer
-from shopbell.channels.meta.whatsapp.history import parse_history_chunk
+from shopbell.channels.meta.whatsapp.history import parse_history
 from shopbell.channels.meta.whatsapp.messages import MessageBatch
 from shopbell.channels.parsing import parse_entries
 from shopbell.models.channel import ChannelErrorReason
@@ -42,7 +42,7 @@ def parse_change(entry_id: str, app_id: str, change: Any) -> Iterable[ChannelEve
         case "standby":
             return MessageBatch(account_id, value["standby"], is_standby=True).parse_events()
         case "history":
-            return parse_entries(value.get("history", []), partial(parse_history_chunk, account_id))
+            return parse_history(account_id, value)
         case "smb_app_state_sync":
             return parse_entries(value["state_sync"], partial(parse_saved_contact, account_id))
         case "user_id_update":
