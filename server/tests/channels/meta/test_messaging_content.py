@@ -1,6 +1,7 @@
 import pytest
 
 from dev.simulator.services.meta.messaging import get_mid
+from shopbell.channels.meta.messaging.webhooks import MessagingEventParser
 from tests.support.meta import send_content, send_messaging_event
 from tests.support.owner_actions import send_owner_message
 
@@ -140,6 +141,12 @@ def test_repeated_postback_without_a_mid_is_stored_once(messenger_chat):
     send_messaging_event(messenger_chat, "messaging_postbacks", event)
 
     assert [message.text for message in messenger_chat.messages] == ["Get started"]
+
+
+def test_postback_without_a_sender_id_is_ignored():
+    event = {"sender": {"user_ref": 7}, "timestamp": 1700000000000, "postback": {"payload": "GO"}}
+
+    assert list(MessagingEventParser("100", "1").parse_event(event)) == []
 
 
 def test_standby_message_is_stored_without_a_reply(messaging_chat):

@@ -45,7 +45,8 @@ class MessagingEventParser:
                 yield from self.parse_message(event, message)
             case {"message_edit": {"mid": mid, "text": text}}:
                 yield MessageEdited(external_account_id=self.account_id, external_id=mid, text=text)
-            case {"postback": postback}:
+            # A website plugin's postback has a `user_ref` instead of a sender id, and no chat.
+            case {"postback": postback, "sender": {"id": _}}:
                 yield from self.parse_message(event, convert_postback(event, postback))
             case {"delivery": receipt}:
                 yield from self.parse_receipt(event, receipt, DeliveryState.DELIVERED)
@@ -71,7 +72,7 @@ class MessagingEventParser:
             expects_reply = not self.is_standby and is_answerable(content)
             return partial(MessageReceived, expects_reply=expects_reply)
         if str(message.get("app_id")) != self.app_id:
-            return partial(MessageEchoed)
+            return MessageEchoed
         message_id = parse_message_id(message.get("metadata"))
         return partial(MessageEchoed, message_id=message_id, is_automatic=True)
 
