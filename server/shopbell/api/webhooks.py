@@ -3,7 +3,7 @@ from werkzeug import Response
 
 from shopbell.channels.adapter import ChannelAdapter
 from shopbell.core.database import db
-from shopbell.core.errors import ForbiddenError, NotFoundError
+from shopbell.core.errors import ApiError, ForbiddenError, NotFoundError
 from shopbell.integrations.container import get_integrations
 from shopbell.services.webhook_events import store_webhook_event
 
@@ -26,7 +26,9 @@ def receive_webhook(provider_name: str) -> str:
     request.max_content_length = MAX_WEBHOOK_BYTES
     adapter = get_named_adapter(provider_name)
     if not adapter.verify_webhook(request):
-        raise ForbiddenError("invalid_signature", "The signature is not valid.")
+        error = ApiError("invalid_signature", "The signature is not valid.")
+        error.status_code = adapter.invalid_signature_status
+        raise error
     store_webhook_event(adapter.provider, request.get_data())
     db.session.commit()
     return ""

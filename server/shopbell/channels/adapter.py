@@ -2,6 +2,7 @@ from abc import ABC, abstractmethod
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import timedelta
+from http import HTTPStatus
 from typing import Any
 
 from werkzeug import Request, Response
@@ -36,6 +37,8 @@ class ChannelAdapter(ABC):
     authorizes_in_provider_app: bool = False
     # True where the owner, not the operator, configures the provider's side of the webhook.
     has_owner_webhook: bool = False
+    # The response to a webhook that verify_webhook refuses.
+    invalid_signature_status: HTTPStatus = HTTPStatus.FORBIDDEN
     # How often poll_events runs for each account. None disables polling.
     poll_interval: timedelta | None = None
 

@@ -43,7 +43,7 @@ def unanswered_chat(chat):
 
 @pytest.mark.parametrize("provider", SIGNING_PROVIDERS)
 @pytest.mark.parametrize("alter_value", [lambda value: "", lambda value: value[:-9] + "0" * 9])
-def test_webhook_with_a_wrong_signature_is_not_stored(chat, monkeypatch, alter_value):
+def test_webhook_with_a_wrong_signature_is_not_stored(chat, provider, monkeypatch, alter_value):
     send_webhook = chat.service.send_webhook
     statuses = []
 
@@ -57,7 +57,7 @@ def test_webhook_with_a_wrong_signature_is_not_stored(chat, monkeypatch, alter_v
     monkeypatch.setattr(chat.service, "send_webhook", send_altered_webhook)
     chat.post_message("Is it in stock?")
 
-    assert statuses in ([403], [412])
+    assert statuses == [412 if provider == "ebay" else 403]
     assert list_rows(WebhookEvent) == []
 
 

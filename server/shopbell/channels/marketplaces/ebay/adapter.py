@@ -3,6 +3,7 @@ import json
 from collections.abc import Mapping
 from dataclasses import replace
 from datetime import datetime, timedelta
+from http import HTTPStatus
 from typing import Any
 from urllib.parse import quote, urlencode
 
@@ -53,6 +54,7 @@ class EbayAdapter(ChannelAdapter, WebhookRegistrar):
         MARKETPLACE_CAPABILITIES,
         media_limits=dict.fromkeys(MEDIA_TYPES_BY_MIME, MAX_ATTACHMENT_BYTES),
     )
+    invalid_signature_status = HTTPStatus.PRECONDITION_FAILED
     # Polling finds the seller's own replies, which cause no notification, and missed messages.
     poll_interval = timedelta(minutes=5)
 
