@@ -2,7 +2,6 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 from shopbell.channels.events import Customer
-from shopbell.models.message import MessageType
 from shopbell.models.message_details import MessageTemplate
 
 
@@ -15,12 +14,15 @@ class MediaContent:
 
 @dataclass(frozen=True, kw_only=True)
 class OutboundMessage:
-    """One provider message: a template, a catalog with `text`, a file, or `text` alone."""
+    """One provider message: a template, a catalog with `text`, a file, or `text` alone.
+
+    A file has no caption, because Instagram, Messenger and TikTok accept none. Text that goes
+    with a file is a message of its own.
+    """
 
     id: UUID
     recipient: Customer
     external_thread_id: str = ""
-    type: MessageType = MessageType.TEXT
     text: str = field(default="", repr=False)
     media: MediaContent | None = None
     # A signed, expiring address of `media`, for providers that download the file themselves.

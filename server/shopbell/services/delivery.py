@@ -138,7 +138,6 @@ def build_outbound_message(
             external_user_id=contact.external_user_id, handle=contact.handle, phone=contact.phone
         ),
         external_thread_id=conversation.external_thread_id,
-        type=message.type,
         text=message.text or "",
         template=message.template if uses_template else None,
         is_catalog=message.context is not None and message.context.kind is ContextKind.CATALOG,

@@ -148,7 +148,7 @@ class TelegramAdapter(ChannelAdapter, WebhookRegistrar):
         if message.media is None:
             sent = self.client.call_method("sendMessage", json=recipient | {"text": message.text})
         else:
-            sent = self.send_media(recipient | {"caption": message.text}, message.media)
+            sent = self.send_media(recipient, message.media)
         return updates.build_external_id(sent["chat"], sent["message_id"])
 
     def send_media(self, parameters: dict[str, str], media: MediaContent) -> Any:

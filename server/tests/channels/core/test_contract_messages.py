@@ -2,13 +2,14 @@
 
 from datetime import timedelta
 from io import BytesIO
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 import requests
 from PIL import Image
 
 from dev.simulator.channel import SendFault
+from shopbell.bot.draft import SendAsset
 from shopbell.channels.outbound import MediaContent
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import ChannelStatus
@@ -17,6 +18,7 @@ from shopbell.models.message import FailureReason, MessageAuthor, MessageStatus,
 from shopbell.models.webhook_event import WebhookEvent
 from shopbell.services.channels import get_capabilities
 from tests.support.database import list_rows, update_row
+from tests.support.media import send_attachment, upload_asset
 from tests.support.owner_actions import send_owner_message
 from tests.support.providers import DIRECT_MESSAGE_PROVIDERS, PROVIDERS, list_providers
 
@@ -31,7 +33,7 @@ WINDOW_PROVIDERS = list_providers(lambda adapter: adapter.capabilities.messaging
 def create_jpeg():
     output = BytesIO()
     Image.new("RGB", (64, 48), "yellow").save(output, "JPEG")
-    return output.getvalue()
+    return MediaContent(data=output.getvalue(), mime="image/jpeg", file_name="tart.jpg")
 
 
 @pytest.fixture
@@ -128,7 +130,7 @@ def test_owner_message_in_the_provider_app_is_a_takeover(chat):
 def test_customer_image_is_downloaded(chat):
     update_row(chat.channel, paused=True)
 
-    chat.send_message(media=MediaContent(data=create_jpeg(), mime="image/jpeg", file_name="a.jpg"))
+    chat.send_message(media=create_jpeg())
 
     [message] = chat.messages
     assert (message.type, message.media_file.mime) == (MessageType.IMAGE, "image/jpeg")
@@ -140,13 +142,8 @@ def test_owner_image_reaches_the_customer(
 ):
     # Some providers download the file from the server.
     monkeypatch.setattr(settings, "public_url", server_url)
-    form = {
-        "conversationId": unanswered_chat.conversation.id,
-        "clientId": uuid4(),
-        "file": (BytesIO(create_jpeg()), "tart.jpg"),
-    }
 
-    owner_client.post("/api/v1/messages/attachments", data=form)
+    send_attachment(owner_client, unanswered_chat.conversation, create_jpeg())
     worker.run_queued_tasks()
 
     [message] = unanswered_chat.service.list_messages(unanswered_chat.account, "api")
@@ -154,6 +151,22 @@ def test_owner_image_reaches_the_customer(
     if message.media.mime == "text/uri-list":
         data = requests.get(data.decode()).content
     assert Image.open(BytesIO(data)).size == (64, 48)
+
+
+@pytest.mark.parametrize("provider", DIRECT_MESSAGE_PROVIDERS)
+def test_text_and_file_of_one_reply_both_arrive(
+    chat, engine, owner_client, settings, server_url, monkeypatch
+):
+    monkeypatch.setattr(settings, "public_url", server_url)
+    engine.actions.append(SendAsset(UUID(upload_asset(owner_client, create_jpeg()).json["id"])))
+
+    chat.send_message("A photo?")
+
+    messages = chat.service.list_messages(chat.account, "api")
+    assert [(message.text, bool(message.media)) for message in messages] == [
+        ("Re: A photo?", False),
+        ("", True),
+    ]
 
 
 @on_every_provider

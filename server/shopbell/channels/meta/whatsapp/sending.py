@@ -42,7 +42,7 @@ def prepare_content(
         return {"type": "template", "template": template}
     if message.media is not None:
         media_id = upload_media(client, account, message.media)
-        return build_media_content(media_id, message.media, message.text)
+        return build_media_content(media_id, message.media)
     if message.is_catalog:
         return build_catalog_content(account, message.text)
     return build_text_content(message.text)
@@ -65,14 +65,12 @@ def build_catalog_content(account: ChannelAccount, text: str) -> dict[str, Any]:
     return {"type": "interactive", "interactive": interactive}
 
 
-def build_media_content(media_id: str, media: MediaContent, caption: str) -> dict[str, Any]:
+def build_media_content(media_id: str, media: MediaContent) -> dict[str, Any]:
     media_type = media.mime.partition("/")[0]
     fields = {"id": media_id}
     if media_type not in ("image", "audio", "video"):
         media_type = "document"
         fields["filename"] = media.file_name
-    if caption and media_type != "audio":
-        fields["caption"] = caption
     return {"type": media_type, media_type: fields}
 
 
