@@ -6,7 +6,7 @@ from urllib.parse import urlsplit
 
 import requests
 from requests.adapters import HTTPAdapter
-from urllib3.exceptions import MaxRetryError
+from urllib3.exceptions import MaxRetryError, SSLError
 
 from shopbell.channels.errors import ProviderError, TemporaryProviderError, UnknownOutcomeError
 from shopbell.core.text import sanitize_json
@@ -41,7 +41,9 @@ def convert_transport_error(error: Exception, method: str, url: str) -> Provider
     """Name only the host: the text of `error` has the whole URL, which can hold a token."""
     description = f"{method} to {urlsplit(url).hostname} failed with {type(error).__name__}"
     # urllib3 reports a failure to connect as MaxRetryError: the request was never sent.
-    if any(isinstance(cause, MaxRetryError) for cause in error.args):
+    # The exception is a TLS failure, which it wraps in the same way while reading the response.
+    reasons = [cause.reason for cause in error.args if isinstance(cause, MaxRetryError)]
+    if reasons and not isinstance(reasons[0], SSLError):
         return TemporaryProviderError(description)
     return UnknownOutcomeError(description)
 
