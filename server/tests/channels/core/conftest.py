@@ -2,7 +2,6 @@ import pytest
 
 from tests.support.chats import create_chat
 from tests.support.connections import ConnectionFlow
-from tests.support.echo_engine import EchoEngine
 
 
 @pytest.fixture
@@ -20,11 +19,3 @@ def chat(provider, business, simulator, worker):
 def flow(provider, owner_client, simulator, worker):
     service = simulator.services[provider]
     return ConnectionFlow(owner_client, service, service.create_account("Lemon Tree"), worker)
-
-
-@pytest.fixture(autouse=True)
-def engine(monkeypatch):
-    engine = EchoEngine()
-    monkeypatch.setattr("shopbell.workers.replies.draft_reply", engine.draft_reply)
-    monkeypatch.setattr("shopbell.workers.comments.draft_reply", engine.draft_reply)
-    return engine

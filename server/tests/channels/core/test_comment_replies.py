@@ -8,7 +8,6 @@ import pytest
 from dev.simulator.channel import SendFault
 from dev.simulator.state import SimulatedComment
 from shopbell.bot.draft import RequestHandoff
-from shopbell.bot.replies import draft_reply
 from shopbell.channels.errors import UnknownOutcomeError
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import ChannelStatus
@@ -66,8 +65,8 @@ def test_own_comments_get_no_reply(chat, worker):
 
 
 @on_every_provider
-def test_bot_answers_a_price_question_in_public(chat, business, monkeypatch):
-    monkeypatch.setattr("shopbell.workers.comments.draft_reply", draft_reply)
+@pytest.mark.usefixtures("built_in_engine")
+def test_bot_answers_a_price_question_in_public(chat, business):
     ProductFactory(business=business)
 
     chat.send_comment("How much is the lemon tart?")
