@@ -8,7 +8,7 @@ import structlog
 
 from shopbell.channels.parsing import MALFORMED_PAYLOAD_ERRORS
 from shopbell.models.message import MessageType
-from shopbell.models.message_details import ContextKind, MessageContext
+from shopbell.models.message_details import CartItem, ContextKind, MessageContext
 
 UNANSWERED_CONTEXT_KINDS = (ContextKind.STICKER, ContextKind.STORY_MENTION)
 
@@ -61,3 +61,8 @@ def build_location(latitude: float, longitude: float, *lines: str | None) -> Mes
     coordinates = f"{float(latitude)},{float(longitude)}"
     url = f"https://www.google.com/maps/search/?api=1&query={coordinates}"
     return build_context(ContextKind.LOCATION, *(lines if any(lines) else [coordinates]), url=url)
+
+
+def build_product_reference(product_id: str | int) -> MessageContext:
+    """Name the catalog product from whose page the customer wrote."""
+    return MessageContext(kind=ContextKind.CATALOG, items=[CartItem(name=str(product_id), qty=1)])

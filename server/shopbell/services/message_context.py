@@ -17,6 +17,11 @@ MAX_QUOTE_LENGTH = 300
 def resolve_context(conversation: Conversation, event: MessageEvent) -> MessageContext | None:
     if event.context is not None:
         items = [price_cart_item(conversation.business, item) for item in event.context.items]
+        if event.context.kind is ContextKind.CATALOG:
+            # The customer asks about these products, so they have no quantity or total.
+            return MessageContext(
+                kind=ContextKind.CATALOG, text="\n".join(item.name for item in items)
+            )
         return event.context.model_copy(update={"items": items})
     if event.quoted_external_id is not None:
         return build_quote(conversation, event.quoted_external_id)

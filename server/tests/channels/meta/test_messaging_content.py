@@ -93,6 +93,13 @@ def test_ad_title_becomes_context(messaging_chat):
     assert messaging_chat.messages[0].context.text == "Tarts are back"
 
 
+def test_shop_product_becomes_context(messaging_chat):
+    send_content(messaging_chat, {"text": "Price?", "referral": {"product": {"id": "812"}}})
+
+    context = messaging_chat.messages[0].context
+    assert (context.kind, context.text) == ("catalog", "812")
+
+
 def test_quote_shows_the_quoted_text(messaging_chat):
     quoted_message = messaging_chat.post_message("Two tarts")
 

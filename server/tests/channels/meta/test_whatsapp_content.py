@@ -6,6 +6,8 @@ from dev.simulator.services.meta.whatsapp_payloads import get_wamid
 from tests.support.factories import ProductFactory
 from tests.support.meta import build_whatsapp_text, send_content, send_whatsapp_change
 
+PRODUCT_REFERENCE = {"referred_product": {"catalog_id": "1", "product_retailer_id": "LEMON_TART"}}
+
 
 def send_typed_content(chat, message_type, content, **fields):
     """Return the stored message."""
@@ -33,6 +35,25 @@ def test_cart_uses_the_business_price(chat, business):
 
     [line] = message.context.items
     assert (line.name, line.qty, line.unit_price) == ("Lemon tart", 2, Decimal("4.50"))
+
+
+def test_question_from_a_catalog_page_shows_the_product_name(chat, business):
+    ProductFactory(business=business, name="Lemon tart")
+
+    message = send_typed_content(chat, "text", {"body": "How much?"}, context=PRODUCT_REFERENCE)
+
+    assert (message.context.kind, message.context.text) == ("catalog", "Lemon tart")
+
+
+@pytest.mark.usefixtures("built_in_engine")
+def test_question_from_a_catalog_page_is_answered_for_that_product(chat, business):
+    ProductFactory(business=business, name="Carrot cake", price=Decimal("30.00"))
+    ProductFactory(business=business, name="Lemon tart", price=Decimal("4.50"))
+
+    send_typed_content(chat, "text", {"body": "How much is this?"}, context=PRODUCT_REFERENCE)
+
+    assert "$4.50" in chat.replies[0]
+    assert "Carrot cake" not in chat.replies[0]
 
 
 def test_location_links_to_its_coordinates(chat):

@@ -6,6 +6,7 @@ from shopbell.channels.content import (
     MessageContent,
     build_context,
     build_location,
+    build_product_reference,
     convert_malformed_content,
 )
 from shopbell.models.message import MessageType
@@ -42,12 +43,15 @@ def parse_parts(message: Any) -> list[MessageContent]:
 
 
 def parse_origin(message: Any) -> MessageContext | None:
-    """Return the story or the ad from which the customer wrote."""
+    """Return the story, the ad or the shop product from which the customer wrote."""
     if story := (message.get("reply_to") or {}).get("story"):
         return build_context(ContextKind.STORY_REPLY, url=story.get("url"))
-    if ad := (message.get("referral") or {}).get("ads_context_data"):
+    referral = message.get("referral") or {}
+    if ad := referral.get("ads_context_data"):
         url = ad.get("photo_url") or ad.get("video_url")
         return build_context(ContextKind.AD, ad.get("ad_title"), url=url)
+    if product_id := (referral.get("product") or {}).get("id"):
+        return build_product_reference(product_id)
     return None
 
 

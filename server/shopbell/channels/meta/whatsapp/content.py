@@ -8,6 +8,7 @@ from shopbell.channels.content import (
     MessageContent,
     build_context,
     build_location,
+    build_product_reference,
     convert_malformed_content,
 )
 from shopbell.models.message import MessageType
@@ -34,8 +35,7 @@ def parse_origin(message: Any) -> MessageContext | None:
             ContextKind.AD, ad.get("headline"), ad.get("body"), url=ad.get("source_url")
         )
     if product := (message.get("context") or {}).get("referred_product"):
-        item = CartItem(name=product["product_retailer_id"], qty=1)
-        return MessageContext(kind=ContextKind.CATALOG, items=[item])
+        return build_product_reference(product["product_retailer_id"])
     return None
 
 
