@@ -3,6 +3,7 @@ from dataclasses import dataclass
 
 from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.errors import PermanentProviderError
+from shopbell.channels.events import Customer
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -29,6 +30,10 @@ class CommentAdapter(ABC):
     """The comment API of a ChannelAdapter whose provider has public comments."""
 
     comment_capabilities: CommentCapabilities
+
+    def is_own_author(self, account: ChannelAccount, author: Customer) -> bool:
+        """Recognize the business's own comment where the webhook alone does not identify it."""
+        return False
 
     @abstractmethod
     def fetch_post(self, account: ChannelAccount, post_id: str) -> PostDetails: ...

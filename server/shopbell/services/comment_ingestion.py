@@ -5,14 +5,17 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.models.channel import Channel
 from shopbell.models.comment import CommentReply, CommentStatus, CommentStep
+from shopbell.services.channels import load_account
 from shopbell.services.comment_posts import upsert_post
 from shopbell.services.comment_rules import get_content_skip_reason, get_skip_reason
-from shopbell.services.comments import publish_comment, schedule_step
+from shopbell.services.comments import get_comment_adapter, publish_comment, schedule_step
 from shopbell.services.contacts import MAX_NAME_LENGTH
 
 
 def receive_comment(channel: Channel, event: CommentReceived) -> None:
     """Store the comment once per `event.comment_id`, and decide whether the bot replies."""
+    if get_comment_adapter(channel).is_own_author(load_account(channel), event.customer):
+        return
     upsert_post(channel, event.post_id)
     if find_comment(channel, event.comment_id):
         return

@@ -149,8 +149,12 @@ class InstagramAdapter(MessagingAdapter):
             account = replace(account, credentials=credentials)
         return schedule_refresh(account)
 
+    def is_own_author(self, account: ChannelAccount, author: Customer) -> bool:
+        """An account has several ids, so `from.id` need not equal the id that names the entry."""
+        return account.display_name == f"@{author.handle}"
+
     def parse_comment(self, entry: Any, change: Any) -> Iterator[ChannelEvent]:
-        value = change["value"]
+        value = change.get("value") or {}
         # Without `from`, the comment could be our own reply, and answering it would loop.
         if change["field"] != "comments" or "from" not in value or not value.get("text"):
             return
@@ -162,7 +166,7 @@ class InstagramAdapter(MessagingAdapter):
             customer=Customer(external_user_id=str(author["id"]), handle=author.get("username")),
             post_id=str(value["media"]["id"]),
             comment_id=str(value.get("comment_id") or value["id"]),
-            parent_comment_id=value.get("parent_id"),
+            parent_comment_id=value.get("parent_id") or None,
             text=value["text"],
             sent_at=parse_timestamp(entry["time"]),
         )

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from dev.simulator.channel import SAMPLE_POSTS
@@ -86,6 +88,23 @@ def test_own_instagram_comment_is_ignored():
     value = INSTAGRAM_COMMENT | {"id": "9", "from": {"id": ACCOUNT_ID}}
 
     assert parse_entry("instagram", field="comments", value=value) == []
+
+
+def test_own_instagram_comment_under_another_id_gets_no_reply(instagram_chat):
+    username = instagram_chat.channel.display_name.removeprefix("@")
+    instagram_chat.customer = replace(instagram_chat.customer, handle=username)
+
+    instagram_chat.send_comment("Thanks, everyone")
+
+    assert instagram_chat.comment_replies == []
+
+
+def test_empty_instagram_parent_id_is_a_top_level_comment():
+    value = INSTAGRAM_COMMENT | {"id": "9", "parent_id": ""}
+
+    [event] = parse_entry("instagram", field="comments", value=value)
+
+    assert event.parent_comment_id is None
 
 
 def test_post_has_its_caption_and_link(messaging_chat):
