@@ -1,6 +1,6 @@
 """What the console and the contract tests can do on any simulated channel."""
 
-from abc import ABC, abstractmethod
+from abc import abstractmethod
 from collections import deque
 from enum import StrEnum, auto
 
@@ -100,12 +100,21 @@ class SimulatedChannel(SimulatedService):
         return {}
 
 
-class SimulatedCommentChannel(ABC):
-    @abstractmethod
+class SimulatedCommentChannel(SimulatedChannel):
     def post_comment(
         self, account: SimulatedAccount, customer: SimulatedCustomer | None, text: str, post_id: str
     ) -> SimulatedComment:
         """Comment on a post of SAMPLE_POSTS as `customer`, or as the owner if that is None."""
+        author = "customer" if customer else "owner"
+        comment = SimulatedComment(
+            account=account, author=author, post_id=post_id, text=text, customer=customer
+        )
+        self.add_comment(comment)
+        return comment
+
+    def add_comment(self, comment: SimulatedComment) -> None:
+        self.state.comments.append(comment)
+        self.publish_comments([comment])
 
     @abstractmethod
     def publish_comments(self, comments: list[SimulatedComment]) -> None:

@@ -90,9 +90,8 @@ class SimulatedSocialChannel(SimulatedMessagingChannel, SimulatedCommentChannel)
             text=self.read_comment_text(),
             parent_id=parent.parent_id or parent.id,
         )
-        self.state.comments.append(reply)
         with suppress(requests.RequestException):
-            self.publish_comments([reply])
+            self.add_comment(reply)
         return {"id": reply.id}
 
     def delete_comment(self, comment_id: str) -> dict[str, bool]:
@@ -100,17 +99,6 @@ class SimulatedSocialChannel(SimulatedMessagingChannel, SimulatedCommentChannel)
         self.raise_send_fault()
         self.state.comments.remove(comment)
         return {"success": True}
-
-    def post_comment(
-        self, account: SimulatedAccount, customer: SimulatedCustomer | None, text: str, post_id: str
-    ) -> SimulatedComment:
-        author = "customer" if customer else "owner"
-        comment = SimulatedComment(
-            account=account, author=author, post_id=post_id, text=text, customer=customer
-        )
-        self.state.comments.append(comment)
-        self.publish_comments([comment])
-        return comment
 
     def publish_comments(self, comments: list[SimulatedComment]) -> None:
         entries = [

@@ -19,20 +19,6 @@ class TikTokCommentApi(TikTokAccountApi, SimulatedCommentChannel):
         blueprint.post("/business/comment/reply/create/")(self.create_reply)
         blueprint.post("/business/comment/delete/")(self.delete_own_comment)
 
-    def post_comment(
-        self, account: SimulatedAccount, customer: SimulatedCustomer | None, text: str, post_id: str
-    ) -> SimulatedComment:
-        author = "customer" if customer else "owner"
-        return self.add_comment(
-            account=account, customer=customer, author=author, post_id=post_id, text=text
-        )
-
-    def add_comment(self, **fields: Any) -> SimulatedComment:
-        comment = SimulatedComment(**fields)
-        self.state.comments.append(comment)
-        self.publish_comments([comment])
-        return comment
-
     def publish_comments(self, comments: list[SimulatedComment]) -> None:
         for comment in comments:
             # Ids are numbers here, and strings in the REST API.
@@ -85,13 +71,14 @@ class TikTokCommentApi(TikTokAccountApi, SimulatedCommentChannel):
         parent = self.get_comment(account, body["comment_id"])
         if body["video_id"] != parent.post_id or not 0 < len(body["text"]) <= MAX_REPLY_LENGTH:
             raise_error(40002, "video_id or text is invalid.")
-        reply = self.add_comment(
+        reply = SimulatedComment(
             account=account,
             author="api",
             post_id=parent.post_id,
             parent_id=parent.id,
             text=body["text"],
         )
+        self.add_comment(reply)
         return build_response(**build_comment(reply))
 
     def delete_own_comment(self) -> ResponseReturnValue:
