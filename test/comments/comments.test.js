@@ -48,6 +48,13 @@ test('the post filter lists only that post’s comments', async () => {
   expect(screen.queryByText('How much is one?')).toBeNull();
 });
 
+test('a deleted comment says so and cannot be answered', async () => {
+  await renderComments({ status: 'unanswered', commentText: '', skipReason: 'deleted' });
+
+  expect(await screen.findByText('This comment was deleted')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reply' })).toBeNull();
+});
+
 test('the owner answers a flagged comment', async () => {
   const { user } = await renderComments(FLAGGED);
 

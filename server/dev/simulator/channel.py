@@ -116,6 +116,10 @@ class SimulatedCommentChannel(SimulatedChannel):
         self.state.comments.append(comment)
         self.publish_comments([comment])
 
+    def remove_comment(self, comment: SimulatedComment) -> None:
+        """A subclass whose provider reports deletions also sends that webhook."""
+        self.state.comments.remove(comment)
+
     @abstractmethod
     def publish_comments(self, comments: list[SimulatedComment]) -> None:
         """Send the webhooks for `comments`, as one batch where the provider batches. Repeatable."""

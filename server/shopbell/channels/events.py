@@ -149,6 +149,21 @@ class CommentReceived(AccountEvent):
 
 
 @dataclass(frozen=True, kw_only=True)
+class CommentEdited(AccountEvent):
+    """A customer changed the text of their comment."""
+
+    comment_id: str
+    text: str = field(repr=False)
+
+
+@dataclass(frozen=True, kw_only=True)
+class CommentDeleted(AccountEvent):
+    """A customer's comment, or the business's reply to one, was deleted."""
+
+    comment_id: str
+
+
+@dataclass(frozen=True, kw_only=True)
 class AccessChanged(AccountEvent):
     """Access to the account was lost (`error_reason` is set), granted or restored."""
 

@@ -32,6 +32,7 @@ class CommentSkipReason(StrEnum):
     NO_TEXT = auto()
     OWNER_REPLIED = auto()
     THREAD_LIMIT = auto()
+    DELETED = auto()
 
 
 class CommentStep(StrEnum):
@@ -119,6 +120,10 @@ class CommentReply(BusinessRecord):
 
     channel: Mapped[Channel] = relationship(lazy="joined", innerjoin=True)
     post: Mapped[CommentPost] = relationship(lazy="joined", innerjoin=True, viewonly=True)
+
+    @property
+    def is_deleted(self) -> bool:
+        return self.skip_reason is CommentSkipReason.DELETED
 
     @property
     def needs_attention(self) -> bool:

@@ -9,6 +9,7 @@ from shopbell.channels import events
 from shopbell.core.database import db
 from shopbell.models.channel import Channel, ChannelStatus, Provider
 from shopbell.services.channel_accounts import apply_access_change
+from shopbell.services.comment_edits import apply_comment_deletion, apply_comment_edit
 from shopbell.services.comment_ingestion import receive_comment
 from shopbell.services.contacts import find_contact, update_contact, upsert_contact
 from shopbell.services.data_deletion import delete_account_data
@@ -34,6 +35,8 @@ ACCOUNT_EVENT_HANDLERS: dict[type[events.AccountEvent], Callable[[Channel, Any],
     events.CustomerIdChanged: apply_customer_id_change,
     events.SavedContactChanged: apply_saved_contact_change,
     events.CommentReceived: receive_comment,
+    events.CommentEdited: apply_comment_edit,
+    events.CommentDeleted: apply_comment_deletion,
     events.AccessChanged: apply_access_change,
     events.AccountDeletionRequested: delete_account_data,
 }

@@ -52,6 +52,8 @@ def set_reply_text(comment: CommentReply, text: str) -> None:
     if comment.status is CommentStatus.SENT and text == comment.reply_text:
         clear_flag(comment)
         return
+    if comment.is_deleted:
+        raise ConflictError("comment_deleted", "This comment was deleted.")
     check_changeable(comment)
     comment.unsent_text = text
     comment.reply_author = MessageAuthor.OWNER

@@ -27,6 +27,8 @@ def get_skip_reason(comment: CommentReply) -> CommentSkipReason | None:
         external_user_id=comment.author_external_id,
         handle=comment.author_handle,
     )
+    if comment.is_deleted:
+        return CommentSkipReason.DELETED
     if is_author_blocked(comment):
         return CommentSkipReason.CONTACT_BLOCKED
     if is_blacklisted(author):

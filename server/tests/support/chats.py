@@ -34,8 +34,11 @@ class Chat:
         self.run_pipeline()
         return message
 
+    def post_comment(self, text, post_id=POST_IDS[0]):
+        return self.service.post_comment(self.account, self.customer, text, post_id)
+
     def send_comment(self, text, post_id=POST_IDS[0]):
-        comment = self.service.post_comment(self.account, self.customer, text, post_id)
+        comment = self.post_comment(text, post_id)
         self.run_pipeline()
         return comment
 

@@ -8,7 +8,13 @@ from shopbell.channels.access_tokens import require_scopes
 from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
 from shopbell.channels.capabilities import ChannelCapabilities
 from shopbell.channels.comments import CommentCapabilities, CommentReference
-from shopbell.channels.events import ChannelEvent, CommentReceived, Customer
+from shopbell.channels.events import (
+    ChannelEvent,
+    CommentDeleted,
+    CommentEdited,
+    CommentReceived,
+    Customer,
+)
 from shopbell.channels.meta.adapter import MEGABYTE, schedule_refresh
 from shopbell.channels.meta.messaging.adapter import MessagingAdapter, get_attachment_type
 from shopbell.channels.meta.owner_callbacks import build_owner_state
@@ -110,22 +116,28 @@ class MessengerAdapter(MessagingAdapter):
         return schedule_refresh(account)
 
     def parse_comment(self, entry: Any, change: Any) -> Iterator[ChannelEvent]:
-        value = change["value"]
-        if change["field"] != "feed" or (value["item"], value["verb"]) != ("comment", "add"):
+        value = change.get("value") or {}
+        if change["field"] != "feed" or value.get("item") != "comment":
             return
-        customer = parse_commenter(value)
-        if customer.external_user_id == str(entry["id"]) or not value.get("message"):
+        page_id, comment_id = str(entry["id"]), value["comment_id"]
+        customer, text = parse_commenter(value), value.get("message") or ""
+        if value["verb"] == "remove":
+            yield CommentDeleted(external_account_id=page_id, comment_id=comment_id)
+        elif customer.external_user_id == page_id:
             return
-        parent_id = value.get("parent_id")
-        yield CommentReceived(
-            external_account_id=str(entry["id"]),
-            customer=customer,
-            post_id=value["post_id"],
-            comment_id=value["comment_id"],
-            parent_comment_id=None if is_post_id(parent_id, entry, value) else parent_id,
-            text=value["message"],
-            sent_at=parse_timestamp(value.get("created_time") or entry["time"]),
-        )
+        elif value["verb"] == "edited":
+            yield CommentEdited(external_account_id=page_id, comment_id=comment_id, text=text)
+        elif value["verb"] == "add" and text:
+            parent_id = value.get("parent_id")
+            yield CommentReceived(
+                external_account_id=page_id,
+                customer=customer,
+                post_id=value["post_id"],
+                comment_id=comment_id,
+                parent_comment_id=None if is_post_id(parent_id, entry, value) else parent_id,
+                text=text,
+                sent_at=parse_timestamp(value.get("created_time") or entry["time"]),
+            )
 
     @convert_malformed_response()
     def send_message(self, account: ChannelAccount, message: OutboundMessage) -> str:

@@ -101,7 +101,10 @@ def parse_read_watermark(business_id: str, content: dict[str, Any]) -> Events:
 
 
 def parse_comment_update(business_id: str, content: dict[str, Any]) -> Events:
-    """The body names no author and has no owner flag, so the comment must be read."""
-    if content["comment_action"] in PUBLISHING_COMMENT_ACTIONS:
-        resource = {"video_id": str(content["video_id"]), "comment_id": str(content["comment_id"])}
+    """The body names no author and has no owner flag, so a new comment must be read."""
+    comment_id = str(content["comment_id"])
+    if content["comment_action"] == "delete":
+        yield events.CommentDeleted(external_account_id=business_id, comment_id=comment_id)
+    elif content["comment_action"] in PUBLISHING_COMMENT_ACTIONS:
+        resource = {"video_id": str(content["video_id"]), "comment_id": comment_id}
         yield events.ResourceChanged(external_account_id=business_id, resource=resource)

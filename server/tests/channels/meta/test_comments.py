@@ -55,7 +55,8 @@ def test_facebook_parent_is_kept_only_if_it_is_a_comment(parent_id, expected_par
     [
         {"from": {"id": ACCOUNT_ID}},
         {"from": None, "sender_id": int(ACCOUNT_ID)},
-        {"verb": "edited"},
+        {"verb": "edited", "from": {"id": ACCOUNT_ID}},
+        {"verb": "hide"},
         {"item": "reaction"},
         {"message": None},
     ],

@@ -49,17 +49,21 @@ function CommentButtons({ comment }) {
   const navigation = useNavigation();
   const { clearAttention, hideReply, retryReply } = useCommentActions(comment);
   const { status, needsAttention } = comment;
-  const canRetry = Boolean(comment.failureReason && comment.unsentText);
+  const canReply = comment.skipReason !== 'deleted';
+  const canRetry = canReply && Boolean(comment.failureReason && comment.unsentText);
   const hasReply = status === 'sent' || canRetry;
   const openForm = () => navigation.navigate('CommentReply', { commentId: comment.id });
+  const formButton = hasReply
+    ? { label: t('common:actions.edit'), icon: PencilIcon }
+    : { label: t('actions.reply'), icon: ReplyIcon };
   const buttons = [
     canRetry && { label: t('common:actions.retry'), icon: RefreshCwIcon, onPress: retryReply },
-    hasReply && { label: t('common:actions.edit'), icon: PencilIcon, onPress: openForm },
-    !hasReply && { label: t('actions.reply'), icon: ReplyIcon, onPress: openForm },
+    canReply && { ...formButton, onPress: openForm },
     status === 'sent' && { label: t('actions.hide'), icon: EyeOffIcon, onPress: hideReply },
     needsAttention && { label: t('common:actions.done'), icon: CheckIcon, onPress: clearAttention },
   ].filter(Boolean);
 
+  if (buttons.length === 0) return null;
   if (!needsAttention) {
     return (
       <View style={styles.links}>

@@ -199,12 +199,20 @@ class SimulatedMessenger(SimulatedSocialChannel):
             "created_time": int(comment.created_at.timestamp()),
         }
 
+    def edit_comment(self, comment: SimulatedComment, text: str) -> None:
+        comment.text = text
+        self.post_entry(comment.account, "feed", self.build_comment_entry(comment, verb="edited"))
+
+    def remove_comment(self, comment: SimulatedComment) -> None:
+        super().remove_comment(comment)
+        self.post_entry(comment.account, "feed", self.build_comment_entry(comment, verb="remove"))
+
     def update_comment(self, comment_id: str) -> dict[str, bool]:
         comment = self.authorize_comment(comment_id)
         self.raise_send_fault()
         if comment.customer is not None or "is_hidden" in get_parameters():
             raise_graph_error(200, "Can not edit or hide this comment", status_code=403)
-        comment.text = self.read_comment_text()
+        self.edit_comment(comment, self.read_comment_text())
         return {"success": True}
 
 

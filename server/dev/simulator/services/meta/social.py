@@ -97,7 +97,7 @@ class SimulatedSocialChannel(SimulatedMessagingChannel, SimulatedCommentChannel)
     def delete_comment(self, comment_id: str) -> dict[str, bool]:
         comment = self.authorize_comment(comment_id)
         self.raise_send_fault()
-        self.state.comments.remove(comment)
+        self.remove_comment(comment)
         return {"success": True}
 
     def publish_comments(self, comments: list[SimulatedComment]) -> None:
@@ -109,6 +109,9 @@ class SimulatedSocialChannel(SimulatedMessagingChannel, SimulatedCommentChannel)
         if entries:
             self.post_webhook({"object": self.webhook_object, "entry": entries})
 
-    def build_comment_entry(self, comment: SimulatedComment) -> dict[str, Any]:
-        change = {"field": self.comment_field, "value": self.build_comment_value(comment)}
+    def build_comment_entry(self, comment: SimulatedComment, **overrides: Any) -> dict[str, Any]:
+        change = {
+            "field": self.comment_field,
+            "value": self.build_comment_value(comment) | overrides,
+        }
         return {"id": comment.account.id, "time": int(time.time()), "changes": [change]}

@@ -19,14 +19,14 @@ class TikTokCommentApi(TikTokAccountApi, SimulatedCommentChannel):
         blueprint.post("/business/comment/reply/create/")(self.create_reply)
         blueprint.post("/business/comment/delete/")(self.delete_own_comment)
 
-    def publish_comments(self, comments: list[SimulatedComment]) -> None:
+    def publish_comments(self, comments: list[SimulatedComment], action: str = "insert") -> None:
         for comment in comments:
             # Ids are numbers here, and strings in the REST API.
             content = {
                 "comment_id": int(comment.id),
                 "video_id": int(comment.post_id),
                 "comment_type": "reply" if comment.parent_id else "comment",
-                "comment_action": "insert",
+                "comment_action": action,
                 "unique_identifier": get_author(comment).id,
                 "timestamp": int(comment.created_at.timestamp() * 1000),
                 "text": comment.text,
@@ -34,6 +34,10 @@ class TikTokCommentApi(TikTokAccountApi, SimulatedCommentChannel):
             if comment.parent_id:
                 content["parent_comment_id"] = int(comment.parent_id)
             self.post_event(comment.account, "comment.update", content)
+
+    def remove_comment(self, comment: SimulatedComment) -> None:
+        super().remove_comment(comment)
+        self.publish_comments([comment], "delete")
 
     def get_comment(self, account: SimulatedAccount, comment_id: str) -> SimulatedComment:
         for comment in self.state.comments:
@@ -85,7 +89,7 @@ class TikTokCommentApi(TikTokAccountApi, SimulatedCommentChannel):
         comment = self.get_comment(self.authenticate_account(), request.get_json()["comment_id"])
         if comment.author == "customer":
             raise_error(40002, "Only the account's own comments can be deleted.")
-        self.state.comments.remove(comment)
+        self.remove_comment(comment)
         return build_response()
 
 

@@ -30,7 +30,7 @@ class MessagingAdapter(MetaAdapter, CommentAdapter):
 
     @abstractmethod
     def parse_comment(self, entry: Any, change: Any) -> Iterable[ChannelEvent]:
-        """Return the event for `change` if it is a new comment by a customer."""
+        """Return the event for `change` if it concerns a customer's comment or deletes a reply."""
 
     def create_feature_client(self, account: ChannelAccount) -> GraphClient:
         return replace(self.create_client(account), error_rules=FEATURE_ERROR_RULES)
