@@ -31,7 +31,7 @@ class OutboundMessage:
     is_catalog: bool = False
 
 
-def parse_message_id(value: Any) -> UUID | None:
+def parse_message_id(value: object) -> UUID | None:
     """Read an echoed OutboundMessage.id. Another application's free text gives None."""
     try:
         return UUID(str(value))
