@@ -24,6 +24,28 @@ def parse_query(url):
     return dict(parse_qsl(urlsplit(url).query))
 
 
+def post_consent(service, url, account_names, decision="allow"):
+    """Answer the consent page at `url`. Return the URL that the browser opens next."""
+    form = {"decision": decision, "account_names": account_names}
+    if service.name == "whatsapp":
+        return submit_signup_dialog(service, url, form)
+    return urljoin(url, requests.post(url, form, allow_redirects=False).headers["Location"])
+
+
+def submit_signup_dialog(service, page_url, form):
+    """Do what the script of the server's Embedded Signup page does."""
+    settings = get_settings()
+    assert settings.whatsapp_config_id in current_app.test_client().get(page_url).text
+    dialog = {
+        "client_id": settings.meta_app_id,
+        "config_id": settings.whatsapp_config_id,
+        "response_type": "code",
+    }
+    result = requests.post(f"{service.address.browser_url}/dialog/oauth", form, params=dialog)
+    query = parse_query(result.url) | {"state": parse_query(page_url)["state"]}
+    return f"{settings.public_url}/connections/whatsapp/callback/?{urlencode(query)}"
+
+
 @dataclass
 class ConnectionFlow:
     owner_client: FlaskClient
@@ -41,30 +63,12 @@ class ConnectionFlow:
 
     def submit_consent(self, attempt, decision="allow", account_names=None):
         """Answer the consent page. Return the URL on the server that the browser opens next."""
-        form = {"decision": decision, "account_names": account_names or self.account.name}
-        url = attempt["authorizationUrl"]
-        if self.service.name == "whatsapp":
-            return self.submit_signup_dialog(url, form)
-        url = urljoin(url, requests.post(url, form, allow_redirects=False).headers["Location"])
+        account_names = account_names or self.account.name
+        url = post_consent(self.service, attempt["authorizationUrl"], account_names, decision)
         self.worker.run_queued_tasks(max_wait=timedelta())
         while not url.startswith(get_settings().public_url):
             url = requests.get(url, allow_redirects=False).headers["Location"]
         return url
-
-    def submit_signup_dialog(self, page_url, form):
-        """Do what the script of the server's Embedded Signup page does."""
-        settings = get_settings()
-        assert settings.whatsapp_config_id in current_app.test_client().get(page_url).text
-        dialog = {
-            "client_id": settings.meta_app_id,
-            "config_id": settings.whatsapp_config_id,
-            "response_type": "code",
-        }
-        result = requests.post(
-            f"{self.service.address.browser_url}/dialog/oauth", form, params=dialog
-        )
-        query = parse_query(result.url) | {"state": parse_query(page_url)["state"]}
-        return f"{settings.public_url}/connections/whatsapp/callback/?{urlencode(query)}"
 
     def authorize_connection(self, **consent):
         """Start a connection and answer its consent page. Return the deep link's parameters."""

@@ -1,41 +1,12 @@
-"""Meta's connection flows without a browser, and webhook content that the simulator lacks."""
+"""Meta's webhook content that the simulator lacks."""
 
 import time
-from urllib.parse import parse_qsl, urlencode, urlsplit
 from uuid import uuid4
-
-import requests
 
 from dev.simulator.state import SimulatedMessage
 from shopbell.core.database import db
-from shopbell.core.settings import get_settings
 from shopbell.models.message import Message, MessageAuthor
 from shopbell.services.outbound import queue_message
-
-
-def get_query_parameters(url):
-    return dict(parse_qsl(urlsplit(url).query))
-
-
-def submit_meta_consent(service, authorization_url, account_names, decision="allow"):
-    """Answer the consent page and return the server's callback URL that a browser would open."""
-    form = {"decision": decision, "account_names": account_names}
-    if service.name != "whatsapp":
-        return post_consent_form(authorization_url, form)
-    settings = get_settings()
-    query = {
-        "client_id": settings.meta_app_id,
-        "config_id": settings.whatsapp_config_id,
-        "response_type": "code",
-        "state": get_query_parameters(authorization_url)["state"],
-    }
-    dialog_url = f"{service.address.browser_url}/dialog/oauth?{urlencode(query)}"
-    result_query = urlsplit(post_consent_form(dialog_url, form)).query
-    return f"{settings.public_url}/connections/whatsapp/callback/?{result_query}"
-
-
-def post_consent_form(url, form):
-    return requests.post(url, data=form, allow_redirects=False).headers["Location"]
 
 
 def send_content(chat, content, author="customer"):

@@ -7,7 +7,7 @@ from shopbell.channels.meta import graph
 from shopbell.integrations.container import get_adapter
 from shopbell.services.channels import load_account
 from shopbell.services.connection_requests import build_connection_request
-from tests.support.meta import get_query_parameters, submit_meta_consent
+from tests.support.connections import parse_query, post_consent
 
 
 @pytest.fixture
@@ -18,8 +18,8 @@ def whatsapp(simulator):
 def authorize_accounts(service, account_names):
     adapter = get_adapter(service.name)
     request = build_connection_request(adapter, {})
-    url = submit_meta_consent(service, adapter.build_authorization_url(request), account_names)
-    return request, get_query_parameters(url)
+    url = post_consent(service, adapter.build_authorization_url(request), account_names)
+    return request, parse_query(url)
 
 
 def list_accounts(service, account_names="Bakery"):

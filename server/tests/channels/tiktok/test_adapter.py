@@ -1,7 +1,4 @@
-from urllib.parse import parse_qsl, urlsplit
-
 import pytest
-import requests
 
 from dev.simulator.channel import SAMPLE_POSTS
 from shopbell.channels.comments import CommentReference
@@ -18,6 +15,7 @@ from shopbell.models.channel import ChannelErrorReason, Provider
 from shopbell.models.message import FailureReason
 from shopbell.services.channels import load_account
 from tests.support.adapter_calls import build_connection_request, send_through_adapter
+from tests.support.connections import parse_query, post_consent
 from tests.support.database import update_row
 
 IMAGE = MediaContent(data=b"image bytes", mime="image/png", file_name="menu.png")
@@ -32,12 +30,10 @@ def adapter():
 def test_grant_without_the_send_scope_is_refused(chat, adapter):
     chat.account.details["declined_scopes"] = ["message.list.send"]
     request = build_connection_request()
-    form = {"decision": "allow", "account_names": chat.account.name}
-    response = requests.post(adapter.build_authorization_url(request), form, allow_redirects=False)
-    callback_parameters = dict(parse_qsl(urlsplit(response.headers["Location"]).query))
+    url = post_consent(chat.service, adapter.build_authorization_url(request), chat.account.name)
 
     with pytest.raises(ChannelAccessError) as raised:
-        adapter.list_accounts(request, callback_parameters)
+        adapter.list_accounts(request, parse_query(url))
 
     assert raised.value.reason is ChannelErrorReason.PERMISSION_MISSING
 
