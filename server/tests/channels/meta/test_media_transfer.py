@@ -67,3 +67,13 @@ def test_attachment_url_on_a_private_address_is_refused(messaging_chat, server_u
 def test_attachment_url_without_a_scheme_is_not_retried(messenger_chat):
     with pytest.raises(PermanentProviderError):
         download_media(messenger_chat, url="photo.jpg")
+
+
+def test_received_file_opens_after_the_provider_url_expired(meta_chat, owner_client, clock):
+    media = MediaContent(data=b"Transfer of 28.00 USD", mime="text/plain", file_name="receipt.txt")
+    meta_chat.send_message(media=media)
+
+    clock.shift(timedelta(hours=2))
+
+    page = owner_client.get(f"/api/v1/conversations/{meta_chat.conversation.id}/messages").json
+    assert owner_client.get(page["items"][-1]["mediaUrl"]).data == media.data

@@ -1,5 +1,6 @@
 import pytest
 
+from dev.simulator.channel import SendFault
 from dev.simulator.services.meta.messaging import get_mid
 from shopbell.channels.meta.messaging.webhooks import MessagingEventParser
 from tests.support.meta import send_content, send_messaging_event
@@ -19,12 +20,24 @@ def test_long_arabic_text_is_split_at_sentences_and_sent_in_order(
     instagram_chat.send_message("مرحبا")
     text = " ".join(f"هذه هي الجملة رقم {index} عن مخبوزاتنا الطازجة." for index in range(62))
 
+    # The second part is refused once, and the later parts must wait for its retry.
+    instagram_chat.service.send_faults.extend([None, SendFault.RATE_LIMIT])
+
     send_owner_message(owner_client, instagram_chat.conversation, text)
     worker.run_queued_tasks()
 
     parts = instagram_chat.replies[1:]
     assert " ".join(parts) == text
     assert all(part.endswith(".") for part in parts)
+
+
+def test_customer_blacklisted_by_profile_url_gets_no_reply(instagram_chat, owner_client):
+    entry = {"channelKind": "instagram", "identifier": "https://instagram.com/Lucia_Moreno/?hl=es"}
+    owner_client.post("/api/v1/blacklist-entries", json=entry)
+
+    instagram_chat.send_message("Hello")
+
+    assert [message.author for message in instagram_chat.messages] == ["customer"]
 
 
 def test_story_reply_is_answered_and_links_to_the_story(instagram_chat):
