@@ -147,7 +147,7 @@ class QuestionAdapter(ChannelAdapter):
             )
 
     def resolve_listing(self, account: ChannelAccount, question: Question) -> Listing:
-        """A listing that can never be read must not hold back its question."""
+        """A listing that can never be read must not block its question."""
         try:
             return self.fetch_listing(account, question.listing)
         except (RequestRefusedError, *MALFORMED_PAYLOAD_ERRORS) as error:

@@ -65,9 +65,7 @@ def test_refused_poll_sets_error(chat, worker):
     assert chat.channel.status is ChannelStatus.ERROR
 
 
-def test_deletion_of_an_unknown_message_does_not_hold_the_cursor(
-    chat, provider, worker, monkeypatch
-):
+def test_deletion_of_an_unknown_message_advances_the_cursor(chat, provider, worker, monkeypatch):
     event = MessageDeleted(external_account_id=chat.channel.external_account_id, external_id="1")
     result = PollResult([event], {"cursor": "next"})
     monkeypatch.setattr(get_adapter(provider), "poll_events", lambda account: result)

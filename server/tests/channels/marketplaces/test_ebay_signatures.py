@@ -52,11 +52,20 @@ def test_public_key_is_fetched_once(verifier, simulator):
     assert simulator.services["ebay"].key_lookup_count == 1
 
 
-def test_lookups_of_unknown_keys_are_limited_and_spare_a_known_key(verifier, simulator):
-    verifier.verify_signature(build_signature(BODY), BODY)
-
+def exceed_key_lookup_limit(verifier):
     for _ in range(MAX_UNKNOWN_KEY_LOOKUPS + 5):
         verifier.verify_signature(build_signature(BODY, str(uuid4())), BODY)
 
+
+def test_lookups_of_unknown_keys_are_limited(verifier, simulator):
+    exceed_key_lookup_limit(verifier)
+
     assert simulator.services["ebay"].key_lookup_count == MAX_UNKNOWN_KEY_LOOKUPS
+
+
+def test_cached_key_verifies_after_the_lookup_limit(verifier):
+    verifier.verify_signature(build_signature(BODY), BODY)
+
+    exceed_key_lookup_limit(verifier)
+
     assert verifier.verify_signature(build_signature(BODY), BODY)

@@ -60,7 +60,7 @@ def test_backlog_of_two_pages_arrives_within_the_rate_limit(chat):
     assert len(chat.messages) == 55
 
 
-def test_malformed_question_does_not_hold_back_the_others(chat):
+def test_malformed_question_does_not_block_the_others(chat):
     chat.post_message("Birinci soru")
     chat.post_message("İkinci soru").details["text"] = None
 

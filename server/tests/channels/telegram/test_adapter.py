@@ -51,11 +51,11 @@ def test_restoring_the_right_to_reply_reconnects_the_channel(chat, worker):
     assert statuses == [ChannelStatus.ERROR, ChannelStatus.CONNECTED]
 
 
-def test_chats_of_a_stranger_who_added_the_bot_are_not_stored(chat, worker):
-    stranger = chat.service.create_account("Stranger")
-    chat.service.grant_access(stranger)
+def test_messages_of_an_unlinked_account_are_not_stored(chat, worker):
+    unlinked_account = chat.service.create_account("Unlinked shop")
+    chat.service.grant_access(unlinked_account)
 
-    chat.service.send_message(stranger, chat.customer, "Hello")
+    chat.service.send_message(unlinked_account, chat.customer, "Hello")
     worker.run_queued_tasks()
 
     assert chat.messages == []

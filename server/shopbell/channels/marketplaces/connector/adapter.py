@@ -49,7 +49,7 @@ class VerificationResponse(Schema):
 
 
 class ConnectorAdapter(ChannelAdapter):
-    """Any other marketplace, through a service of the seller's that speaks a signed contract."""
+    """Any other marketplace, through a seller's service that implements a signed contract."""
 
     provider = Provider.OTHER_MARKETPLACE
     kind = ChannelKind.MARKETPLACE

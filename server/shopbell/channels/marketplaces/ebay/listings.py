@@ -40,7 +40,7 @@ def fetch_subject(client: EbayClient, conversation: dict[str, Any]) -> Conversat
             seller = items[0].get("seller") or {}
             return ConversationSubject(parse_items(item_id, items), seller.get("username"))
     except ProviderError as error:
-        # The Browse API has a daily quota of its own, which must not hold back messages.
+        # The Browse API has a daily quota of its own, which must not block messages.
         logger.warning("listing_unreadable", error=str(error))
         title = conversation.get("conversationTitle") or item_id
         return ConversationSubject(Listing(external_id=item_id, title=title))

@@ -88,7 +88,7 @@ def parse_message(
     # A notification without an attachment can still have an entry with empty values.
     attachments = message.get("messageMedia") or []
     parts += [parse_attachment(media) for media in attachments if media.get("mediaUrl")]
-    # Where the sender sells the listing, the owner is the buyer and the bot has nothing to say.
+    # Where the sender sells the listing, the owner is the buyer and the bot must not reply.
     create_received = partial(MessageReceived, expects_reply=sender != subject.seller_username)
     create_event = MessageEchoed if is_from_seller else create_received
     for index, part in enumerate(parts):
