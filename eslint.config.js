@@ -25,7 +25,9 @@ module.exports = defineConfig([
     '**/dist-web/',
     'coverage/',
     'playwright-report/',
-    'server/',
+    'server/.venv/',
+    'server/shopbell/static/widget/',
+    'server/var/',
     'src/api/generated/',
     'test-results/',
   ]),
@@ -87,7 +89,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['widget/**/*.js'],
+    files: ['server/dev/**/*.js', 'widget/**/*.js'],
     languageOptions: { globals: globals.browser },
   },
   {

@@ -8,7 +8,8 @@
   answer: *delivery
   source: Delivery
 - weight: 9
-  wordings: ['How much is a birthday cake?', 'Hi! How much is a birthday cake?', 'birthday cake prices']
+  wordings:
+    ['How much is a birthday cake?', 'Hi! How much is a birthday cake?', 'birthday cake prices']
   answer: A birthday cake is $45.00.
   source: Birthday cake
 - weight: 7

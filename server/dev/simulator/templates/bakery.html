@@ -6,13 +6,41 @@
     <title>{{ page.title }} | Lemon Tree Bakery</title>
     <link rel="icon" href="data:," />
     <style>
-      body { margin: 0; background: #fffaf0; color: #33291c; font: 18px/1.6 Georgia, serif; }
-      nav, main, footer { max-width: 720px; margin: auto; padding: 24px; }
-      nav { display: flex; flex-wrap: wrap; gap: 8px 24px; }
-      a { color: #7a5200; }
-      h1 { font-size: 44px; line-height: 1.1; }
-      h2 { margin-bottom: 0; font-size: 22px; }
-      footer { border-top: 1px solid #e5d8bd; font-size: 15px; }
+      body {
+        margin: 0;
+        background: #fffaf0;
+        color: #33291c;
+        font:
+          18px/1.6 Georgia,
+          serif;
+      }
+      nav,
+      main,
+      footer {
+        max-width: 720px;
+        margin: auto;
+        padding: 24px;
+      }
+      nav {
+        display: flex;
+        flex-wrap: wrap;
+        gap: 8px 24px;
+      }
+      a {
+        color: #7a5200;
+      }
+      h1 {
+        font-size: 44px;
+        line-height: 1.1;
+      }
+      h2 {
+        margin-bottom: 0;
+        font-size: 22px;
+      }
+      footer {
+        border-top: 1px solid #e5d8bd;
+        font-size: 15px;
+      }
     </style>
   </head>
   <body>
