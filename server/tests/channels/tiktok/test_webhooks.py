@@ -65,7 +65,7 @@ def test_comment_id_keeps_all_19_digits():
         ("im_send_msg", MESSAGE | {"type": "reaction"}),
         ("im_receive_msg_eu", {"to": "lemon_tree"}),
         ("im_mark_read_msg", {"from_user": MESSAGE["to_user"]}),
-        ("comment.update", COMMENT | {"comment_action": "delete"}),
+        ("comment.update", COMMENT | {"comment_action": "set_to_hidden"}),
     ],
 )
 def test_event_is_ignored(event, content):
