@@ -16,6 +16,13 @@ def create_database(database_url: str) -> None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
 
 
+def disable_synchronous_commit(database_url: str) -> None:
+    """Let commits return before they reach the disk. Other sessions still see them at once."""
+    name = sql.Identifier(make_url(database_url).database)
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("ALTER DATABASE {} SET synchronous_commit = off").format(name))
+
+
 def drop_database(database_url: str) -> None:
     name = sql.Identifier(make_url(database_url).database)
     with connect_to_server(database_url) as connection:

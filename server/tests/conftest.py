@@ -1,5 +1,6 @@
 """Every test runs on PostgreSQL, built by the migrations, with Redis and the provider simulator."""
 
+import gc
 import logging
 from datetime import UTC, datetime
 from uuid import uuid4
@@ -11,7 +12,12 @@ import time_machine
 from sqlalchemy import text
 
 from dev.app import SimulatorHttpClient
-from dev.databases import create_database, drop_database, replace_database_name
+from dev.databases import (
+    create_database,
+    disable_synchronous_commit,
+    drop_database,
+    replace_database_name,
+)
 from dev.ports import find_free_port
 from dev.settings import DATABASE_URL, build_default_settings
 from dev.simulator.app import Simulator
@@ -63,12 +69,15 @@ def settings(simulator, tmp_path_factory):
 def app(settings, simulator):
     create_database(settings.database_url)
     try:
+        disable_synchronous_commit(settings.database_url)
         integrations = build_integrations(settings, SimulatorHttpClient(simulator.address))
         app = create_app(settings, integrations)
         app.test_client_class = ApiClient
         simulator.server_app = app
         with app.app_context():
             flask_migrate.upgrade()
+        # Each full collection would otherwise scan the objects of every imported module.
+        gc.freeze()
         yield app
     finally:
         drop_database(settings.database_url)
