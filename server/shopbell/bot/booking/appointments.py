@@ -1,6 +1,7 @@
 """The upcoming appointments of the current contact, or those booked earlier in a preview."""
 
 from datetime import datetime
+from decimal import Decimal
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel, ConfigDict
@@ -22,6 +23,13 @@ class AppointmentInfo(BaseModel):
     status: AppointmentStatus
     start: datetime
     duration_min: int
+    price: Decimal
+    currency: str
+    has_receipt_to_check: bool
+
+    @property
+    def is_unpaid(self) -> bool:
+        return self.status is AppointmentStatus.PENDING_PAYMENT
 
 
 def describe_unsaved_appointment(appointment: Appointment) -> AppointmentInfo:

@@ -29,7 +29,6 @@ from shopbell.bot.commands import CommandResult
 from shopbell.bot.dates.clock_times import TimeWindow
 from shopbell.bot.retrieval.services import ServiceInfo
 from shopbell.core.database import db
-from shopbell.models.appointment import AppointmentStatus
 from shopbell.services.appointments.creation import build_appointment
 from shopbell.services.appointments.customer_actions import MAX_OPEN_APPOINTMENTS
 from shopbell.services.appointments.errors import BookingRefusal, BookingRefusedError
@@ -102,8 +101,7 @@ class BookingTools(BookingDialog):
 
         moved_appointment = appointment.model_copy(update={"start": slot.start})
         store_preview_appointments(self.tools, [*self.list_others(appointment), moved_appointment])
-        is_confirmed = appointment.status is AppointmentStatus.CONFIRMED
-        key = "appointments.rescheduled" if is_confirmed else "appointments.reserved"
+        key = "appointments.reserved" if appointment.is_unpaid else "appointments.rescheduled"
         result = CommandResult(self.render_appointment(key, moved_appointment))
         return self.stage_command(
             RescheduleAppointment(

@@ -11,6 +11,7 @@ from regex import Match
 
 from shopbell.bot.dates.terms import MONTHS, WEEKDAYS
 from shopbell.services.appointments.local_times import ONE_DAY, list_days
+from shopbell.services.appointments.schedule import BOOKING_HORIZON
 from shopbell.services.localization import load_topic
 
 DayReader = Callable[[Match[str], date, str], list[date]]
@@ -111,6 +112,12 @@ def read_week(match: Match[str], today: date, language: str) -> list[date]:
     return [day for day in (days[-2:] if match["weekend"] else days) if day >= today]
 
 
+def read_month(match: Match[str], today: date, language: str) -> list[date]:
+    month = MONTHS.index(match["month"]) + 1 if match["month"] else today.month % 12 + 1
+    days = [day for day in list_days(today, today + BOOKING_HORIZON) if day.month == month]
+    return [day for day in days if day.year == days[0].year]
+
+
 # In order of precedence.
 DAY_PATTERNS: dict[str, DayReader] = {
     rf"{DAY_PREFIX}(?P<date>(?P<year>\d{{4}})[-/]\d\d?[-/]\d\d?"
@@ -129,4 +136,7 @@ DAY_PATTERNS: dict[str, DayReader] = {
         read_relative_day
     ),
     rf"{WEEK}|(?:(?P<week>this|next) )?(?P<weekend>weekend)": read_week,
+    rf"in {MONTH}|next month": read_month,
 }
+# Their days are a range, not several readings.
+RANGE_READERS = (read_week, read_month)

@@ -14,7 +14,7 @@ from shopbell.bot.dates.clock_times import (
     is_marked_as_time,
     read_clock_time,
 )
-from shopbell.bot.dates.days import DAY_PATTERNS, NEAR_FUTURE, parse_date_text, read_week
+from shopbell.bot.dates.days import DAY_PATTERNS, NEAR_FUTURE, RANGE_READERS, parse_date_text
 from shopbell.bot.dates.terms import WEEKDAYS, translate_tokens
 from shopbell.services.appointments.local_times import list_days
 
@@ -95,7 +95,7 @@ class MentionScanner:
         for pattern, read_days in DAY_PATTERNS.items():
             for match in self.match_terms(pattern):
                 days = read_days(match, self.now.date(), self.language)
-                is_ambiguous = len(days) > 1 and read_days is not read_week
+                is_ambiguous = len(days) > 1 and read_days not in RANGE_READERS
                 yield Mention(MentionKind.DAY, *match.span(), days=days, is_ambiguous=is_ambiguous)
 
     def scan_periods(self) -> Iterator[Mention]:

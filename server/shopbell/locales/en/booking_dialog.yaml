@@ -10,6 +10,7 @@ ask_other_time:
   brief: 'Which day and time?'
 impossible_time: "I couldn't find that date or time on the calendar. Which day and time do you mean?"
 ambiguous_date: 'That could be either of two dates.'
+not_understood: "Sorry, I didn't quite get that."
 one_person: "Each appointment is for one person, so let's start with the first."
 ask_appointment_to_move: 'Which appointment would you like to move?'
 ask_appointment_to_cancel: 'Which appointment would you like to cancel?'
@@ -22,6 +23,8 @@ status_unpaid: "We're holding {time} for your {service}, and will confirm it onc
 not_booked: "No problem[, {name}], I haven't booked anything. Write whenever you'd like a time."
 not_changed: "No problem[, {name}], I haven't changed anything."
 
+# Words that an agreement may have besides its service and time.
+connectives: a an like the for on at me with one will would be do can take you
 # "Can't" is written "can t" here. A phrase inside a longer one is ignored.
 phrases:
   book: book, reserve, schedule, sign me up, put me down, pencil me in, set up
@@ -45,13 +48,18 @@ phrases:
     come, cannot come, won t make it, wont make it, won t be able, wont be able, not going to make it,
     unable to, something came up, not coming
   status: >-
-    when is my, when's my, what time is my, what day is my, still on, is it confirmed, be there, confirm,
+    when is my, when's my, what time is my, what day is my, still on, is it confirmed, confirm,
     confirming, confirmed, remind me
   abandon: >-
     never mind, nevermind, nvm, forget it, forget about it, no thanks, no thank you, not now, maybe
     later, think about it, get back to you, let you know, leave it, keep it, keep my, keep the, don t
     cancel, dont cancel, do not cancel, don t book, dont book, do not book, changed my mind, not
-    interested, just asking, don t want, dont want, let me check
+    interested, just asking, don t want, dont want, let me check, let me see, i'll check, i'll see,
+    i'll ask, i'm good, i'm fine, i'm ok
+  attendance: be there, i'll come, i will come, i can come, i'm coming, still coming, i can make it
+  # In answer to "Shall I cancel?", these can mean either yes or no.
+  reassurance: fine, good, alright, all right, it's ok*, that's ok*, its ok*, thats ok*, no problem
+  payment: paid, how do i pay, how can i pay, where do i pay, how to pay, payment details
   earlier: earlier, sooner, too late, before that, forward
   later: later, too early, push, postpone
   earliest: >-
@@ -78,7 +86,7 @@ phrases:
   filler: >-
     time, times, same, suit, prefer, rather, better, best, try, done, able, hoping, sometime, went, bit,
     little, back, both, anymore, definitely, takes, usually, roughly, first time, another, new,
-    original, quick, simple, regular, basic, guess, lets, sick, ill, meant
+    original, quick, simple, regular, basic, guess, lets, sick, ill, arrive, meant
 # In the owner's text, these verbs state how long a service takes.
 statements:
   duration: takes, take, lasts, duration

@@ -21,7 +21,7 @@ terms:
   sep: sept
   morning: morning, mornings, in the morning
   lunchtime: lunchtime, lunch time, lunch break
-  afternoon: afternoon, afternoons, in the afternoon, after lunch, arvo
+  afternoon: afternoon, afternoons, in the afternoon, after lunch, after school, arvo
   evening: evening, evenings, in the evening, at night, in the night, night, after work
   12 pm: noon, midday, 12 noon
   12 am: midnight
@@ -58,7 +58,8 @@ terms:
   the: the
   of: of
   th: st, nd, rd, th
-  option: option, number
+  # The number after one of these is no hour.
+  option: option, number, size, age, aged, he is, she is, he, she
   1 nth: first
   2 nth: second
   3 nth: third

@@ -9,6 +9,7 @@ ask_other_time:
   brief: '¿Qué día y hora?'
 impossible_time: 'No encuentro esa fecha u hora en el calendario. ¿Qué día y a qué hora sería?'
 ambiguous_date: 'Eso puede referirse a dos fechas.'
+not_understood: 'Perdón, no lo he entendido.'
 one_person: 'Cada cita es para una persona, así que empecemos por la primera.'
 ask_appointment_to_move: '¿Qué cita cambiamos?'
 ask_appointment_to_cancel: '¿Qué cita cancelamos?'
@@ -21,8 +22,9 @@ status_unpaid: 'Guardamos el {time} para {service}. Lo confirmaremos al revisar 
 not_booked: 'Sin problema[, {name}], no he reservado nada. Aquí estamos para cuando haga falta.'
 not_changed: 'Sin problema[, {name}], no he cambiado nada.'
 
+connectives: el la las un una para a de me mí queda viene parece quiero
 phrases:
-  book: reservar*, reservame, resérvalo, resérvala, agend*, apart*, apúntame, anótame, programar
+  book: reservar*, reservame*, resérvalo, resérvala, agend*, apart*, apúntame, anótame, programar
   appointment: cita, citas, turno, turnos, reserva, reservación, pedir hora, sesión
   own_appointment: >-
     mi cita, mis citas, mi turno, mi reserva, mi reservación, mi hora, mi próxima cita, tengo cita,
@@ -41,12 +43,14 @@ phrases:
     no puedo ir, no podré, no voy a poder, no voy a ir, no puedo asistir, no llego, no alcanzo, me
     surgió
   status: >-
-    cuándo es mi, qué hora es mi, qué hora era, qué día es mi, sigue en pie, confirm*, ahí estaré, allí
-    estaré
+    cuándo es mi, qué hora es mi, qué hora era, qué día es mi, sigue en pie, confirm*
   abandon: >-
     olvídalo, déjalo, déjala, no gracias, mejor no, ahora no, lo pienso, lo voy a pensar, lo pensaré, te
     aviso, les aviso, no la cancel*, no lo cancel*, no canceles, no cancele, ya no quiero, no quiero,
     mantener*, la dejo, la dejamos, solo preguntaba
+  attendance: ahí estaré, allí estaré, sí voy, voy a ir, iré, sí puedo
+  reassurance: está bien así, no hay problema, todo bien
+  payment: pagué, he pagado, cómo pago, dónde pago, cómo puedo pagar, datos de pago
   earlier: más temprano, más pronto, antes, muy tarde, adelantar*
   later: más tarde, muy temprano, muy pronto, después, retrasar*, atrasar*
   earliest: >-
@@ -69,6 +73,6 @@ phrases:
     llegar tarde, minutos tarde, en camino
   filler: >-
     viene, vendría, queda, mismo, misma, prefiero, sacar, hacerme, dar, darme, dan, quería, tendrán,
-    tendrías, tendrás, poco, primera vez, nueva, pensándolo, final, primer horario, ambas, todas
+    tendrías, tendrás, poco, primera vez, nueva, pensándolo, final, primer horario, ambas, llegar, venir, todas
 statements:
   duration: dura, duran, duración, tarda, demora

@@ -49,7 +49,7 @@ terms:
   next month: próximo mes, mes que viene
   the: el
   of: de, del
-  option: opción, número
+  option: opción, número, somos
   1 nth: primero
   not: >-
     no puedo, no podré, no voy a poder, no me, no llego, no alcanzo, en vez de, en vez del, en lugar

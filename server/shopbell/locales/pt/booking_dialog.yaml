@@ -9,6 +9,7 @@ ask_other_time:
   brief: 'Qual dia e horário?'
 impossible_time: 'Não encontrei essa data ou hora no calendário. Qual seria o dia e o horário?'
 ambiguous_date: 'Isso pode indicar duas datas.'
+not_understood: 'Desculpe, não entendi.'
 one_person: 'Cada horário é para uma pessoa, então vamos começar pela primeira.'
 ask_appointment_to_move: 'Qual horário vamos remarcar?'
 ask_appointment_to_cancel: 'Qual horário vamos cancelar?'
@@ -21,6 +22,7 @@ status_unpaid: 'Guardamos {time} para {service}. Vamos confirmar depois de confe
 not_booked: 'Sem problema[, {name}], não agendei nada. É só escrever quando quiser marcar.'
 not_changed: 'Sem problema[, {name}], não alterei nada.'
 
+connectives: o a um uma no na para pra de mim fica serve bom quero
 phrases:
   book: >-
     agendar, agenda, agende, marcar, me marca, marca pra, marca para, marque, reservar, marcar horário,
@@ -41,11 +43,14 @@ phrases:
   absence: >-
     não posso ir, não vou poder, não vou conseguir, não consigo ir, não poderei, não vou mais,
     imprevisto
-  status: quando é meu, que horas é, de pé, confirm*, estarei lá, estarei aí
+  status: quando é meu, que horas é, de pé, confirm*
   abandon: >-
     deixa pra lá, deixa para lá, deixa assim, deixa como está, deixa quieto, esquece, não obrigad*,
     melhor não, agora não, vou pensar, vou ver, te aviso, não cancel*, não desmar*, não quero, manter,
     mantém, desisti
+  attendance: estarei lá, estarei aí, vou sim, eu vou ir
+  reassurance: tudo bem, tudo certo, sem problema*
+  payment: paguei, fiz o pix, como pago, onde pago, como posso pagar, dados de pagamento
   earlier: mais cedo, antes, muito tarde, adiantar, antecipar
   later: mais tarde, muito cedo, depois, adiar
   earliest: >-
@@ -67,6 +72,6 @@ phrases:
     até amanhã, até lá, nos vemos, obrigad* pel*, eu fiz, vou atrasar, me atrasar, atrasad*, a caminho
   filler: >-
     mesma, esse horário, último horário, segundo horário, terceiro horário, consigo,
-    consegue, teria, seria, pouco, primeira vez, novo, pro, verdade, feira, ambos
+    consegue, teria, seria, pouco, primeira vez, novo, pro, verdade, feira, ambos, chegar
 statements:
   duration: dura, duram, duração, leva, demora

@@ -50,7 +50,7 @@ terms:
   next week: próxima semana, semana que vem, outra semana
   next month: próximo mês, mês que vem
   of: de, do, da
-  option: opção, número
+  option: opção, número, somos
   1 nth: primeiro, 1º
   not: >-
     não posso, não dá, não consigo, não vou, não serve, não rola, em vez de, em vez da, ao invés de,

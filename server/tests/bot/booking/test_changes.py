@@ -3,6 +3,7 @@ import pytest
 from tests.support.api_client import create_owner_client
 from tests.support.appointments import create_appointment, patch_appointment
 from tests.support.factories import ProductFactory
+from tests.support.orders import PAYMENT_INSTRUCTIONS
 
 ORIGINAL_BOOKING = "Haircut, Tue 5 Mar 10:00"
 
@@ -24,7 +25,13 @@ def test_move_keeps_what_the_customer_does_not_change(booked_customer, dialog, e
 
 @pytest.mark.parametrize(
     ("answer", "expected_bookings"),
-    [("yes, cancel it", []), ("no", [ORIGINAL_BOOKING]), ("don't cancel", [ORIGINAL_BOOKING])],
+    [
+        ("yes, cancel it", []),
+        ("no", [ORIGINAL_BOOKING]),
+        ("don't cancel", [ORIGINAL_BOOKING]),
+        ("it's fine", [ORIGINAL_BOOKING]),
+        ("yes I'll be there", [ORIGINAL_BOOKING]),
+    ],
 )
 def test_cancellation_needs_agreement(booked_customer, answer, expected_bookings):
     booked_customer.send_messages("I need to cancel", answer)
@@ -56,6 +63,12 @@ def test_cancelling_a_paid_appointment_flags_the_chat(customer, business, servic
 
     assert reply.endswith("The team will write to you about your payment.")
     assert customer.conversation.needs_attention
+
+
+def test_question_on_payment_repeats_the_instructions(customer, services):
+    create_appointment(customer.conversation, services["Hair colour"])
+
+    assert PAYMENT_INSTRUCTIONS in customer.send_messages("How do I pay?")
 
 
 def test_unknown_appointment_goes_to_the_owner(customer):

@@ -7,7 +7,12 @@ from functools import partial
 from dev.simulator.state import SimulatedCustomer
 from shopbell.models.appointment import Appointment
 from shopbell.models.conversation import Conversation
-from tests.support.appointments import create_appointment, move_clock, run_periodic_task
+from tests.support.appointments import (
+    MONDAY_MORNING,
+    create_appointment,
+    move_clock,
+    run_periodic_task,
+)
 from tests.support.chats import create_chat
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_rows
@@ -19,6 +24,8 @@ CUSTOMER_COUNT = 20
 def test_one_of_many_concurrent_customers_gets_the_slot(
     business, services, simulator, worker, clock
 ):
+    # A running clock would make the first replies due while later messages are still ingested.
+    clock.move_to(MONDAY_MORNING.timestamp(), tick=False)
     first_chat = create_chat(business, simulator.services["whatsapp"], worker)
     chats = [
         replace(first_chat, customer=SimulatedCustomer(name="Sam", handle=f"sam{index}"))
@@ -30,6 +37,7 @@ def test_one_of_many_concurrent_customers_gets_the_slot(
         chat.post_message("yes")
     worker.run_queued_tasks(max_wait=timedelta(0))
     clock.shift(timedelta(seconds=5))
+    assert list_rows(Appointment) == []
 
     run_concurrently(
         [partial(worker.run_task, "generate_reply", row.id) for row in list_rows(Conversation)]

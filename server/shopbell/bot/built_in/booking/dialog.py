@@ -4,20 +4,25 @@ from shopbell.bot.booking.dialog import allows_bookings
 from shopbell.bot.booking.state import MAX_NOTE_LENGTH, BookingQuestion, BookingState
 from shopbell.bot.booking.texts import render_service
 from shopbell.bot.booking.tools import BookingTools
-from shopbell.bot.built_in.booking.goals import Goal, is_qualified, read_answer, select_goal
+from shopbell.bot.built_in.booking.agreement import agrees_to_cancellation
+from shopbell.bot.built_in.booking.goals import Goal, select_goal
 from shopbell.bot.built_in.booking.message import DIALOG_TOPIC, BookingMessage, Cue, parse_message
-from shopbell.bot.built_in.booking.scheduling import schedule_target, update_preferences
+from shopbell.bot.built_in.booking.preferences import update_preferences
+from shopbell.bot.built_in.booking.scheduling import schedule_target
 from shopbell.bot.built_in.booking.side_questions import split_burst
 from shopbell.bot.built_in.booking.targets import (
     find_appointment_candidates,
     find_service_candidates,
 )
+from shopbell.bot.built_in.clauses import RequestText
+from shopbell.bot.built_in.request import parse_request
 from shopbell.bot.built_in.service_text import describe_services
 from shopbell.bot.built_in.turn import Answer, DialogReply, DialogTurn, join_answers
-from shopbell.models.appointment import AppointmentStatus
 from shopbell.services.localization import load_topic
+from shopbell.services.payments.lifecycle import render_payment_request
 
 MAX_REMINDER_COUNT = 2
+MAX_ANSWER_WORD_COUNT = 6
 
 
 def answer_booking(text: str, turn: DialogTurn) -> DialogReply | None:
@@ -29,7 +34,10 @@ def answer_booking(text: str, turn: DialogTurn) -> DialogReply | None:
     message = burst.message
     goal = select_goal(message, booking, turn)
     if goal is None:
-        return repeat_question(text, booking)
+        return repeat_question(text, booking, turn)
+    # The request handlers describe these services, so the dialog must not.
+    if side_services := parse_message(burst.side_text, turn).mentions.services:
+        turn.remember_products(list(side_services))
     booking.state.reminder_count = 0
     booking.state.note = f"{booking.state.note} {burst.note}".strip()[:MAX_NOTE_LENGTH]
     return DialogReply(GOAL_HANDLERS[goal](message, booking, turn), burst.side_text)
@@ -43,13 +51,24 @@ def names_booking(text: str, turn: DialogTurn) -> bool:
     return has_cue or bool(message.mentions.services)
 
 
-def repeat_question(text: str, booking: BookingTools) -> DialogReply | None:
+def repeat_question(text: str, booking: BookingTools, turn: DialogTurn) -> DialogReply | None:
     question = booking.question
     if question is None or booking.state.reminder_count >= MAX_REMINDER_COUNT:
         return None
     booking.state.reminder_count += 1
     booking.ask_question(BookingQuestion(question.name), question.text)
+    is_first_attempt = booking.state.reminder_count == 1
+    if is_first_attempt and is_unclear_answer(text, turn):
+        answer = join_answers([render_answer("not_understood", turn), Answer(question.text)])
+        return DialogReply(answer, is_reminder=True)
     return DialogReply(Answer(question.text), text, is_reminder=True)
+
+
+def is_unclear_answer(text: str, turn: DialogTurn) -> bool:
+    """True for a few words that no request handler would understand either."""
+    request = parse_request(RequestText(text), turn)
+    is_request = request.is_question or request.intents or request.topics or request.products
+    return 0 < len(request.words) <= MAX_ANSWER_WORD_COUNT and not is_request
 
 
 def render_answer(name: str, turn: DialogTurn) -> Answer:
@@ -117,8 +136,7 @@ def cancel_appointment(message: BookingMessage, booking: BookingTools, turn: Dia
     candidates = find_appointment_candidates(message, booking, names_current_time=True)
     if len(candidates) != 1:
         return ask_for_appointment(BookingQuestion.APPOINTMENT_TO_CANCEL, booking, turn)
-    is_repeated = message.has_cue(Cue.CANCEL) and not is_qualified(message, turn.lexicon.language)
-    is_agreed = is_repeated or read_answer(message, turn.lexicon.language) is True
+    is_agreed = agrees_to_cancellation(message, turn.lexicon.language)
     return Answer(booking.cancel_appointment(candidates[0], is_agreed))
 
 
@@ -143,11 +161,14 @@ def report_missing_appointment(booking: BookingTools, turn: DialogTurn) -> Answe
 def show_status(message: BookingMessage, booking: BookingTools, turn: DialogTurn) -> Answer:
     if not booking.appointments:
         return report_missing_appointment(booking, turn)
+    instructions = turn.context.business.payment_instructions
     lines = []
     for appointment in booking.appointments:
-        is_confirmed = appointment.status is AppointmentStatus.CONFIRMED
-        name = "status_confirmed" if is_confirmed else "status_unpaid"
+        name = "status_unpaid" if appointment.is_unpaid else "status_confirmed"
         lines.append(booking.render_appointment(f"{DIALOG_TOPIC}.{name}", appointment))
+        if appointment.is_unpaid and instructions and not appointment.has_receipt_to_check:
+            price, currency = appointment.price, appointment.currency
+            lines.append(render_payment_request(turn.localizer, price, currency, instructions))
     return Answer("\n".join(lines))
 
 

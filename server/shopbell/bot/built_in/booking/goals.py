@@ -1,14 +1,14 @@
-"""What the customer wants done, and whether they agree to what the bot read back."""
+"""Selection of what a message asks the booking dialog to do."""
 
 from enum import Enum, auto
 
 from shopbell.bot.booking.dialog import BookingDialog
 from shopbell.bot.booking.state import BookingQuestion
+from shopbell.bot.built_in.booking.agreement import read_answer
 from shopbell.bot.built_in.booking.message import BookingMessage, Cue
+from shopbell.bot.built_in.booking.targets import filter_by_start
 from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.turn import DialogTurn
-from shopbell.bot.language.answers import REFUSAL, label_answer, may_be_agreement, parse_yes_no
-from shopbell.core.sentences import has_question_mark, split_sentences
 
 CANCELLATION_QUESTIONS = (
     BookingQuestion.APPOINTMENT_TO_CANCEL,
@@ -24,35 +24,9 @@ class Goal(Enum):
     ABANDON = auto()
 
 
-def read_answer(message: BookingMessage, language: str) -> bool | None:
-    """Like parse_yes_no, but a yes may repeat the booking: "yes, Friday at 4 is fine"."""
-    if message.has_cue(Cue.REJECTION, Cue.ABSENCE):
-        return False
-    answer = parse_yes_no(message.text, language)
-    if answer is False or (answer and not message.has_cue(Cue.OBJECTION)):
-        return answer
-    labels, other_words = label_answer(message.text, language)
-    if REFUSAL in labels and not other_words:
-        return False
-    is_agreement = may_be_agreement(message.text, language) and not is_qualified(message, language)
-    return True if is_agreement else None
-
-
-def is_qualified(message: BookingMessage, language: str) -> bool:
-    """True if `message` has anything that could take back an agreement in it."""
-    return bool(
-        message.unknown_words
-        or REFUSAL in label_answer(message.text, language)[0]
-        or message.has_cue(Cue.OBJECTION)
-        or (message.has_intent(Intent.GREETING) and not message.has_intent(Intent.AFFIRMATION))
-        or message.has_intent(Intent.QUESTION)
-        or message.time.rejected_days
-        or message.time.rejected_times
-        or any(map(has_question_mark, split_sentences(message.text)))
-    )
-
-
 def select_goal(message: BookingMessage, dialog: BookingDialog, turn: DialogTurn) -> Goal | None:
+    if message.has_cue(Cue.PAYMENT) and any(item.is_unpaid for item in dialog.appointments):
+        return Goal.SHOW_STATUS
     if dialog.question is None:
         return select_first_goal(message, dialog, turn) if message.has_booking_content else None
     answer = read_answer(message, turn.lexicon.language)
@@ -64,7 +38,8 @@ def select_goal(message: BookingMessage, dialog: BookingDialog, turn: DialogTurn
         or message.mentions.services
         or message.has_cue(Cue.RESCHEDULE, Cue.OTHER_DAY, Cue.ABSENCE)
     )
-    if (is_last_refusal or message.has_cue(Cue.ABANDON)) and not has_request:
+    is_attending = message.has_cue(Cue.ATTENDANCE) and dialog.is_pending(*CANCELLATION_QUESTIONS)
+    if (is_last_refusal or is_attending or message.has_cue(Cue.ABANDON)) and not has_request:
         return Goal.ABANDON
     if answer is None and not message.has_booking_content:
         return Goal.ABANDON if message.has_intent(Intent.GOODBYE) else None
@@ -73,7 +48,10 @@ def select_goal(message: BookingMessage, dialog: BookingDialog, turn: DialogTurn
 
 def select_next_goal(message: BookingMessage, dialog: BookingDialog) -> Goal:
     is_new_booking = dialog.state.service_id or dialog.is_pending(BookingQuestion.SERVICE)
-    names_appointment = message.has_cue(Cue.OWN_APPOINTMENT) and dialog.appointments
+    asks_for_status = message.has_cue(Cue.STATUS) and message.is_question and not is_new_booking
+    names_appointment = dialog.appointments and (
+        message.has_cue(Cue.OWN_APPOINTMENT) or asks_for_status
+    )
     if is_new_booking and not names_appointment:
         return Goal.ABANDON if message.has_cue(Cue.CANCEL) else Goal.BOOK
     if message.has_cue(Cue.CANCEL):
@@ -85,7 +63,8 @@ def select_next_goal(message: BookingMessage, dialog: BookingDialog) -> Goal:
     if names_appointment and message.is_question and not message.time.has_preference:
         return Goal.SHOW_STATUS
     if dialog.is_pending(*CANCELLATION_QUESTIONS):
-        return Goal.CANCEL
+        is_current_time = filter_by_start(dialog, message.time.days, message.time.times)
+        return Goal.CANCEL if is_current_time else Goal.RESCHEDULE
     return Goal.SHOW_STATUS if is_new_booking else Goal.RESCHEDULE
 
 
@@ -108,6 +87,8 @@ def select_first_goal(
     asks_for_time = message.has_cue(Cue.AVAILABILITY) or is_time_proposal(message, turn)
     if not (is_implied and asks_for_time):
         return None
+    if message.time.times and filter_by_start(dialog, message.time.days, message.time.times):
+        return Goal.SHOW_STATUS
     return Goal.RESCHEDULE if dialog.appointments else Goal.BOOK
 
 
@@ -125,7 +106,8 @@ def select_change_goal(
         return None
     if message.has_cue(Cue.EARLIER, Cue.LATER, Cue.OTHER_DAY) and message.is_question:
         return Goal.RESCHEDULE
-    return Goal.SHOW_STATUS if message.has_cue(Cue.STATUS, Cue.OWN_APPOINTMENT) else None
+    is_about_status = message.has_cue(Cue.STATUS, Cue.ATTENDANCE, Cue.OWN_APPOINTMENT)
+    return Goal.SHOW_STATUS if is_about_status else None
 
 
 def is_booking_request(message: BookingMessage, turn: DialogTurn) -> bool:

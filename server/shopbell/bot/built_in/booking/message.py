@@ -16,6 +16,8 @@ from shopbell.bot.language.answers import find_position
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
 from shopbell.bot.language.numbers import find_ordinals
 from shopbell.core.sentences import has_question_mark
+from shopbell.services.localization import load_topic
+from shopbell.services.words import split_words
 
 DIALOG_TOPIC = "booking_dialog"
 # Replaces a token that has been read, so that no later step reads it again.
@@ -33,6 +35,9 @@ class Cue(StrEnum):
     CANCEL = auto()
     ABSENCE = auto()
     STATUS = auto()
+    ATTENDANCE = auto()
+    REASSURANCE = auto()
+    PAYMENT = auto()
     ABANDON = auto()
     EARLIER = auto()
     LATER = auto()
@@ -63,6 +68,8 @@ class BookingMessage:
     position: int | None
     # Content words that nothing above accounts for.
     unknown_words: list[str]
+    # True if there is any word besides a yes or no, cues, a service, a time and connectives.
+    has_other_words: bool
 
     @property
     def is_question(self) -> bool:
@@ -70,7 +77,7 @@ class BookingMessage:
 
     @property
     def has_booking_content(self) -> bool:
-        has_cue = bool(self.cues - {Cue.FILLER, Cue.OBJECTION})
+        has_cue = bool(self.cues - {Cue.FILLER, Cue.OBJECTION, Cue.REASSURANCE, Cue.PAYMENT})
         return has_cue or bool(self.mentions.services or self.time.token_indexes or self.position)
 
     def has_cue(self, *cues: Cue) -> bool:
@@ -104,13 +111,12 @@ def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
         )
     )
     read_indexes |= mentions.token_indexes
-    known_indexes = read_indexes | collect_phrase_indexes(
-        [
-            *intent_matches,
-            *load_date_phrases(language).find_matches(tokens),
-            *load_dialog_phrases(language, "answers").find_matches(tokens),
-        ]
-    )
+    answer_matches = load_dialog_phrases(language, "answers").find_matches(tokens)
+    known_indexes = read_indexes | collect_phrase_indexes(answer_matches)
+    other_words = set(filter(str.isalnum, mask_tokens(tokens, known_indexes)))
+    connectives = split_words(load_topic(language, DIALOG_TOPIC).get("connectives", ""))
+    date_matches = load_date_phrases(language).find_matches(tokens)
+    known_indexes |= collect_phrase_indexes([*intent_matches, *date_matches])
     known_indexes.update(*(ordinal.indexes for ordinal in find_ordinals(tokens, language)))
     topics = collect_labels(lexicon.topics.find_matches(tokens), read_indexes)
     return BookingMessage(
@@ -121,6 +127,7 @@ def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
         mentions=mentions,
         time=time,
         position=find_position(mask_tokens(tokens, read_indexes), language),
+        has_other_words=not other_words.issubset(connectives),
         unknown_words=[
             token
             for index, token in enumerate(tokens)

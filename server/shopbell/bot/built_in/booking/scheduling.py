@@ -5,7 +5,7 @@ from datetime import datetime
 from shopbell.bot.booking.appointments import AppointmentInfo
 from shopbell.bot.booking.state import BookingQuestion
 from shopbell.bot.booking.tools import BookingTarget, BookingTools
-from shopbell.bot.built_in.booking.goals import read_answer
+from shopbell.bot.built_in.booking.agreement import read_answer
 from shopbell.bot.built_in.booking.message import BookingMessage, Cue
 from shopbell.bot.built_in.booking.preferences import resolve_times, update_preferences
 

@@ -1,11 +1,13 @@
 """Separation of a booking from the other questions and remarks in the same burst."""
 
 from dataclasses import dataclass, replace
+from functools import reduce
 
 from shopbell.bot.built_in.booking.message import BookingMessage, Cue, parse_message
 from shopbell.bot.built_in.clauses import split_clauses
 from shopbell.bot.built_in.labels import LIST_INTENTS, SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.validation.schedule_facts import HOURS_TOPIC
 from shopbell.services.words import split_words
 
 MAX_CLAUSE_COUNT = 20
@@ -29,7 +31,11 @@ def split_burst(text: str, turn: DialogTurn) -> BookingBurst:
     is_side = False
     for clause_text in split_clauses(text, turn.lexicon)[-MAX_CLAUSE_COUNT:]:
         clause = parse_message(clause_text, turn)
-        is_side = is_side_question(clause) or (is_side and is_continuation(clause, turn))
+        is_side = (
+            is_side_question(clause)
+            or names_only_products(clause, turn)
+            or (is_side and is_continuation(clause, turn))
+        )
         if is_side:
             side_text += clause_text
         elif clause.unknown_words:
@@ -41,13 +47,30 @@ def split_burst(text: str, turn: DialogTurn) -> BookingBurst:
     message = parse_message(booking_text, turn)
     if any(qualifies_agreement(clause, message) for clause in other_clauses):
         message = replace(message, cues=message.cues | {Cue.OBJECTION})
+    if message.has_booking_content and turn.tools.pending_question is None:
+        message = reduce(complete_message, other_clauses, message)
     return BookingBurst(message, side_text, note)
+
+
+def complete_message(message: BookingMessage, clause: BookingMessage) -> BookingMessage:
+    """Take the service of "how much is a cut?" and the day of "are you open on Friday?"."""
+    if clause.mentions.services and not message.mentions.services:
+        message = replace(message, mentions=clause.mentions)
+    if HOURS_TOPIC in clause.topics and not message.time.has_preference:
+        message = replace(message, time=clause.time)
+    return message
+
+
+def names_only_products(clause: BookingMessage, turn: DialogTurn) -> bool:
+    matches = turn.tools.product_index.find_matches(clause.unknown_words, set())
+    return not clause.has_booking_content and any(match.name_coverage == 1 for match in matches)
 
 
 def qualifies_agreement(clause: BookingMessage, message: BookingMessage) -> bool:
     """Neither "yes, but only with Sam" nor "ok, how much is it?" agrees to a booking."""
-    is_explicit = message.has_intent(Intent.AFFIRMATION) or message.has_cue(Cue.BOOK)
-    return clause.has_cue(Cue.OBJECTION) or (clause.is_question and not is_explicit)
+    is_explicit = message.has_intent(Intent.AFFIRMATION) or message.has_cue(Cue.BOOK, Cue.CANCEL)
+    is_farewell = clause.has_cue(Cue.REMARK) and not clause.is_question
+    return clause.has_cue(Cue.OBJECTION) or not (is_explicit or is_farewell)
 
 
 def is_side_question(message: BookingMessage) -> bool:

@@ -35,13 +35,14 @@ def find_service_candidates(
     names = [service.name for service in options]
     is_choice = not message.mentions.is_exact and not message.time.has_preference
     indexes = filter_options(message.text, names, turn.lexicon.language) if is_choice else []
+    previous_services = list_services(turn.state.referent.product_ids, turn)
     return (
         [options[index] for index in indexes]
         or [service for service in named_services if service in options]
         or named_services
         or list_services([dialog.state.service_id], turn)
+        or ([] if message.unknown_words else previous_services)
         or options
-        or ([] if message.unknown_words else list_services(turn.state.referent.product_ids, turn))
         or turn.tools.service_index.services
     )
 
