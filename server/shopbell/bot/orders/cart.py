@@ -1,4 +1,4 @@
-"""An order in the making. It lives in the dialog state and reserves nothing."""
+"""The draft order. It is stored in the dialog state and reserves nothing."""
 
 from datetime import datetime
 from decimal import Decimal

@@ -40,22 +40,26 @@ order_kept: "All right, I haven't cancelled anything."
 
 # The singular ending of each plural ending, without accents.
 plural_endings: { s: '', es: '', ies: 'y', ves: f }
+abbreviations: { 'n': and, nd: and, wld: would, tmrw: tomorrow, tmr: tomorrow, tmw: tomorrow }
 # bot/built_in/ordering/cues.py lists the labels. A phrase inside a longer one is ignored.
 phrases:
   want: >-
-    how do i order, how can i order, how to order, want, wants, wanted, wanna, need, needs, would like, i'd like, id like, we'd like, she'd like, he'd like,
-    would love, i'd love, id love, take, get, getting, grab, buy, order, ordering, purchase, try, give
-    me, give us, gimme, send me, send us, bring me, make me, i'll have, ill have, we'll have, will
-    have, can i have, can we have, could i have, could we have, may i have, please have, just have, also have, to
-    have, me have, i'll do, can i do, let's do, go with, go for, could use, reserve, save me, set aside,
-    put me down for, hook me up with, in the mood for, craving, i'll take it
-  start: how do i order, how can i order, how to order, order, buy, purchase, place an order, make an order, put in an order, new order, start an order
+    how do i order, how can i order, how to order, want, wants, wanted, wanna, need, needs, would
+    like, i'd like, id like, we'd like, she'd like, he'd like, would love, i'd love, id love, take,
+    get, getting, grab, buy, order, ordering, purchase, try, give me, give us, gimme, send me, send
+    us, bring me, make me, i'll have, ill have, we'll have, will have, can i have, can we have,
+    could i have, could we have, may i have, please have, just have, also have, to have, me have,
+    i'll do, can i do, let's do, go with, go for, could use, reserve, save me, set aside, put me
+    down for, hook me up with, in the mood for, craving, i'll take it
+  start: >-
+    how do i order, how can i order, how to order, order, buy, purchase, place an order, make an
+    order, put in an order, new order, start an order
   add: add, throw in, include
   more: more, another, additional, too, as well
   remove: >-
-    remove, drop, delete, skip, scratch, forget, forget about, cancel, take off, take out, leave out, get rid of,
-    without, instead of, rather than, no more, never mind, don't want, dont want, do not want, don't
-    need, dont need, do not need, no longer want, don't add, dont add
+    remove, drop, delete, skip, scratch, forget, forget about, cancel, take off, take out, leave
+    out, get rid of, without, instead of, rather than, no more, never mind, don't want, dont want,
+    do not want, don't need, dont need, do not need, no longer want, don't add, dont add
   less: less, fewer, minus, off
   negation: no, not, don't, dont, never, wrong
   swap: change, swap, switch, replace, update, increase, reduce
@@ -69,8 +73,8 @@ phrases:
   other: another, the other, the other one
   each: each, both, all of them
   option: >-
-    small, medium, large, big, regular, normal, plain, hot, warm, cold, iced, decaf*, double, single,
-    extra, sliced, fresh, wrapped, gift wrap*, spicy, mild
+    invoice, receipt, small, medium, large, big, regular, normal, plain, hot, warm, cold, iced,
+    decaf*, double, single, extra, sliced, fresh, wrapped, gift wrap*, spicy, mild
   measure: >-
     oz, ounce, ounces, ml, litre*, liter*, kg, kilo*, g, gram*, lb, lbs, inch, inches, cm, percent,
     shot, shots, pump, pumps, sugars, people, persons, guests, years, year, candles, pm, o'clock, th
@@ -78,58 +82,68 @@ phrases:
   restriction: without, free, non
   polite_question: >-
     can i, can we, can you, can u, could i, could we, could you, may i, would you, will you, is it
-    possible, would it be possible, any chance, how about, do you think, was wondering if,
-    was hoping, was looking, was thinking
+    possible, would it be possible, any chance, how about, do you think, was wondering if, was
+    hoping, was looking, was thinking
   please: please, pls, plz
   inquiry: >-
-    know, wondering, to ask, to see, bought, ordered, had, was, were, yesterday, recommend, suggest,
-    should i, difference, what about, ingredients
+    if i order, if i buy, if i get, might, maybe i, know, wondering, to ask, to see, bought,
+    ordered, had, was, were, yesterday, recommend, suggest, should i, difference, what about,
+    ingredients
   filler: >-
-    actually, oh, ah, um, uh, well, sorry, wait, oops, yo, then, anymore, after all, for me, for now,
-    myself, if possible, changed my mind, on second thought*, as usual, is fine, will do
+    actually, oh, ah, um, uh, well, sorry, wait, oops, yo, then, anymore, after all, for me, for
+    now, myself, if possible, changed my mind, on second thought*, as usual, is fine, will do
   pickup: >-
-    pickup, pick up, pick it up, pick them up, picking up, picking it up, collect*, takeaway, take away,
-    takeout, to go, come by, stop by, come get, come and get, come for it, in store, in person
+    pickup, pick up, pick it up, pick them up, picking up, picking it up, collect*, takeaway, take
+    away, takeout, to go, come by, stop by, come get, come and get, come for it, in store, in person
   delivery: deliver*, ship, shipped, shipping, send it, send them, bring it, bring them
   delivery_question: >-
     do you deliver, do you do delivery, how much is delivery, how much is the delivery, how much for
     delivery, how much is shipping, delivery fee, delivery cost*, delivery charge*
   address: >-
     deliver* to, deliver* at, deliver it to, deliver them to, ship to, ship it to, shipped to, send
-    to, send it to, send them to, sent to, bring it to, bring them to, address is, address to, i live
-    at, i live in, i live on, i'm at, we're at
+    to, send it to, send them to, sent to, bring it to, bring them to, address is, address to, i
+    live at, i live in, i live on, i'm at, we're at
   street_suffix: >-
     street, st, road, rd, avenue, ave, lane, ln, drive, dr, boulevard, blvd, way, court, square,
     terrace, crescent, highway
   time: >-
-    today, tonight, tomorrow, monday, tuesday, wednesday, thursday, friday, saturday, sunday, weekend,
-    next week, noon, this morning, the morning, tomorrow morning, this afternoon, the afternoon,
-    tomorrow afternoon, this evening, the evening, asap, pm, o'clock
+    today, tonight, tomorrow, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
+    weekend, next week, noon, this morning, the morning, tomorrow morning, this afternoon, the
+    afternoon, tomorrow afternoon, this evening, the evening, asap, pm, o'clock
   hour_prefix: at, by, around, before, after, until
   note: >-
-    note, write, written, saying, that says, should say, message, name is, under the name, it's for, its
-    for, is for, it's a gift, ring, knock, leave it, leave at, leave them, call when, make sure, make one, make both, wrap, put
+    note, write, written, saying, that says, should say, message, name is, under the name, it's for,
+    its for, is for, it's a gift, ring, knock, leave it, leave at, leave them, call when, make sure,
+    make one, make both, wrap, put
   clear_note: no note, remove the note, delete the note, forget the note, drop the note
   summary: >-
     total, what's the total, what is the total, whats the total, what's my total, so far, what do i
-    have so far, summary, my cart, what's in my cart, what's in my order, what did i order, read it back
+    have so far, summary, my cart, what's in my cart, what's in my order, what did i order, read it
+    back
   done: >-
-    no more, that's all, thats all, that is all, that's it, thats it, that will be all, nothing, nothing else,
-    checkout, check out, place my order, continue, i'm ready, don't cancel, dont cancel, do not cancel
+    no more, that's all, thats all, that is all, that's it, thats it, that will be all, nothing,
+    nothing else, checkout, check out, place my order, continue, i'm ready, don't cancel, dont
+    cancel, do not cancel
   keep: keep, don't cancel, dont cancel, do not cancel, don't want to cancel, do not want to cancel
   postpone: >-
-    later, think about it, let me think, let me check, let me ask, not yet, not now, not sure, hold on,
-    hang on, one moment, one sec, one second, a moment, a minute, a sec, get back to you
+    later, think about it, let me think, let me check, let me ask, not yet, not now, not sure, hold
+    on, hang on, one moment, one sec, one second, a moment, a minute, a sec, get back to you
   abandon: >-
     never mind, nevermind, nvm, forget it, forget about it, start over, start again, remove
     everything, don't want it, dont want it, don't want anything, don't need it, not interested
   cancel: cancel
-  own_order: my order, the order, this order, that order, my orders, my last order, my purchase, my package
-  status: status, any news, any update*, update on, confirmed, go through, went through, did you get, did you receive
-  arrival: where is my order, where's my order, wheres my order, ready, arrive, arriving, on its way, track, tracking
+  own_order: >-
+    my order, the order, this order, that order, my orders, my last order, my purchase, my package
+  status: >-
+    status, any news, any update*, update on, confirmed, go through, went through, did you get, did
+    you receive
+  arrival: >-
+    where is my order, where's my order, wheres my order, ready, arrive, arriving, on its way,
+    track, tracking
   paid: >-
     paid, payed, transferred, sent the money, sent the payment, sent payment, payment sent, payment
-    done, payment made, made the payment, made the transfer, transfer done, my payment, the receipt, my receipt
+    done, payment made, made the payment, made the transfer, transfer done, my payment, the receipt,
+    my receipt
   how_to_pay: >-
-    how do i pay, how can i pay, how to pay, where do i pay, how should i pay, payment details, payment
-    instructions, bank details, account number, do i owe
+    how do i pay, how can i pay, how to pay, where do i pay, how should i pay, payment details,
+    payment instructions, bank details, account number, do i owe

@@ -36,17 +36,22 @@ ask_to_reorder: 'O pedido {orders} já foi feito e não consigo alterá-lo. Poss
 order_kept: 'Tudo bem, não cancelei nada.'
 
 plural_endings: { s: '', es: '', aes: ao, oes: ao, is: l, ns: m }
+abbreviations: { q: que, hj: hoje, amn: amanha }
 phrases:
   want: >-
-    como peço, como faço um pedido, como faço para pedir, quero, qro, kero, quer, queria, queremos, querer, gostaria, preciso, precisamos, desejo, vou levar,
-    levo, vou de, fico com, vou ficar com, me vê, me veja, me dá, me dê, manda, me manda, me envia, me
-    traz, pedir, encomendar, comprar, separa, separar, reserva, anota
-  start: como peço, como faço um pedido, como faço para pedir, pedir, encomendar, comprar, fazer um pedido, fazer outro pedido, fazer pedido, fazer uma encomenda, novo pedido
+    como peço, como faço um pedido, como faço para pedir, quero, qro, kero, quer, queria, queremos,
+    querer, gostaria, preciso, precisamos, desejo, vou levar, levo, vou de, fico com, vou ficar com,
+    me vê, me veja, me dá, me dê, manda, me manda, me envia, me traz, pedir, encomendar, comprar,
+    separa, separar, reserva, anota
+  start: >-
+    como peço, como faço um pedido, como faço para pedir, pedir, encomendar, comprar, fazer um
+    pedido, fazer outro pedido, fazer pedido, fazer uma encomenda, novo pedido
   add: adiciona*, adicione, acrescent*, inclui*, coloca*, coloque, põe, bota
   more: mais, outro, outra, outros, outras
   remove: >-
-    tira, tirar, tire, remove*, remova, exclui*, esquece, cancela, cancelar, cancele, sem, em vez de, em vez do, em vez
-    da, em vez dos, em vez das, ao invés, no lugar, não quero, não quero mais, não preciso, não vou querer
+    tira, tirar, tire, remove*, remova, exclui*, esquece, cancela, cancelar, cancele, sem, em vez
+    de, em vez do, em vez da, em vez dos, em vez das, ao invés, no lugar, não quero, não quero mais,
+    não preciso, não vou querer
   less: menos
   negation: não, nunca, nem, errad*
   swap: troca, trocar, troque, muda, mudar, mude, altera*, altere, substitui*, aumenta*, diminui*
@@ -58,47 +63,60 @@ phrases:
   other: outro, outra, o outro, a outra
   each: cada, cada um, cada uma, ambos, ambas
   option: >-
-    pequen*, médio, média, grande, grandes, normal, quente*, gelad*, descafeinado*, duplo, extra,
-    fatiad*, para presente, pra presente
+    nota fiscal, pequen*, médio, média, grande, grandes, normal, quente*, gelad*, descafeinado*,
+    duplo, extra, fatiad*, para presente, pra presente
   measure: ml, litro*, kg, quilo*, g, gramas, cm, pessoas, anos, velas, h, hs, hrs, horas
   with: com
   restriction: sem, zero, livre
   polite_question: posso, pode, podem, poderia*, consegue*, dá para, dá pra, tem como, é possível
   please: por favor, por gentileza, pfv, pf, pfvr
-  inquiry: saber, perguntar, ver, comprei, pedi, estava*, ontem, recomenda*, diferença, ingredientes
+  inquiry: >-
+    se eu pedir, se eu comprar, talvez, saber, perguntar, ver, comprei, pedi, estava*, ontem,
+    recomenda*, diferença, ingredientes
   filler: >-
-    ah, opa, tb, tbm, então, desculpa, pera, peraí, na verdade, pensando bem, pensando melhor, para mim, pra mim, por enquanto,
-    mudei de ideia, mesmo, pode ser
-  pickup: retirada, retirar, retiro, buscar, busco, pegar, pego, passo aí, na loja, no local, no balcão, para viagem, pra viagem
+    ah, opa, tb, tbm, então, desculpa, pera, peraí, na verdade, pensando bem, pensando melhor, para
+    mim, pra mim, por enquanto, mudei de ideia, mesmo, pode ser
+  pickup: >-
+    retirada, retirar, retiro, buscar, busco, pegar, pego, passo aí, na loja, no local, no balcão,
+    para viagem, pra viagem
   delivery: entreg*, delivery, envio, enviar, mandar, motoboy, em casa
   delivery_question: >-
     vocês entregam, vcs entregam, faz* entrega, tem entrega, quanto é o frete, quanto é a entrega,
     quanto fica o frete, valor do frete, taxa de entrega
   address: >-
-    entreg* na, entreg* no, entreg* em, envi* para, envi* pra, mand* para, mand* pra, mand* na, endereço é,
-    endereço para, moro na, moro no, moro em
+    entreg* na, entreg* no, entreg* em, envi* para, envi* pra, mand* para, mand* pra, mand* na,
+    endereço é, endereço para, moro na, moro no, moro em
   street_prefix: rua, avenida, av, travessa, alameda, estrada, rodovia, praça, quadra
   time: >-
-    hoje, amanhã, segunda feira, na segunda, para segunda, pra segunda, terça, quarta, quinta, sexta, feira, sábado, domingo, fim de semana, meio
-    dia, de manhã, à tarde, de tarde, à noite, h, hs, horas
+    hoje, amanhã, segunda feira, na segunda, para segunda, pra segunda, terça, quarta, quinta,
+    sexta, feira, sábado, domingo, fim de semana, meio dia, de manhã, à tarde, de tarde, à noite, h,
+    hs, horas
   hour_prefix: às, pelas, antes das, depois das
   note: >-
-    obs, observação, escrev*, escrito, mensagem, em nome de, no nome de, é para, é pra, tocar, toque, deixar na, deixa na, embrulh*
+    obs, observação, escrev*, escrito, mensagem, em nome de, no nome de, é para, é pra, tocar,
+    toque, deixar na, deixa na, embrulh*
   clear_note: sem observação, tira* a observação, apaga* a observação
   summary: total, qual o total, qual é o total, o que eu pedi, o que pedi, resumo, meu carrinho
-  done: só isso, é só, nada, mais nada, nada mais, finalizar, finalizar pedido, continuar, não cancel*
+  done: >-
+    só isso, é só, nada, mais nada, nada mais, finalizar, finalizar pedido, continuar, não cancel*
   keep: não cancel*, não quero cancelar, deixa assim, mant*
-  postpone: depois, mais tarde, vou pensar, deixa eu pensar, deixa eu ver, ainda não, agora não, um momento, um minuto, te aviso
+  postpone: >-
+    depois, mais tarde, vou pensar, deixa eu pensar, deixa eu ver, ainda não, agora não, um momento,
+    um minuto, te aviso
   abandon: >-
-    deixa pra lá, deixa para lá, deixa quieto, esquece, desisto, desisti, desistir, não quero mais, não quero nada,
-    começar de novo, tira tudo
+    deixa pra lá, deixa para lá, deixa quieto, esquece, desisto, desisti, desistir, não quero mais,
+    não quero nada, começar de novo, tira tudo
   cancel: cancela, cancelar, cancele, cancelem
-  own_order: meu pedido, o pedido, do pedido, esse pedido, meus pedidos, minha encomenda, a encomenda, minha compra
+  own_order: >-
+    meu pedido, o pedido, do pedido, esse pedido, meus pedidos, minha encomenda, a encomenda, minha
+    compra
   status: status, situação, andamento, novidade*, confirmado, receberam
-  arrival: cadê, onde está meu pedido, está pronto, tá pronto, fica pronto, chega, chegar, a caminho, saiu, rastre*
+  arrival: >-
+    cadê, onde está meu pedido, está pronto, tá pronto, fica pronto, chega, chegar, a caminho, saiu,
+    rastre*
   paid: >-
-    paguei, está pago, tá pago, transferi, depositei, fiz o pix, mandei o pix, enviei o pix, pix feito, fiz o pagamento,
-    fiz a transferência, pagamento feito, meu pagamento, comprovante
+    paguei, está pago, tá pago, transferi, depositei, fiz o pix, mandei o pix, enviei o pix, pix
+    feito, fiz o pagamento, fiz a transferência, pagamento feito, meu pagamento, comprovante
   how_to_pay: >-
-    como pago, como eu pago, como posso pagar, como faço para pagar, como faço pra pagar, onde pago, chave pix, qual o
-    pix, qual a chave, dados bancários, quanto devo
+    como pago, como eu pago, como posso pagar, como faço para pagar, como faço pra pagar, onde pago,
+    chave pix, qual o pix, qual a chave, dados bancários, quanto devo

@@ -69,3 +69,16 @@ def test_catalog_cart_is_ordered_at_the_businesss_prices(business, product, lang
     [command] = chat.send_messages(cart_message, "ok").commands
 
     assert command.expected_total == 56
+
+
+def test_corrected_house_number_is_not_a_quantity(delivery_chat):
+    draft = delivery_chat.send_messages("2 brownies to 21 Elm Road", "it's 23 not 21")
+
+    assert draft.text == "What address should we deliver to?"
+    assert delivery_chat.quantities == {"Brownie": 2}
+
+
+def test_phone_number_becomes_a_note(bakery_chat):
+    bakery_chat.send_messages("2 brownies", "0612345678")
+
+    assert (bakery_chat.quantities, bakery_chat.cart.note) == ({"Brownie": 2}, "0612345678")

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.appointments import ServiceFactory
 from tests.support.factories import ProductFactory
 from tests.support.ordering import DraftChat
 
@@ -33,6 +34,7 @@ def test_first_message_sets_the_items(bakery_chat, text, expected_quantities):
         ("yes but just the tarts", {"Lemon tart": 2}),
         ("one less tart and another coffee", {"Lemon tart": 1, "Coffee": 2}),
         ("brownies instead of the tarts", {"Brownie": 2, "Coffee": 1}),
+        ("remove the tarts and the coffee", {}),
         ("never mind", {}),
     ],
 )
@@ -107,3 +109,12 @@ def test_available_count_can_be_accepted(bakery_chat):
 
     assert bakery_chat.quantities == {"Lemon tart": 6}
     assert draft.commands == []
+
+
+def test_service_is_not_ordered_as_a_product_with_a_similar_name(business):
+    ProductFactory(business=business, name="Beard oil")
+    ServiceFactory(business=business, name="Beard trim")
+
+    draft = DraftChat(business).send_messages("I want a beard trim tomorrow")
+
+    assert "Beard oil" not in draft.text

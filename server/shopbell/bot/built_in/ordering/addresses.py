@@ -10,6 +10,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_cue,
     has_intent,
     has_unknown_word,
+    quote_tokens,
 )
 from shopbell.core.sentences import has_question_mark
 
@@ -45,12 +46,14 @@ def is_address_word(token: Token) -> bool:
 
 
 def find_bare_start(tokens: Sequence[Token]) -> int | None:
-    """Skip "yes, it's at", but not the article of "Los Olivos"."""
-    for index, token in enumerate(tokens):
-        is_name_part = token.has_cue(Cue.LINK) and token.sentence[token.start].isupper()
-        if is_name_part or is_address_word(token):
-            return index
-    return None
+    """Skip "yes, it's at", but not the first word of "Los Olivos" or "Good Hope Estate"."""
+    start = next((index for index, token in enumerate(tokens) if is_address_word(token)), None)
+    if not start or tokens[start].follows_punctuation:
+        return start
+    previous = tokens[start - 1]
+    is_plain = previous.cues <= {Cue.LINK} and not previous.is_courtesy
+    is_name = all(quote_tokens([token]).istitle() for token in (previous, tokens[start]))
+    return start - 1 if is_plain and is_name else start
 
 
 def find_marked_start(tokens: Sequence[Token]) -> int | None:
@@ -106,13 +109,13 @@ def find_end(tokens: Sequence[Token], start: int) -> int:
             [token], Intent.QUESTION, Intent.PRICE
         )
         if is_time:
-            return find_phrase_start(tokens, start, index)
+            return find_time_start(tokens, start, index)
         if is_request or is_question or Intent.THANKS in token.intents:
             return index - previous.is_conjunction
     return len(tokens)
 
 
-def find_phrase_start(tokens: Sequence[Token], min_index: int, index: int) -> int:
+def find_time_start(tokens: Sequence[Token], min_index: int, index: int) -> int:
     while index > min_index and not is_address_word(tokens[index - 1]):
         index -= 1
     return index

@@ -117,11 +117,12 @@ def is_request(clause: Sequence[Token]) -> bool:
 
 
 def is_item_list(clause: Sequence[Token], is_ordering: bool) -> bool:
-    """True for a request without a verb. A name alone is one only if `is_ordering`."""
-    if has_unknown_word(select_head(clause)):
-        return False
+    """True for a request without a known verb. A name alone is one only if `is_ordering`."""
     is_counted = any(token.is_quantity and not is_pronoun(token, clause) for token in clause)
-    return is_ordering or is_counted or has_cue(clause, Cue.PLEASE, *FULFILMENT_CUES)
+    head = select_head(clause)
+    if has_unknown_word(head):
+        return is_ordering and is_counted and len(head) == 1
+    return is_ordering or is_counted or has_cue(clause, *FULFILMENT_CUES)
 
 
 def is_pronoun(token: Token, clause: Sequence[Token]) -> bool:

@@ -12,10 +12,12 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_cue,
     has_detail,
     has_intent,
+    has_name,
 )
 from shopbell.bot.language.answers import filter_options, may_be_agreement
 from shopbell.bot.orders.cart import Fulfilment, OrderQuestion
 from shopbell.core.sentences import has_question_mark
+from shopbell.services.words import split_words
 
 
 def start_order(message: OrderMessage, tokens: list[Token], session: OrderSession) -> str | None:
@@ -100,9 +102,15 @@ def select_option_by_number(
 
 
 def is_address_rejected(tokens: list[Token], session: OrderSession) -> bool:
+    """True for "the address is wrong", and for "23, not 21" if 21 is the house number."""
+    cart = session.checkout.cart
     is_objection = has_intent(tokens, Intent.COMPLAINT) or has_cue(tokens, Cue.SWAP, Cue.NEGATION)
-    is_delivery = session.checkout.cart.fulfilment is Fulfilment.DELIVERY
-    return is_delivery and is_objection and "address" in collect_topics(tokens)
+    numbers = {token.number for token in tokens} - {line.qty for line in cart.lines}
+    has_house_number = any(str(number) in split_words(cart.address) for number in numbers)
+    is_about_address = "address" in collect_topics(tokens) or (
+        has_house_number and not has_name(tokens) and has_cue(tokens[1:], Cue.NEGATION)
+    )
+    return cart.fulfilment is Fulfilment.DELIVERY and is_objection and is_about_address
 
 
 def answer_without_changes(

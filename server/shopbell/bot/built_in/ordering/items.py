@@ -88,17 +88,21 @@ def parse_items(tokens: Sequence[Token], language: str) -> list[ItemRequest]:
     has_trailing_quantities = (
         tokens[starts[0]].number is None and read_trailing_quantity(tokens, max(names)) is not None
     )
-    requests = []
+    requests: list[ItemRequest] = []
     for index, start, stop in zip(names, starts, [*starts[1:], len(tokens)], strict=True):
         name = names[index]
         qty = read_quantity(tokens[start])
         if has_trailing_quantities:
             qty, start = read_trailing_quantity(tokens, index), index
         neighbors = [*tokens[start:index], *select_complement(tokens[index + 1 : stop])]
+        # A counted product after another one is outside the scope of that one's verb.
+        offset = start if requests and qty else 0
         request = ItemRequest(
             product_ids=[product.id for product in name.products],
             qty=qty,
-            operation=select_operation(tokens, index, tokens[start].number is not None),
+            operation=select_operation(
+                tokens[offset:], index - offset, tokens[start].number is not None
+            ),
             note=quote_wish(tokens[start:index], tokens[index], tokens[index + 1 : stop]),
             is_named=True,
             is_partial_name=not name.is_full_name,

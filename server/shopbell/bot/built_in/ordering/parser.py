@@ -143,6 +143,15 @@ class MessageParser:
         is_addition = clause[0].is_conjunction and not self.message.items
         if is_addition and items[0].operation is Operation.SET and items[0].qty:
             items[0].operation = Operation.ADD
+        # The verb of "remove the tart and the coffee" applies to both.
+        follows_removal = any(
+            item.operation is Operation.REMOVE for item in self.message.items[-1:]
+        )
+        is_coordinated = clause[0].is_conjunction and all(
+            token.has_cue(Cue.LINK) or token.name or token.is_courtesy for token in clause
+        )
+        if follows_removal and is_coordinated:
+            items[0].operation = Operation.REMOVE
         self.message.items += items
         last_name_index = max(index for index, token in enumerate(clause) if token.name)
         self.message.add_note(split_tail(clause[last_name_index + 1 :])[1])

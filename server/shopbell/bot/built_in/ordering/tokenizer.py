@@ -13,6 +13,7 @@ from shopbell.bot.language.dialog_phrases import load_dialog_phrases
 from shopbell.bot.language.lexicon import PhraseMatch
 from shopbell.bot.language.numbers import find_numbers
 from shopbell.core.sentences import split_prose
+from shopbell.services.localization import load_topic
 from shopbell.services.words import is_misspelling, split_words
 
 # A time, a date, a fraction, a percentage, an amount or a negative number.
@@ -61,6 +62,9 @@ class Tokenizer:
         self.names = NameFinder(self.words, known_indexes, self.product_index, self.lexicon)
 
     def correct_spelling(self, word: str) -> str:
+        abbreviations = load_topic(self.lexicon.language, LOCALE_TOPIC)["abbreviations"]
+        if word in abbreviations and word not in self.product_index.postings:
+            return str(abbreviations[word])
         is_known = self.phrases.find_patterns(word) or self.lexicon.contains_word(word)
         if is_known or self.product_index.find_spellings(word):
             return word
@@ -126,7 +130,8 @@ class Tokenizer:
         cues = {match.label for match in self.cues if match.indexes == indexes and not name}
         values = [number.value for number in self.numbers if number.indexes == indexes]
         number = values[0] if values and not name else None
-        if number is not None and (number_cue := self.classify_number(indexes)):
+        is_numeral = number is not None or (word.isdecimal() and not name)
+        if is_numeral and (number_cue := self.classify_number(indexes)):
             number, cues = None, {number_cue}
         is_plain = not (name or cues or values)
         intents = select_labels(self.intents, indexes) if not name else frozenset()
