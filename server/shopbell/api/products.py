@@ -83,6 +83,9 @@ def adjust_product_stock(product_id: UUID, json: StockAdjustmentRequest) -> Prod
 @limiter.limit("60 per minute", key_func=get_business_key)
 def set_product_image(product_id: UUID, form: ProductFileForm) -> ProductResponse:
     """Set or replace the product's photo."""
+    get_owned_record(Product, get_current_business(), product_id)
+    # End the transaction before the conversion.
+    db.session.commit()
     image = products.store_image(get_current_business(), form.file)
     product = lock_product(product_id)
     products.replace_image(product, image)
