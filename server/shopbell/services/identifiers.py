@@ -7,6 +7,7 @@ from urllib.parse import parse_qs
 import phonenumbers
 from babel.core import get_global
 
+from shopbell.core.text import sanitize_text
 from shopbell.models.business import Business
 
 PHONE_PATTERN = re.compile(r"\(?\+?[\d\s().\u2010-\u2015/-]{6,}")
@@ -32,7 +33,7 @@ def normalize_identifier(identifier: str, phone_region: str | None = None) -> st
     """Return "+digits" for a phone number, and the lowercase handle or id for anything else."""
     # Numbers copied from an address book carry invisible direction marks.
     visible_text = "".join(char for char in identifier if unicodedata.category(char) != "Cf")
-    text = extract_profile_name(visible_text.strip().casefold())
+    text = sanitize_text(extract_profile_name(visible_text.strip().casefold()))
     phone = normalize_phone(text, phone_region) if PHONE_PATTERN.fullmatch(text) else None
     return phone or text.removeprefix("@")
 

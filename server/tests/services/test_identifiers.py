@@ -29,3 +29,7 @@ def test_typed_spelling_matches_the_providers(typed, region, from_provider):
 
 def test_brazilian_landline_gets_no_ninth_digit():
     assert normalize_identifier("+55 11 3456-7890") == "+551134567890"
+
+
+def test_percent_encoded_nul_in_a_profile_url_is_removed():
+    assert normalize_identifier("facebook.com/profile.php?id=ana%00") == "ana"
