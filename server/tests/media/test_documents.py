@@ -63,6 +63,20 @@ def test_csv_variants_give_the_same_lines(data):
     assert read_lines(data, "PRICES.CSV") == SIZE_LINES
 
 
+@pytest.mark.parametrize(
+    ("text", "encoding"),
+    [
+        ("Piña 2€", "utf-8"),
+        ("Tea £2", "cp1252"),
+        ("Crème brûlée 2,50 €", "cp1252"),
+        ("Торт медовик 500, пирог с капустой 200", "cp1251"),
+        ("柠檬挞 28 胡萝卜蛋糕 30", "gbk"),
+    ],
+)
+def test_short_text_is_decoded_in_its_own_encoding(text, encoding):
+    assert read_lines(text.encode(encoding), "prices.txt") == [text]
+
+
 def test_title_above_the_header_is_its_own_line():
     text = "Prices, winter\n\n" + SIZE_CSV.replace(",", ";")
 

@@ -3,7 +3,6 @@
 from collections.abc import Callable, Iterable
 from io import StringIO
 
-import charset_normalizer
 import regex
 from pypdf.errors import LimitReachedError
 
@@ -14,6 +13,7 @@ from shopbell.services.media.excel import read_xls_lines, read_xlsx_lines
 from shopbell.services.media.file_types import DOCX, ODS, ODT, PDF, TEXT, XLS, XLSX
 from shopbell.services.media.open_document import read_open_document_lines
 from shopbell.services.media.pdf import read_pdf_lines, read_scanned_pages
+from shopbell.services.media.plain_text import decode_text
 from shopbell.services.media.tables import format_table, parse_csv
 from shopbell.services.media.word import read_word_lines
 
@@ -60,7 +60,7 @@ def read_lines(content: MediaContent) -> Iterable[str]:
 
 
 def read_text_lines(content: MediaContent) -> Iterable[str]:
-    text = str(charset_normalizer.from_bytes(content.data).best() or "")
+    text = decode_text(content.data)
     if MARKUP_START.match(text):
         raise UnreadableMediaError("text is HTML or XML markup")
     if content.file_name.lower().endswith(TABLE_SUFFIXES):

@@ -14,8 +14,6 @@ from shopbell.services.media.limits import check_limit
 from shopbell.services.media.tables import Row, parse_csv
 
 MAX_CELL_COUNT = 500_000
-# What spreadsheet programs write without a byte-order mark, in the languages of the headers.
-CSV_ENCODINGS = ["utf-8", "windows-1252"]
 
 
 class NumericCell(str):
@@ -37,10 +35,9 @@ def read_sheets(content: MediaContent) -> dict[str, list[Row]]:
 
 def read_csv(data: bytes) -> dict[str, list[Row]]:
     # The parsers are imported on first use, which keeps them out of every process's start time.
-    from bs4 import UnicodeDammit
+    from shopbell.services.media.plain_text import decode_text
 
-    text = UnicodeDammit(data, user_encodings=CSV_ENCODINGS).unicode_markup or ""
-    return {"": list(limit_rows(parse_csv(text)))}
+    return {"": list(limit_rows(parse_csv(decode_text(data))))}
 
 
 def read_xlsx(data: bytes) -> dict[str, list[Row]]:
