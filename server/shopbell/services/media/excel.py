@@ -1,7 +1,7 @@
 """Text of Excel workbooks (.xlsx and .xls), with values as the sheet displays them."""
 
 from collections.abc import Iterable, Iterator
-from contextlib import closing
+from contextlib import closing, contextmanager
 from datetime import datetime, time
 from decimal import ROUND_HALF_UP, Decimal, localcontext
 from io import BytesIO, StringIO
@@ -12,8 +12,8 @@ import regex
 import xlrd
 
 from shopbell.services.media.archives import check_decompressed_size
-from shopbell.services.media.limits import MAX_SHEET_CELLS, check_limit
-from shopbell.services.media.tables import Row, format_table
+from shopbell.services.media.limits import MAX_SHEET_CELLS
+from shopbell.services.media.tables import NumericCell, Row, format_table, limit_rows
 
 # In a number format, "[$€-407]" is a currency and "[$-409]" is only a locale.
 FORMAT_CURRENCY = regex.compile(r"(?<=\[\$)[^\]-]+|\p{Lu}{0,2}(?<!\[)\p{Sc}")
@@ -24,10 +24,17 @@ SIGNIFICANT_DIGITS = 15
 
 
 def read_xlsx_lines(data: bytes) -> Iterator[str]:
+    with open_xlsx_sheets(data) as rows_by_title:
+        yield from format_sheets(rows_by_title)
+
+
+@contextmanager
+def open_xlsx_sheets(data: bytes) -> Iterator[dict[str, Iterable[Row]]]:
+    """Yield the lazily read rows of each visible sheet by its title."""
     check_decompressed_size(data)
     with closing(openpyxl.load_workbook(BytesIO(data), read_only=True, data_only=True)) as workbook:
         sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-        yield from format_sheets({sheet.title: read_xlsx_rows(sheet) for sheet in sheets})
+        yield {sheet.title: limit_rows(read_xlsx_rows(sheet), MAX_SHEET_CELLS) for sheet in sheets}
 
 
 def read_xls_lines(data: bytes) -> Iterator[str]:
@@ -49,11 +56,13 @@ def format_sheets(rows_by_title: dict[str, Iterable[Row]]) -> Iterator[str]:
 def read_xlsx_rows(sheet: Any) -> Iterable[Row]:
     # Some programs declare a sheet as the single cell A1, whatever it holds.
     sheet.reset_dimensions()
-    cell_count = 0
     for cells in sheet.iter_rows():
-        cell_count += max(1, len(cells))
-        check_limit("cell count", cell_count, MAX_SHEET_CELLS)
-        yield [format_cell(cell.value, cell.number_format or "") for cell in cells]
+        yield [format_xlsx_cell(cell) for cell in cells]
+
+
+def format_xlsx_cell(cell: Any) -> str:
+    text = format_cell(cell.value, cell.number_format or "")
+    return NumericCell(text) if cell.data_type == "n" else text
 
 
 def read_xls_rows(sheet: Any) -> Iterable[Row]:

@@ -8,6 +8,8 @@ from itertools import chain, islice, pairwise, zip_longest
 
 import regex
 
+from shopbell.services.media.limits import check_limit
+
 Row = list[str]
 
 # The first wins a tie: "Tart;2,50" splits equally well at its decimal comma.
@@ -15,6 +17,18 @@ DELIMITERS = "\t;|,"
 SAMPLE_ROW_COUNT = 50
 EXCEL_DELIMITER_LINE = regex.compile(r"\Asep=.\r?\n")
 AMOUNT = regex.compile(r"[\p{Lu}\p{Sc}]{0,3}\s?-?\d[\d.,'’\s]*[\p{Lu}\p{Sc}%]{0,3}")
+
+
+class NumericCell(str):
+    """The displayed text of a workbook's number. Its decimal separator is always a period."""
+
+
+def limit_rows(rows: Iterable[Row], max_cell_count: int) -> Iterator[Row]:
+    cell_count = 0
+    for row in rows:
+        cell_count += len(row) or 1
+        check_limit("cell count", cell_count, max_cell_count)
+        yield row
 
 
 def parse_csv(text: str) -> Iterator[Row]:

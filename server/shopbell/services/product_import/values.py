@@ -11,7 +11,7 @@ from babel import Locale, UnknownLocaleError
 from babel.numbers import get_currency_symbol, list_currencies
 
 from shopbell.core.errors import InvalidFieldError
-from shopbell.services.product_import.files import NumericCell
+from shopbell.services.media.tables import NumericCell
 from shopbell.services.product_import.vocabulary import find_meaning
 
 MAX_VALUE_LENGTH = 40
