@@ -3,7 +3,6 @@
 from pathlib import PurePosixPath
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import defer
 
 from shopbell.core.database import db
@@ -21,7 +20,7 @@ from shopbell.services.media.files import store_media
 from shopbell.services.media.jobs import create_job, end_job
 from shopbell.services.media.owner_uploads import convert_upload
 from shopbell.services.pagination import RowPage, fetch_page
-from shopbell.services.records import lock_business, lock_record, select_owned
+from shopbell.services.records import count_rows, lock_business, lock_record, select_owned
 
 MAX_ASSETS = 200
 # The lowest limit among the channels that carry images.
@@ -71,8 +70,7 @@ def is_portable(mime: str, size_bytes: int) -> bool:
 
 def check_asset_limit(business: Business) -> None:
     lock_business(business)
-    statement = select(func.count()).where(Asset.business_id == business.id)
-    if db.session.scalars(statement).one() >= MAX_ASSETS:
+    if count_rows(Asset, business) >= MAX_ASSETS:
         raise ConflictError(
             "limit_reached", f"Your bot holds up to {MAX_ASSETS} files. Delete one to add another."
         )

@@ -18,7 +18,7 @@ from shopbell.models.message import Message
 from shopbell.models.message_details import EngineName
 from shopbell.schemas.bot import BotStatusResponse
 from shopbell.schemas.reports import PeriodDays
-from shopbell.services.inbox import IS_BOT_REPLY, count_bot_replies, get_start_of_today
+from shopbell.services.inbox import IS_BOT_REPLY, count_todays_replies
 from shopbell.services.knowledge_limits import count_items
 from shopbell.services.records import count_rows, select_owned
 from shopbell.services.reports.chat_figures import compute_chat_figures
@@ -44,7 +44,7 @@ def build_bot_status(business: Business) -> BotStatusResponse:
             Channel, business, Channel.status == ChannelStatus.CONNECTED, ~Channel.paused
         ),
         last_reply_at=last_reply.created_at if last_reply else None,
-        replies_today=count_bot_replies(business, since=get_start_of_today(business)),
+        replies_today=count_todays_replies(business),
         handled_share=compute_chat_figures(business, week).handled_share,
         median_reply_seconds=compute_median_reply_seconds(business, since=week.start_time),
         unanswered_count=count_groups(business),

@@ -1,13 +1,8 @@
 """The owner's view of conversations."""
 
-from datetime import datetime
-from zoneinfo import ZoneInfo
-
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from shopbell.core.clock import get_current_time
-from shopbell.core.database import db
 from shopbell.models.business import Business
 from shopbell.models.channel import Channel
 from shopbell.models.conversation import Conversation, ConversationMode
@@ -21,8 +16,9 @@ from shopbell.schemas.conversations import (
 )
 from shopbell.services.conversations import publish_conversation
 from shopbell.services.pagination import RowPage, fetch_page
-from shopbell.services.records import select_owned
+from shopbell.services.records import count_rows, select_owned
 from shopbell.services.reply_rules import get_reply_skip_reason
+from shopbell.services.reports.periods import build_period
 from shopbell.services.send_rules import build_send_rules
 from shopbell.services.takeover import resume_bot, start_takeover
 
@@ -72,24 +68,12 @@ def serialize_conversation_detail(conversation: Conversation) -> ConversationDet
 
 def summarize_inbox(business: Business) -> InboxSummaryResponse:
     return InboxSummaryResponse(
-        unread_count=count_conversations(business, IS_UNREAD),
-        needs_attention_count=count_conversations(business, NEEDS_ATTENTION),
-        bot_reply_count_today=count_bot_replies(business, since=get_start_of_today(business)),
+        unread_count=count_rows(Conversation, business, IS_UNREAD),
+        needs_attention_count=count_rows(Conversation, business, NEEDS_ATTENTION),
+        bot_reply_count_today=count_todays_replies(business),
     )
 
 
-def count_conversations(business: Business, condition: ColumnElement[bool]) -> int:
-    statement = select(func.count()).where(Conversation.business_id == business.id, condition)
-    return db.session.scalars(statement).one()
-
-
-def count_bot_replies(business: Business, since: datetime) -> int:
-    statement = select(func.count()).where(
-        Message.business_id == business.id, Message.created_at >= since, IS_BOT_REPLY
-    )
-    return db.session.scalars(statement).one()
-
-
-def get_start_of_today(business: Business) -> datetime:
-    local_time = get_current_time().astimezone(ZoneInfo(business.time_zone))
-    return local_time.replace(hour=0, minute=0, second=0, microsecond=0)
+def count_todays_replies(business: Business) -> int:
+    today = build_period(business, day_count=1)
+    return count_rows(Message, business, Message.created_at >= today.start_time, IS_BOT_REPLY)

@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -19,11 +18,11 @@ from shopbell.schemas.orders import (
     OrderSummaryResponse,
 )
 from shopbell.schemas.payments import ReceiptDetailResponse
-from shopbell.services.inbox import get_start_of_today
 from shopbell.services.money import quantize_amount
 from shopbell.services.orders.transitions import list_next_statuses
 from shopbell.services.pagination import RowPage, fetch_page
 from shopbell.services.records import select_owned
+from shopbell.services.reports.periods import build_period, get_local_date
 
 CUSTOMER_ORDER_COUNT = 10
 
@@ -75,11 +74,10 @@ def serialize_order_detail(order: Order) -> OrderDetailResponse:
 
 
 def summarize_orders(business: Business) -> OrderSummaryResponse:
-    today = get_start_of_today(business)
-    week_start = today - timedelta(days=today.weekday())
+    week = build_period(business, day_count=get_local_date(business).isoweekday())
     is_owned = Order.business_id == business.id
     return OrderSummaryResponse(
-        paid_this_week=sum_paid_orders(business, Order.paid_at >= week_start),
+        paid_this_week=sum_paid_orders(business, Order.paid_at >= week.start_time),
         to_check_count=count_orders(build_to_check_condition(business)),
         draft_count=count_orders(is_owned, Order.status == OrderStatus.DRAFT),
         awaiting_payment_count=count_orders(is_owned, Order.status == OrderStatus.AWAITING_PAYMENT),
