@@ -3,15 +3,15 @@
 import unicodedata
 from collections import Counter, defaultdict
 from dataclasses import dataclass
+from functools import partial
 
-import gevent
-from gevent.util import wrap_errors
 from sqlalchemy import insert, select
 from werkzeug.datastructures import FileStorage
 
 from shopbell.core.database import db
 from shopbell.core.errors import FieldError, InvalidFieldError, InvalidInputError
 from shopbell.core.text import sanitize_text
+from shopbell.core.threads import run_in_thread
 from shopbell.models.business import Business
 from shopbell.models.product import Product
 from shopbell.schemas.product_import import (
@@ -47,7 +47,7 @@ def import_products(
     business: Business, upload: FileStorage, *, is_dry_run: bool
 ) -> ProductImportResponse:
     """Save every row or none. Call with no transaction open."""
-    table = read_upload_table(upload)
+    table = run_in_thread(partial(read_product_table, read_upload(upload)))
     # Keeps two concurrent imports from both creating a product.
     lock_business(business)
     changes, problems = plan_changes(business, table)
@@ -56,16 +56,6 @@ def import_products(
         check_no_problems(response.errors)
         save_changes(business, changes)
     return response
-
-
-def read_upload_table(upload: FileStorage) -> ProductTable:
-    """Parse on a native thread, so that the API's event loop keeps serving."""
-    result: ProductTable | InvalidFieldError = gevent.get_hub().threadpool.apply(
-        wrap_errors((InvalidFieldError,), read_product_table), (read_upload(upload),)
-    )
-    if isinstance(result, InvalidFieldError):
-        raise result
-    return result
 
 
 def plan_changes(
