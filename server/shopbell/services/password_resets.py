@@ -3,12 +3,12 @@ from datetime import timedelta
 
 from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
-from werkzeug.security import generate_password_hash
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import UnavailableError
 from shopbell.core.events import enqueue_task
+from shopbell.core.passwords import hash_password
 from shopbell.core.security import compare_secrets, compute_keyed_hash
 from shopbell.integrations.container import get_integrations
 from shopbell.models.user import PasswordResetCode, User
@@ -70,7 +70,7 @@ def redeem_reset_code(email: str, code: str, password: str) -> User | None:
     if reset_code is None or not compare_secrets(compute_keyed_hash(code), reset_code.code_hash):
         return None
     user = reset_code.user
-    user.password_hash = generate_password_hash(password)
+    user.password_hash = hash_password(password)
     revoke_user_sessions(user)
     db.session.delete(reset_code)
     return user

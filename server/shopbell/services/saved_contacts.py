@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from shopbell.channels.events import Customer, SavedContactChanged
 from shopbell.core.database import db
 from shopbell.core.security import compute_keyed_hash
+from shopbell.core.threads import run_in_thread
 from shopbell.models.business import Business
 from shopbell.models.channel import Channel
 from shopbell.models.contact import Contact
@@ -103,7 +104,7 @@ def replace_address_book(business: Business, request: AddressBookRequest) -> Non
     """Replace the numbers uploaded from the phone. Service codes and other text are skipped."""
     region = request.region or get_phone_region(business)
     spellings = {text for text in request.phone_numbers if len(text) <= MAX_NUMBER_LENGTH}
-    identifiers = {normalize_identifier(spelling, region) for spelling in spellings}
+    identifiers = run_in_thread(lambda: {normalize_identifier(text, region) for text in spellings})
     numbers = list(filter(E164_NUMBER.fullmatch, identifiers))
     db.session.execute(
         delete(SavedIdentifier).filter_by(business_id=business.id, source=PHONE_SOURCE)

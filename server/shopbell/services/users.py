@@ -2,10 +2,10 @@ from functools import cache
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
-from werkzeug.security import check_password_hash, generate_password_hash
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, FieldError, InvalidFieldError, UnauthorizedError
+from shopbell.core.passwords import hash_password, is_password_correct
 from shopbell.integrations.container import get_integrations
 from shopbell.integrations.google_identity import GoogleIdentity, InvalidGoogleTokenError
 from shopbell.models.business import Business
@@ -14,7 +14,7 @@ from shopbell.services.auth_sessions import revoke_matching_sessions
 
 
 def create_password_user(email: str, password: str) -> User:
-    user = insert_user(email=email, password_hash=generate_password_hash(password))
+    user = insert_user(email=email, password_hash=hash_password(password))
     if user is None:
         message = "This email already has an account. Sign in instead."
         raise ConflictError("email_taken", message, [FieldError("email", message)])
@@ -25,7 +25,7 @@ def authenticate_password(email: str, password: str) -> User:
     user = find_user(email)
     password_hash = user.password_hash if user else None
     # An unknown email costs the same hashing time as a wrong password.
-    is_match = check_password_hash(password_hash or get_dummy_password_hash(), password)
+    is_match = is_password_correct(password_hash or get_dummy_password_hash(), password)
     if user is None or password_hash is None or not is_match:
         raise UnauthorizedError("invalid_credentials", "That email or password isn't right.")
     return user
@@ -33,7 +33,7 @@ def authenticate_password(email: str, password: str) -> User:
 
 def verify_password(user: User, password: str, field: str) -> None:
     """Re-authenticate a signed-in user. A refusal is 422, because 401 signs the app out."""
-    if not (user.password_hash and check_password_hash(user.password_hash, password)):
+    if not (user.password_hash and is_password_correct(user.password_hash, password)):
         raise InvalidFieldError(field, "That password isn't right.")
 
 
@@ -49,7 +49,7 @@ def verify_google_token(user: User, id_token: str) -> None:
 def change_password(auth_session: AuthSession, password: str) -> None:
     """Also revoke the user's other sessions and any reset code that was mailed to them."""
     user = auth_session.user
-    user.password_hash = generate_password_hash(password)
+    user.password_hash = hash_password(password)
     revoke_matching_sessions((AuthSession.user_id == user.id) & (AuthSession.id != auth_session.id))
     db.session.execute(delete(PasswordResetCode).filter_by(user_id=user.id))
 
@@ -79,4 +79,4 @@ def insert_user(**values: str) -> User | None:
 
 @cache
 def get_dummy_password_hash() -> str:
-    return generate_password_hash("")
+    return hash_password("")
