@@ -1,4 +1,5 @@
 const GROUP_INTERVAL_MS = 5 * 60_000;
+const MAX_CONTEXT_LENGTH = 100;
 
 /**
  * @typedef {object} MessageRow
@@ -61,4 +62,23 @@ export function buildMessageRows(messages, isSameDay) {
     });
   }
   return rows;
+}
+
+function isShortContext(rows) {
+  const messages = rows.map(({ message }) => message);
+  return (
+    messages.every(({ type, text, context }) => type === 'text' && !context && !text?.includes('\n')) &&
+    messages.map(({ text }) => text).join('').length <= MAX_CONTEXT_LENGTH
+  );
+}
+
+/**
+ * Returns the top row of a list that opens at `messageId`, or undefined if `rows` lacks it. Up to two
+ * earlier rows are included, if they are too short to push the message out of a small screen.
+ */
+export function getInitialRowIndex(rows, messageId) {
+  const messageIndex = rows.findIndex(({ message }) => message.id === messageId);
+  return [messageIndex - 2, messageIndex - 1, messageIndex].find(
+    (index) => index >= 0 && isShortContext(rows.slice(index, messageIndex)),
+  );
 }

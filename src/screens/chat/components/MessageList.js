@@ -6,9 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ListFooter, Skeleton, SkeletonGroup, Text } from '../../../components';
 import { useDateFormatter } from '../../../hooks';
 import { radii, spacing } from '../../../theme';
-import { useScrollToMessage } from '../hooks/useScrollToMessage';
 import { AUTOSCROLL_THRESHOLD, useScrollToNewest } from '../hooks/useScrollToNewest';
 import { useSheet } from '../hooks/useSheet';
+import { getInitialRowIndex } from '../messageRows';
 import { AudioPlaybackProvider } from './AudioPlayback';
 import { ChatScrollView } from './ChatScrollView';
 import { JumpButton } from './JumpButton';
@@ -69,7 +69,6 @@ export function MessageList({
   const listRef = useRef(null);
   const hasNewerPage = history.hasPreviousPage;
   const scroll = useScrollToNewest(listRef, rows, hasNewerPage);
-  const initialScrollProps = useScrollToMessage(listRef, rows, highlightedMessageId);
 
   const renderItem = ({ item: { message, endsGroup, trace } }) => (
     <MessageItem
@@ -98,6 +97,7 @@ export function MessageList({
           autoscrollToBottomThreshold: hasNewerPage ? undefined : AUTOSCROLL_THRESHOLD,
           animateAutoScrollToBottom: !isMotionReduced,
         }}
+        initialScrollIndex={getInitialRowIndex(rows, highlightedMessageId)}
         onStartReached={history.loadNextPage}
         onStartReachedThreshold={0.5}
         onEndReached={history.loadPreviousPage}
@@ -110,7 +110,6 @@ export function MessageList({
           </View>
         }
         ListFooterComponent={<NewerPageFooter history={history} />}
-        {...initialScrollProps}
       />
       {(hasNewerPage || scroll.isScrolledAway) && (
         <JumpButton
