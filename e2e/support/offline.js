@@ -2,6 +2,8 @@ import { apiUrl } from './addresses';
 
 const OFFLINE_KEY = 'isOffline';
 const API_URL_PATTERN = `${apiUrl}/**`;
+// Longer than the interval at which the app writes its cache.
+const DATABASE_IDLE_MS = 700;
 
 /**
  * Disconnects the app from the server across reloads. Unlike with setOffline, the app's own files
@@ -32,11 +34,33 @@ export async function disconnectApp(page) {
   };
 }
 
-// The app writes its cache at most twice a second, and shows no sign of it.
-const CACHE_WRITE_DELAY_MS = 1500;
+/** Counts the messages of expo-sqlite's worker. Call it before the app loads, for restartApp. */
+export function trackDatabaseCalls(page) {
+  return page.addInitScript(() => {
+    const calls = { startedCount: 0, finishedCount: 0 };
+    globalThis.databaseCalls = calls;
+    const countResponse = () => {
+      calls.finishedCount += 1;
+    };
+    const { postMessage } = globalThis.Worker.prototype;
+    globalThis.Worker.prototype.postMessage = function (...messageArguments) {
+      calls.startedCount += 1;
+      this.addEventListener('message', countResponse);
+      postMessage.apply(this, messageArguments);
+    };
+  });
+}
 
+/** Reloads the page once the app has finished writing to its database. */
 export async function restartApp(page) {
-  await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
+  await page.evaluate(async (idleDurationMs) => {
+    const calls = globalThis.databaseCalls;
+    let finishedCount;
+    do {
+      finishedCount = calls.finishedCount;
+      await new Promise((resolve) => setTimeout(resolve, idleDurationMs));
+    } while (calls.startedCount > finishedCount);
+  }, DATABASE_IDLE_MS);
   await page.reload();
 }
 

@@ -82,6 +82,10 @@ export async function sendRequest(request, queryApi, extraOptions) {
       throw cause;
     }
     const error = await convertError(cause);
+    if (error.code === 'offline') {
+      // This failure is immediate, so its error would flash before the stored response is read.
+      await services.offlineDatabase.waitForPendingCalls();
+    }
     const isTokenRejected = error.status === 401 && error.code !== 'invalid_credentials';
     // A late response to an earlier session's request must not end the current session.
     if (isTokenRejected && token && token === selectToken(getState())) {

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { business } from '../handlers/business';
 import {
   fillField,
+  pickOption,
   pressButton,
   pressDialogButton,
   recordRequests,
@@ -13,7 +14,7 @@ describe('follow-ups', () => {
   test('the delay and the text are saved', async () => {
     const { user } = await renderScreen('BotSettings');
     await pressButton(user, /^Follow up after/);
-    await user.press(await screen.findByRole('radio', { name: '2 hours' }));
+    await pickOption(user, 'Follow up after', '2 hours');
     await fillField(user, 'Follow-up message', 'Still there, {name}?');
 
     await pressButton(user, 'Save');
@@ -31,7 +32,9 @@ describe('follow-ups', () => {
 
     await renderScreen('BotSettings');
 
-    expect(await screen.findByText(/^That’s too late for WhatsApp, so/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Follow-ups after 1 day can’t be sent on WhatsApp\./),
+    ).toBeOnTheScreen();
   });
 });
 

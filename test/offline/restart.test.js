@@ -140,6 +140,19 @@ test('an action that needs the server says that the phone is offline', async () 
   expect(await screen.findByText(/^You’re offline, and this needs/)).toBeOnTheScreen();
 });
 
+test('a chat that was never opened can be answered offline', async () => {
+  const { user } = await restartApp();
+  await screen.findByText('Lucía Moreno');
+  await setOnline(false);
+  await pressButton(user, /^Lucía Moreno/);
+  await sendText(user, 'Yes');
+  await screen.findByText('Waiting to send');
+
+  await setOnline(true);
+
+  await waitFor(() => expect(listOwnerTexts()).toEqual(['Yes']));
+});
+
 describe('after a restart', () => {
   test('queued messages are sent once and in order', async () => {
     await sendText(await queueTextOffline('First'), 'Second');

@@ -1,7 +1,8 @@
-import { AlertsScreen } from './AlertsScreen';
-import { NotificationSettingsScreen } from './NotificationSettingsScreen';
-
 export const stackRoutes = [
-  { name: 'Alerts', component: AlertsScreen, path: 'alerts' },
-  { name: 'NotificationSettings', component: NotificationSettingsScreen, path: 'notifications' },
+  { name: 'Alerts', getComponent: () => require('./AlertsScreen').AlertsScreen, path: 'alerts' },
+  {
+    name: 'NotificationSettings',
+    getComponent: () => require('./NotificationSettingsScreen').NotificationSettingsScreen,
+    path: 'notifications',
+  },
 ];

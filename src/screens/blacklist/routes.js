@@ -1,7 +1,12 @@
-import { BlacklistScreen } from './BlacklistScreen';
-import { NewBlacklistEntryScreen } from './NewBlacklistEntryScreen';
-
 export const stackRoutes = [
-  { name: 'Blacklist', component: BlacklistScreen, path: 'blacklist' },
-  { name: 'NewBlacklistEntry', component: NewBlacklistEntryScreen, path: 'blacklist/new' },
+  {
+    name: 'Blacklist',
+    getComponent: () => require('./BlacklistScreen').BlacklistScreen,
+    path: 'blacklist',
+  },
+  {
+    name: 'NewBlacklistEntry',
+    getComponent: () => require('./NewBlacklistEntryScreen').NewBlacklistEntryScreen,
+    path: 'blacklist/new',
+  },
 ];

@@ -22,6 +22,9 @@ import { useMarkRead } from './hooks/useMarkRead';
 import { useMessageHistory } from './hooks/useMessageHistory';
 import { useMessageRows } from './hooks/useMessageRows';
 
+// For a chat that is in the cached Inbox but was never opened. The server checks a queued message.
+const OFFLINE_SEND_RULES = { refusalReason: null, acceptsSingleAnswer: false, mediaLimits: {} };
+
 export function ChatScreen({ navigation, route }) {
   const { t } = useTranslation('chat');
   const { conversationId, messageId } = route.params;
@@ -29,6 +32,7 @@ export function ChatScreen({ navigation, route }) {
   const history = useMessageHistory(conversationId, messageId);
   const rows = useMessageRows(conversationId, history);
   const loadError = history.error ?? (conversation ? undefined : detailError);
+  const canQueueOffline = Boolean(conversation) && detailError?.code === 'offline';
   useMarkRead(history.pages && detail);
   useMarkChatAlertsSeen(conversationId);
 
@@ -55,7 +59,7 @@ export function ChatScreen({ navigation, route }) {
   }
 
   function renderMessages() {
-    if (loadError) {
+    if (loadError && !(canQueueOffline && rows.length > 0)) {
       const refetchChat = () => Promise.all([refetch(), history.refetch()]);
       return <ErrorState error={loadError} onRetry={refetchChat} />;
     }
@@ -85,8 +89,9 @@ export function ChatScreen({ navigation, route }) {
   }
 
   function renderFooter() {
-    if (detail) {
-      return <ChatFooter conversation={detail} onSend={loadNewestPage} />;
+    if (detail || canQueueOffline) {
+      const conversationWithRules = detail ?? { ...conversation, sendRules: OFFLINE_SEND_RULES };
+      return <ChatFooter conversation={conversationWithRules} onSend={loadNewestPage} />;
     }
     if (detailError) {
       return <ErrorBanner error={detailError} onRetry={refetch} />;
@@ -97,7 +102,7 @@ export function ChatScreen({ navigation, route }) {
   return (
     <Screen
       header={conversation ? <ChatHeader conversation={conversation} /> : <ScreenHeader />}
-      footer={!loadError && renderFooter()}
+      footer={(!loadError || canQueueOffline) && renderFooter()}
       offlineMessage={t('offline')}
     >
       {conversation && <ChatNotices conversation={conversation} />}

@@ -67,8 +67,9 @@ export function buildMessageRows(messages, isSameDay) {
 function isShortContext(rows) {
   const messages = rows.map(({ message }) => message);
   return (
-    messages.every(({ type, text, context }) => type === 'text' && !context && !text?.includes('\n')) &&
-    messages.map(({ text }) => text).join('').length <= MAX_CONTEXT_LENGTH
+    messages.every(
+      ({ type, text, context }) => type === 'text' && !context && !text?.includes('\n'),
+    ) && messages.map(({ text }) => text).join('').length <= MAX_CONTEXT_LENGTH
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getFieldConstraints, getFieldRules } from '../../api/fieldRules';
 import { useGetContactQuery, useUpdateContactMutation } from '../../api/generated/endpoints';
-import { FormFooter, FormSkeleton, ScreenHeader, ScrollScreen, TextField } from '../../components';
+import { FormFooter, ScreenHeader, ScrollScreen, TextField } from '../../components';
 import { useSaveAndClose } from '../../hooks';
 import { getContactName } from '../inbox/labels';
 import { RecordLoader } from '../payments/components/RecordLoader';

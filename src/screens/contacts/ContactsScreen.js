@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { EmptyState, PagedList, Screen, ScreenHeader, SearchField } from '../../components';
 import { UsersIcon } from '../../components/icons';
@@ -8,7 +7,7 @@ import { useDateFormatter, usePagedList, useSearchText } from '../../hooks';
 import { contactPages } from '../../services/cache/contacts';
 import { spacing } from '../../theme';
 import { NoMatches } from '../payments/components/NoMatches';
-import { ContactRow, ContactRowsSkeleton } from './components/ContactRow';
+import { ContactRow, ContactRowDivider, ContactRowsSkeleton } from './components/ContactRow';
 
 export function ContactsScreen({ navigation }) {
   const { t } = useTranslation('contacts');
@@ -31,7 +30,7 @@ export function ContactsScreen({ navigation }) {
             onPress={() => navigation.navigate('Contact', { contactId: item.id })}
           />
         )}
-        ItemSeparatorComponent={Divider}
+        ItemSeparatorComponent={ContactRowDivider}
         skeleton={<ContactRowsSkeleton />}
         emptyState={
           search ? (

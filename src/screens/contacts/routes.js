@@ -1,11 +1,21 @@
-import { ContactNotesScreen } from './ContactNotesScreen';
-import { ContactScreen } from './ContactScreen';
-import { ContactsScreen } from './ContactsScreen';
-
 const getId = ({ params }) => params.contactId;
 
 export const stackRoutes = [
-  { name: 'Contacts', component: ContactsScreen, path: 'contacts' },
-  { name: 'Contact', component: ContactScreen, path: 'contacts/:contactId', getId },
-  { name: 'ContactNotes', component: ContactNotesScreen, path: 'contacts/:contactId/notes', getId },
+  {
+    name: 'Contacts',
+    getComponent: () => require('./ContactsScreen').ContactsScreen,
+    path: 'contacts',
+  },
+  {
+    name: 'Contact',
+    getComponent: () => require('./ContactScreen').ContactScreen,
+    path: 'contacts/:contactId',
+    getId,
+  },
+  {
+    name: 'ContactNotes',
+    getComponent: () => require('./ContactNotesScreen').ContactNotesScreen,
+    path: 'contacts/:contactId/notes',
+    getId,
+  },
 ];

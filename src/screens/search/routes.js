@@ -1,3 +1,3 @@
-import { SearchScreen } from './SearchScreen';
-
-export const stackRoutes = [{ name: 'Search', component: SearchScreen, path: 'search' }];
+export const stackRoutes = [
+  { name: 'Search', getComponent: () => require('./SearchScreen').SearchScreen, path: 'search' },
+];

@@ -44,6 +44,7 @@ export function createOfflineDatabase() {
   }
 
   return {
+    waitForPendingCalls: () => Promise.allSettled([previousOperation]),
     readResponse: serializeCalls(readResponse),
     writeResponse: serializeCalls(writeResponse),
     deleteResponsesContaining: serializeCalls(deleteResponsesContaining),

@@ -7,6 +7,7 @@ export function createFakeOfflineDatabase() {
   return {
     responses,
     unsentMessages,
+    waitForPendingCalls: async () => {},
     readResponse: async (key) => copyValue(responses.get(key)),
     writeResponse: async (key, response) => responses.set(key, response),
     async deleteResponsesContaining(text) {

@@ -9,34 +9,31 @@ import { CATEGORY_TILES } from '../categories';
 export function AlertCard({ alert: { category, title, body, seen }, timeLabel, onPress }) {
   const { t } = useTranslation('alerts');
   const label = [title, body, timeLabel, !seen && t('feed.new')].filter(Boolean).join(', ');
+  const textProps = { align: 'left', numberOfLines: 3, style: styles.fill };
 
   return (
     <Card aria-label={label} onPress={onPress} style={styles.card}>
       <IconTile icon={BellIcon} {...CATEGORY_TILES[category]} />
       <View style={styles.texts}>
-        <Text
-          variant="row"
-          color={seen ? 'textBody' : 'textPrimary'}
-          align="left"
-          numberOfLines={3}
-        >
-          {title}
-        </Text>
-        {Boolean(body) && (
-          <Text variant="secondary" color="textSecondary" align="left" numberOfLines={3}>
+        <View style={styles.line}>
+          <Text variant="row" color={seen ? 'textBody' : 'textPrimary'} {...textProps}>
+            {title}
+          </Text>
+          <Text
+            variant={seen ? 'caption' : 'pill'}
+            color={seen ? 'textSecondary' : 'accent'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.time}
+          >
+            {timeLabel}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="secondary" color="textSecondary" {...textProps}>
             {body}
           </Text>
-        )}
-      </View>
-      <View style={styles.status}>
-        <Text
-          variant={seen ? 'caption' : 'pill'}
-          color={seen ? 'textSecondary' : 'accent'}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        >
-          {timeLabel}
-        </Text>
-        {!seen && <View style={styles.unseenDot} />}
+          {!seen && <View style={styles.unseenDot} />}
+        </View>
       </View>
     </Card>
   );
@@ -45,6 +42,14 @@ export function AlertCard({ alert: { category, title, body, seen }, timeLabel, o
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1, justifyContent: 'center', gap: 2 },
-  status: { alignItems: 'flex-end', gap: spacing.sm, paddingTop: 2 },
-  unseenDot: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.accent },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+  time: { marginTop: 2 },
+  unseenDot: {
+    width: 10,
+    height: 10,
+    marginTop: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
 });

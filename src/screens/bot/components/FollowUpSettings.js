@@ -42,6 +42,7 @@ function WindowWarning({ channels, delayMinutes }) {
       tone="warning"
       message={t('followUp.windowWarning', {
         channels: [...names].join(', '),
+        delay: formatMinutes(delayMinutes),
         window: formatMinutes(shortestWindow),
       })}
     />

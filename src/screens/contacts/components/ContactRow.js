@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Pill, Text, Touchable } from '../../../components';
 import { BanIcon } from '../../../components/icons';
-import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../../theme';
+import { colors, COMPACT_FONT_SCALE_LIMIT, spacing } from '../../../theme';
 import { ContactAvatar } from '../../inbox/components/ContactAvatar';
 import { ConversationRowsSkeleton } from '../../inbox/components/ConversationRow';
 import { getChannelName, getContactName } from '../../inbox/labels';
@@ -43,6 +43,10 @@ export function ContactRow({ contact, channel, timeLabel, onPress, children }) {
   );
 }
 
+export function ContactRowDivider() {
+  return <View style={styles.divider} />;
+}
+
 export function ContactRowsSkeleton() {
   return (
     <View style={styles.skeleton}>
@@ -57,6 +61,7 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
   time: { flexShrink: 0, marginLeft: 'auto' },
+  divider: { height: 1, backgroundColor: colors.divider },
   // The list and the skeleton each add a gutter.
   skeleton: { marginHorizontal: -spacing.gutter },
 });

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { injectPagedEndpoint } from '../../../api/pagination';
 import { ErrorBanner, ListFooter, PagedList, Section, Text } from '../../../components';
 import { useDateFormatter, usePagedList } from '../../../hooks';
 import { contactPages } from '../../../services/cache/contacts';
 import { spacing } from '../../../theme';
-import { ContactRow, ContactRowsSkeleton } from '../../contacts/components/ContactRow';
+import {
+  ContactRow,
+  ContactRowDivider,
+  ContactRowsSkeleton,
+} from '../../contacts/components/ContactRow';
 import { NoMatches } from '../../payments/components/NoMatches';
 
 const CONTACT_PAGE_SIZE = 4;
@@ -95,7 +98,7 @@ export function SearchResults({ search }) {
           <Snippet match={item} />
         </ContactRow>
       )}
-      ItemSeparatorComponent={Divider}
+      ItemSeparatorComponent={ContactRowDivider}
       skeleton={<ContactRowsSkeleton />}
       emptyState={renderEmptyState()}
     />
