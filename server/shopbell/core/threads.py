@@ -1,5 +1,5 @@
 from collections.abc import Callable
-from typing import TypeVar, cast
+from typing import TypeVar
 
 import gevent
 from gevent.util import wrap_errors
@@ -13,4 +13,4 @@ def run_in_thread(function: Callable[[], ResultT]) -> ResultT:
     result = gevent.get_hub().threadpool.apply(wrap_errors((Exception,), function))
     if isinstance(result, Exception):
         raise result
-    return cast(ResultT, result)
+    return result
