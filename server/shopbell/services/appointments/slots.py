@@ -30,6 +30,7 @@ from shopbell.services.appointments.schedule import (
 )
 from shopbell.services.records import select_owned
 
+MAX_YEAR_DISTANCE = 100
 ALTERNATIVE_COUNT = 3
 ALTERNATIVE_SEARCH_RADII = (timedelta(days=7), timedelta(days=60))
 # An appointment lies within one local day. This bound keeps older rows out of the index scan.
@@ -65,12 +66,19 @@ def list_free_slots(
     session: Session, search: SlotSearch, first_day: date, last_day: date
 ) -> list[datetime]:
     """Return the free start times of the local days `first_day` to `last_day`, inclusive."""
+    if is_distant(first_day):
+        return []
     return load_schedule(session, search, first_day, last_day).list_slots()
 
 
 def resolve_slot(session: Session, search: SlotSearch, requested_start: datetime) -> Slot:
     """Return the slot, or raise SlotUnavailableError. A naive `requested_start` is local time."""
     time_zone = load_time_zone(session, search)
+    if is_distant(requested_start):
+        now = get_current_time()
+        is_past = requested_start.year < now.year
+        refusal = BookingRefusal.SLOT_PAST if is_past else BookingRefusal.SLOT_TOO_FAR
+        raise SlotUnavailableError(refusal, list_nearest_slots(session, search, now), time_zone)
     start = convert_to_utc(requested_start, time_zone)
     day = start.astimezone(time_zone).date()
     schedule = load_schedule(session, search, day, day)
@@ -95,6 +103,11 @@ def list_nearest_slots(session: Session, search: SlotSearch, target: datetime) -
         if len(slots) >= ALTERNATIVE_COUNT:
             break
     return sorted(sorted(slots, key=lambda start: abs(start - target))[:ALTERNATIVE_COUNT])
+
+
+def is_distant(day: date) -> bool:
+    """Such a day has no slot, and arithmetic on it can overflow."""
+    return abs(day.year - get_current_time().year) > MAX_YEAR_DISTANCE
 
 
 def load_time_zone(session: Session, search: SlotSearch) -> ZoneInfo:
