@@ -9,7 +9,7 @@ from shopbell.services.auth_sessions import OWNER_AUDIENCE
 from tests.support.api_client import create_bearer_client, get_error_fields
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_rows
-from tests.support.factories import PASSWORD, UserFactory
+from tests.support.factories import PASSWORD, BusinessFactory, UserFactory
 
 
 def register_user(client, email="ana@example.com", password=PASSWORD):
@@ -70,6 +70,7 @@ def test_registration_error_names_the_invalid_field(client, field, value):
 
 def test_login_returns_a_working_token(client):
     user = UserFactory()
+    BusinessFactory(owner=user)
 
     token = log_in_user(client, user.email.upper()).json["token"]
 
@@ -102,7 +103,8 @@ def test_login_attempts_are_limited_per_address(client):
 
 
 def test_logout_revokes_only_its_own_token(client):
-    email = UserFactory().email
+    email = "ana@example.com"
+    BusinessFactory(owner__email=email)
     first_token, second_token = (log_in_user(client, email).json["token"] for _ in range(2))
 
     create_bearer_client(first_token).post("/api/v1/auth/logout")
