@@ -20,7 +20,14 @@ const SOURCE_TYPES = {
   asset: { icon: FileTextIcon, getRoute: (id) => ['Asset', { assetId: id }] },
   product: { icon: PackageIcon, getRoute: (id) => ['Product', { productId: id }] },
   service: { icon: BriefcaseIcon, getRoute: (id) => ['Service', { serviceId: id }] },
-  availability: { icon: ClockIcon, getRoute: () => ['Availability'] },
+  availability: {
+    icon: ClockIcon,
+    getRoute: () => [
+      'Tabs',
+      { screen: 'Agenda', params: { segment: 'availability' } },
+      { pop: true },
+    ],
+  },
   listing: { icon: StoreIcon },
 };
 
@@ -72,9 +79,9 @@ export function ReplyTraceSheet({ trace, isOpen, onClose }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
 
-  function closeAndNavigate(routeName, params) {
+  function closeAndNavigate(...route) {
     onClose();
-    navigation.navigate(routeName, params);
+    navigation.navigate(...route);
   }
 
   return (
