@@ -12,7 +12,7 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 const signedInRoutes = [
-  { name: 'Tabs', component: TabNavigator, options: { animation: 'fade' } },
+  { name: 'Tabs', getComponent: () => TabNavigator, options: { animation: 'fade' } },
   ...stackRoutes,
 ];
 
@@ -42,11 +42,11 @@ export function RootNavigator() {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       >
-        {listAvailableRoutes(session).map(({ name, component, options, getId }) => (
+        {listAvailableRoutes(session).map(({ name, getComponent, options, getId }) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={options}
             getId={getId}
           />

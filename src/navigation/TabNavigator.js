@@ -28,7 +28,7 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen
         name={inbox.name}
-        component={inbox.component}
+        getComponent={inbox.getComponent}
         options={{
           title: t('tabs.inbox'),
           tabBarIcon: MessageCircleIcon,
@@ -39,7 +39,7 @@ export function TabNavigator() {
       />
       <Tab.Screen
         name={orders.name}
-        component={orders.component}
+        getComponent={orders.getComponent}
         options={{
           title: t('orders:title'),
           tabBarIcon: ShoppingBagIcon,
@@ -50,17 +50,17 @@ export function TabNavigator() {
       />
       <Tab.Screen
         name={bot.name}
-        component={bot.component}
+        getComponent={bot.getComponent}
         options={{ title: t('tabs.bot'), tabBarIcon: BotIcon, isRaised: true }}
       />
       <Tab.Screen
         name={agenda.name}
-        component={agenda.component}
+        getComponent={agenda.getComponent}
         options={{ title: t('agenda:segments.agenda'), tabBarIcon: CalendarDaysIcon }}
       />
       <Tab.Screen
         name={more.name}
-        component={more.component}
+        getComponent={more.getComponent}
         options={{ title: t('tabs.more'), tabBarIcon: MenuIcon }}
       />
     </Tab.Navigator>

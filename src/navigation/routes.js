@@ -20,7 +20,8 @@ import * as training from '../screens/training/routes';
 /**
  * @typedef {object} Route
  * @property {string} name Unique in the app.
- * @property {import('react').ComponentType} component
+ * @property {() => import('react').ComponentType} getComponent Requires the screen's module, so
+ *   that it is evaluated on first use instead of at launch.
  * @property {string | object} [path] The deep link: a pattern or a React Navigation path config.
  * @property {object} [options] Screen options.
  * @property {Function} [getId] Distinguishes instances of the screen by their params.

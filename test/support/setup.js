@@ -1,16 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 
 import { i18n } from '../../src/i18n';
 import { server } from './api';
+import { createDefaultHandler } from './defaultHandler';
 import { setIsConnected } from './fakes/netInfo';
-
-const HANDLERS_DIRECTORY = path.join(__dirname, '../handlers');
-const handlerModules = readdirSync(HANDLERS_DIRECTORY).map((fileName) =>
-  require(path.join(HANDLERS_DIRECTORY, fileName)),
-);
 
 configure({ asyncUtilTimeout: 3000 });
 
@@ -26,7 +20,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   jest.clearAllMocks();
   setIsConnected(true);
-  server.resetHandlers(...handlerModules.flatMap((module) => module.createHandlers()));
+  server.resetHandlers(createDefaultHandler());
   await AsyncStorage.clear();
 });
 

@@ -1,16 +1,24 @@
-import { AccountScreen } from './AccountScreen';
-import { ChangePasswordScreen } from './ChangePasswordScreen';
-import { DeleteAccountScreen } from './DeleteAccountScreen';
-import { GoogleResultScreen } from './GoogleResultScreen';
 import { GOOGLE_RETURN_PATH } from './googleReturnPath';
 
 export const stackRoutes = [
-  { name: 'Account', component: AccountScreen, path: 'account' },
-  { name: 'ChangePassword', component: ChangePasswordScreen, path: 'account/password' },
-  { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'account/delete' },
+  {
+    name: 'Account',
+    getComponent: () => require('./AccountScreen').AccountScreen,
+    path: 'account',
+  },
+  {
+    name: 'ChangePassword',
+    getComponent: () => require('./ChangePasswordScreen').ChangePasswordScreen,
+    path: 'account/password',
+  },
+  {
+    name: 'DeleteAccount',
+    getComponent: () => require('./DeleteAccountScreen').DeleteAccountScreen,
+    path: 'account/delete',
+  },
   {
     name: 'GoogleResult',
-    component: GoogleResultScreen,
+    getComponent: () => require('./GoogleResultScreen').GoogleResultScreen,
     path: `${GOOGLE_RETURN_PATH}/:feature(spreadsheet|calendar)`,
   },
 ];

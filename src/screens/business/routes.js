@@ -1,12 +1,13 @@
-import { BusinessDetailsScreen } from './BusinessDetailsScreen';
-import { OnboardingScreen } from './OnboardingScreen';
-
 export const onboardingRoute = {
   name: 'Onboarding',
-  component: OnboardingScreen,
+  getComponent: () => require('./OnboardingScreen').OnboardingScreen,
   options: { animation: 'fade' },
 };
 
 export const stackRoutes = [
-  { name: 'BusinessDetails', component: BusinessDetailsScreen, path: 'business' },
+  {
+    name: 'BusinessDetails',
+    getComponent: () => require('./BusinessDetailsScreen').BusinessDetailsScreen,
+    path: 'business',
+  },
 ];

@@ -1,12 +1,13 @@
-import { ChatScreen } from './ChatScreen';
-import { MediaViewerScreen } from './MediaViewerScreen';
-
 export const stackRoutes = [
   {
     name: 'Chat',
-    component: ChatScreen,
+    getComponent: () => require('./ChatScreen').ChatScreen,
     path: 'chats/:conversationId',
     getId: ({ params }) => params.conversationId,
   },
-  { name: 'MediaViewer', component: MediaViewerScreen, options: { animation: 'fade' } },
+  {
+    name: 'MediaViewer',
+    getComponent: () => require('./MediaViewerScreen').MediaViewerScreen,
+    options: { animation: 'fade' },
+  },
 ];

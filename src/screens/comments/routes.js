@@ -1,9 +1,7 @@
-import { CommentReplyScreen } from './CommentReplyScreen';
-
 export const stackRoutes = [
   {
     name: 'CommentReply',
-    component: CommentReplyScreen,
+    getComponent: () => require('./CommentReplyScreen').CommentReplyScreen,
     path: 'comments/:commentId',
     getId: ({ params }) => params.commentId,
   },

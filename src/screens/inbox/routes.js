@@ -1,5 +1,7 @@
-import { InboxScreen } from './InboxScreen';
-
-export const tabRoute = { name: 'Inbox', component: InboxScreen, path: 'inbox' };
+export const tabRoute = {
+  name: 'Inbox',
+  getComponent: () => require('./InboxScreen').InboxScreen,
+  path: 'inbox',
+};
 
 export const stackRoutes = [];

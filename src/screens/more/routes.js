@@ -1,5 +1,7 @@
-import { MoreScreen } from './MoreScreen';
-
-export const tabRoute = { name: 'More', component: MoreScreen, path: 'more' };
+export const tabRoute = {
+  name: 'More',
+  getComponent: () => require('./MoreScreen').MoreScreen,
+  path: 'more',
+};
 
 export const stackRoutes = [];

@@ -1,11 +1,8 @@
-import { ReportScreen } from './ReportScreen';
-import { TopicScreen } from './TopicScreen';
-
 export const stackRoutes = [
-  { name: 'Report', component: ReportScreen, path: 'report' },
+  { name: 'Report', getComponent: () => require('./ReportScreen').ReportScreen, path: 'report' },
   {
     name: 'ReportTopic',
-    component: TopicScreen,
+    getComponent: () => require('./TopicScreen').TopicScreen,
     path: { path: 'report/:days/topics/:topicId', parse: { days: Number } },
     getId: ({ params }) => params.topicId,
   },
