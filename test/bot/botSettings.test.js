@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { business } from '../handlers/business';
-import { fillField, pressButton, renderScreen } from '../support';
+import { fillField, pickOption, pressButton, renderScreen } from '../support';
 
 async function saveSettings(user) {
   await pressButton(user, 'Save');
@@ -38,7 +38,7 @@ test.each([
   const { user } = await renderScreen('BotSettings');
 
   await pressButton(user, /Bot returns after you reply/);
-  await user.press(screen.getByRole('radio', { name }));
+  await pickOption(user, 'Bot returns after you reply', name);
   await saveSettings(user);
 
   expect(business.takeoverMinutes).toBe(expectedMinutes);

@@ -1,5 +1,5 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform, RefreshControl } from 'react-native';
 
 import { setIsConnected } from './fakes/netInfo';
 
@@ -17,6 +17,20 @@ export async function pressDialogButton(user, name) {
 /** Replaces the text of the field labelled `label`. */
 export async function fillField(user, label, text) {
   await user.paste(await screen.findByLabelText(label), text);
+}
+
+/** Chooses `label` in the open <OptionPicker> whose title is `title`. */
+export async function pickOption(user, title, label) {
+  if (Platform.OS !== 'ios') {
+    await user.press(await screen.findByRole('radio', { name: label }));
+    return;
+  }
+  const wheel = await screen.findByLabelText(title);
+  const newIndex = wheel.props.items.findIndex((item) => item.label === label);
+  fireEvent(wheel, 'change', {
+    nativeEvent: { newIndex, newValue: wheel.props.items[newIndex].value },
+  });
+  await pressButton(user, 'Done');
 }
 
 /** Pulls the most recently mounted list or scroll view. */

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Row, SelectSheet } from '../../../components';
+import { Row } from '../../../components';
+import { OptionPicker } from '../../../services/device/OptionPicker';
 import { formatMinutes } from '../formatMinutes';
 
 /**
@@ -24,7 +25,7 @@ export function DurationRow({ control, name, title, presetMinutes, offOption }) 
   return (
     <>
       <Row title={title} value={valueText} onPress={() => setIsOpen(true)} />
-      <SelectSheet
+      <OptionPicker
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={title}
