@@ -11,7 +11,7 @@ test('the spreadsheet is connected in the browser and disconnected again', async
   const popup = await openAuthorization(page, 'Connect Google Sheets');
   await popup.getByLabel('Google account').fill(owner.email);
   await locateButton(popup, 'Allow').click();
-  await locateText(page, `Connected · ${owner.email}`).click();
+  await locateText(page, `Connected ${owner.email}`).click();
   await locateButton(page, /^Disconnect/).click();
   await locateButton(page.getByTestId('confirm-dialog'), 'Disconnect').click();
 

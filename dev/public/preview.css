@@ -54,3 +54,8 @@ textarea {
   font-weight: 700;
   src: local('Roboto Bold'), local('Inter Bold');
 }
+
+/* A phone draws SVG text in the system font, while a browser defaults to a serif. */
+svg text {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}

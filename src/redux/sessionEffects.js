@@ -25,8 +25,8 @@ export function restoreSession() {
   };
 }
 
-/** Mirrors the session to storage. Its end cancels requests and removes delivered pushes. */
-export function createSessionMiddleware({ notifications }) {
+/** Mirrors the session to storage. Its end cancels requests and removes pushes and downloads. */
+export function createSessionMiddleware({ fileSharing, notifications }) {
   const listener = createListenerMiddleware();
   listener.startListening({
     matcher: isAnyOf(sessionStarted, onboardingCompleted),
@@ -52,6 +52,10 @@ export function createSessionMiddleware({ notifications }) {
   listener.startListening({
     actionCreator: sessionEnded,
     effect: () => notifications.dismissAll(),
+  });
+  listener.startListening({
+    actionCreator: sessionEnded,
+    effect: () => fileSharing.deleteDownloads(),
   });
   return listener.middleware;
 }

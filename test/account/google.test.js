@@ -12,7 +12,7 @@ import {
 
 const RETURN_URL = 'shopbell://account/google/spreadsheet';
 const REDIRECT_URL = `${RETURN_URL}?connectionId=attempt-1&code=code-1`;
-const CONNECTED_TEXT = 'Connected · bakery@gmail.example';
+const CONNECTED_TEXT = 'Connected bakery@gmail.example';
 
 test('Connect authorizes in the browser and returns to Account', async () => {
   openAuthSessionAsync.mockResolvedValueOnce({ type: 'success', url: REDIRECT_URL });

@@ -21,7 +21,7 @@ import {
   TrashIcon,
 } from '../../components/icons';
 import { GoogleSection } from './components/GoogleSection';
-import { PlanCard, PlanCardSkeleton } from './components/PlanCard';
+import { LimitsCard, PlanCard, PlanCardSkeleton } from './components/PlanCard';
 import { SignOutButton } from './components/SignOutButton';
 
 export function AccountScreen({ navigation }) {
@@ -35,6 +35,7 @@ export function AccountScreen({ navigation }) {
     <ScrollScreen header={<ScreenHeader title={t('title')} />} onRefresh={refetch}>
       {error && <ErrorBanner error={error} onRetry={refetch} />}
       {account && <PlanCard plan={account.plan} usage={account.usage} />}
+      {account && <LimitsCard usage={account.usage} />}
       {!account && !accountQuery.error && <PlanCardSkeleton />}
       {(googleQuery.data || !googleQuery.error) && <GoogleSection status={googleQuery.data} />}
       <Section title={t('details')}>

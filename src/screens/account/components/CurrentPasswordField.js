@@ -11,6 +11,7 @@ export function CurrentPasswordField({ operationId, name, ...passwordFieldProps 
       name={name}
       rules={getFieldRules(operationId, name, { required: t('password.currentRequired') })}
       label={t('password.current')}
+      placeholder={t('password.currentPlaceholder')}
       hint={t('password.currentHint')}
       autoComplete="current-password"
       {...passwordFieldProps}

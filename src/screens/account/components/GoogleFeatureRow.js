@@ -35,7 +35,7 @@ function StatusLine({ connection: { status, errorReason, accountEmail } }) {
       <Text variant="secondaryStrong" color="success">
         {t('google.connected')}
       </Text>
-      {accountEmail && ` · ${accountEmail}`}
+      {accountEmail && `\n${accountEmail}`}
     </>
   );
 }

@@ -66,11 +66,16 @@ export function PlanCard({ plan, usage }) {
           </View>
         ))}
       </View>
-      <View>
-        {LIMIT_NAMES.map((name) => (
-          <LimitRow key={name} name={name} {...usage[name]} />
-        ))}
-      </View>
+    </Card>
+  );
+}
+
+export function LimitsCard({ usage }) {
+  return (
+    <Card style={styles.limits}>
+      {LIMIT_NAMES.map((name) => (
+        <LimitRow key={name} name={name} {...usage[name]} />
+      ))}
     </Card>
   );
 }
@@ -101,10 +106,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    paddingBottom: spacing.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.accentBorder,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.accentBorder,
   },
   count: { flexGrow: 1 },
+  limits: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   skeleton: { gap: spacing.xxl },
 });

@@ -5,12 +5,10 @@ import { Button, useConfirm } from '../../../components';
 import { LogOutIcon } from '../../../components/icons';
 import { useSignOut } from '../../../hooks';
 import { selectOutboxEntries } from '../../../redux/outboxSlice';
-import { useServices } from '../../../services/ServicesContext';
 
 export function SignOutButton() {
   const { t } = useTranslation('account');
   const confirm = useConfirm();
-  const { fileSharing } = useServices();
   const { signOut, isSigningOut } = useSignOut();
   const unsentCount = useSelector((state) => selectOutboxEntries(state).length);
 
@@ -23,7 +21,6 @@ export function SignOutButton() {
     });
     if (isConfirmed) {
       await signOut();
-      fileSharing.deleteDownloads();
     }
   }
 

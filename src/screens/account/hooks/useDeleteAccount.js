@@ -19,7 +19,7 @@ export function useDeleteAccount(account) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const { showSnackbar } = useSnackbar();
-  const { fileSharing, googleSignIn } = useServices();
+  const { googleSignIn } = useServices();
   const [requestDeletion, { isLoading: isDeleting }] = useDeleteAccountMutation();
 
   async function requestGoogleCredentials() {
@@ -49,7 +49,6 @@ export function useDeleteAccount(account) {
     }
     await requestDeletion({ body: credentials }).unwrap();
     dispatch(sessionEnded());
-    fileSharing.deleteDownloads();
     showSnackbar(t('deletion.done'));
   }
 

@@ -29,6 +29,7 @@ function TopicList({ report, listName }) {
           value={formatNumber(topic.count)}
           aria-label={t('topics.row', { text: topic.text, count: topic.count })}
           share={topic.count / topics[0].count}
+          color={listName === 'topComplaints' ? 'warning' : 'accent'}
           onPress={() =>
             navigation.navigate('ReportTopic', { topicId: topic.id, days: report.periodDays })
           }
