@@ -82,7 +82,7 @@ export async function sendRequest(request, queryApi, extraOptions) {
       throw cause;
     }
     const error = await convertError(cause);
-    if (error.code === 'offline') {
+    if (error.code === 'offline' && queryApi.type === 'query') {
       // This failure is immediate, so its error would flash before the stored response is read.
       await services.offlineDatabase.waitForPendingCalls();
     }

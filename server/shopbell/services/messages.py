@@ -73,6 +73,9 @@ def fetch_message_page(conversation: Conversation, query: MessageQuery) -> Messa
     statement = statement.where(Message.sequence <= max_sequence)
     rows = fetch_page(statement, PageQuery(limit=query.limit), sort_columns)
     page = MessagePage.model_validate(rows)
+    # A newer page excludes older rows, but a client that refetches from it must reach them.
+    if rows.items and rows.items[-1].sequence > 1:
+        page.next_cursor = encode_cursor(rows.items[-1], sort_columns)
     if max_sequence < conversation.last_sequence:
         page.previous_cursor = NEWER_CURSOR_PREFIX + encode_cursor(rows.items[0], sort_columns)
     return page

@@ -32,6 +32,15 @@ def test_paging_from_a_message(cursor_name, expected_pages, messages, owner_clie
     assert [list_sequences(page) for page in pages] == expected_pages
 
 
+def test_newer_page_links_back_to_older_messages(messages, owner_client):
+    centred_page = fetch_page_around(owner_client, messages[4])
+    newer_page = fetch_page_around(owner_client, messages[4], centred_page["previousCursor"])
+
+    older_page = fetch_page_around(owner_client, messages[0], newer_page["nextCursor"])
+
+    assert list_sequences(older_page) == [6, 5, 4]
+
+
 def test_message_of_another_conversation_is_not_found(business, owner_client):
     conversation = ConversationFactory(business=business)
     message = store_message(ConversationFactory(), "Hello")
