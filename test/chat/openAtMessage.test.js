@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { getInitialRowIndex } from '../../src/screens/chat/messageRows';
 import { inbox } from '../handlers/inbox';
 import { advanceTime, pressButton, renderScreen } from '../support';
 import { emitEvent, sendText } from '../support/chat';
@@ -28,6 +29,16 @@ test('an old message is shown highlighted', async () => {
   await renderChatAt('note-50');
 
   expect(within(screen.getByTestId('highlighted-message')).getByText('Note 50')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a short text', { text: 'Hi' }, 0],
+  ['a long text', { text: 'x'.repeat(200) }, 1],
+  ['a photo', { type: 'image' }, 1],
+])('after %s, the message is on the first screen', (_description, overrides, expectedIndex) => {
+  const rows = [buildMessage(overrides), buildMessage()].map((message) => ({ message }));
+
+  expect(getInitialRowIndex(rows, rows[1].message.id)).toBe(expectedIndex);
 });
 
 test('the end of the list loads newer messages without a gap', async () => {
