@@ -8,7 +8,7 @@ from shopbell.integrations.container import get_adapter
 from shopbell.models.base import BusinessRecord
 from shopbell.models.channel import ChannelKind, Provider
 from shopbell.models.message import MessageAuthor
-from shopbell.services.users import insert_user
+from shopbell.services.accounts.users import insert_user
 
 
 def create_business(*records: BusinessRecord) -> BusinessProfile:

@@ -14,8 +14,8 @@ from dev.demo_data.history import seed_history
 from dev.demo_data.orders import seed_orders
 from dev.demo_data.providers import DemoProviders
 from shopbell.core.database import db
+from shopbell.services.accounts.users import create_password_user, find_user
 from shopbell.services.records import apply_changes
-from shopbell.services.users import create_password_user, find_user
 
 ACCOUNT_PATH = Path(__file__).parents[3] / "dev" / "demo-account.json"
 

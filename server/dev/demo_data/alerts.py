@@ -7,9 +7,9 @@ from shopbell.models.channel import ChannelKind
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message
 from shopbell.models.notification import Notification
-from shopbell.services.alert_keywords import add_keyword
-from shopbell.services.blacklist import add_entry
-from shopbell.services.message_triggers import apply_text_triggers
+from shopbell.services.alerting.alert_keywords import add_keyword
+from shopbell.services.customers.blacklist import add_entry
+from shopbell.services.messaging.message_triggers import apply_text_triggers
 from shopbell.services.records import select_owned
 
 KEYWORDS = ["refund", "allergy", "wedding", "gluten-free", "wrong order", "urgent"]

@@ -6,9 +6,9 @@ from shopbell.models.business import Business
 from shopbell.models.channel import Channel, Provider
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import MessageAuthor
-from shopbell.services.channel_accounts import reserve_channel
-from shopbell.services.channels import create_website_channel, mark_connected
-from shopbell.services.messages import list_recent_messages
+from shopbell.services.connections.channel_accounts import reserve_channel
+from shopbell.services.connections.channels import create_website_channel, mark_connected
+from shopbell.services.messaging.messages import list_recent_messages
 from shopbell.services.records import select_owned
 
 CONNECTED_PROVIDERS = [

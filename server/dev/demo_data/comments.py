@@ -12,8 +12,8 @@ from shopbell.models.channel import Channel, Provider
 from shopbell.models.comment import CommentStatus
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message import MessageAuthor
-from shopbell.services.comment_ingestion import find_comment, receive_comment
-from shopbell.services.comments import finish_step, flag_comment
+from shopbell.services.commenting.comment_ingestion import find_comment, receive_comment
+from shopbell.services.commenting.comments import finish_step, flag_comment
 
 SCRIPTS_PATH = Path(__file__).with_name("comments.yaml")
 

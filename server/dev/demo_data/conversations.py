@@ -19,11 +19,11 @@ from shopbell.models.listing import Listing
 from shopbell.models.message import MessageAuthor
 from shopbell.models.message_details import EngineName, ReplySource, ReplyTrace, SourceType
 from shopbell.models.product import Product
-from shopbell.services.contacts import upsert_contact
-from shopbell.services.conversations import lock_or_create_conversation
-from shopbell.services.messages import append_message
+from shopbell.services.customers.contacts import upsert_contact
+from shopbell.services.messaging.conversations import lock_or_create_conversation
+from shopbell.services.messaging.messages import append_message
+from shopbell.services.messaging.takeover import start_takeover
 from shopbell.services.records import select_owned
-from shopbell.services.takeover import start_takeover
 
 SCRIPTS_PATH = Path(__file__).with_name("conversations.yaml")
 BOT_DELAY = timedelta(seconds=2)

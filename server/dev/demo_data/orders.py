@@ -20,8 +20,8 @@ from shopbell.models.product import Product
 from shopbell.schemas.orders import OrderRequest, OrderUpdateRequest
 from shopbell.services.media.decoding import decode_media
 from shopbell.services.media.files import store_media
-from shopbell.services.messages import append_message
-from shopbell.services.notices import create_localizer
+from shopbell.services.messaging.messages import append_message
+from shopbell.services.messaging.notices import create_localizer
 from shopbell.services.orders.creation import create_manual_order, notify_new_order
 from shopbell.services.orders.texts import render_placed_order
 from shopbell.services.orders.updates import update_order

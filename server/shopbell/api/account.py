@@ -8,9 +8,9 @@ from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.core.database import db
 from shopbell.models.google_connection import GoogleFeature
 from shopbell.schemas.account import AccountDeletionRequest, AccountResponse, PasswordChangeRequest
-from shopbell.services import plans, users
-from shopbell.services.account_deletion import delete_user
-from shopbell.services.channels import list_channels, lock_channel
+from shopbell.services.accounts import plans, users
+from shopbell.services.accounts.account_deletion import delete_user
+from shopbell.services.connections.channels import list_channels, lock_channel
 
 blueprint = Blueprint("account", __name__, url_prefix="/api/v1/account")
 

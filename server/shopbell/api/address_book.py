@@ -5,7 +5,7 @@ from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.core.database import db
 from shopbell.schemas.contacts import AddressBookRequest, AddressBookResponse
-from shopbell.services import saved_contacts
+from shopbell.services.customers import saved_contacts
 
 blueprint = Blueprint("address_book", __name__, url_prefix="/api/v1/address-book")
 

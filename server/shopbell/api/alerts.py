@@ -16,7 +16,7 @@ from shopbell.schemas.notifications import (
     AlertsSeenRequest,
     AlertSummaryResponse,
 )
-from shopbell.services import alert_keywords, alerts
+from shopbell.services.alerting import alert_keywords, alerts
 from shopbell.services.records import lock_owned_record
 
 blueprint = Blueprint("alerts", __name__, url_prefix="/api/v1")

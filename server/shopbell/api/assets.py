@@ -16,8 +16,8 @@ from shopbell.schemas.assets import (
     AssetUpdateRequest,
 )
 from shopbell.schemas.common import PageQuery
-from shopbell.services import assets
 from shopbell.services.records import apply_changes, get_owned_record, lock_owned_record
+from shopbell.services.training import assets
 
 blueprint = Blueprint("assets", __name__, url_prefix="/api/v1/assets")
 

@@ -6,8 +6,8 @@ from shopbell.api.support.uploads import define_upload_operation
 from shopbell.core.database import db
 from shopbell.models.conversation import Conversation
 from shopbell.schemas.messages import AttachmentForm, MessageResponse
-from shopbell.services.attachments import send_owner_file, store_attachment
-from shopbell.services.messages import find_by_client_id
+from shopbell.services.messaging.attachments import send_owner_file, store_attachment
+from shopbell.services.messaging.messages import find_by_client_id
 from shopbell.services.records import get_owned_record, lock_owned_record
 
 blueprint = Blueprint("attachments", __name__, url_prefix="/api/v1/messages/attachments")

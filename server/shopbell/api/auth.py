@@ -15,8 +15,8 @@ from shopbell.schemas.auth import (
     ResetCodeRequest,
     TokenResponse,
 )
-from shopbell.services import password_resets, users
-from shopbell.services.auth_sessions import issue_owner_token, revoke_session
+from shopbell.services.accounts import password_resets, users
+from shopbell.services.accounts.auth_sessions import issue_owner_token, revoke_session
 
 blueprint = Blueprint("auth", __name__, url_prefix="/api/v1/auth")
 

@@ -11,7 +11,7 @@ from shopbell.schemas.blacklist import (
     BlacklistEntryResponse,
 )
 from shopbell.schemas.common import PageQuery
-from shopbell.services import blacklist
+from shopbell.services.customers import blacklist
 
 blueprint = Blueprint("blacklist", __name__, url_prefix="/api/v1/blacklist-entries")
 

@@ -18,9 +18,9 @@ from shopbell.schemas.bot import (
 from shopbell.schemas.common import PageQuery
 from shopbell.schemas.knowledge import KnowledgeItemResponse
 from shopbell.schemas.unanswered_questions import AnswerRequest, UnansweredGroupPage
-from shopbell.services import unanswered_questions
-from shopbell.services.bot_previews import build_preview, get_active_preview
-from shopbell.services.bot_status import build_bot_status
+from shopbell.services.training import unanswered_questions
+from shopbell.services.training.bot_previews import build_preview, get_active_preview
+from shopbell.services.training.bot_status import build_bot_status
 
 blueprint = Blueprint("bot", __name__, url_prefix="/api/v1/bot")
 

@@ -6,7 +6,7 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.schemas.business import BusinessResponse, BusinessUpdateRequest
 from shopbell.schemas.locale import LocaleOptionsResponse
-from shopbell.services.locale_options import build_locale_options
+from shopbell.services.accounts.locale_options import build_locale_options
 from shopbell.services.money import normalize_amount
 from shopbell.services.records import apply_changes
 

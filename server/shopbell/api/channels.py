@@ -15,7 +15,7 @@ from shopbell.schemas.channels import (
     ChannelUpdateRequest,
     WebsiteChannelRequest,
 )
-from shopbell.services import channel_accounts, channels
+from shopbell.services.connections import channel_accounts, channels
 from shopbell.services.records import lock_owned_record
 
 logger = structlog.get_logger()

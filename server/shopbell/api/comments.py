@@ -16,8 +16,8 @@ from shopbell.schemas.comments import (
     PostPage,
 )
 from shopbell.schemas.common import PageQuery
-from shopbell.services import comment_moderation
-from shopbell.services.comments import serialize_comment
+from shopbell.services.commenting import comment_moderation
+from shopbell.services.commenting.comments import serialize_comment
 from shopbell.services.records import get_owned_record, lock_owned_record
 
 blueprint = Blueprint("comments", __name__, url_prefix="/api/v1/comments")

@@ -10,8 +10,8 @@ from shopbell.channels.errors import ProviderError
 from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
 from shopbell.models.connection_attempt import ConnectionAttempt, ConnectionFailureReason
-from shopbell.services import connection_attempts
-from shopbell.services.connection_requests import get_failure_reason
+from shopbell.services.connections import connection_attempts
+from shopbell.services.connections.connection_requests import get_failure_reason
 
 logger = structlog.get_logger()
 blueprint = Blueprint("connection_callbacks", __name__, url_prefix="/connections")

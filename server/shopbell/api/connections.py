@@ -21,8 +21,8 @@ from shopbell.schemas.connections import (
     ProviderPage,
     ProviderResponse,
 )
-from shopbell.services import channel_accounts, connection_attempts, connection_requests
-from shopbell.services.channels import serialize_channel
+from shopbell.services.connections import channel_accounts, connection_attempts, connection_requests
+from shopbell.services.connections.channels import serialize_channel
 from shopbell.services.records import lock_owned_record
 
 logger = structlog.get_logger()

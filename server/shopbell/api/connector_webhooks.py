@@ -11,9 +11,9 @@ from shopbell.channels.marketplaces.connector.contract import AccountReference, 
 from shopbell.core.database import db
 from shopbell.core.errors import ForbiddenError
 from shopbell.models.channel import Channel, Provider
-from shopbell.services.channel_events import list_event_channels
-from shopbell.services.channels import load_account
-from shopbell.services.webhook_events import store_webhook_event
+from shopbell.services.connections.channel_events import list_event_channels
+from shopbell.services.connections.channels import load_account
+from shopbell.services.connections.webhook_events import store_webhook_event
 
 CHANNEL_RATE_LIMIT = "600/minute"
 

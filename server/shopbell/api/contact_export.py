@@ -6,7 +6,7 @@ from shopbell.api.support.authentication import get_current_business
 from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.core.database import db
-from shopbell.services.contact_export import build_contacts_file
+from shopbell.services.customers.contact_export import build_contacts_file
 from shopbell.services.media.file_types import XLSX
 from shopbell.services.reports.periods import get_local_date
 

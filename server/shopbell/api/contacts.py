@@ -12,7 +12,7 @@ from shopbell.schemas.contacts import (
     ContactQuery,
     ContactUpdateRequest,
 )
-from shopbell.services import contact_records, contacts
+from shopbell.services.customers import contact_records, contacts
 from shopbell.services.records import get_owned_record, lock_owned_record
 
 blueprint = Blueprint("contacts", __name__, url_prefix="/api/v1/contacts")

@@ -13,7 +13,7 @@ from shopbell.schemas.conversations import (
     ConversationUpdateRequest,
     InboxSummaryResponse,
 )
-from shopbell.services import inbox
+from shopbell.services.messaging import inbox
 from shopbell.services.records import get_owned_record, lock_owned_record
 
 blueprint = Blueprint("conversations", __name__, url_prefix="/api/v1/conversations")

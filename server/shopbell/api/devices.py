@@ -4,7 +4,7 @@ from shopbell.api.support.authentication import get_current_session
 from shopbell.api.support.operations import define_operation
 from shopbell.core.database import db
 from shopbell.schemas.devices import DeviceResponse, DeviceUpdateRequest
-from shopbell.services.devices import upsert_device
+from shopbell.services.alerting.devices import upsert_device
 
 blueprint = Blueprint("devices", __name__, url_prefix="/api/v1/device")
 

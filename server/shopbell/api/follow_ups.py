@@ -3,7 +3,7 @@ from flask import Blueprint
 from shopbell.api.support.authentication import get_current_business
 from shopbell.api.support.operations import define_operation
 from shopbell.schemas.follow_ups import FollowUpOptionsResponse
-from shopbell.services.follow_ups import build_follow_up_options
+from shopbell.services.messaging.follow_ups import build_follow_up_options
 
 blueprint = Blueprint("follow_ups", __name__, url_prefix="/api/v1")
 

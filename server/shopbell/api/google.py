@@ -23,7 +23,7 @@ from shopbell.schemas.google import (
     GoogleStartResponse,
     GoogleStatusResponse,
 )
-from shopbell.services import connection_attempts, connection_requests
+from shopbell.services.connections import connection_attempts, connection_requests
 from shopbell.services.google import connections
 from shopbell.services.records import lock_owned_record
 

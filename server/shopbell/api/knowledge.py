@@ -13,8 +13,8 @@ from shopbell.schemas.knowledge import (
     KnowledgeItemResponse,
     KnowledgeItemUpdateRequest,
 )
-from shopbell.services import knowledge
 from shopbell.services.records import get_owned_record
+from shopbell.services.training import knowledge
 
 blueprint = Blueprint("knowledge", __name__, url_prefix="/api/v1/knowledge-items")
 

@@ -9,7 +9,7 @@ from shopbell.core.database import db
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message
 from shopbell.schemas.messages import MessagePage, MessageQuery, MessageRequest, MessageResponse
-from shopbell.services import messages, outbound
+from shopbell.services.messaging import messages, outbound
 from shopbell.services.records import get_owned_record, lock_owned_record
 
 blueprint = Blueprint("messages", __name__, url_prefix="/api/v1")

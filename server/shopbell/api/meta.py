@@ -11,7 +11,7 @@ from shopbell.core.database import db
 from shopbell.core.settings import get_settings
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Provider
-from shopbell.services import meta_callbacks
+from shopbell.services.connections import meta_callbacks
 
 blueprint = Blueprint("meta", __name__)
 

@@ -8,7 +8,7 @@ from shopbell.api.support.socket_server import get_handshake_token, get_socket_i
 from shopbell.core.database import db
 from shopbell.core.errors import UnauthorizedError
 from shopbell.core.events import OWNER_NAMESPACE
-from shopbell.services import auth_sessions
+from shopbell.services.accounts import auth_sessions
 
 
 def connect_owner(auth: Any = None) -> None:

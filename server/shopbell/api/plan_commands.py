@@ -5,8 +5,8 @@ from flask import Blueprint
 
 from shopbell.core.database import db
 from shopbell.models.plan import PlanStatus
-from shopbell.services import plans
-from shopbell.services.users import find_user
+from shopbell.services.accounts import plans
+from shopbell.services.accounts.users import find_user
 
 blueprint = Blueprint("plan_commands", __name__, cli_group=None)
 

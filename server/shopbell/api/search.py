@@ -4,7 +4,7 @@ from shopbell.api.support.authentication import get_current_business
 from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.schemas.search import MessageMatchPage, MessageSearchQuery
-from shopbell.services import search
+from shopbell.services.messaging import search
 
 blueprint = Blueprint("search", __name__, url_prefix="/api/v1")
 

@@ -5,7 +5,7 @@ from shopbell.channels.adapter import ChannelAdapter
 from shopbell.core.database import db
 from shopbell.core.errors import ApiError, ForbiddenError, NotFoundError
 from shopbell.integrations.container import get_integrations
-from shopbell.services.webhook_events import store_webhook_event
+from shopbell.services.connections.webhook_events import store_webhook_event
 
 # Meta's batches are the largest, at up to 3 MB.
 MAX_WEBHOOK_BYTES = 4 * 1024 * 1024

@@ -5,7 +5,7 @@ from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.core.database import db
 from shopbell.schemas.website_crawl import WebsiteCrawlRequest, WebsiteCrawlResponse
-from shopbell.services import website_crawls
+from shopbell.services.training import website_crawls
 
 blueprint = Blueprint("website_crawl", __name__, url_prefix="/api/v1/website-crawl")
 limit_crawl_starts = limiter.shared_limit("20 per hour", "crawl", key_func=get_business_key)

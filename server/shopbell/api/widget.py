@@ -24,9 +24,9 @@ from shopbell.schemas.widget import (
     VisitorUpdateRequest,
     WidgetConfigResponse,
 )
-from shopbell.services import visitor_chats
 from shopbell.services.media.files import store_upload
-from shopbell.services.visitor_sessions import create_visitor, issue_visitor_token
+from shopbell.services.visitors import visitor_chats
+from shopbell.services.visitors.visitor_sessions import create_visitor, issue_visitor_token
 
 blueprint = Blueprint("widget", __name__, url_prefix="/widget")
 blueprint.after_request(apply_cors_policy)

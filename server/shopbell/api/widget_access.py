@@ -8,8 +8,8 @@ from flask_cors import cross_origin
 from shopbell.api.support.authentication import get_bearer_token
 from shopbell.core.errors import ForbiddenError
 from shopbell.models.channel import Channel
-from shopbell.services import visitor_origins, visitor_sessions
-from shopbell.services.visitor_sessions import Visitor
+from shopbell.services.visitors import visitor_origins, visitor_sessions
+from shopbell.services.visitors.visitor_sessions import Visitor
 
 PREFLIGHT_MAX_AGE_SECONDS = 7200
 

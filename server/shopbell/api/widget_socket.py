@@ -12,8 +12,11 @@ from shopbell.api.widget_access import authorize_visitor_token
 from shopbell.core.database import db
 from shopbell.core.errors import ApiError
 from shopbell.core.events import VISITOR_NAMESPACE
-from shopbell.services.visitor_chats import get_typing_state
-from shopbell.services.visitor_connections import add_visitor_connection, remove_visitor_connection
+from shopbell.services.visitors.visitor_chats import get_typing_state
+from shopbell.services.visitors.visitor_connections import (
+    add_visitor_connection,
+    remove_visitor_connection,
+)
 
 VISITOR_CONNECTION_LIMIT = limits.parse("60 per minute")
 ADDRESS_CONNECTION_LIMIT = limits.parse("300 per minute")

@@ -10,15 +10,15 @@ from shopbell.models.business import Character
 from shopbell.models.conversation import AttentionReason, Conversation
 from shopbell.models.message import MediaStatus, Message, MessageAuthor
 from shopbell.models.message_details import ContextKind, MessageContext, ReplyTrace
-from shopbell.services.channels import get_capabilities
-from shopbell.services.conversations import flag_conversation
+from shopbell.services.connections.channels import get_capabilities
 from shopbell.services.localization import Localizer
 from shopbell.services.media.file_types import get_message_type
-from shopbell.services.notices import create_localizer
-from shopbell.services.outbound import queue_message, queue_text
+from shopbell.services.messaging.conversations import flag_conversation
+from shopbell.services.messaging.notices import create_localizer
+from shopbell.services.messaging.outbound import queue_message, queue_text
+from shopbell.services.messaging.takeover import start_takeover
 from shopbell.services.records import select_owned
-from shopbell.services.takeover import start_takeover
-from shopbell.services.unanswered_questions import MAX_QUESTION_LENGTH, record_question
+from shopbell.services.training.unanswered_questions import MAX_QUESTION_LENGTH, record_question
 
 
 class ActionRefusedError(Exception):

@@ -12,10 +12,15 @@ from shopbell.models.comment import CommentReply, CommentStatus, CommentStep
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message import MessageAuthor
 from shopbell.models.message_details import ReplyTrace
-from shopbell.services.channels import get_capabilities
-from shopbell.services.comment_steps import StepLease, lock_leased_comment
-from shopbell.services.comments import finish_step, flag_comment, get_comment_adapter, schedule_step
-from shopbell.services.text_splitting import split_text
+from shopbell.services.commenting.comment_steps import StepLease, lock_leased_comment
+from shopbell.services.commenting.comments import (
+    finish_step,
+    flag_comment,
+    get_comment_adapter,
+    schedule_step,
+)
+from shopbell.services.connections.channels import get_capabilities
+from shopbell.services.messaging.text_splitting import split_text
 
 # A public reply stays short even where the provider allows thousands of characters.
 MAX_PUBLIC_REPLY_LENGTH = 300

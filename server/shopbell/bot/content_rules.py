@@ -16,7 +16,7 @@ from shopbell.core.sentences import split_prose
 from shopbell.models.business import Character
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message_details import EngineName
-from shopbell.services.text_splitting import split_text
+from shopbell.services.messaging.text_splitting import split_text
 from shopbell.services.words import normalize_text, split_words
 
 MAX_PUBLIC_SENTENCES = 4

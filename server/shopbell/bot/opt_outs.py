@@ -6,7 +6,7 @@ from dataclasses import replace
 from shopbell.bot.context import ReplyContext
 from shopbell.bot.draft import ReplyDraft
 from shopbell.models.message_details import EngineName
-from shopbell.services.opt_outs import find_opt_out_language
+from shopbell.services.messaging.opt_outs import find_opt_out_language
 
 
 def acknowledge_opt_out(

@@ -12,8 +12,8 @@ from shopbell.models.bot_preview import BotPreview
 from shopbell.models.business import Business
 from shopbell.models.message import MessageAuthor
 from shopbell.schemas.bot import BotPreviewFile, BotPreviewRequest, BotPreviewResponse
-from shopbell.services.bot_previews import get_preview_capabilities
 from shopbell.services.records import select_owned
+from shopbell.services.training.bot_previews import get_preview_capabilities
 
 
 def build_preview_context(

@@ -14,17 +14,17 @@ from shopbell.models.contact import Contact
 from shopbell.models.conversation import AttentionReason, Conversation
 from shopbell.models.message import MediaStatus, Message, MessageAuthor, MessageStatus
 from shopbell.models.message_details import ReplyTrace
-from shopbell.services.channels import get_capabilities
-from shopbell.services.conversations import flag_conversation, publish_conversation
-from shopbell.services.follow_ups import start_idle_period
-from shopbell.services.messages import list_recent_messages
-from shopbell.services.records import lock_record
-from shopbell.services.reply_rules import get_reply_skip_reason
-from shopbell.services.reply_scheduling import (
+from shopbell.services.connections.channels import get_capabilities
+from shopbell.services.messaging.conversations import flag_conversation, publish_conversation
+from shopbell.services.messaging.follow_ups import start_idle_period
+from shopbell.services.messaging.messages import list_recent_messages
+from shopbell.services.messaging.reply_rules import get_reply_skip_reason
+from shopbell.services.messaging.reply_scheduling import (
     cancel_pending_reply,
     enqueue_pending_reply,
     release_lease,
 )
+from shopbell.services.records import lock_record
 from shopbell.services.translations import request_template_translations
 
 CONTEXT_MESSAGE_COUNT = 30

@@ -9,5 +9,5 @@ class AlertKeyword(BusinessRecord):
     __table_args__ = (UniqueConstraint("business_id", "folded_word"),)
 
     word: Mapped[str]
-    # In the form that services.alert_keywords.fold_phrase returns.
+    # In the form that services.alerting.alert_keywords.fold_phrase returns.
     folded_word: Mapped[str]

@@ -15,7 +15,7 @@ class BlacklistEntry(BusinessRecord):
     __table_args__ = (UniqueConstraint("business_id", "channel_kind", "identifier"),)
 
     channel_kind: Mapped[ChannelKind]
-    # In the form that services.identifiers.normalize_identifier returns.
+    # In the form that services.customers.identifiers.normalize_identifier returns.
     identifier: Mapped[str]
 
 

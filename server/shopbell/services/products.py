@@ -13,13 +13,13 @@ from shopbell.models.business import Business
 from shopbell.models.media_file import MediaFile
 from shopbell.models.product import LOW_STOCK_THRESHOLD, MAX_STOCK, Product, build_search_key
 from shopbell.schemas.products import ProductQuery, ProductRequest
-from shopbell.services.assets import is_portable
 from shopbell.services.media.cleanup import release_files
 from shopbell.services.media.files import read_upload, store_media
 from shopbell.services.media.owner_uploads import convert_upload
 from shopbell.services.money import normalize_amount
 from shopbell.services.pagination import RowPage, fetch_page
 from shopbell.services.records import apply_changes, select_owned
+from shopbell.services.training.assets import is_portable
 
 LIKE_METACHARACTER = re.compile(r"[\\%_]")
 

@@ -10,7 +10,7 @@ from shopbell.core.database import db
 from shopbell.core.events import enqueue_task
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message, MessageStatus
-from shopbell.services.webhook_events import requeue_unprocessed_events
+from shopbell.services.connections.webhook_events import requeue_unprocessed_events
 
 # How long due work may wait for its own task.
 GRACE_PERIOD = timedelta(seconds=2)

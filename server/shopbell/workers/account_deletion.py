@@ -3,7 +3,7 @@ from uuid import UUID
 from celery import shared_task
 
 from shopbell.core.database import db
-from shopbell.services import account_deletion
+from shopbell.services.accounts import account_deletion
 from shopbell.workers.celery_app import BACKGROUND_QUEUE
 
 PERIODIC_TASKS = {"requeue_business_purges": 600}

@@ -11,8 +11,8 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Channel, ChannelStatus
-from shopbell.services import account_refresh, connection_attempts
-from shopbell.services.channels import load_account, lock_channel, set_channel_error
+from shopbell.services.connections import account_refresh, connection_attempts
+from shopbell.services.connections.channels import load_account, lock_channel, set_channel_error
 
 PERIODIC_TASKS = {"enqueue_due_refreshes": 60, "delete_expired_connection_attempts": 600}
 

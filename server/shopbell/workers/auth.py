@@ -4,7 +4,8 @@ from celery import shared_task
 
 from shopbell.core.database import db
 from shopbell.models.user import User
-from shopbell.services import auth_sessions, password_resets, visitor_connections
+from shopbell.services.accounts import auth_sessions, password_resets
+from shopbell.services.visitors import visitor_connections
 
 PERIODIC_TASKS = {"revoke_expired_sessions": 60}
 

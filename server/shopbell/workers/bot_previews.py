@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from shopbell.core.database import db
-from shopbell.services import bot_previews
+from shopbell.services.training import bot_previews
 
 PERIODIC_TASKS = {"delete_expired_previews": 3600}
 

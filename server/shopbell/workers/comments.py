@@ -8,9 +8,9 @@ from shopbell.bot.replies import draft_reply
 from shopbell.channels.errors import ProviderError
 from shopbell.core.database import db
 from shopbell.models.comment import CommentStep
-from shopbell.services import comment_posts, comment_steps
-from shopbell.services.comment_steps import StepLease
-from shopbell.services.comments import get_comment_adapter
+from shopbell.services.commenting import comment_posts, comment_steps
+from shopbell.services.commenting.comment_steps import StepLease
+from shopbell.services.commenting.comments import get_comment_adapter
 from shopbell.workers.accounts import use_account
 
 PERIODIC_TASKS = {"requeue_overdue_comments": 5}

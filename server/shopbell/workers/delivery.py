@@ -5,7 +5,12 @@ from celery import shared_task
 
 from shopbell.channels.errors import ProviderError
 from shopbell.core.database import db
-from shopbell.services.delivery import claim_delivery, record_failure, record_success, send_delivery
+from shopbell.services.messaging.delivery import (
+    claim_delivery,
+    record_failure,
+    record_success,
+    send_delivery,
+)
 from shopbell.workers.accounts import use_account
 
 logger = structlog.get_logger()

@@ -5,7 +5,7 @@ from celery import shared_task
 from shopbell.bot.language.detection import detect_language
 from shopbell.core.database import db
 from shopbell.models.conversation import Conversation
-from shopbell.services import follow_ups
+from shopbell.services.messaging import follow_ups
 from shopbell.services.records import lock_record
 from shopbell.services.translations import translate_text
 

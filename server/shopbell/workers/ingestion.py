@@ -19,12 +19,12 @@ from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Channel, Provider
 from shopbell.models.connection_attempt import ConnectionAttempt
-from shopbell.services import connection_attempts, webhook_events
-from shopbell.services.channel_events import apply_account_event, list_event_channels
-from shopbell.services.connection_requests import get_failure_reason
-from shopbell.services.contacts import find_contact
-from shopbell.services.data_deletion import delete_customer_data
-from shopbell.services.message_edits import MessageNotStoredError
+from shopbell.services.connections import connection_attempts, webhook_events
+from shopbell.services.connections.channel_events import apply_account_event, list_event_channels
+from shopbell.services.connections.connection_requests import get_failure_reason
+from shopbell.services.connections.data_deletion import delete_customer_data
+from shopbell.services.customers.contacts import find_contact
+from shopbell.services.messaging.message_edits import MessageNotStoredError
 from shopbell.workers.accounts import use_account
 
 logger = structlog.get_logger()

@@ -1,7 +1,9 @@
 from celery import shared_task
 
 from shopbell.core.database import db
-from shopbell.services import recovery, takeover, webhook_events
+from shopbell.services import recovery
+from shopbell.services.connections import webhook_events
+from shopbell.services.messaging import takeover
 
 PERIODIC_TASKS = {
     "requeue_overdue_work": 3,

@@ -19,7 +19,6 @@ from shopbell.models.channel import Channel
 from shopbell.models.extraction_job import ExtractionJob
 from shopbell.models.media_file import MediaFile
 from shopbell.models.message import MediaStatus, Message, MessageType
-from shopbell.services.assets import record_asset_text
 from shopbell.services.media import extraction, jobs
 from shopbell.services.media.errors import (
     MediaError,
@@ -30,6 +29,7 @@ from shopbell.services.media.errors import (
 from shopbell.services.media.file_types import identify_content
 from shopbell.services.media.files import load_content, store_media
 from shopbell.services.media.limits import MAX_FILE_BYTES
+from shopbell.services.training.assets import record_asset_text
 from shopbell.workers.accounts import use_account
 from shopbell.workers.celery_app import BACKGROUND_QUEUE, MEDIA_QUEUE
 

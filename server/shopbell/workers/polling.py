@@ -6,8 +6,8 @@ from celery import shared_task
 from shopbell.channels.errors import ProviderError, TemporaryProviderError
 from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
-from shopbell.services import polling
-from shopbell.services.message_edits import MessageNotStoredError
+from shopbell.services.connections import polling
+from shopbell.services.messaging.message_edits import MessageNotStoredError
 from shopbell.workers.accounts import use_account
 from shopbell.workers.ingestion import ingest_events
 

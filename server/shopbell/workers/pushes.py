@@ -6,7 +6,7 @@ from celery import shared_task
 from shopbell.channels.errors import PermanentProviderError, ProviderError
 from shopbell.core.database import db
 from shopbell.integrations.container import get_integrations
-from shopbell.services import pushes
+from shopbell.services.alerting import pushes
 
 PERIODIC_TASKS = {"requeue_overdue_pushes": 10, "check_push_receipts": 30}
 

@@ -6,10 +6,10 @@ from celery import shared_task
 from shopbell.core.database import db
 from shopbell.integrations.container import get_integrations
 from shopbell.models.website_crawl import CrawlFailureReason
-from shopbell.services import crawl_attempts
-from shopbell.services.crawl_attempts import LEASE_DURATION, CrawlAttempt, LeaseLostError
 from shopbell.services.crawler.site_crawler import crawl_site
 from shopbell.services.crawler.start_page import CrawlError
+from shopbell.services.training import crawl_attempts
+from shopbell.services.training.crawl_attempts import LEASE_DURATION, CrawlAttempt, LeaseLostError
 from shopbell.workers.celery_app import BACKGROUND_QUEUE
 
 TASK_QUEUES = {"crawl_website": BACKGROUND_QUEUE}

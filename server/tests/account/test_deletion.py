@@ -11,7 +11,7 @@ from shopbell.models.channel import Provider
 from shopbell.models.contact import Contact
 from shopbell.models.user import User
 from shopbell.models.webhook_event import WebhookEvent
-from shopbell.services.webhook_events import store_webhook_event
+from shopbell.services.connections.webhook_events import store_webhook_event
 from tests.support.api_client import create_owner_client, get_error_fields
 from tests.support.chats import create_chat
 from tests.support.database import list_rows
@@ -91,7 +91,7 @@ def test_deletion_removes_one_business_and_changes_nothing_of_another(simulator,
 
 @pytest.fixture
 def large_business(business, monkeypatch):
-    monkeypatch.setattr("shopbell.services.account_deletion.CONTACT_BATCH_SIZE", 1)
+    monkeypatch.setattr("shopbell.services.accounts.account_deletion.CONTACT_BATCH_SIZE", 1)
     ContactFactory.create_batch(3, business=business)
 
 

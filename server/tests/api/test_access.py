@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from shopbell.core.database import db
-from shopbell.services.visitor_sessions import create_visitor, issue_visitor_token
+from shopbell.services.visitors.visitor_sessions import create_visitor, issue_visitor_token
 from tests.support.api_client import create_bearer_client, create_owner_token
 from tests.support.factories import ChannelFactory
 from tests.support.openapi import OPERATIONS

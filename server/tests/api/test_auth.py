@@ -5,7 +5,7 @@ import pytest
 
 from shopbell.core.security import SIGNING_ALGORITHM, load_signing_key
 from shopbell.models.user import User
-from shopbell.services.auth_sessions import OWNER_AUDIENCE
+from shopbell.services.accounts.auth_sessions import OWNER_AUDIENCE
 from tests.support.api_client import create_bearer_client, get_error_fields
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_rows

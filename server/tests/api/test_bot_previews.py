@@ -5,7 +5,7 @@ from shopbell.bot.turns import CONTEXT_MESSAGE_COUNT
 from shopbell.core.database import db
 from shopbell.models.bot_preview import BotPreview
 from shopbell.models.channel import ChannelKind
-from shopbell.services.bot_previews import PREVIEW_IDLE_TIMEOUT
+from shopbell.services.training.bot_previews import PREVIEW_IDLE_TIMEOUT
 from tests.support.api_client import create_owner_client, get_error_fields
 from tests.support.bot_replies import create_price_list, preview_reply
 from tests.support.database import list_rows

@@ -5,7 +5,7 @@ from shopbell.channels.events import MessageDeleted
 from shopbell.core.database import db
 from shopbell.models.conversation import Conversation
 from shopbell.models.knowledge_item import KnowledgeItem
-from shopbell.services.message_edits import apply_deletion
+from shopbell.services.messaging.message_edits import apply_deletion
 from tests.support.api_client import create_owner_client, get_error_fields
 from tests.support.bot_replies import preview_reply
 from tests.support.chats import create_chat
@@ -95,7 +95,7 @@ def test_blank_answer_is_refused(owner_client, group_url):
 
 
 def test_group_remains_at_knowledge_limit(owner_client, group_url, monkeypatch):
-    monkeypatch.setattr("shopbell.services.knowledge_limits.MAX_KNOWLEDGE_ITEMS", 0)
+    monkeypatch.setattr("shopbell.services.training.knowledge_limits.MAX_KNOWLEDGE_ITEMS", 0)
 
     response = owner_client.post(f"{group_url}/answer", json={"answer": ANSWER})
 
@@ -140,7 +140,9 @@ def test_question_is_deleted_with_any_message_of_its_burst(chat, owner_client):
 
 
 def test_oldest_question_is_deleted_at_limit(chat, owner_client, monkeypatch):
-    monkeypatch.setattr("shopbell.services.unanswered_questions.MAX_QUESTIONS_PER_BUSINESS", 1)
+    monkeypatch.setattr(
+        "shopbell.services.training.unanswered_questions.MAX_QUESTIONS_PER_BUSINESS", 1
+    )
 
     chat.send_message(WORDINGS[0])
     chat.send_message("Are dogs allowed?")

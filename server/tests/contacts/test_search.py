@@ -64,7 +64,7 @@ def test_search_excludes_other_businesses(owner_client):
 
 
 def test_pages_continue_beyond_the_recent_rows(conversation, monkeypatch, owner_client):
-    monkeypatch.setattr("shopbell.services.search.RECENT_ROW_COUNT", 3)
+    monkeypatch.setattr("shopbell.services.messaging.search.RECENT_ROW_COUNT", 3)
     for text in ["tart 1", "cake", "cake", "cake", "tart 2", "tart 3", "tart 4"]:
         store_message(conversation, text)
 

@@ -4,7 +4,7 @@ import pytest
 
 from shopbell.core.database import db
 from shopbell.models.knowledge_item import KnowledgeItem
-from shopbell.services.crawl_attempts import LEASE_DURATION, MAX_ATTEMPTS, claim_crawl
+from shopbell.services.training.crawl_attempts import LEASE_DURATION, MAX_ATTEMPTS, claim_crawl
 from tests.support.api_client import create_owner_client, get_error_fields
 from tests.support.database import list_rows
 from tests.support.factories import BusinessFactory, KnowledgeItemFactory

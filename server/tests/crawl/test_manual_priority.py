@@ -1,7 +1,7 @@
 import pytest
 
 from shopbell.models.knowledge_item import KnowledgeItem, KnowledgeSource
-from shopbell.services import knowledge_limits
+from shopbell.services.training import knowledge_limits
 from tests.support.database import list_rows
 from tests.support.factories import KnowledgeItemFactory
 

@@ -76,7 +76,7 @@ def test_file_of_exactly_25_megabytes_is_accepted(owner_client):
 
 
 def test_upload_past_the_count_limit_is_refused(owner_client, monkeypatch):
-    monkeypatch.setattr("shopbell.services.assets.MAX_ASSETS", 1)
+    monkeypatch.setattr("shopbell.services.training.assets.MAX_ASSETS", 1)
     upload_asset(owner_client, create_pdf())
 
     assert upload_asset(owner_client, create_pdf()).json["error"]["code"] == "limit_reached"

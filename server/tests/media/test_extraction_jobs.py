@@ -20,7 +20,7 @@ from shopbell.models.channel import ChannelStatus
 from shopbell.models.extraction_job import ExtractionJob
 from shopbell.models.message import MediaStatus
 from shopbell.services.media.jobs import MAX_ATTEMPTS
-from shopbell.services.message_edits import apply_deletion
+from shopbell.services.messaging.message_edits import apply_deletion
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_rows
 from tests.support.media import build_content, list_stored_paths, receive_media, truncate_content

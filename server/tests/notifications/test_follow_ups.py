@@ -6,10 +6,10 @@ import pytest
 
 from shopbell.core.database import db
 from shopbell.models.conversation import ConversationMode, ReceiptToCheck
-from shopbell.services.follow_ups import render_follow_up
 from shopbell.services.localization import Localizer
-from shopbell.services.notices import send_notice
-from shopbell.services.opt_outs import find_opt_out_language
+from shopbell.services.messaging.follow_ups import render_follow_up
+from shopbell.services.messaging.notices import send_notice
+from shopbell.services.messaging.opt_outs import find_opt_out_language
 from tests.support.appointments import ServiceFactory, create_appointment, prepare_bookings
 from tests.support.chats import create_chat
 from tests.support.concurrency import run_concurrently

@@ -3,8 +3,8 @@ import pytest
 from dev.sample_media import create_voice_note
 from shopbell.channels.events import MessageDeleted, MessageEdited
 from shopbell.core.database import db
-from shopbell.services.alert_keywords import contains_phrase, fold_phrase
-from shopbell.services.channel_events import apply_account_event
+from shopbell.services.alerting.alert_keywords import contains_phrase, fold_phrase
+from shopbell.services.connections.channel_events import apply_account_event
 from tests.support.api_client import create_owner_client, get_error_fields
 from tests.support.database import update_row
 from tests.support.factories import BusinessFactory
@@ -123,6 +123,6 @@ def test_invalid_keyword_is_refused(word, owner_client):
 
 
 def test_keyword_over_the_limit_is_refused(keyword, monkeypatch, owner_client):
-    monkeypatch.setattr("shopbell.services.alert_keywords.MAX_KEYWORDS", 1)
+    monkeypatch.setattr("shopbell.services.alerting.alert_keywords.MAX_KEYWORDS", 1)
 
     assert add_keyword(owner_client, "late").json["error"]["code"] == "keyword_limit_reached"

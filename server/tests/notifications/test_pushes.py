@@ -4,7 +4,7 @@ from functools import partial
 import pytest
 
 from shopbell.models.device import PushDelivery
-from shopbell.services.pushes import MAX_ATTEMPTS
+from shopbell.services.alerting.pushes import MAX_ATTEMPTS
 from tests.support.api_client import create_owner_client, get_error_fields
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_rows

@@ -2,7 +2,7 @@ import pytest
 
 from dev.simulator.services.model_server import build_error_response
 from shopbell.core.database import db
-from shopbell.services.notices import create_localizer
+from shopbell.services.messaging.notices import create_localizer
 from shopbell.services.translations import (
     RETRY_DELAY,
     is_intact,

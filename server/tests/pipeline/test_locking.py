@@ -8,7 +8,7 @@ from shopbell.core.database import db
 from shopbell.models.contact import Contact
 from shopbell.models.conversation import Conversation
 from shopbell.models.order import Order
-from shopbell.services.contacts import upsert_contact
+from shopbell.services.customers.contacts import upsert_contact
 from shopbell.services.records import lock_record
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import ContactFactory, ConversationFactory

@@ -7,7 +7,7 @@ from shopbell.bot.turns import claim_turn, commit_turn
 from shopbell.core.database import db
 from shopbell.models.message import FailureReason
 from shopbell.models.webhook_event import WebhookEvent
-from shopbell.services.delivery import claim_delivery
+from shopbell.services.messaging.delivery import claim_delivery
 from tests.support.database import list_rows
 
 

@@ -7,7 +7,7 @@ from shopbell.bot.topics import snapshots as snapshot_builder
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.models.message import MessageType
-from shopbell.services.message_edits import erase_content
+from shopbell.services.messaging.message_edits import erase_content
 from shopbell.services.reports import snapshots
 from tests.support.api_client import create_owner_client
 from tests.support.factories import BusinessFactory, ConversationFactory

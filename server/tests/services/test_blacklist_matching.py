@@ -1,4 +1,4 @@
-from shopbell.services.blacklist import add_entry, is_blacklisted
+from shopbell.services.customers.blacklist import add_entry, is_blacklisted
 from tests.support.factories import BusinessFactory, ContactFactory
 
 

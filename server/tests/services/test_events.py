@@ -1,7 +1,7 @@
 from shopbell.core.database import db
 from shopbell.core.events import enqueue_task
 from shopbell.models.notification import Notification, NotificationType
-from shopbell.services.notifications import notify_owner
+from shopbell.services.alerting.notifications import notify_owner
 from tests.support.database import list_rows
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from shopbell.services.identifiers import normalize_identifier
+from shopbell.services.customers.identifiers import normalize_identifier
 
 
 @pytest.mark.parametrize(

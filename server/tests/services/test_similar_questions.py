@@ -1,7 +1,7 @@
 import pytest
 
 from shopbell.bot.keywords import extract_keywords
-from shopbell.services.similar_questions import assign_groups, find_similar_question
+from shopbell.services.training.similar_questions import assign_groups, find_similar_question
 
 
 def is_similar(question, other_question, language):

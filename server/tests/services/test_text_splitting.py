@@ -1,7 +1,7 @@
 from hypothesis import given
 from hypothesis import strategies as st
 
-from shopbell.services.text_splitting import split_text
+from shopbell.services.messaging.text_splitting import split_text
 
 
 def test_text_is_split_at_sentence_boundaries():

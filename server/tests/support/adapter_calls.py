@@ -6,7 +6,7 @@ from shopbell.channels.accounts import ConnectionRequest
 from shopbell.channels.events import Customer
 from shopbell.channels.outbound import OutboundMessage
 from shopbell.integrations.container import get_adapter
-from shopbell.services.channels import load_account
+from shopbell.services.connections.channels import load_account
 
 
 def send_through_adapter(chat, text="Yes, it is in stock.", **fields):

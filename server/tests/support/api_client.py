@@ -3,7 +3,7 @@ from flask.testing import FlaskClient
 
 from shopbell.core.database import db
 from shopbell.models.user import User
-from shopbell.services.auth_sessions import issue_owner_token
+from shopbell.services.accounts.auth_sessions import issue_owner_token
 
 
 class ApiClient(FlaskClient):

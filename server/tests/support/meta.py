@@ -6,7 +6,7 @@ from uuid import uuid4
 from dev.simulator.state import SimulatedMessage
 from shopbell.core.database import db
 from shopbell.models.message import Message, MessageAuthor
-from shopbell.services.outbound import queue_message
+from shopbell.services.messaging.outbound import queue_message
 
 
 def send_content(chat, content, author="customer"):

@@ -1,6 +1,6 @@
 from shopbell.core.database import db
 from shopbell.models.notification import NotificationType
-from shopbell.services.notifications import notify_owner
+from shopbell.services.alerting.notifications import notify_owner
 
 PUSH_TOKEN = "ExponentPushToken[first-phone]"
 

@@ -7,7 +7,7 @@ from shopbell.models.conversation import Conversation
 from shopbell.models.media_file import MediaFile
 from shopbell.models.message import Message, MessageType
 from shopbell.schemas.orders import OrderContent
-from shopbell.services.inbound import receive_message
+from shopbell.services.messaging.inbound import receive_message
 from shopbell.services.orders.creation import place_order
 from shopbell.services.records import lock_record
 from tests.support.database import list_rows

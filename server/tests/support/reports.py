@@ -12,8 +12,8 @@ from shopbell.models.message import Message, MessageAuthor, MessageStatus
 from shopbell.models.message_details import EngineName, ReplyTrace
 from shopbell.models.order import Order, OrderStatus
 from shopbell.models.payment import Payment, PaymentKind, PaymentStatus
-from shopbell.services.conversations import publish_conversation
-from shopbell.services.messages import append_message
+from shopbell.services.messaging.conversations import publish_conversation
+from shopbell.services.messaging.messages import append_message
 from tests.support.factories import BusinessRecordFactory, ConversationFactory
 
 TRACE = ReplyTrace(engine=EngineName.BUILT_IN, sources=[], tool_calls=[], latency_ms=2000)

@@ -7,7 +7,7 @@ from shopbell.models.business import Business
 from shopbell.models.notification import Notification
 from shopbell.models.report_snapshot import TopicMention
 from shopbell.models.unanswered_question import UnansweredQuestion
-from shopbell.services.unanswered_questions import record_question
+from shopbell.services.training.unanswered_questions import record_question
 from tests.support import google
 from tests.support.api_client import ApiClient, create_owner_client
 from tests.support.appointments import ServiceFactory, create_appointment, prepare_bookings

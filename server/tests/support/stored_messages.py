@@ -1,7 +1,7 @@
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.models.message import Message, MessageAuthor, MessageStatus
-from shopbell.services.messages import append_message
+from shopbell.services.messaging.messages import append_message
 
 
 def store_message(conversation, text, **values):

@@ -5,7 +5,7 @@ from flask import g, request
 from shopbell.core.errors import UnauthorizedError
 from shopbell.models.business import Business
 from shopbell.models.user import AuthSession
-from shopbell.services.auth_sessions import authenticate_owner_token
+from shopbell.services.accounts.auth_sessions import authenticate_owner_token
 
 
 def get_bearer_token() -> str:

@@ -17,7 +17,7 @@ from shopbell.bot.validation.schedule_facts import (
 )
 from shopbell.core.sentences import has_question_mark, split_prose, split_sentences
 from shopbell.models.message_details import ReplySource
-from shopbell.services.text_splitting import split_text
+from shopbell.services.messaging.text_splitting import split_text
 
 MAX_EXCERPT_LENGTH = 1200
 MAX_DESCRIPTION_LENGTH = 400

@@ -13,7 +13,7 @@ from shopbell.models.channel import ChannelKind
 from shopbell.models.knowledge_item import KnowledgeItem, KnowledgeSource
 from shopbell.models.listing import Listing
 from shopbell.models.message_details import ReplySource, SourceType
-from shopbell.services.text_splitting import split_text
+from shopbell.services.messaging.text_splitting import split_text
 
 MAX_SENTENCE_LENGTH = 500
 

@@ -16,7 +16,7 @@ from shopbell.integrations.model_server import (
     build_user_message,
 )
 from shopbell.services.reports.snapshots import Mention
-from shopbell.services.similar_questions import assign_groups
+from shopbell.services.training.similar_questions import assign_groups
 
 MAX_MODEL_GROUP_COUNT = 60
 MODEL_TIMEOUT_SECONDS = 60

@@ -9,10 +9,10 @@ from shopbell.models.appointment import Appointment, AppointmentCancelReason, Ap
 from shopbell.models.message_details import TemplateName
 from shopbell.models.notification import NotificationType
 from shopbell.schemas.appointments import AppointmentResponse
+from shopbell.services.alerting.notifications import notify_owner
 from shopbell.services.appointments import texts
 from shopbell.services.localization import Localizer
-from shopbell.services.notices import create_localizer, send_notice
-from shopbell.services.notifications import notify_owner
+from shopbell.services.messaging.notices import create_localizer, send_notice
 
 
 def send_booking(appointment: Appointment) -> None:

@@ -13,7 +13,7 @@ from shopbell.services.appointments.announcements import notify_booking
 from shopbell.services.appointments.creation import build_appointment, save_appointment
 from shopbell.services.appointments.errors import BookingRefusal, BookingRefusedError
 from shopbell.services.appointments.queries import list_open_appointments
-from shopbell.services.channels import get_capabilities
+from shopbell.services.connections.channels import get_capabilities
 from shopbell.services.records import lock_business, lock_record
 
 MAX_OPEN_APPOINTMENTS = 3

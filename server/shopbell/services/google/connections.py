@@ -23,8 +23,8 @@ from shopbell.models.google_connection import (
 )
 from shopbell.models.notification import NotificationType
 from shopbell.schemas.google import GoogleFeatureResponse, GoogleStatusResponse
+from shopbell.services.alerting.notifications import notify_owner
 from shopbell.services.google import busy_periods, calendar_events, sheet_rows
-from shopbell.services.notifications import notify_owner
 
 logger = structlog.get_logger()
 

@@ -8,16 +8,16 @@ from shopbell.integrations.container import get_integrations
 from shopbell.models.conversation import Conversation
 from shopbell.models.media_file import MediaFile
 from shopbell.models.message import MediaStatus, Message
-from shopbell.services.conversations import publish_conversation
 from shopbell.services.media.errors import MediaError
 from shopbell.services.media.file_types import get_message_type
 from shopbell.services.media.files import MediaPreview, apply_preview, write_variants
 from shopbell.services.media.jobs import end_job
-from shopbell.services.message_triggers import apply_text_triggers
-from shopbell.services.messages import publish_message_change
+from shopbell.services.messaging.conversations import publish_conversation
+from shopbell.services.messaging.message_triggers import apply_text_triggers
+from shopbell.services.messaging.messages import publish_message_change
+from shopbell.services.messaging.reply_scheduling import enqueue_pending_reply
 from shopbell.services.payments.receipts import record_receipt_download
 from shopbell.services.records import lock_record
-from shopbell.services.reply_scheduling import enqueue_pending_reply
 
 
 def record_download(message: Message, media_file: MediaFile) -> None:

@@ -10,8 +10,8 @@ from shopbell.models.conversation import Conversation
 from shopbell.models.notification import NotificationType
 from shopbell.models.order import UNPAID_STATUSES, Order, OrderStatus
 from shopbell.schemas.orders import OrderContent, OrderRequest
-from shopbell.services.channels import get_capabilities
-from shopbell.services.notifications import notify_owner
+from shopbell.services.alerting.notifications import notify_owner
+from shopbell.services.connections.channels import get_capabilities
 from shopbell.services.orders import transitions
 from shopbell.services.orders.errors import OrderRefusal, OrderRefusedError
 from shopbell.services.orders.pricing import build_order

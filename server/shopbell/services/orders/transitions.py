@@ -10,7 +10,7 @@ from shopbell.models.payment import PaymentKind, PaymentStatus
 from shopbell.schemas.orders import OrderResponse
 from shopbell.services.google.sheet_rows import request_row_update
 from shopbell.services.google.sync_jobs import mark_sync_due
-from shopbell.services.notices import create_localizer, send_notice
+from shopbell.services.messaging.notices import create_localizer, send_notice
 from shopbell.services.orders import stock, texts
 from shopbell.services.payments.lifecycle import close_payment, open_payment
 

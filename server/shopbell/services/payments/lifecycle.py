@@ -17,9 +17,9 @@ from shopbell.models.payment import (
     Receipt,
     ReceiptStatus,
 )
-from shopbell.services.conversations import publish_conversation
 from shopbell.services.localization import Localizer
-from shopbell.services.messages import publish_message_change
+from shopbell.services.messaging.conversations import publish_conversation
+from shopbell.services.messaging.messages import publish_message_change
 
 PAYMENT_TIMEOUT = timedelta(hours=24)
 

@@ -11,8 +11,8 @@ from shopbell.models.business import Business
 from shopbell.models.contact import Contact
 from shopbell.models.conversation import Conversation
 from shopbell.models.payment import PayableRecord
-from shopbell.services.channels import get_capabilities
-from shopbell.services.contacts import lock_contact_conversations
+from shopbell.services.connections.channels import get_capabilities
+from shopbell.services.customers.contacts import lock_contact_conversations
 from shopbell.services.records import lock_owned_record, lock_record
 
 SubjectT = TypeVar("SubjectT", bound=PayableRecord)

@@ -12,14 +12,14 @@ from shopbell.models.message_details import ContextKind
 from shopbell.models.notification import NotificationType
 from shopbell.models.payment import Payment, PaymentStatus, Receipt, ReceiptStatus
 from shopbell.schemas.payments import PaymentSummary
-from shopbell.services.messages import publish_message_change
-from shopbell.services.notices import create_localizer, send_notice
-from shopbell.services.notifications import notify_owner
+from shopbell.services.alerting.notifications import notify_owner
+from shopbell.services.messaging.messages import publish_message_change
+from shopbell.services.messaging.notices import create_localizer, send_notice
+from shopbell.services.messaging.reply_rules import get_reply_skip_reason
+from shopbell.services.messaging.reply_scheduling import schedule_reply
+from shopbell.services.messaging.takeover import resume_bot_if_timed_out
 from shopbell.services.payments.handlers import PAYMENT_HANDLERS, lock_payment_subject
 from shopbell.services.payments.lifecycle import update_receipt_to_check
-from shopbell.services.reply_rules import get_reply_skip_reason
-from shopbell.services.reply_scheduling import schedule_reply
-from shopbell.services.takeover import resume_bot_if_timed_out
 
 # How long after a payment's cancellation a file is still taken for its receipt.
 LATE_RECEIPT_PERIOD = timedelta(days=3)

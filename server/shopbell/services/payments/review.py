@@ -5,7 +5,7 @@ from datetime import timedelta
 from shopbell.core.clock import get_current_time
 from shopbell.core.errors import ConflictError
 from shopbell.models.payment import PayableRecord, Payment, PaymentStatus, Receipt, ReceiptStatus
-from shopbell.services.notices import create_localizer, send_notice
+from shopbell.services.messaging.notices import create_localizer, send_notice
 from shopbell.services.payments.handlers import PAYMENT_HANDLERS, lock_payment_subject
 from shopbell.services.payments.lifecycle import record_review, set_due_time
 

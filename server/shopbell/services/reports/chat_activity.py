@@ -13,7 +13,7 @@ from shopbell.models.chat_activity import ActivityCheckpoint, ChatActivity
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message, MessageAuthor
 from shopbell.schemas.reports import PeriodDays
-from shopbell.services.inbox import IS_BOT_REPLY, NEEDS_ATTENTION
+from shopbell.services.messaging.inbox import IS_BOT_REPLY, NEEDS_ATTENTION
 from shopbell.services.records import lock_singleton
 from shopbell.services.reports.periods import Period, build_period
 

@@ -6,7 +6,7 @@ from shopbell.models.channel import ChannelKind, Provider
 from shopbell.models.order import Order
 from shopbell.models.report_snapshot import ReportSnapshot, TopicKind
 from shopbell.schemas.reports import ChannelChatCount, PeriodDays, ReportResponse
-from shopbell.services.channels import list_channels
+from shopbell.services.connections.channels import list_channels
 from shopbell.services.reports import chat_figures, sales
 from shopbell.services.reports.periods import build_period
 from shopbell.services.reports.topics import list_top_topics

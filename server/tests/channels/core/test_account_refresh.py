@@ -8,7 +8,7 @@ from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Channel, ChannelStatus
 from shopbell.models.notification import Notification
-from shopbell.services.polling import record_poll
+from shopbell.services.connections.polling import record_poll
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_rows
 

@@ -15,7 +15,7 @@ from shopbell.models.comment import CommentReply, CommentSkipReason, CommentStat
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message import FailureReason
 from shopbell.models.notification import Notification, NotificationType
-from shopbell.services.comment_rules import MAX_REPLIES_PER_THREAD
+from shopbell.services.commenting.comment_rules import MAX_REPLIES_PER_THREAD
 from tests.support.chats import POST_IDS
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_rows, update_row

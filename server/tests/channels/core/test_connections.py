@@ -9,8 +9,8 @@ from shopbell.core.settings.connections import ConnectionSettings
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Channel, ChannelStatus, Provider
 from shopbell.models.connection_attempt import ConnectionAttempt
-from shopbell.services.channels import MAX_CHANNELS
-from shopbell.services.connection_attempts import ATTEMPT_LIFETIME
+from shopbell.services.connections.channels import MAX_CHANNELS
+from shopbell.services.connections.connection_attempts import ATTEMPT_LIFETIME
 from tests.support.api_client import create_owner_client, get_error_fields
 from tests.support.concurrency import run_concurrently
 from tests.support.connections import parse_query

@@ -16,7 +16,7 @@ from shopbell.models.channel import ChannelStatus
 from shopbell.models.conversation import ConversationMode
 from shopbell.models.message import FailureReason, MessageAuthor, MessageStatus, MessageType
 from shopbell.models.webhook_event import WebhookEvent
-from shopbell.services.channels import get_capabilities
+from shopbell.services.connections.channels import get_capabilities
 from tests.support.database import list_rows, update_row
 from tests.support.media import send_attachment, upload_asset
 from tests.support.owner_actions import send_owner_message

@@ -9,7 +9,7 @@ from shopbell.channels.events import MessageDeleted
 from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import ChannelStatus
-from shopbell.services.polling import FAILED_POLL_DELAY, POLL_LEASE_DURATION, claim_poll
+from shopbell.services.connections.polling import FAILED_POLL_DELAY, POLL_LEASE_DURATION, claim_poll
 
 
 @pytest.fixture

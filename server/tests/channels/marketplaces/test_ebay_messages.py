@@ -10,7 +10,7 @@ from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import ChannelStatus, Provider
 from shopbell.models.contact import Contact
 from shopbell.models.conversation import ConversationMode
-from shopbell.services.channels import load_account
+from shopbell.services.connections.channels import load_account
 from tests.support.adapter_calls import send_through_adapter
 from tests.support.database import list_rows
 

@@ -6,7 +6,7 @@ from dev.simulator.channel import SAMPLE_POSTS
 from shopbell.channels.comments import CommentReference
 from shopbell.channels.errors import PermanentProviderError
 from shopbell.integrations.container import get_adapter
-from shopbell.services.channels import load_account
+from shopbell.services.connections.channels import load_account
 
 ACCOUNT_ID = "100"
 POST_ID = next(iter(SAMPLE_POSTS))

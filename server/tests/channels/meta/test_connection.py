@@ -5,8 +5,8 @@ import pytest
 from shopbell.channels.errors import ChannelAccessError, PermanentProviderError
 from shopbell.channels.meta import graph
 from shopbell.integrations.container import get_adapter
-from shopbell.services.channels import load_account
-from shopbell.services.connection_requests import build_connection_request
+from shopbell.services.connections.channels import load_account
+from shopbell.services.connections.connection_requests import build_connection_request
 from tests.support.connections import parse_query, post_consent
 
 

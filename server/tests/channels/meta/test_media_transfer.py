@@ -6,7 +6,7 @@ from shopbell.channels.errors import MediaTooLargeError, PermanentProviderError
 from shopbell.channels.outbound import MediaContent
 from shopbell.channels.public_http import PrivateAddressError
 from shopbell.integrations.container import get_adapter
-from shopbell.services.channels import load_account
+from shopbell.services.connections.channels import load_account
 from tests.support.adapter_calls import send_through_adapter
 
 DOCUMENT = MediaContent(data=b"%PDF-1.7 menu", mime="application/pdf", file_name="Menú.pdf")

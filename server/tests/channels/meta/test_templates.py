@@ -4,7 +4,7 @@ import pytest
 
 from shopbell.integrations.container import get_adapter
 from shopbell.models.message_details import MessageTemplate, TemplateName
-from shopbell.services.channels import load_account
+from shopbell.services.connections.channels import load_account
 from tests.support.chats import create_chat
 from tests.support.meta import send_bot_message
 

@@ -13,7 +13,7 @@ from shopbell.core.clock import get_current_time
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import ChannelErrorReason, Provider
 from shopbell.models.message import FailureReason
-from shopbell.services.channels import load_account
+from shopbell.services.connections.channels import load_account
 from tests.support.adapter_calls import build_connection_request, send_through_adapter
 from tests.support.connections import parse_query, post_consent
 from tests.support.database import update_row

@@ -13,7 +13,7 @@ from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import Answer, DialogTurn, join_answers
 from shopbell.bot.retrieval.products import ProductInfo
 from shopbell.core.sentences import split_prose
-from shopbell.services.text_splitting import split_text
+from shopbell.services.messaging.text_splitting import split_text
 
 OFFER_INTENTS = (Intent.PRICE, Intent.STOCK, Intent.BUY)
 

@@ -1,0 +1,1 @@
+"""Users, sign-in, plans and account deletion."""

@@ -1,0 +1,1 @@
+"""Public comments and the replies to them."""

@@ -1,0 +1,1 @@
+"""A business's channels: connecting them, keeping them authorized, and receiving their events."""

@@ -1,0 +1,1 @@
+"""Contacts, the blacklist and saved contacts."""

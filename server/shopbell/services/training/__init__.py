@@ -1,0 +1,1 @@
+"""What the owner teaches the bot, and how the owner checks it."""

@@ -1,0 +1,1 @@
+"""The website bubble's visitors."""
