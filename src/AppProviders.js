@@ -10,10 +10,23 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { subscribeToRefetchTriggers } from './api/refetchTriggers';
 import { ConfirmProvider } from './components/overlays/ConfirmProvider';
+import { OverlayBackground, OverlayProvider } from './components/overlays/OverlayProvider';
 import { SnackbarProvider } from './components/overlays/SnackbarProvider';
 import './i18n';
 import { ServicesContext } from './services/ServicesContext';
 import { colors, navigationTheme, paperTheme } from './theme';
+
+function OverlayLayers({ children }) {
+  return (
+    <OverlayProvider>
+      <ConfirmProvider>
+        <BottomSheetModalProvider>
+          <OverlayBackground>{children}</OverlayBackground>
+        </BottomSheetModalProvider>
+      </ConfirmProvider>
+    </OverlayProvider>
+  );
+}
 
 /** Every context that a screen can use. Further props go to the NavigationContainer. */
 export function AppProviders({ services, store, children, ...navigationProps }) {
@@ -27,11 +40,9 @@ export function AppProviders({ services, store, children, ...navigationProps }) 
             <KeyboardProvider>
               <PaperProvider theme={paperTheme}>
                 <SnackbarProvider>
-                  <ConfirmProvider>
-                    <NavigationContainer theme={navigationTheme} {...navigationProps}>
-                      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-                    </NavigationContainer>
-                  </ConfirmProvider>
+                  <NavigationContainer theme={navigationTheme} {...navigationProps}>
+                    <OverlayLayers>{children}</OverlayLayers>
+                  </NavigationContainer>
                 </SnackbarProvider>
               </PaperProvider>
             </KeyboardProvider>

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
@@ -6,6 +6,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { colors, radii, spacing } from '../../theme';
 import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
+import { useOverlay } from './OverlayProvider';
 
 const ConfirmContext = createContext(null);
 
@@ -21,6 +22,7 @@ export function ConfirmProvider({ children }) {
   const { t } = useTranslation();
   // The request is kept after closing, so that its text stays during the fade-out.
   const [request, setRequest] = useState({ isOpen: false });
+  const resolveRequest = request.resolve;
 
   const requestConfirmation = useCallback((options) => {
     Keyboard.dismiss();
@@ -29,8 +31,12 @@ export function ConfirmProvider({ children }) {
 
   function closeDialog(isConfirmed) {
     setRequest({ ...request, isOpen: false });
-    request.resolve(isConfirmed);
+    resolveRequest(isConfirmed);
   }
+
+  useOverlay(request.isOpen, () => closeDialog(false));
+  // A request that another one replaces counts as cancelled, so that its caller continues.
+  useEffect(() => () => resolveRequest?.(false), [resolveRequest]);
 
   return (
     <ConfirmContext value={requestConfirmation}>

@@ -9,6 +9,7 @@ import { colors, radii, spacing } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { XIcon } from '../icons';
+import { useOverlay } from './OverlayProvider';
 
 function SheetBackdrop({ style, ...backdropProps }) {
   return (
@@ -59,6 +60,7 @@ export function SheetModal({ isOpen, onClose, ...modalProps }) {
   const isPresentedRef = useRef(false);
 
   useBackHandler(isOpen, onClose);
+  useOverlay(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) {

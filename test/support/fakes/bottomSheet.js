@@ -1,13 +1,15 @@
 import { useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
+import { Portal } from 'react-native-paper';
 
-export { Fragment as BottomSheetModalProvider } from 'react';
 export {
   FlatList as BottomSheetFlatList,
   ScrollView as BottomSheetScrollView,
   TextInput as BottomSheetTextInput,
   View as BottomSheetView,
 } from 'react-native';
+
+export const BottomSheetModalProvider = Portal.Host;
 
 /** Unlike the library's own mock, this one renders its content only while it is presented. */
 export function BottomSheetModal({ ref, onDismiss, children }) {
@@ -21,5 +23,9 @@ export function BottomSheetModal({ ref, onDismiss, children }) {
     },
   }));
 
-  return isPresented ? <View testID="bottom-sheet">{children}</View> : null;
+  return isPresented ? (
+    <Portal>
+      <View testID="bottom-sheet">{children}</View>
+    </Portal>
+  ) : null;
 }
