@@ -12,6 +12,7 @@ export { Hero } from './display/Hero';
 export { IconTile } from './display/IconTile';
 export { Pill } from './display/Pill';
 export { Text } from './display/Text';
+export { FieldError } from './form/FieldError';
 export { FormError } from './form/FormError';
 export { FormField } from './form/FormField';
 export { FormFooter } from './form/FormFooter';

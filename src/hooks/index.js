@@ -13,3 +13,4 @@ export { useRefreshControl } from './useRefreshControl';
 export { useSaveAndClose } from './useSaveAndClose';
 export { useSearchText } from './useSearchText';
 export { useSignOut } from './useSignOut';
+export { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';

@@ -8,9 +8,18 @@ import { colors, typography } from '../../theme';
  * @param {keyof typeof colors} [props.color]
  * @param {'left' | 'center' | 'right'} [props.align]
  */
-export function Text({ variant = 'body', color = 'textPrimary', align, style, ...textProps }) {
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  'aria-live': liveRegion,
+  style,
+  ...textProps
+}) {
   return (
     <NativeText
+      // Unlike View, React Native's Text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

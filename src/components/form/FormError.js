@@ -1,6 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Banner } from '../states/Banner';
 
 /**
@@ -11,6 +12,7 @@ export function FormError({ control, onRetry }) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
   const error = errors.root?.server;
+  useVoiceOverAnnouncement(error?.message);
 
   if (!error) {
     return null;

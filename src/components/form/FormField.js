@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Text } from '../display/Text';
+import { FieldError } from './FieldError';
 
 /** Puts a `label` above a control, and its `errorMessage` or else its `hint` below. */
 export function FormField({ label, hint, errorMessage, children }) {
@@ -9,11 +10,7 @@ export function FormField({ label, hint, errorMessage, children }) {
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
-      {Boolean(errorMessage) && (
-        <Text role="alert" aria-live="polite" variant="secondary" color="danger">
-          {errorMessage}
-        </Text>
-      )}
+      {Boolean(errorMessage) && <FieldError message={errorMessage} />}
       {Boolean(hint) && !errorMessage && (
         <Text variant="secondary" color="textSecondary">
           {hint}

@@ -1,10 +1,11 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { getErrorMessage } from '../../api/errors';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { radii, spacing } from '../../theme';
 import { Text } from '../display/Text';
 
@@ -50,12 +51,7 @@ export function SnackbarProvider({ children }) {
     return { showSnackbar, showError };
   }, [t]);
 
-  useEffect(() => {
-    // Snackbar is a live region, which only Android announces.
-    if (snackbar.isVisible && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(snackbar.message);
-    }
-  }, [snackbar]);
+  useVoiceOverAnnouncement(snackbar.isVisible && snackbar.message);
 
   return (
     <SnackbarContext value={contextValue}>

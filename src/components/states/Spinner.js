@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { colors } from '../../theme';
 
-export function Spinner({ size = 22, color = 'accent', label, ...indicatorProps }) {
+export function Spinner({ size = 22, color = 'accent', label, ...viewProps }) {
   const { t } = useTranslation();
 
   return (
-    <ActivityIndicator
-      accessible
-      role="progressbar"
-      size={size}
-      color={colors[color]}
-      aria-label={label ?? t('loading')}
-      {...indicatorProps}
-    />
+    // ActivityIndicator passes `aria-*` props to its native view, which ignores them.
+    <View accessible role="progressbar" aria-label={label ?? t('loading')} {...viewProps}>
+      <ActivityIndicator role="none" size={size} color={colors[color]} />
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFieldConstraints } from '../../../api/fieldRules';
-import { Button, FormField, IconButton, Text } from '../../../components';
+import { Button, FieldError, FormField, IconButton, Text } from '../../../components';
 import { PlusIcon, TrashIcon } from '../../../components/icons';
 import { spacing } from '../../../theme';
 import { WEEKDAYS } from '../days';
@@ -49,11 +49,7 @@ function RangeRow({ range, errorCode, onChange, onRemove }) {
           />
         )}
       </View>
-      {errorCode && (
-        <Text role="alert" aria-live="polite" variant="secondary" color="danger">
-          {t(`hours.errors.${errorCode}`)}
-        </Text>
-      )}
+      {errorCode && <FieldError message={t(`hours.errors.${errorCode}`)} />}
     </>
   );
 }

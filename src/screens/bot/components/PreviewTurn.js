@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../../api/errors';
 import { Banner, Text } from '../../../components';
 import { HandIcon, ShoppingBagIcon } from '../../../components/icons';
+import { useVoiceOverAnnouncement } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { formatFileSize } from '../../../utils/numbers';
 import { Bubble } from '../../chat/components/Bubble';
@@ -24,6 +25,7 @@ function PreviewReply({ question, reply, onExplain }) {
   const navigation = useNavigation();
   const hasText = reply.text !== '';
   const openNewEntry = () => navigation.navigate('NewKnowledgeItem', { title: question });
+  useVoiceOverAnnouncement(reply.text);
 
   return (
     <>

@@ -31,7 +31,8 @@ function Waveform({ waveform, progress, onSeek }) {
     <View
       accessible={Boolean(onSeek)}
       aria-hidden={!onSeek}
-      role="slider"
+      // With role="slider", iOS does not set the trait that enables VoiceOver's swipes.
+      accessibilityRole="adjustable"
       aria-label={t('media.position')}
       aria-valuemin={0}
       aria-valuemax={100}
