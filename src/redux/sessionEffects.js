@@ -1,4 +1,5 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { Image } from 'expo-image';
 import { jwtDecode } from 'jwt-decode';
 
 import { api } from '../api/generated/endpoints';
@@ -25,7 +26,7 @@ export function restoreSession() {
   };
 }
 
-/** Mirrors the session to storage. Its end cancels requests and removes pushes and downloads. */
+/** Mirrors the session to storage. Its end cancels requests and removes pushes and cached files. */
 export function createSessionMiddleware({ fileSharing, notifications }) {
   const listener = createListenerMiddleware();
   listener.startListening({
@@ -57,5 +58,7 @@ export function createSessionMiddleware({ fileSharing, notifications }) {
     actionCreator: sessionEnded,
     effect: () => fileSharing.deleteDownloads(),
   });
+
+  listener.startListening({ actionCreator: sessionEnded, effect: () => Image.clearDiskCache() });
   return listener.middleware;
 }

@@ -8,6 +8,7 @@ import { Text, Touchable } from '../../../components';
 import { ImageOffIcon, PlayIcon } from '../../../components/icons';
 import { colors, radii, spacing } from '../../../theme';
 import { formatPlaybackTime } from '../../../utils/durations';
+import { buildImageSource } from '../../../utils/images';
 import { MEDIA_INSET } from './Bubble';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
@@ -36,7 +37,7 @@ export function PictureContent({ message }) {
       style={[styles.frame, { aspectRatio: getAspectRatio(mediaFile) }]}
     >
       <Image
-        source={pictureUrl}
+        source={buildImageSource(pictureUrl)}
         recyclingKey={id}
         contentFit="cover"
         onError={() => setFailedUrl(pictureUrl)}

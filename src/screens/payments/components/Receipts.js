@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Row, Touchable } from '../../../components';
 import { ReceiptIcon } from '../../../components/icons';
 import { colors, radii, spacing } from '../../../theme';
+import { buildImageSource } from '../../../utils/images';
 import { formatMoney } from '../../../utils/money';
 import { useBusinessClock } from '../../agenda/hooks/useBusinessClock';
 import { useOpenLink } from '../../chat/hooks/useOpenLink';
@@ -42,7 +43,11 @@ function PendingReceiptCard({ receipt }) {
       />
       {mediaFile?.thumbnailUrl && (
         <Touchable aria-label={t('receipt.open')} onPress={openReceipt}>
-          <Image source={mediaFile.thumbnailUrl} contentFit="contain" style={styles.picture} />
+          <Image
+            source={buildImageSource(mediaFile.thumbnailUrl)}
+            contentFit="contain"
+            style={styles.picture}
+          />
         </Touchable>
       )}
       <ReceiptReview receipt={receipt} />

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { IconTile } from '../../../components';
 import { PackageIcon } from '../../../components/icons';
 import { colors } from '../../../theme';
+import { buildImageSource } from '../../../utils/images';
 
 export function getImageUri({ image }) {
   return image ? (image.thumbnailUrl ?? image.url) : null;
@@ -15,8 +16,7 @@ export function ProductThumbnail({ product, size }) {
   return (
     <Image
       aria-hidden
-      // The URL's signature changes between responses, while the file does not.
-      source={{ uri: getImageUri(product), cacheKey: product.image.id }}
+      source={buildImageSource(getImageUri(product))}
       recyclingKey={product.id}
       contentFit="cover"
       style={{

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconTile } from '../../../components';
 import { colors, radii } from '../../../theme';
+import { buildImageSource } from '../../../utils/images';
 import { getFileIcon } from '../../chat/messageIcons';
 
 export function AssetIcon({ asset }) {
@@ -10,7 +11,12 @@ export function AssetIcon({ asset }) {
 
   if (thumbnailUrl) {
     return (
-      <Image aria-hidden source={thumbnailUrl} recyclingKey={asset.id} style={styles.thumbnail} />
+      <Image
+        aria-hidden
+        source={buildImageSource(thumbnailUrl)}
+        recyclingKey={asset.id}
+        style={styles.thumbnail}
+      />
     );
   }
   return <IconTile icon={getFileIcon({ type: asset.mime })} tone="neutral" />;
