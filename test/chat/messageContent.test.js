@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { useVideoPlayer } from 'expo-video';
 import { Linking } from 'react-native';
 
 import { pressButton } from '../support';
@@ -72,6 +73,16 @@ test.each([
   await pressButton(user, label);
 
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test('a video pauses when another screen opens', async () => {
+  const { user, navigation } = await renderChat({ messages: [buildMediaMessage('video')] });
+  await pressButton(user, 'Play video');
+  const player = useVideoPlayer.mock.results.at(-1).value;
+
+  await act(async () => navigation.navigate('ChangePassword'));
+
+  expect(player.pause).toHaveBeenCalledTimes(1);
 });
 
 describe('voice notes', () => {

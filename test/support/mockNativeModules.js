@@ -36,6 +36,7 @@ jest.mock('expo-video', () => {
   const player = {
     status: 'readyToPlay',
     play: () => {},
+    pause: jest.fn(),
     addListener: () => ({ remove: () => {} }),
   };
   return { useVideoPlayer: jest.fn(() => player), VideoView: require('react-native').View };

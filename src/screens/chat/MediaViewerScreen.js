@@ -1,14 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { ErrorState, IconButton, Screen, ScreenHeader, Spinner } from '../../components';
 import { ExternalLinkIcon } from '../../components/icons';
+import { buildImageSource } from '../../utils/images';
 import { useOpenLink } from './hooks/useOpenLink';
 
 const MAX_ZOOM_SCALE = 6;
@@ -41,13 +43,17 @@ function ZoomableImage({ url, onRetry }) {
         <Image
           accessible
           accessibilityLabel={t('types.image')}
-          source={url}
-          contentFit="contain"
-          // A bitmap reduced to the view's size would blur when zoomed.
-          allowDownscaling={false}
+          source={buildImageSource(url)}
+          // A bitmap reduced to the view's size would blur when zoomed. With "fill", Android reduces
+          // only a bitmap above its hardware limit, which it would otherwise crash on.
+          contentFit="fill"
+          allowDownscaling={Platform.OS === 'android'}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           onError={() => setHasFailed(true)}
-          style={fitContainer(aspectRatio ?? 1, containerSize)}
+          style={[
+            fitContainer(aspectRatio ?? 1, containerSize),
+            aspectRatio === null && styles.hidden,
+          ]}
         />
       </ResumableZoom>
       {aspectRatio === null && <LoadingOverlay />}
@@ -56,12 +62,14 @@ function ZoomableImage({ url, onRetry }) {
 }
 
 function VideoPlayer({ url, onRetry }) {
+  const navigation = useNavigation();
   const player = useVideoPlayer(url);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
   useEffect(() => {
     player.play();
-  }, [player]);
+    return navigation.addListener('blur', () => player.pause());
+  }, [navigation, player]);
 
   if (status === 'error') {
     return <LoadFailure onRetry={onRetry} />;
@@ -102,6 +110,7 @@ export function MediaViewerScreen({ route }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
+  hidden: { opacity: 0 },
   video: { width: '100%', height: '100%' },
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

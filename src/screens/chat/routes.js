@@ -8,6 +8,7 @@ export const stackRoutes = [
   {
     name: 'MediaViewer',
     getComponent: () => require('./MediaViewerScreen').MediaViewerScreen,
-    options: { animation: 'fade' },
+    // From iOS 26 a swipe anywhere goes back by default, which conflicts with panning a photo.
+    options: { animation: 'fade', fullScreenGestureEnabled: false },
   },
 ];
