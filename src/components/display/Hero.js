@@ -1,14 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme';
 import { BrandMark } from './BrandMark';
 import { Text } from './Text';
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 /** Introduces a form that has no header title: a glowing icon, a title and a subtitle. */
 export function Hero({ icon, title, subtitle, isLarge = false, style }) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const markSize = isLarge ? 104 : 76;
 
   return (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme';
 import { Button } from '../controls/Button';
 import { IconTile } from '../display/IconTile';
@@ -16,16 +17,19 @@ import { Text } from '../display/Text';
 export function EmptyState({
   icon,
   tone,
-  illustration = icon && <IconTile icon={icon} tone={tone} size={64} />,
+  illustration,
   title,
   message,
   action,
   secondaryAction,
   style,
 }) {
+  const isShortWindow = useIsShortWindow();
+
   return (
-    <View style={[styles.container, style]}>
-      {illustration}
+    <View style={[styles.container, isShortWindow && styles.short, style]}>
+      {illustration ??
+        (icon && <IconTile icon={icon} tone={tone} size={isShortWindow ? 48 : 64} />)}
       <View style={styles.column}>
         <Text role="heading" variant="screenTitle" align="center">
           {title}
@@ -55,5 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxl,
   },
+  short: { gap: spacing.md, paddingTop: spacing.sm },
   column: { gap: spacing.sm, width: '100%', maxWidth: 306 },
 });
