@@ -1,5 +1,5 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { colors, spacing } from '../../theme';
@@ -15,6 +15,7 @@ import { Card } from './Card';
  * @param {object} props
  * @param {Function} [props.icon] Drawn on a tile of `tone`. For anything else, use `leading`.
  * @param {'success' | 'warning' | 'danger'} [props.subtitleTone] Emphasizes the subtitle.
+ * @param {number} [props.subtitleLineLimit] At the default text size. 0 is unlimited.
  * @param {string} [props.value] The current setting, shown at the end of the row.
  * @param {import('react').ReactNode} [props.trailing] Replaces the chevron.
  */
@@ -22,6 +23,7 @@ export function Row({
   title,
   subtitle,
   subtitleTone,
+  subtitleLineLimit = 3,
   value,
   icon,
   tone = 'accent',
@@ -30,6 +32,8 @@ export function Row({
   style,
   ...containerProps
 }) {
+  const { fontScale } = useWindowDimensions();
+  const scaleLineLimit = (lineLimit) => Math.ceil(lineLimit * Math.max(fontScale, 1));
   const Container = containerProps.onPress ? Touchable : View;
   const hasChevron = Boolean(containerProps.onPress) && trailing === undefined;
 
@@ -37,14 +41,18 @@ export function Row({
     <Container style={[styles.row, style]} {...containerProps}>
       {leading}
       <View style={styles.texts}>
-        <Text variant="row" color={tone === 'danger' ? 'danger' : 'textPrimary'} numberOfLines={2}>
+        <Text
+          variant="row"
+          color={tone === 'danger' ? 'danger' : 'textPrimary'}
+          numberOfLines={scaleLineLimit(2)}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
           <Text
             variant={subtitleTone ? 'secondaryStrong' : 'secondary'}
             color={subtitleTone ?? 'textSecondary'}
-            numberOfLines={3}
+            numberOfLines={scaleLineLimit(subtitleLineLimit)}
           >
             {subtitle}
           </Text>

@@ -46,6 +46,7 @@ function HandoverRow({ deliveryAddress }) {
       icon={TruckIcon}
       title={t('delivery')}
       subtitle={deliveryAddress}
+      subtitleLineLimit={0}
       trailing={
         deliveryAddress !== '' && (
           <IconButton
