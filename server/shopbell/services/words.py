@@ -43,11 +43,15 @@ def list_affixes(key: str) -> list[str]:
 
 @cache
 def compile_clitic_pattern() -> regex.Pattern[str]:
-    """Match the articles and contractions that a language writes as part of another word."""
+    """Match the articles and contractions that a language writes as part of another word.
+
+    Of a negating contraction, only the apostrophe matches, so "can't" equals "cant" and not "can".
+    """
     return regex.compile(
-        r"\b\L<prefixes>(?=\p{L}{3})|\b['’]\L<contractions>\b",
+        r"\b\L<prefixes>(?=\p{L}{3})|\b['’](?:\L<contractions>\b|(?=\L<negations>\b))",
         prefixes=list_affixes("word_prefixes"),
         contractions=list_affixes("contractions"),
+        negations=list_affixes("negating_contractions"),
     )
 
 

@@ -22,12 +22,11 @@ PUNCTUATION_TERMS = {"-": "dash", "@": "at"} | dict.fromkeys(",;?!\n", CLAUSE_BO
 LITERAL = regex.compile(
     r"(\d+-\d+-\d+|\d+(?:[:./]\d+)+|(?<=\d ?(?:[ap]m|h)? ?)-(?= ?\d)|[,;?!\n@])", regex.ASCII
 )
-NEGATING_APOSTROPHE = regex.compile(r"['’](?=t\b)", regex.IGNORECASE)
 
 
 def split_tokens(text: str) -> list[str]:
-    """Like split_words, but keep each LITERAL whole, and the "t" of "can't"."""
-    parts = LITERAL.split(NEGATING_APOSTROPHE.sub(" ", "\n".join(split_prose(text))))
+    """Like split_words, but keep each LITERAL whole."""
+    parts = LITERAL.split("\n".join(split_prose(text)))
     return [
         token
         for index, part in enumerate(parts)

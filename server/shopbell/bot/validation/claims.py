@@ -4,9 +4,10 @@ from collections.abc import Sequence
 
 import regex
 
-from shopbell.bot.validation.phrases import find_phrases, split_claim_words
+from shopbell.bot.validation.phrases import find_phrases
 from shopbell.core.sentences import has_question_mark, split_sentences
 from shopbell.services.localization import list_languages
+from shopbell.services.words import split_words
 
 CLAUSE_BOUNDARY = regex.compile(r"[,;:،，；：—–]| - ")
 # How many words before a claim a qualifier can be: "has NOT yet been confirmed".
@@ -15,7 +16,7 @@ QUALIFIER_DISTANCE = 3
 
 def split_clauses(sentence: str) -> list[list[str]]:
     """Return the words of each clause, except a final clause that asks a question."""
-    clauses = [split_claim_words(clause) for clause in CLAUSE_BOUNDARY.split(sentence)]
+    clauses = [split_words(clause) for clause in CLAUSE_BOUNDARY.split(sentence)]
     return clauses[:-1] if has_question_mark(sentence) else clauses
 
 
@@ -69,8 +70,7 @@ def is_conditional(
 
 def has_handoff_statement(text: str, language: str) -> bool:
     return any(
-        is_handoff_statement(split_claim_words(sentence), language)
-        for sentence in split_sentences(text)
+        is_handoff_statement(split_words(sentence), language) for sentence in split_sentences(text)
     )
 
 

@@ -3,20 +3,13 @@
 from collections.abc import Sequence
 from functools import cache
 
-from shopbell.bot.dates.terms import NEGATING_APOSTROPHE
 from shopbell.bot.language.lexicon import PhraseMatcher
 from shopbell.services.localization import list_languages, load_topic
-from shopbell.services.words import split_words
-
-
-def split_claim_words(text: str) -> list[str]:
-    """Keep "can't" distinct from "can". split_words alone drops the contraction."""
-    return split_words(NEGATING_APOSTROPHE.sub("", text))
 
 
 @cache
 def load_matcher(language: str, key: str) -> PhraseMatcher:
-    phrases = NEGATING_APOSTROPHE.sub("", load_topic(language, "validation").get(key, ""))
+    phrases = load_topic(language, "validation").get(key)
     return PhraseMatcher([{key: phrases}] if phrases else [])
 
 

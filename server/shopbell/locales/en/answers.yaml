@@ -7,8 +7,8 @@ phrases:
     place the order, place my order, order it, book it, sounds good, sounds great, looks good, looks
     great, looks right, all good, works, works for me, why not, no problem, no changes, i'll take it
   refusal: >-
-    no, n, nope, nah, not, don't, dont, never, wrong, incorrect, not right, not correct, not quite,
-    not really, not yet, not now, not sure, not ok, not good, wait, hold on, hang on
+    no, n, nope, nah, not, don't, never, wrong, incorrect, not right, not correct, not quite, not
+    really, not yet, not now, not sure, not ok, not good, wait, hold on, hang on
   courtesy: >-
     please, pls, plz, thanks, thank you, thx, ty, cheers, so much, very much, a lot, that, thats, it,
     its, is, all, everything, i, oh, ah, well, then, and, very, sorry, hi, hello, hmm, um, actually,

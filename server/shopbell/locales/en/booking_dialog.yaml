@@ -25,7 +25,7 @@ not_changed: "No problem[, {name}], I haven't changed anything."
 
 # Words that an agreement may have besides its service and time.
 connectives: a an like the for on at me with one will would be do can take you
-# "Can't" is written "can t" here. A phrase inside a longer one is ignored.
+# A phrase inside a longer one is ignored.
 phrases:
   book: book, reserve, schedule, sign me up, put me down, pencil me in, set up
   appointment: appointment*, appt, apt, booking, reservation, session
@@ -44,18 +44,17 @@ phrases:
     instead, make it, make that
   cancel: cancel*, call off, call it off
   absence: >-
-    can t make, can t make it, cant make, cant make it, cannot make, cannot make it, can t come, cant
-    come, cannot come, won t make it, wont make it, won t be able, wont be able, not going to make it,
-    unable to, something came up, not coming
+    can't make, can't make it, cannot make, cannot make it, can't come, cannot come, won't make it,
+    won't be able, not going to make it, unable to, something came up, not coming
   status: >-
     when is my, when's my, what time is my, what day is my, still on, is it confirmed, confirm,
     confirming, confirmed, remind me
   abandon: >-
     never mind, nevermind, nvm, forget it, forget about it, no thanks, no thank you, not now, maybe
-    later, think about it, get back to you, let you know, leave it, keep it, keep my, keep the, don t
-    cancel, dont cancel, do not cancel, don t book, dont book, do not book, changed my mind, not
-    interested, just asking, don t want, dont want, let me check, let me see, i'll check, i'll see,
-    i'll ask, i'm good, i'm fine, i'm ok
+    later, think about it, get back to you, let you know, leave it, keep it, keep my, keep the,
+    don't cancel, do not cancel, don't book, do not book, changed my mind, not interested, just
+    asking, don't want, let me check, let me see, i'll check, i'll see, i'll ask, i'm good, i'm
+    fine, i'm ok
   attendance: be there, i'll come, i will come, i can come, i'm coming, still coming, i can make it
   # In answer to "Shall I cancel?", these can mean either yes or no.
   reassurance: fine, good, alright, all right, it's ok*, that's ok*, its ok*, thats ok*, no problem
@@ -65,13 +64,11 @@ phrases:
   earliest: >-
     asap, as soon as, earliest, soonest, first available, next available, first free, next free, first
     thing, right now, right away
-  any_time: any time, anytime, whenever, whichever, any of, either, don t mind, doesn t matter
+  any_time: any time, anytime, whenever, whichever, any of, either, don't mind, doesn't matter
   other_day: another day, other day, other days, different day, another date, next day, day after that
   same_time: same time
   directly_after: right after, straight after, just after, after that, after it, afterwards
-  rejection: >-
-    none, neither, doesn t work, doesnt work, don t work, dont work, won t work, can t do, cant do,
-    no good
+  rejection: none, neither, doesn't work, don't work, won't work, can't do, no good
   objection: but, if, unless, maybe, only, although
   group: people, of us, both of, me and my, and my friend
   duration: how long, duration, how much time, how many minutes, how many hours

@@ -1,7 +1,7 @@
 # The orders in which customers write a numeric date. With two valid readings, the bot asks.
 date_orders: [MDY, DMY]
 # Each key is a sequence of the terms that the patterns in bot/dates/ match. "~" is a word without
-# meaning of its own, "_" is any other word, and "," starts a clause. "Can't" is "can t" here.
+# meaning of its own, "_" is any other word, and "," starts a clause.
 # The full names of weekdays and the names of months come from CLDR.
 terms:
   today: today, todays, 2day
@@ -92,9 +92,9 @@ terms:
   30 th: thirtieth
   31 th: thirty first
   not: >-
-    not, can t, cant, cannot, won t, wont, doesn t, doesnt, isn t, no good, instead of, rather than,
-    except, busy, unable, too early, too late,
-    can t make it, cant make it, cannot make it, t make it, to make it
+    not, can't, cannot, won't, doesn't, isn't, no good, instead of, rather than, except, busy,
+    unable, too early, too late, can't make it, cannot make it, won't make it, couldn't make it, to
+    make it
   ',': but, so, how about, what about, can we, can i, can you, could we, could i, could you, make it, if not
   '~': >-
     i am, may i, may we, may be, good morning, good afternoon, good evening, good night, or not, why

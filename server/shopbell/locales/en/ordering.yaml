@@ -58,10 +58,10 @@ phrases:
   more: more, another, additional, too, as well
   remove: >-
     remove, drop, delete, skip, scratch, forget, forget about, cancel, take off, take out, leave
-    out, get rid of, without, instead of, rather than, no more, never mind, don't want, dont want,
-    do not want, don't need, dont need, do not need, no longer want, don't add, dont add
+    out, get rid of, without, instead of, rather than, no more, never mind, don't want, do not want,
+    don't need, do not need, no longer want, don't add
   less: less, fewer, minus, off
-  negation: no, not, don't, dont, never, wrong
+  negation: no, not, don't, never, wrong, didn't, haven't
   swap: change, swap, switch, replace, update, increase, reduce
   correction: >-
     make it, make that, make them, make those, make the, instead, rather, prefer, i meant, i mean, i
@@ -122,15 +122,15 @@ phrases:
     back
   done: >-
     no more, that's all, thats all, that is all, that's it, thats it, that will be all, nothing,
-    nothing else, checkout, check out, place my order, continue, i'm ready, don't cancel, dont
-    cancel, do not cancel
-  keep: keep, don't cancel, dont cancel, do not cancel, don't want to cancel, do not want to cancel
+    nothing else, checkout, check out, place my order, continue, i'm ready, don't cancel, do not
+    cancel
+  keep: keep, don't cancel, do not cancel, don't want to cancel, do not want to cancel
   postpone: >-
     later, think about it, let me think, let me check, let me ask, not yet, not now, not sure, hold
     on, hang on, one moment, one sec, one second, a moment, a minute, a sec, get back to you
   abandon: >-
     never mind, nevermind, nvm, forget it, forget about it, start over, start again, remove
-    everything, don't want it, dont want it, don't want anything, don't need it, not interested
+    everything, don't want it, don't want anything, don't need it, not interested
   cancel: cancel
   own_order: >-
     my order, the order, this order, that order, my orders, my last order, my purchase, my package

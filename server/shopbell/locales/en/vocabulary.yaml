@@ -1,19 +1,20 @@
 # Phrases are separated by commas, and compared without letter case or accents.
 # A word that ends with * matches any suffix. A phrase inside a longer one is ignored.
-contractions: s m d ll re ve t
+contractions: s m d ll re ve
+negating_contractions: t
 conjunctions: and also plus or but
 stop_words: >-
   a about accept actually after again all allowed already am an any anything anywhere are around as
   ask at be because been before being bring by can check come coming contain contains could
-  currently dear did didn do does doesn doing don dont each else exactly for free from get give go
-  going got guys had has have having he her here him his how i id if im in into is isn it its just
+  currently dear did didn't do does doesn't doing don't each else exactly for free from get give go
+  going got guys had has have having he her here him his how i id if im in into is isn't it its just
   kind kinds kindly know let like looking ma madam make many may maybe me might mine more much must
   my near nearby need no not now of off offer oh on one ones only our out please pls plz possible
   provide question quick r really right say see send share she should show sir so some something
   somewhere sorry still take tell than that the their them then there these they this those to today
-  tomorrow too u up ur us very wanna want wanted was wasn we well were what whats when where which
+  tomorrow too u up ur us very wanna want wanted was wasn't we well were what whats when where which
   who why will with wondering would ya yet you your yours two three four five six ten dozen couple
-  few
+  few aren't can't cannot couldn't hasn't haven't won't
 special_characters: é
 common_words: >-
   always another answer back bad best better big call change day days different done down early easy
@@ -45,7 +46,7 @@ intents:
     good, understood, no, nope, no thanks, no thank you, never mind, no problem, no worries, think
     about it, lol, haha, hmm, wow
   affirmation: yes, yeah, yep, yup, sure, of course
-  negation: not, don't, dont, didn't, didnt, wasn't, isn't, never
+  negation: not, don't, didn't, wasn't, isn't, never
   condition: what if, what happens if, in case, if it, if my, if the
   question: >-
     what time, what, whats, when, where, which, why, how, who, do you, do u, do i, does, can i, can
