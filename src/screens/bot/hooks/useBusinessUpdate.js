@@ -1,24 +1,14 @@
-import { useDispatch } from 'react-redux';
-
-import { api, useUpdateBusinessMutation } from '../../../api/generated/endpoints';
-import { useSnackbar } from '../../../components';
+import { api } from '../../../api/generated/endpoints';
+import { useOptimisticMutation } from '../../../hooks';
 
 /** Returns a function that changes the business optimistically, and rolls back on failure. */
 export function useBusinessUpdate() {
-  const dispatch = useDispatch();
-  const { showError } = useSnackbar();
-  const [requestUpdate] = useUpdateBusinessMutation();
+  const submitUpdate = useOptimisticMutation(api.endpoints.updateBusiness);
 
-  return async function updateBusiness(changes) {
-    const patch = dispatch(
-      api.util.updateQueryData('getBusiness', undefined, (business) => {
-        Object.assign(business, changes);
-      }),
-    );
-    const { error } = await requestUpdate({ body: changes });
-    if (error) {
-      patch.undo();
-      showError(error, { onRetry: () => updateBusiness(changes) });
-    }
+  return function updateBusiness(changes) {
+    const cacheUpdate = api.util.updateQueryData('getBusiness', undefined, (business) => {
+      Object.assign(business, changes);
+    });
+    return submitUpdate({ body: changes }, { cacheUpdate });
   };
 }

@@ -1,35 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { api, useDismissUnansweredQuestionMutation } from '../../../api/generated/endpoints';
+import { api } from '../../../api/generated/endpoints';
 import { useConfirm, useSnackbar } from '../../../components';
+import { useOptimisticMutation } from '../../../hooks';
+import { removeItem } from '../../../services/cache/pages';
 
 function removeCachedQuestion(groupId) {
-  return api.util.updateQueryData('listUnansweredQuestionsPages', {}, ({ pages }) => {
-    for (const page of pages) {
-      page.items = page.items.filter(({ id }) => id !== groupId);
-    }
-  });
+  return api.util.updateQueryData('listUnansweredQuestionsPages', {}, ({ pages }) =>
+    removeItem(pages, groupId),
+  );
 }
 
 /** Returns a function that asks for confirmation, then dismisses a question optimistically. */
 export function useDismissQuestion() {
   const { t } = useTranslation('bot');
-  const dispatch = useDispatch();
   const confirm = useConfirm();
-  const { showSnackbar, showError } = useSnackbar();
-  const [requestDismissal] = useDismissUnansweredQuestionMutation();
-
-  async function dismissQuestion(groupId) {
-    const patch = dispatch(removeCachedQuestion(groupId));
-    const { error } = await requestDismissal({ groupId });
-    if (error) {
-      patch.undo();
-      showError(error, { onRetry: () => dismissQuestion(groupId) });
-    } else {
-      showSnackbar(t('unanswered.dismissed'));
-    }
-  }
+  const { showSnackbar } = useSnackbar();
+  const dismissQuestion = useOptimisticMutation(api.endpoints.dismissUnansweredQuestion);
 
   return async function confirmDismissal(question) {
     const isConfirmed = await confirm({
@@ -39,7 +26,13 @@ export function useDismissQuestion() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dismissQuestion(question.id);
+      await dismissQuestion(
+        { groupId: question.id },
+        {
+          cacheUpdate: removeCachedQuestion(question.id),
+          onSuccess: () => showSnackbar(t('unanswered.dismissed')),
+        },
+      );
     }
   };
 }

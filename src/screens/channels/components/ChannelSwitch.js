@@ -1,25 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { useUpdateChannelMutation } from '../../../api/generated/endpoints';
-import { Switch, useSnackbar } from '../../../components';
+import { api } from '../../../api/generated/endpoints';
+import { Switch } from '../../../components';
+import { useOptimisticMutation } from '../../../hooks';
 import { upsertCachedChannel } from '../channelCache';
 
 /** Pauses or resumes the bot on one channel, optimistically. */
 export function ChannelSwitch({ channel }) {
   const { t } = useTranslation('channels');
-  const dispatch = useDispatch();
-  const { showError } = useSnackbar();
-  const [updateChannel] = useUpdateChannelMutation();
+  const updateChannel = useOptimisticMutation(api.endpoints.updateChannel);
   const name = t(`providers.${channel.provider}.name`);
 
-  async function setPaused(paused) {
-    const patch = dispatch(upsertCachedChannel({ id: channel.id, paused }));
-    const { error } = await updateChannel({ channelId: channel.id, body: { paused } });
-    if (error) {
-      patch.undo();
-      showError(error, { onRetry: () => setPaused(paused) });
-    }
+  function setPaused(paused) {
+    const cacheUpdate = upsertCachedChannel({ id: channel.id, paused });
+    updateChannel({ channelId: channel.id, body: { paused } }, { cacheUpdate });
   }
 
   return (
