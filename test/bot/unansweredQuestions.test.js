@@ -66,13 +66,13 @@ test('a question returns to the list if its dismissal fails', async () => {
   expect(await screen.findByText('Is there parking?')).toBeOnTheScreen();
 });
 
-test('an example opens its chat', async () => {
+test('an example opens its chat at the question', async () => {
   const { user, navigation } = await renderScreen('UnansweredQuestions');
 
   await pressButton(user, 'Open the chat with Maya Singh');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'Chat',
-    params: { conversationId: 'conversation-1' },
+    params: { conversationId: 'conversation-1', messageId: 'message-1' },
   });
 });

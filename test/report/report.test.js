@@ -71,14 +71,22 @@ test('a new snapshot replaces the lists', async () => {
 test('a question lists its chats, and a row opens the chat', async () => {
   for (const name of ['Lucía', 'Tom']) {
     const conversation = buildConversation({ id: `chat-${name}`, name });
-    topicChats.push({ conversation, text: 'Can you deliver?', sentAt: report.generatedAt });
+    topicChats.push({
+      conversation,
+      messageId: `message-${name}`,
+      text: 'Can you deliver?',
+      sentAt: report.generatedAt,
+    });
   }
   const { user, navigation } = await renderScreen('Report');
 
   await pressButton(user, 'Do you deliver?, 31 chats');
   await pressButton(user, /^Tom, WhatsApp, Can you deliver/);
 
-  expect(navigation.getCurrentRoute().params).toEqual({ conversationId: 'chat-Tom' });
+  expect(navigation.getCurrentRoute().params).toEqual({
+    conversationId: 'chat-Tom',
+    messageId: 'message-Tom',
+  });
 });
 
 test('a question becomes the title of a knowledge entry', async () => {

@@ -88,7 +88,12 @@ export function TopicScreen({ navigation, route }) {
           <TopicChatCard
             chat={item}
             timeLabel={formatListTime(item.sentAt)}
-            onPress={() => navigation.navigate('Chat', { conversationId: item.conversation.id })}
+            onPress={() =>
+              navigation.navigate('Chat', {
+                conversationId: item.conversation.id,
+                messageId: item.messageId,
+              })
+            }
           />
         )}
       />

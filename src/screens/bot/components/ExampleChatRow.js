@@ -7,6 +7,7 @@ import { Avatar, Row } from '../../../components';
 export function ExampleChatRow({ example, subtitle, style }) {
   const { t } = useTranslation('bot');
   const navigation = useNavigation();
+  const { conversationId, messageId } = example;
   const name = example.contactName || t('unanswered.unnamedCustomer');
 
   return (
@@ -15,7 +16,7 @@ export function ExampleChatRow({ example, subtitle, style }) {
       leading={<Avatar name={example.contactName} channelKind={example.channelKind} size={36} />}
       title={name}
       subtitle={subtitle}
-      onPress={() => navigation.navigate('Chat', { conversationId: example.conversationId })}
+      onPress={() => navigation.navigate('Chat', { conversationId, messageId })}
       style={style}
     />
   );
