@@ -45,7 +45,7 @@ def build_default_settings(simulator_address: SimulatorAddress) -> dict[str, Any
 
 def load_dev_settings() -> Settings:
     """The environment overrides every default."""
-    defaults = build_default_settings(SIMULATOR_ADDRESS)
+    defaults = build_default_settings(SIMULATOR_ADDRESS) | {"log_level": "WARNING"}
     return Settings(
         **{name: value for name, value in defaults.items() if name.upper() not in os.environ}
     )

@@ -8,6 +8,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from shopbell.api.support.error_handlers import register_error_handlers
 from shopbell.api.support.json_provider import SanitizingJsonProvider
 from shopbell.api.support.rate_limits import configure_rate_limits
+from shopbell.api.support.request_logging import configure_request_logging
 from shopbell.api.support.socket_server import AsyncMode, configure_socket_server, socketio
 from shopbell.core.database import build_engine_url, db
 from shopbell.core.logging import configure_logging
@@ -25,7 +26,7 @@ MAX_REQUEST_BYTES = 256 * 1024
 def create_app(
     settings: Settings, integrations: Integrations, async_mode: AsyncMode = "threading"
 ) -> Flask:
-    configure_logging()
+    configure_logging(settings.log_level)
     app = Flask("shopbell", static_folder=None)
     app.json = SanitizingJsonProvider(app)
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
@@ -33,6 +34,7 @@ def create_app(
     app.extensions["integrations"] = integrations
 
     configure_database(app, settings)
+    configure_request_logging(app)
     register_error_handlers(app)
     configure_rate_limits(app, settings)
     register_blueprints(app)

@@ -6,6 +6,7 @@ import structlog
 from flask import Blueprint, redirect, render_template, request
 from werkzeug import Response
 
+from shopbell.api.support.rate_limits import limit_public_pages
 from shopbell.channels.errors import ProviderError
 from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
@@ -26,6 +27,7 @@ def add_privacy_headers(response: Response) -> Response:
 
 # TikTok accepts only a redirect URI that ends with a slash.
 @blueprint.get("/<provider_name>/callback/")
+@limit_public_pages
 def receive_callback(provider_name: str) -> Response:
     attempt = connection_attempts.consume_state(
         ConnectionAttempt, request.args.get("state", ""), provider_name
@@ -39,6 +41,7 @@ def receive_callback(provider_name: str) -> Response:
 
 
 @blueprint.get("/<uuid:connection_id>/confirmation")
+@limit_public_pages
 def open_confirmation_link(connection_id: UUID) -> Response:
     """Change nothing, because chat apps request a link in order to preview it."""
     code = request.args.get("code", "")

@@ -9,7 +9,7 @@ from werkzeug import Response
 from shopbell.api.connection_callbacks import add_privacy_headers, render_invalid_link
 from shopbell.api.support.authentication import get_current_business
 from shopbell.api.support.operations import define_operation
-from shopbell.api.support.rate_limits import get_business_key, limiter
+from shopbell.api.support.rate_limits import get_business_key, limit_public_pages, limiter
 from shopbell.channels.errors import ProviderError
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError
@@ -61,6 +61,7 @@ def start_google_connection(json: GoogleStartRequest) -> GoogleStartResponse:
 
 
 @blueprint.get("/connections/google/callback/")
+@limit_public_pages
 def receive_google_callback() -> Response:
     state = request.args.get("state", "")
     attempt = connection_attempts.consume_state(GoogleAttempt, state, provider=None)

@@ -1,12 +1,10 @@
 from flask import Blueprint
-from redis import Redis, RedisError
+from redis import RedisError
 from sqlalchemy import select
 
 from shopbell.core.database import db
 from shopbell.core.errors import UnavailableError
-from shopbell.core.settings import get_settings
-
-REDIS_TIMEOUT_SECONDS = 1
+from shopbell.core.redis_client import get_redis_client
 
 blueprint = Blueprint("health", __name__)
 
@@ -15,10 +13,7 @@ blueprint = Blueprint("health", __name__)
 def check_health() -> dict[str, str]:
     db.session.execute(select(1))
     try:
-        with Redis.from_url(
-            get_settings().redis_url, socket_timeout=REDIS_TIMEOUT_SECONDS
-        ) as redis:
-            redis.ping()
+        get_redis_client().ping()
     except RedisError as error:
         raise UnavailableError("unavailable", "Redis is not responding.") from error
     return {"status": "ok"}

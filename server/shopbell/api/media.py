@@ -8,6 +8,7 @@ from flask import Blueprint, Response, request, send_file
 from werkzeug.exceptions import RequestedRangeNotSatisfiable
 from werkzeug.wsgi import FileWrapper
 
+from shopbell.api.support.rate_limits import limiter
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import ForbiddenError, NotFoundError
@@ -33,6 +34,7 @@ blueprint = Blueprint("media", __name__, url_prefix="/media")
 
 
 @blueprint.get(f"/<uuid:file_id>/<any({','.join(MediaVariant)}):variant>/<file_name>")
+@limiter.limit("6000 per minute")
 def download_media(file_id: UUID, variant: MediaVariant, file_name: str) -> Response:
     remaining_seconds = verify_signature(file_id, variant)
     media_file = db.session.get(MediaFile, file_id)

@@ -5,6 +5,7 @@ from flask.typing import ResponseReturnValue
 from werkzeug import Response
 
 from shopbell.api.connection_callbacks import render_invalid_link
+from shopbell.api.support.rate_limits import limit_public_pages
 from shopbell.channels.meta.owner_callbacks import OwnerCallback
 from shopbell.channels.meta.whatsapp.adapter import SIGNUP_PAGE_PATH
 from shopbell.core.database import db
@@ -26,6 +27,7 @@ def add_security_headers(response: Response) -> Response:
 
 
 @blueprint.get(SIGNUP_PAGE_PATH)
+@limit_public_pages
 def show_whatsapp_signup() -> ResponseReturnValue:
     state = request.args.get("state")
     if not state or not get_adapter(Provider.WHATSAPP).is_configured:
@@ -65,6 +67,7 @@ def receive_deletion_request() -> dict[str, str]:
 
 
 @blueprint.get("/meta/data-deletion/status")
+@limit_public_pages
 def show_deletion_status() -> ResponseReturnValue:
     status = meta_callbacks.find_deletion_status(request.args.get("token", ""))
     return render_template("meta/deletion_status.html", status=status), 200 if status else 404

@@ -6,8 +6,12 @@ import limits
 from flask_limiter.util import get_remote_address
 from flask_socketio import ConnectionRefusedError, emit, join_room
 
-from shopbell.api.support.rate_limits import limiter
-from shopbell.api.support.socket_server import get_handshake_token, get_socket_id, socketio
+from shopbell.api.support.socket_server import (
+    get_handshake_token,
+    get_socket_id,
+    limit_handshakes,
+    socketio,
+)
 from shopbell.api.widget_access import authorize_visitor_token
 from shopbell.core.database import db
 from shopbell.core.errors import ApiError
@@ -23,12 +27,12 @@ ADDRESS_CONNECTION_LIMIT = limits.parse("300 per minute")
 
 
 def connect_visitor(auth: Any = None) -> None:
-    limit_connections(ADDRESS_CONNECTION_LIMIT, get_remote_address())
+    limit_handshakes(ADDRESS_CONNECTION_LIMIT, VISITOR_NAMESPACE, get_remote_address())
     try:
         visitor = authorize_visitor_token(get_handshake_token(auth))
     except ApiError as error:
         raise ConnectionRefusedError(error.code) from error
-    limit_connections(VISITOR_CONNECTION_LIMIT, visitor.id)
+    limit_handshakes(VISITOR_CONNECTION_LIMIT, VISITOR_NAMESPACE, visitor.id)
     add_visitor_connection(visitor.channel.business_id, get_socket_id())
     db.session.commit()
     join_room(visitor.id)
@@ -38,12 +42,6 @@ def connect_visitor(auth: Any = None) -> None:
 def disconnect_visitor(_reason: str) -> None:
     remove_visitor_connection(get_socket_id())
     db.session.commit()
-
-
-def limit_connections(limit: limits.RateLimitItem, key: str) -> None:
-    """Count the handshake directly: Flask-Limiter's decorators apply only to routes."""
-    if limiter.enabled and not limiter.limiter.hit(limit, "widget_socket", key):
-        raise ConnectionRefusedError("rate_limited")
 
 
 socketio.on_event("connect", connect_visitor, VISITOR_NAMESPACE)

@@ -15,6 +15,7 @@ from shopbell.bot.reply_language import detect_reply_language
 from shopbell.bot.tools import BotTools
 from shopbell.bot.validation.replies import ReplyRejectedError
 from shopbell.core.database import db
+from shopbell.core.metrics import count_model_fallback
 from shopbell.core.settings import get_settings
 from shopbell.integrations.container import get_integrations
 from shopbell.integrations.model_server import ModelError
@@ -65,6 +66,7 @@ def draft_model_reply(context: ReplyContext) -> ReplyDraft:
         return engine.generate_reply(context, BotTools(context))
     except (ModelError, ReplyRejectedError) as error:
         reason = (error.failure if isinstance(error, ModelError) else error.reason).value
+        count_model_fallback(reason)
         logger.warning(
             "model_reply_unused",
             business_id=str(context.business.id),

@@ -1,11 +1,12 @@
-"""Signed tokens, keyed hashes and encryption, each with its own key derived from SECRET_KEY."""
+"""Signed tokens, keyed hashes and encryption, each with its own derived key."""
 
 import base64
 import hmac
 from datetime import datetime
 
 import jwt
-from cryptography.fernet import Fernet
+from cryptography.fernet import Fernet, MultiFernet
+from pydantic import SecretStr
 
 from shopbell.core.errors import UnauthorizedError
 from shopbell.core.settings import get_settings
@@ -13,8 +14,9 @@ from shopbell.core.settings import get_settings
 SIGNING_ALGORITHM = "HS256"
 
 
-def derive_key(purpose: str) -> bytes:
-    secret_key = get_settings().secret_key.get_secret_value()
+def derive_key(purpose: str, secret: SecretStr | None = None) -> bytes:
+    """`secret` defaults to SECRET_KEY."""
+    secret_key = (secret or get_settings().secret_key).get_secret_value()
     return hmac.digest(secret_key.encode(), purpose.encode(), "sha256")
 
 
@@ -45,5 +47,9 @@ def compare_secrets(actual: str, expected: str) -> bool:
     return hmac.compare_digest(actual.encode(), expected.encode())
 
 
-def create_cipher() -> Fernet:
-    return Fernet(base64.urlsafe_b64encode(derive_key("encryption")))
+def create_cipher() -> MultiFernet:
+    """The first configured key encrypts, and each of them decrypts."""
+    settings = get_settings()
+    secrets = [settings.encryption_key, settings.secret_key, *settings.encryption_fallback_keys]
+    keys = [derive_key("encryption", secret) for secret in secrets if secret is not None]
+    return MultiFernet(Fernet(base64.urlsafe_b64encode(key)) for key in keys)

@@ -9,6 +9,7 @@ from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.errors import ChannelAccessError, ProviderError
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
+from shopbell.core.metrics import count_provider_error
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Channel, ChannelStatus
 from shopbell.services.connections import account_refresh, connection_attempts
@@ -61,6 +62,10 @@ def use_account(channel: Channel) -> Iterator[ChannelAccount]:
         if lock_channel(channel).connected_at == connected_at:
             set_channel_error(channel, error.reason)
         db.session.commit()
+        count_provider_error(channel.provider, error)
+        raise
+    except ProviderError as error:
+        count_provider_error(channel.provider, error)
         raise
 
 
@@ -78,6 +83,7 @@ def refresh_credentials(channel: Channel) -> None:
         raise
     except ProviderError as error:
         # A refresh is due well before expiry, so the current token serves until the retry.
+        count_provider_error(channel.provider, error)
         logger.warning("refresh_failed", channel_id=str(channel.id), error=repr(error))
         return
     account_refresh.record_refresh(channel, lease, account, refreshed_account)

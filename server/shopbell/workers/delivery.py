@@ -11,6 +11,7 @@ from shopbell.services.messaging.delivery import (
     record_success,
     send_delivery,
 )
+from shopbell.services.metrics import measure_sent_reply
 from shopbell.workers.accounts import use_account
 
 logger = structlog.get_logger()
@@ -29,6 +30,7 @@ def deliver_messages(conversation_id: UUID) -> None:
         else:
             record_success(delivery.message, external_id)
         db.session.commit()
+        measure_sent_reply(delivery.message)
         if delivery.message.sequence == delivery.conversation.last_sequence:
             return
     db.session.commit()

@@ -8,6 +8,7 @@ from shopbell.channels.errors import PermanentProviderError, ProviderError
 from shopbell.channels.response_checks import convert_malformed_response
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
+from shopbell.core.metrics import count_provider_error
 from shopbell.integrations.container import get_integrations
 from shopbell.integrations.google.calendar import CalendarClient
 from shopbell.integrations.google.errors import GoogleAccessError
@@ -110,6 +111,7 @@ def call_google(
         with convert_malformed_response():
             operation(session, connection.resource_id)
     except ProviderError as error:
+        count_provider_error("google", error)
         logger.warning("google_call_failed", connection_id=str(connection.id), error=repr(error))
         failure = error
     # The outcome says nothing about a connection that was replaced or removed during the call.

@@ -5,6 +5,7 @@ from celery import shared_task
 
 from shopbell.channels.errors import PermanentProviderError, ProviderError
 from shopbell.core.database import db
+from shopbell.core.metrics import count_provider_error
 from shopbell.integrations.container import get_integrations
 from shopbell.services.alerting import pushes
 
@@ -24,9 +25,11 @@ def send_push(delivery_id: UUID) -> None:
     try:
         pushes.record_result(delivery, get_integrations().push_client.send_message(message))
     except PermanentProviderError as error:
+        count_provider_error("expo", error)
         logger.error("push_rejected", delivery_id=str(delivery_id), error=str(error))
         pushes.delete_delivery(delivery)
     except ProviderError as error:
+        count_provider_error("expo", error)
         logger.warning("push_failed", delivery_id=str(delivery_id), error=str(error))
         pushes.schedule_retry(delivery)
     db.session.commit()

@@ -1,7 +1,5 @@
 """Every failure leaves the server as the same JSON body."""
 
-from uuid import uuid4
-
 import structlog
 from flask import Flask, Response, g, jsonify
 from sqlalchemy.exc import OperationalError
@@ -28,17 +26,11 @@ logger = structlog.get_logger()
 
 
 def register_error_handlers(app: Flask) -> None:
-    app.before_request(assign_request_id)
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(OperationalError, handle_database_error)
     app.register_error_handler(PoolTimeoutError, handle_database_error)
     app.register_error_handler(Exception, handle_unexpected_error)
-
-
-def assign_request_id() -> None:
-    g.request_id = uuid4()
-    structlog.contextvars.bind_contextvars(request_id=str(g.request_id))
 
 
 def handle_api_error(error: ApiError) -> Response:

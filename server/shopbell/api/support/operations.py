@@ -13,7 +13,7 @@ from spectree import Response, SecurityScheme, SpecTree
 from spectree.models import SecureType, SecuritySchemeData
 from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
-from shopbell.api.support.authentication import authenticate_owner
+from shopbell.api.support.rate_limits import authorize_owner_request
 from shopbell.api.support.spectree_plugin import ApiPlugin, FileResponseSpec
 from shopbell.api.support.validation import convert_validation_error
 from shopbell.schemas.common import ErrorResponse
@@ -49,7 +49,7 @@ def define_operation(
     *,
     tags: Sequence[str],
     status: int = 200,
-    authenticate: Callable[[], None] | None = authenticate_owner,
+    authenticate: Callable[[], None] | None = authorize_owner_request,
 ) -> Callable[[View], View]:
     """Turn a view into an OpenAPI operation named after it.
 

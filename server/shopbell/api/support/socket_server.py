@@ -1,9 +1,11 @@
 from typing import Any, Literal
 
 from flask import Flask, request
-from flask_socketio import SocketIO
+from flask_socketio import ConnectionRefusedError, SocketIO
+from limits import RateLimitItem
 
 from shopbell.api.support.authentication import get_bearer_token
+from shopbell.api.support.rate_limits import limiter
 from shopbell.core.settings import Settings
 
 AsyncMode = Literal["threading", "gevent"]
@@ -33,6 +35,12 @@ def get_handshake_token(auth: Any) -> str:
     if isinstance(auth, dict) and isinstance(token := auth.get("token"), str):
         return token
     return get_bearer_token()
+
+
+def limit_handshakes(limit: RateLimitItem, namespace: str, key: str) -> None:
+    """Count the handshake directly: Flask-Limiter's decorators apply only to routes."""
+    if limiter.enabled and not limiter.limiter.hit(limit, key, f"socket:{namespace}"):
+        raise ConnectionRefusedError("rate_limited")
 
 
 def get_socket_id() -> str:

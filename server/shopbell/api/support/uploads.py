@@ -2,8 +2,8 @@ from collections.abc import Callable, Sequence
 
 from flask import request
 
-from shopbell.api.support.authentication import authenticate_owner
 from shopbell.api.support.operations import View, define_operation
+from shopbell.api.support.rate_limits import authorize_owner_request
 from shopbell.core.database import db
 from shopbell.services.media.limits import MAX_FILE_BYTES, UploadTooLargeError
 
@@ -15,7 +15,7 @@ def define_upload_operation(
     *,
     tags: Sequence[str],
     status: int = 201,
-    authenticate: Callable[[], None] = authenticate_owner,
+    authenticate: Callable[[], None] = authorize_owner_request,
 ) -> Callable[[View], View]:
     """define_operation for a view whose `form` has an UploadedFile.
 

@@ -1,6 +1,6 @@
 """Server settings. Each field is read from the environment variable of the same name."""
 
-from typing import Annotated, cast
+from typing import Annotated, Literal, cast
 
 from flask import current_app
 from pydantic import AfterValidator, Field, SecretStr
@@ -20,6 +20,7 @@ from shopbell.core.settings.tiktok import TikTokSettings
 BaseUrl = Annotated[
     str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
 ]
+LongSecret = Annotated[SecretStr, Field(min_length=32)]
 
 
 class Settings(
@@ -37,8 +38,14 @@ class Settings(
 
     database_url: str = Field(repr=False)
     redis_url: str = Field(repr=False)
-    secret_key: SecretStr = Field(min_length=32)
+    secret_key: LongSecret
     public_url: BaseUrl
+
+    # Defaults to secret_key.
+    encryption_key: LongSecret | None = None
+    encryption_fallback_keys: list[LongSecret] = Field(default_factory=list)
+    metrics_token: LongSecret | None = None
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
     database_pool_size: int = Field(default=10, ge=1)
     ratelimit_enabled: bool = True
