@@ -1,7 +1,7 @@
 """Ranking of a business's documents for a question."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import chain
 from uuid import UUID
 
@@ -24,7 +24,11 @@ from shopbell.models.message_details import ReplySource
 from shopbell.services.words import split_words
 
 MAX_HIT_COUNT = 10
-RELEVANCE_THRESHOLD = 0.35
+# A hit is relevant from this score, plus a share of the runner-up's: a question that resembles
+# several documents equally is less likely to be answered by the first.
+RELEVANCE_THRESHOLD = 0.22
+RUNNER_UP_WEIGHT = 1 / 3
+NEIGHBOR_COUNT = 3
 # A relevant hit with this share of the best score answers the same question, so priority decides.
 EQUIVALENT_SCORE_RATIO = 0.6
 MAX_CACHED_CHARACTERS = 15_000_000
@@ -36,6 +40,7 @@ class KnowledgeHit:
     score: float
     title_score: float
     sentence_scores: Scores
+    min_relevant_score: float = RELEVANCE_THRESHOLD
 
     @property
     def source(self) -> ReplySource:
@@ -47,7 +52,7 @@ class KnowledgeHit:
 
     @property
     def is_relevant(self) -> bool:
-        return self.score >= RELEVANCE_THRESHOLD
+        return self.score >= self.min_relevant_score
 
     @property
     def best_passage_score(self) -> float:
@@ -118,14 +123,28 @@ class KnowledgeIndex:
         in_scope = np.flatnonzero(np.isin(self.channel_kinds, ["", channel_kind.value]))
         best_indexes = in_scope[np.argsort(-scores[in_scope], kind="stable")[:MAX_HIT_COUNT]]
         return [
-            KnowledgeHit(
-                document=self.documents[index],
-                score=float(scores[index]),
-                title_score=float(similarities.passages[offsets[index]]),
-                sentence_scores=similarities.passages[offsets[index] + 1 : offsets[index + 1]],
+            build_hit(
+                self.documents[index],
+                float(similarities.documents[index]),
+                similarities.passages[offsets[index] : offsets[index + 1]],
             )
             for index in best_indexes
         ]
+
+
+def build_hit(document: Document, document_score: float, passage_scores: Scores) -> KnowledgeHit:
+    """Rescore a candidate by its nearest sentences, since a single one can match by chance."""
+    title_score, sentence_scores = float(passage_scores[0]), passage_scores[1:]
+    nearest_scores = np.sort(sentence_scores)[-NEIGHBOR_COUNT:]
+    neighbor_score = float(nearest_scores.sum()) / max(len(nearest_scores), 1)
+    score = (document_score + max(title_score, neighbor_score)) / 2
+    return KnowledgeHit(document, score, title_score, sentence_scores)
+
+
+def apply_margin(hits: Sequence[KnowledgeHit]) -> list[KnowledgeHit]:
+    runner_up_score = max(sorted(hit.score for hit in hits)[:-1], default=0)
+    min_score = RELEVANCE_THRESHOLD + RUNNER_UP_WEIGHT * runner_up_score
+    return [replace(hit, min_relevant_score=min_score) for hit in hits]
 
 
 def rank_hits(hits: Sequence[KnowledgeHit]) -> list[KnowledgeHit]:
@@ -136,7 +155,7 @@ def rank_hits(hits: Sequence[KnowledgeHit]) -> list[KnowledgeHit]:
         is_equivalent = hit.is_relevant and hit.score >= min_score
         return (hit.priority if is_equivalent else len(SourcePriority), -hit.score)
 
-    return sorted(hits, key=build_sort_key)[:MAX_HIT_COUNT]
+    return sorted(apply_margin(hits), key=build_sort_key)[:MAX_HIT_COUNT]
 
 
 def build_knowledge_index(business_id: UUID) -> KnowledgeIndex:
