@@ -1,10 +1,11 @@
 """Access to rows that belong to a business."""
 
 from collections.abc import Mapping
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.core.database import db
@@ -34,15 +35,22 @@ def count_rows(
     return db.session.scalars(statement).one()
 
 
+def select_locked(model: type[RecordT]) -> Select[RecordT]:
+    # FOR NO KEY UPDATE does not block inserts of rows that reference this one.
+    statement = select(model).with_for_update(of=model, key_share=True)
+    return statement.execution_options(populate_existing=True)
+
+
+@cache
+def select_locked_by_id(model: type[BusinessRecord]) -> Select[Any]:
+    """Cached, because building a statement takes about as long as executing it."""
+    return select_locked(model).where(model.id == bindparam("id"))
+
+
 def lock_record(model: type[RecordT], record_id: UUID) -> RecordT | None:
     """Reload the row and lock it until the transaction ends. Return None if it was deleted."""
-    return db.session.scalar(
-        select(model)
-        .where(model.id == record_id)
-        # FOR NO KEY UPDATE does not block inserts of rows that reference this one.
-        .with_for_update(of=model, key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    record: RecordT | None = db.session.scalar(select_locked_by_id(model), {"id": record_id})
+    return record
 
 
 def lock_owned_record(model: type[RecordT], business: Business, record_id: UUID) -> RecordT:

@@ -1,7 +1,7 @@
 """The owner's keywords, matched as whole words or phrases regardless of case and accents."""
 
 import regex
-from sqlalchemy import Text, func, literal, select
+from sqlalchemy import Text, bindparam, func, select
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError
@@ -19,6 +19,12 @@ from shopbell.services.records import lock_business, select_owned
 
 SPACED_WORD_CHARACTER = rf"[[\p{{L}}\p{{M}}\p{{N}}]--{UNSPACED_CHARACTER}]"
 WORD_INTERIOR = regex.compile(f"(?<={SPACED_WORD_CHARACTER}){SPACED_WORD_CHARACTER}", regex.V1)
+SELECT_CONTAINED_KEYWORDS = (
+    select(AlertKeyword)
+    .where(AlertKeyword.business_id == bindparam("business_id"))
+    .where(func.strpos(bindparam("folded_text", type_=Text), AlertKeyword.folded_word) > 0)
+    .order_by(AlertKeyword.created_at)
+)
 
 
 def list_keywords(business: Business, query: PageQuery) -> RowPage[AlertKeyword]:
@@ -62,10 +68,7 @@ def notify_keyword_match(conversation: Conversation, message: Message) -> None:
     if not folded_text or conversation.contact.blocked:
         return
     candidates = db.session.scalars(
-        select(AlertKeyword)
-        .filter_by(business_id=message.business_id)
-        .where(func.strpos(literal(folded_text, Text), AlertKeyword.folded_word) > 0)
-        .order_by(AlertKeyword.created_at)
+        SELECT_CONTAINED_KEYWORDS, {"business_id": message.business_id, "folded_text": folded_text}
     ).all()
     matches = (row for row in candidates if contains_phrase(folded_text, row.folded_word))
     if keyword := next(matches, None):

@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import structlog
-from sqlalchemy import delete, insert, select
+from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.orm import defer
 
 from shopbell.channels.events import ChannelEvent
@@ -20,6 +20,9 @@ from shopbell.models.webhook_event import WebhookEvent
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_INGEST_ATTEMPTS = 16
 RETENTION_PERIOD = timedelta(days=3)
+SELECT_UNPROCESSED_EVENT = select(WebhookEvent).where(
+    WebhookEvent.id == bindparam("id"), WebhookEvent.processed_at.is_(None)
+)
 
 logger = structlog.get_logger()
 
@@ -35,7 +38,7 @@ def store_webhook_event(provider: Provider, body: bytes) -> None:
 
 
 def find_unprocessed_event(event_id: UUID) -> WebhookEvent | None:
-    return db.session.scalar(select(WebhookEvent).filter_by(id=event_id, processed_at=None))
+    return db.session.scalar(SELECT_UNPROCESSED_EVENT, {"id": event_id})
 
 
 def requeue_unprocessed_events(batch_size: int) -> None:

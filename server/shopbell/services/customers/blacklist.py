@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.core.database import db
@@ -14,6 +14,14 @@ from shopbell.services.customers.contacts import update_contact
 from shopbell.services.customers.identifiers import get_phone_region, normalize_identifier
 from shopbell.services.pagination import RowPage, fetch_page
 from shopbell.services.records import lock_owned_record, select_owned
+
+SELECT_HAS_ENTRY = select(
+    exists().where(
+        BlacklistEntry.business_id == bindparam("business_id"),
+        BlacklistEntry.channel_kind == bindparam("channel_kind"),
+        BlacklistEntry.identifier.in_(bindparam("identifiers")),
+    )
+)
 
 
 def list_items(business: Business, query: PageQuery) -> RowPage[BlacklistItem]:
@@ -50,11 +58,9 @@ def is_blacklisted(contact: Contact) -> bool:
     identifiers = filter(None, [contact.external_user_id, contact.handle, contact.phone])
     # A numeric id can parse as a local number, so use the same region as add_entry.
     region = get_phone_region(contact.channel.business)
-    has_entry = exists().where(
-        BlacklistEntry.business_id == contact.business_id,
-        BlacklistEntry.channel_kind == contact.channel.kind,
-        BlacklistEntry.identifier.in_(
-            [normalize_identifier(value, region) for value in identifiers]
-        ),
-    )
-    return db.session.scalars(select(has_entry)).one()
+    parameters = {
+        "business_id": contact.business_id,
+        "channel_kind": contact.channel.kind,
+        "identifiers": [normalize_identifier(value, region) for value in identifiers],
+    }
+    return db.session.scalars(SELECT_HAS_ENTRY, parameters).one()

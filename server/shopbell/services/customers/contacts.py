@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.channels.events import Customer
@@ -13,21 +13,37 @@ from shopbell.models.contact import Contact
 from shopbell.models.conversation import Conversation
 from shopbell.services.messaging.conversations import publish_conversation
 from shopbell.services.messaging.reply_scheduling import cancel_pending_reply
-from shopbell.services.records import apply_changes
+from shopbell.services.records import apply_changes, select_locked
 
 MAX_NAME_LENGTH = 100
+SELECT_BY_USER_IDS = (
+    select(Contact)
+    .where(Contact.channel_id == bindparam("channel_id"))
+    .where(Contact.external_user_id.in_(bindparam("user_ids")))
+    .order_by(Contact.external_user_id != bindparam("current_id"))
+)
+NEW_VALUES = insert(Contact).excluded
+UPSERT_CONTACT = (
+    insert(Contact)
+    .on_conflict_do_update(
+        index_elements=[Contact.channel_id, Contact.external_user_id],
+        # Setting a column of the unique key would take FOR UPDATE, which blocks the foreign key
+        # checks of a transaction that holds the conversation's lock, and so deadlocks with it.
+        set_={
+            name: func.coalesce(func.nullif(NEW_VALUES[name], ""), getattr(Contact, name))
+            for name in ("display_name", "handle", "phone")
+        },
+    )
+    .returning(Contact)
+    .execution_options(populate_existing=True)
+)
 
 
 def find_contact(channel: Channel, customer: Customer) -> Contact | None:
     """Return the contact stored under the customer's current id, or else under a previous one."""
-    return db.session.scalar(
-        select(Contact)
-        .where(
-            Contact.channel_id == channel.id,
-            Contact.external_user_id.in_([customer.external_user_id, *customer.previous_user_ids]),
-        )
-        .order_by(Contact.external_user_id != customer.external_user_id)
-    )
+    user_ids = [customer.external_user_id, *customer.previous_user_ids]
+    parameters = {"channel_id": channel.id, "user_ids": user_ids, "current_id": user_ids[0]}
+    return db.session.scalar(SELECT_BY_USER_IDS, parameters)
 
 
 def upsert_contact(channel: Channel, customer: Customer) -> Contact:
@@ -35,24 +51,15 @@ def upsert_contact(channel: Channel, customer: Customer) -> Contact:
     customer = resolve_phone_only_customer(channel, customer)
     if customer.previous_user_ids and (contact := find_contact(channel, customer)):
         contact.external_user_id = customer.external_user_id
-    profile = {
+    values = {
         "business_id": channel.business_id,
+        "channel_id": channel.id,
+        "external_user_id": customer.external_user_id,
         "display_name": customer.display_name.strip()[:MAX_NAME_LENGTH],
         "handle": customer.handle,
         "phone": customer.phone,
     }
-    # Setting a column of the unique key would take FOR UPDATE, which blocks the foreign key checks
-    # of a transaction that holds the conversation's lock, and so deadlocks with it.
-    known_values = {name: value for name, value in profile.items() if value}
-    return db.session.scalars(
-        insert(Contact)
-        .values(channel_id=channel.id, external_user_id=customer.external_user_id, **profile)
-        .on_conflict_do_update(
-            index_elements=[Contact.channel_id, Contact.external_user_id], set_=known_values
-        )
-        .returning(Contact)
-        .execution_options(populate_existing=True)
-    ).one()
+    return db.session.scalars(UPSERT_CONTACT, values).one()
 
 
 def resolve_phone_only_customer(channel: Channel, customer: Customer) -> Customer:
@@ -86,10 +93,5 @@ def apply_owner_changes(contact: Contact, changes: dict[str, Any]) -> None:
 
 
 def lock_contact_conversations(contact: Contact) -> Sequence[Conversation]:
-    return db.session.scalars(
-        select(Conversation)
-        .where(Conversation.contact_id == contact.id)
-        .order_by(Conversation.id)
-        .with_for_update(of=Conversation, key_share=True)
-        .execution_options(populate_existing=True)
-    ).all()
+    statement = select_locked(Conversation).where(Conversation.contact_id == contact.id)
+    return db.session.scalars(statement.order_by(Conversation.id)).all()

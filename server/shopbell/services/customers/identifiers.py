@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 from urllib.parse import parse_qs
 
 import phonenumbers
@@ -29,6 +30,8 @@ def get_phone_region(business: Business) -> str | None:
     return region if region in phonenumbers.SUPPORTED_REGIONS else None
 
 
+# Each step of a reply checks the same customer, and parsing a phone number is slow.
+@lru_cache(maxsize=2048)
 def normalize_identifier(identifier: str, phone_region: str | None = None) -> str:
     """Return "+digits" for a phone number, and the lowercase handle or id for anything else."""
     # Numbers copied from an address book carry invisible direction marks.

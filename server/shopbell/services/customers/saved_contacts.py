@@ -4,7 +4,7 @@ import re
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.channels.events import Customer, SavedContactChanged
@@ -25,6 +25,12 @@ E164_NUMBER = re.compile(r"\+[0-9]{7,15}")
 MAX_NUMBER_LENGTH = 40
 # normalize_identifier never changes this many final digits of a number.
 SUFFIX_LENGTH = 7
+SELECT_HAS_IDENTIFIER = select(
+    exists().where(
+        SavedIdentifier.business_id == bindparam("business_id"),
+        SavedIdentifier.identifier_hash.in_(bindparam("hashes")),
+    )
+)
 
 
 def hash_identifier(business_id: UUID, normalized_identifier: str) -> str:
@@ -60,11 +66,9 @@ def delete_channel_identifiers(channel: Channel, hashes: Collection[str] | None 
 
 
 def is_saved_customer(channel: Channel, customer: Customer) -> bool:
-    has_identifier = exists().where(
-        SavedIdentifier.business_id == channel.business_id,
-        SavedIdentifier.identifier_hash.in_(list_customer_hashes(channel, customer)),
-    )
-    return db.session.scalars(select(has_identifier)).one()
+    hashes = list_customer_hashes(channel, customer)
+    parameters = {"business_id": channel.business_id, "hashes": hashes}
+    return db.session.scalars(SELECT_HAS_IDENTIFIER, parameters).one()
 
 
 def mark_contact_if_saved(channel: Channel, customer: Customer) -> None:

@@ -28,8 +28,10 @@ def is_auto_responder(conversation: Conversation) -> bool:
 
 def track_automated_turns(conversation: Conversation) -> None:
     """Count the newest message if it is a machine's answer to the bot; a person's resets to 0."""
+    if conversation.last_sequence == 1:
+        return
     *earlier_messages, message = list_recent_messages(conversation, COMPARED_MESSAGE_COUNT)
-    if not earlier_messages or not is_machine_written(message, earlier_messages):
+    if not is_machine_written(message, earlier_messages):
         conversation.automated_turn_count = 0
     elif earlier_messages[-1].author is MessageAuthor.BOT:
         conversation.automated_turn_count += 1

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
@@ -12,18 +12,20 @@ from shopbell.models.conversation import HANDOFF_REASONS, AttentionReason, Conve
 from shopbell.models.notification import Notification, NotificationType
 from shopbell.schemas.conversations import ConversationResponse
 from shopbell.services.alerting.notifications import notify_owner
+from shopbell.services.records import select_locked
 
 # While a conversation stays flagged, each reason notifies at most this often.
 ALERT_INTERVAL = timedelta(minutes=30)
+LOCK_THREAD = select_locked(Conversation).where(
+    Conversation.contact_id == bindparam("contact_id"),
+    Conversation.external_thread_id == bindparam("external_thread_id"),
+)
 
 
 def lock_or_create_conversation(contact: Contact, external_thread_id: str) -> Conversation:
     """The caller holds the lock on `contact`, which prevents a concurrent creation."""
     conversation = db.session.scalar(
-        select(Conversation)
-        .filter_by(contact_id=contact.id, external_thread_id=external_thread_id)
-        .with_for_update(of=Conversation, key_share=True)
-        .execution_options(populate_existing=True)
+        LOCK_THREAD, {"contact_id": contact.id, "external_thread_id": external_thread_id}
     )
     if conversation is None:
         conversation = Conversation(

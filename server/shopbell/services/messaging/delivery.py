@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.errors import (
@@ -38,6 +38,13 @@ from shopbell.services.retries import compute_retry_time
 MAX_DELIVERY_ATTEMPTS = 9
 # Longer than an upload and a send that both reach their timeouts.
 IN_FLIGHT_TIMEOUT = timedelta(seconds=90)
+SELECT_PENDING_MESSAGES = (
+    select(Message)
+    .where(Message.conversation_id == bindparam("conversation_id"))
+    .where(Message.status == MessageStatus.PENDING)
+    .order_by(Message.sequence)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -119,13 +126,7 @@ def schedule_retry(message: Message, retry_after_seconds: float | None) -> None:
 
 
 def list_pending_messages(conversation: Conversation) -> list[Message]:
-    statement = (
-        select(Message)
-        .filter_by(conversation_id=conversation.id, status=MessageStatus.PENDING)
-        .order_by(Message.sequence)
-        .execution_options(populate_existing=True)
-    )
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(SELECT_PENDING_MESSAGES, {"conversation_id": conversation.id}))
 
 
 def build_outbound_message(

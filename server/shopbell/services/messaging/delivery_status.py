@@ -17,6 +17,7 @@ from shopbell.services.messaging.messages import (
     lock_message_conversation,
     publish_message_change,
 )
+from shopbell.services.records import lock_record
 from shopbell.services.visitors.visitor_events import publish_visitor_message
 
 # How long a provider may take to process a request whose response was lost.
@@ -66,6 +67,11 @@ def apply_delivery_update(channel: Channel, event: DeliveryUpdated) -> None:
         statement = select(Message).filter_by(channel_id=channel.id, id=event.message_id)
         message = db.session.scalar(statement)
     if message is None or message.author is MessageAuthor.CUSTOMER:
+        return
+    if message.external_id is not None and event.state is not DeliveryState.FAILED:
+        # The send is already recorded, so the conversation does not change and needs no lock.
+        if event.state is not DeliveryState.SENT and lock_record(Message, message.id):
+            record_delivery_state(message, event.state, event.occurred_at)
         return
     conversation = lock_message_conversation(message)
     mark_sent(conversation, message, event.external_id)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm.attributes import set_committed_value
 
 from shopbell.core.database import db
@@ -15,6 +15,18 @@ from shopbell.services.pagination import RowPage, decode_cursor, encode_cursor, 
 from shopbell.services.records import lock_record
 
 NEWER_CURSOR_PREFIX = "newer."
+RELOAD_MESSAGE = (
+    select(Message).where(Message.id == bindparam("id")).execution_options(populate_existing=True)
+)
+SELECT_BY_EXTERNAL_ID = select(Message).where(
+    Message.channel_id == bindparam("channel_id"), Message.external_id == bindparam("external_id")
+)
+SELECT_RECENT_MESSAGES = (
+    select(Message)
+    .where(Message.conversation_id == bindparam("conversation_id"))
+    .order_by(Message.sequence.desc())
+    .limit(bindparam("limit"))
+)
 
 
 def append_message(conversation: Conversation, message: Message) -> None:
@@ -41,7 +53,7 @@ def lock_message_conversation(message: Message) -> Conversation:
     conversation = lock_record(Conversation, message.conversation_id)
     if conversation is None:
         raise NotFoundError
-    db.session.refresh(message)
+    db.session.execute(RELOAD_MESSAGE, {"id": message.id}).one()
     if message.sequence == conversation.last_sequence:
         set_committed_value(conversation, "last_message", message)
     return conversation
@@ -83,7 +95,8 @@ def fetch_message_page(conversation: Conversation, query: MessageQuery) -> Messa
 
 def list_recent_messages(conversation: Conversation, limit: int) -> list[Message]:
     """Return the newest `limit` messages, oldest first."""
-    return list(reversed(list_messages(conversation, PageQuery(limit=limit)).items))
+    parameters = {"conversation_id": conversation.id, "limit": limit}
+    return list(reversed(db.session.scalars(SELECT_RECENT_MESSAGES, parameters).all()))
 
 
 def find_by_client_id(conversation: Conversation, client_id: UUID) -> Message | None:
@@ -92,5 +105,5 @@ def find_by_client_id(conversation: Conversation, client_id: UUID) -> Message | 
 
 
 def find_by_external_id(channel: Channel, external_id: str) -> Message | None:
-    statement = select(Message).filter_by(channel_id=channel.id, external_id=external_id)
-    return db.session.scalar(statement)
+    parameters = {"channel_id": channel.id, "external_id": external_id}
+    return db.session.scalar(SELECT_BY_EXTERNAL_ID, parameters)
