@@ -28,6 +28,7 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("processed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_deferred", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_webhook_events")),
     )
@@ -259,6 +260,7 @@ def upgrade() -> None:
         sa.Column("refresh_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("refresh_lease_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("poll_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ingestion_slot_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"],
