@@ -33,7 +33,9 @@ function FigureValue({ name, value, change }) {
 
   return (
     <View accessible aria-label={labelParts.filter(Boolean).join(', ')} style={styles.value}>
-      <Text variant="figure">{value}</Text>
+      <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
       {change && (
         <Text variant="pill" color={change.direction === 'up' ? 'success' : 'danger'}>
           {t(`change.${change.direction}`, { size: change.size })}
