@@ -12,7 +12,7 @@ import { Banner } from '../states/Banner';
  * The frame of every screen: top safe area, `header`, the Offline banner, the content, and a
  * `footer` bar that stays above the keyboard. Content without a footer handles the bottom inset.
  */
-export function Screen({ header, footer, offlineMessage, children }) {
+export function Screen({ header, footer, offlineMessage, onFooterLayout, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
@@ -32,7 +32,11 @@ export function Screen({ header, footer, offlineMessage, children }) {
       <View style={styles.content}>{children}</View>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+          <View
+            testID="screen-footer"
+            onLayout={onFooterLayout}
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          >
             {footer}
           </View>
         </KeyboardStickyView>
