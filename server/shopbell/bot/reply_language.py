@@ -1,6 +1,7 @@
 import regex
 
 from shopbell.bot.context import ReplyContext
+from shopbell.bot.indexes import ReplyIndexes
 from shopbell.bot.language.detection import MAX_SAMPLE_LENGTH, detect_language
 from shopbell.bot.language.lexicon import load_lexicon
 from shopbell.bot.tools import BotTools
@@ -13,9 +14,9 @@ MAX_MESSAGE_COUNT = 5
 MIN_DIALOG_SWITCH_WORDS = 3
 
 
-def detect_reply_language(context: ReplyContext) -> str:
+def detect_reply_language(context: ReplyContext, indexes: ReplyIndexes | None = None) -> str:
     """Return the language of the latest identifiable message, else `context.language`."""
-    tools = BotTools(context)
+    tools = BotTools(context, indexes)
     language = context.language
     for message in context.unanswered[-MAX_MESSAGE_COUNT:]:
         text = message.customer_text[:MAX_SAMPLE_LENGTH]
@@ -28,7 +29,7 @@ def detect_message_language(text: str, prior: str, tools: BotTools) -> str:
     if language == prior or is_dialog_answer(text, language, prior, tools):
         return prior
     # A trade term ("balayage") belongs to the language of the documents that use it.
-    vocabulary = tools.document_indexes[0].words_by_language.get(prior, set())
+    vocabulary = tools.indexes.documents[0].words_by_language.get(prior, set())
     return detect_language(text, prior, prior_words=vocabulary)
 
 
@@ -48,12 +49,14 @@ def is_dialog_answer(text: str, language: str, prior: str, tools: BotTools) -> b
 def remove_product_names(text: str, tools: BotTools) -> str:
     """Customers copy the name of a product or service whatever their own language is."""
     stop_words = load_lexicon(tools.context.business.language).stop_words
+    words = split_words(text)
     matches = [
         match
         for index in (tools.product_index, tools.service_index)
-        for match in index.find_matches(split_words(text), stop_words)
+        for match in index.find_matches(words, stop_words)
     ]
     name_words = {word for match in matches for word in split_words(match.product.name)}
+    name_words |= {words[index] for match in matches for index in match.word_indexes}
     return TOKEN.sub(
         lambda token: "" if name_words.issuperset(split_words(token[0])) else token[0], text
     )

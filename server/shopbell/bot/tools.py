@@ -6,23 +6,16 @@ from uuid import UUID
 
 from shopbell.bot.context import MAX_CUSTOMER_TEXT_LENGTH, ReplyContext
 from shopbell.bot.draft import Action, ReplyDraft, RequestHandoff, SendAsset, SendCatalog
+from shopbell.bot.indexes import ReplyIndexes
 from shopbell.bot.language.lexicon import load_lexicon
 from shopbell.bot.questions import QUESTION_KEY, PendingQuestion, load_pending_question
 from shopbell.bot.retrieval.assets import AssetInfo, load_sendable_assets
-from shopbell.bot.retrieval.documents import build_listing_document
-from shopbell.bot.retrieval.knowledge import (
-    KnowledgeHit,
-    KnowledgeIndex,
-    knowledge_indexes,
-    rank_hits,
-)
+from shopbell.bot.retrieval.knowledge import KnowledgeHit, rank_hits
 from shopbell.bot.retrieval.products import (
     ProductIndex,
     ProductInfo,
-    build_listing_product,
-    product_indexes,
 )
-from shopbell.bot.retrieval.services import ServiceIndex, load_service_index
+from shopbell.bot.retrieval.services import ServiceIndex
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message_details import EngineName, ReplySource, ToolCall
 from shopbell.services.words import split_words
@@ -43,8 +36,9 @@ class ToolError(Exception):
 class BotTools:
     """The tools of one attempt at one reply, and the record of their use."""
 
-    def __init__(self, context: ReplyContext) -> None:
+    def __init__(self, context: ReplyContext, indexes: ReplyIndexes | None = None) -> None:
         self.context = context
+        self.indexes = indexes or ReplyIndexes(context)
         self.actions: list[Action] = []
         self.sources: list[ReplySource] = []
         self.tool_calls: list[ToolCall] = []
@@ -53,31 +47,18 @@ class BotTools:
         self.pending_question = load_pending_question(context)
         self.has_progress = False
 
-    @cached_property
+    @property
     def product_index(self) -> ProductIndex:
-        """On a marketplace the listing is the only product, so its price and quantity apply."""
-        business, listing = self.context.business, self.context.listing
-        if listing is not None:
-            return ProductIndex([build_listing_product(listing, business.currency)])
-        return product_indexes.load_index(business.id)
+        return self.indexes.products
 
-    @cached_property
+    @property
     def service_index(self) -> ServiceIndex:
-        if self.context.listing is not None:
-            return ServiceIndex([], [])
-        return load_service_index(self.context.business.id)
+        return self.indexes.services
 
     @property
     def is_shop(self) -> bool:
         """A business that mainly sells products can be open when it takes no appointments."""
         return self.product_index.size > self.service_index.size
-
-    @cached_property
-    def document_indexes(self) -> list[KnowledgeIndex]:
-        indexes = [knowledge_indexes.load_index(self.context.business.id)]
-        if self.context.listing is not None and self.context.listing.description.strip():
-            indexes.append(KnowledgeIndex([build_listing_document(self.context.listing)]))
-        return indexes
 
     @cached_property
     def sendable_assets(self) -> list[AssetInfo]:
@@ -103,7 +84,7 @@ class BotTools:
         hits = rank_hits(
             [
                 hit
-                for index in self.document_indexes
+                for index in self.indexes.documents
                 for hit in index.find_hits(query, self.context.language, self.context.channel_kind)
             ]
         )

@@ -2,9 +2,10 @@
 
 from dataclasses import dataclass
 from enum import IntEnum
+from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select, union_all
 
 from shopbell.bot.retrieval.index_cache import fetch_rows
 from shopbell.core.sentences import split_sentences
@@ -31,9 +32,13 @@ class SourcePriority(IntEnum):
 class Document:
     source: ReplySource
     priority: SourcePriority
-    # Each keeps its trailing whitespace.
-    sentences: list[str]
+    body: str
     channel_kind: ChannelKind | None = None
+
+    @cached_property
+    def sentences(self) -> list[str]:
+        """Each keeps its trailing whitespace."""
+        return split_body(self.body)
 
 
 def split_body(body: str) -> list[str]:
@@ -45,6 +50,20 @@ def split_body(body: str) -> list[str]:
             parts = split_text(sentence, lambda text: len(text) < MAX_SENTENCE_LENGTH)
             sentences += [f"{part} " for part in parts]
     return sentences
+
+
+def load_documents(business_id: UUID) -> list[Document]:
+    return load_item_documents(business_id) + load_asset_documents(business_id)
+
+
+def count_document_bytes(business_id: UUID) -> int:
+    statement = union_all(
+        select(func.sum(func.octet_length(KnowledgeItem.body))).filter_by(business_id=business_id),
+        select(func.sum(func.octet_length(Asset.extracted_text))).filter_by(
+            business_id=business_id
+        ),
+    )
+    return sum(byte_count or 0 for (byte_count,) in fetch_rows(statement))
 
 
 def load_item_documents(business_id: UUID) -> list[Document]:
@@ -62,7 +81,7 @@ def load_item_documents(business_id: UUID) -> list[Document]:
         else:
             priority = SourcePriority.WEBSITE
         source = ReplySource(type=SourceType.KNOWLEDGE, id=str(item.id), title=item.title)
-        documents.append(Document(source, priority, split_body(item.body), item.channel_kind))
+        documents.append(Document(source, priority, item.body, item.channel_kind))
     return documents
 
 
@@ -76,7 +95,7 @@ def load_asset_documents(business_id: UUID) -> list[Document]:
         Document(
             ReplySource(type=SourceType.ASSET, id=str(asset.id), title=asset.name),
             SourcePriority.FILE,
-            split_body(asset.extracted_text),
+            asset.extracted_text,
         )
         for asset in fetch_rows(statement)
     ]
@@ -84,4 +103,4 @@ def load_asset_documents(business_id: UUID) -> list[Document]:
 
 def build_listing_document(listing: Listing) -> Document:
     source = ReplySource(type=SourceType.LISTING, id=listing.external_id, title=listing.title)
-    return Document(source, SourcePriority.CHANNEL, split_body(listing.description))
+    return Document(source, SourcePriority.CHANNEL, listing.description)

@@ -27,7 +27,8 @@ IndexT = TypeVar("IndexT", bound=SizedIndex)
 
 def fetch_rows(statement: Executable, **parameters: object) -> Sequence[Any]:
     """Run `statement` on a connection that returns to the pool at once."""
-    with db.engine.connect() as connection:
+    # A transaction would end with ROLLBACK, at which psycopg drops its prepared statements.
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         return connection.execute(statement, parameters).all()
 
 
@@ -55,9 +56,12 @@ class IndexCache(Generic[IndexT]):
         self.entries_lock = Lock()
         self.build_locks = [Lock() for _ in range(BUILD_LOCK_COUNT)]
 
+    def fetch_version(self, business_id: UUID) -> object:
+        """Call this before reading the rows, so that an index is never older than its version."""
+        return fetch_rows(self.version_statement, business_id=business_id)
+
     def load_index(self, business_id: UUID) -> IndexT:
-        # Read before the rows, so that an index is never older than its version.
-        version = fetch_rows(self.version_statement, business_id=business_id)
+        version = self.fetch_version(business_id)
         if index := self.find_index(business_id, version):
             return index
         with self.build_locks[business_id.int % BUILD_LOCK_COUNT]:

@@ -1,37 +1,23 @@
 """Ranking of a business's documents for a question."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from itertools import chain
-from uuid import UUID
 
 import numpy as np
 
 from shopbell.bot.language.lexicon import load_lexicon, select_lexicon
-from shopbell.bot.retrieval.documents import (
-    Document,
-    SourcePriority,
-    load_asset_documents,
-    load_item_documents,
-)
-from shopbell.bot.retrieval.index_cache import IndexCache
+from shopbell.bot.retrieval.documents import Document, SourcePriority
 from shopbell.bot.retrieval.terms import TOPIC_PREFIX, Terms, extract_terms
 from shopbell.bot.retrieval.vector_index import Scores, VectorIndex
-from shopbell.models.asset import Asset
 from shopbell.models.channel import ChannelKind
-from shopbell.models.knowledge_item import KnowledgeItem
 from shopbell.models.message_details import ReplySource
 from shopbell.services.words import split_words
 
 MAX_HIT_COUNT = 10
-# A hit is relevant from this score, plus a share of the runner-up's: a question that resembles
-# several documents equally is less likely to be answered by the first.
-RELEVANCE_THRESHOLD = 0.22
-RUNNER_UP_WEIGHT = 1 / 3
-NEIGHBOR_COUNT = 3
+RELEVANCE_THRESHOLD = 0.37
 # A relevant hit with this share of the best score answers the same question, so priority decides.
 EQUIVALENT_SCORE_RATIO = 0.6
-MAX_CACHED_CHARACTERS = 15_000_000
 
 
 @dataclass(frozen=True)
@@ -40,7 +26,6 @@ class KnowledgeHit:
     score: float
     title_score: float
     sentence_scores: Scores
-    min_relevant_score: float = RELEVANCE_THRESHOLD
 
     @property
     def source(self) -> ReplySource:
@@ -52,7 +37,7 @@ class KnowledgeHit:
 
     @property
     def is_relevant(self) -> bool:
-        return self.score >= self.min_relevant_score
+        return self.score >= RELEVANCE_THRESHOLD
 
     @property
     def best_passage_score(self) -> float:
@@ -119,32 +104,23 @@ class KnowledgeIndex:
         offsets = self.vectors.offsets
         best_passage_scores = np.maximum.reduceat(similarities.passages, offsets[:-1])
         scores = (similarities.documents + best_passage_scores) / 2
+        # The classifier underrates a document that has few passages, or one matching title.
+        title_scores = similarities.passages[offsets[:-1]]
+        class_scores = np.maximum.reduce(
+            [self.vectors.classify_query(similarities), similarities.documents, title_scores]
+        )
 
         in_scope = np.flatnonzero(np.isin(self.channel_kinds, ["", channel_kind.value]))
         best_indexes = in_scope[np.argsort(-scores[in_scope], kind="stable")[:MAX_HIT_COUNT]]
         return [
-            build_hit(
-                self.documents[index],
-                float(similarities.documents[index]),
-                similarities.passages[offsets[index] : offsets[index + 1]],
+            KnowledgeHit(
+                document=self.documents[index],
+                score=float(scores[index] + class_scores[index]) / 2,
+                title_score=float(similarities.passages[offsets[index]]),
+                sentence_scores=similarities.passages[offsets[index] + 1 : offsets[index + 1]],
             )
             for index in best_indexes
         ]
-
-
-def build_hit(document: Document, document_score: float, passage_scores: Scores) -> KnowledgeHit:
-    """Rescore a candidate by its nearest sentences, since a single one can match by chance."""
-    title_score, sentence_scores = float(passage_scores[0]), passage_scores[1:]
-    nearest_scores = np.sort(sentence_scores)[-NEIGHBOR_COUNT:]
-    neighbor_score = float(nearest_scores.sum()) / max(len(nearest_scores), 1)
-    score = (document_score + max(title_score, neighbor_score)) / 2
-    return KnowledgeHit(document, score, title_score, sentence_scores)
-
-
-def apply_margin(hits: Sequence[KnowledgeHit]) -> list[KnowledgeHit]:
-    runner_up_score = max(sorted(hit.score for hit in hits)[:-1], default=0)
-    min_score = RELEVANCE_THRESHOLD + RUNNER_UP_WEIGHT * runner_up_score
-    return [replace(hit, min_relevant_score=min_score) for hit in hits]
 
 
 def rank_hits(hits: Sequence[KnowledgeHit]) -> list[KnowledgeHit]:
@@ -155,11 +131,4 @@ def rank_hits(hits: Sequence[KnowledgeHit]) -> list[KnowledgeHit]:
         is_equivalent = hit.is_relevant and hit.score >= min_score
         return (hit.priority if is_equivalent else len(SourcePriority), -hit.score)
 
-    return sorted(apply_margin(hits), key=build_sort_key)[:MAX_HIT_COUNT]
-
-
-def build_knowledge_index(business_id: UUID) -> KnowledgeIndex:
-    return KnowledgeIndex(load_item_documents(business_id) + load_asset_documents(business_id))
-
-
-knowledge_indexes = IndexCache([KnowledgeItem, Asset], build_knowledge_index, MAX_CACHED_CHARACTERS)
+    return sorted(hits, key=build_sort_key)[:MAX_HIT_COUNT]

@@ -17,6 +17,8 @@ from shopbell.bot.retrieval.terms import Terms, extract_features
 CHUNK_ROW_COUNT = 256
 # Added to every document frequency, so that an unseen n-gram has a finite weight.
 SMOOTHING_DOCUMENT_COUNT = 1
+NEIGHBOR_COUNT = 30
+RIDGE_PENALTY = 1
 
 Scores = NDArray[np.float32]
 
@@ -89,3 +91,18 @@ class VectorIndex:
         norm = float(np.sqrt(np.square(vector).sum() + unseen_square)) or 1.0
         term_scores = self.term_features @ (vector / norm)
         return Similarities(self.document_terms @ term_scores, self.passage_terms @ term_scores)
+
+    def classify_query(self, similarities: Similarities) -> Scores:
+        """Score each document by kernel ridge regression, fitted to the query's nearest passages.
+
+        Unlike a cosine, this adds up the evidence of several passages, and discounts the n-grams
+        that other documents also have.
+        """
+        count = min(NEIGHBOR_COUNT, len(similarities.passages))
+        neighbors = np.argpartition(similarities.passages, -count)[-count:]
+        features = self.passage_terms[neighbors] @ self.term_features
+        kernel = (features @ features.T).toarray() + RIDGE_PENALTY * np.eye(count)
+        weights = np.linalg.solve(kernel, similarities.passages[neighbors])
+        document_indexes = np.searchsorted(self.offsets, neighbors, side="right") - 1
+        scores = np.bincount(document_indexes, weights, minlength=len(similarities.documents))
+        return scores.astype(np.float32)

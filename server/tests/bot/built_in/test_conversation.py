@@ -130,3 +130,7 @@ FRAGMENTS = [
 )
 def test_any_text_gets_a_reply(bakery, fragments):
     assert generate_last_reply(bakery, "small carrot cake", " ".join(fragments)).text
+
+
+def test_inflected_product_name_does_not_change_the_language(bakery):
+    assert generate_reply(bakery, "2 croissants and a coffee").language == "en"
