@@ -9,6 +9,8 @@ from shopbell.bot.built_in.engine import BuiltInReplyEngine
 from shopbell.bot.content_rules import apply_content_rules
 from shopbell.bot.context import HistoryMessage, ReplyContext
 from shopbell.bot.draft import ReplyDraft
+from shopbell.bot.engine import ReplyEngine
+from shopbell.bot.indexes import ReplyIndexes
 from shopbell.bot.model_engine.engine import ModelReplyEngine
 from shopbell.bot.opt_outs import acknowledge_opt_out
 from shopbell.bot.reply_language import detect_reply_language
@@ -41,12 +43,18 @@ def localize_context(context: ReplyContext, language: str) -> ReplyContext:
 
 
 def draft_answer(context: ReplyContext) -> ReplyDraft:
-    context = localize_context(context, detect_reply_language(context))
+    indexes = ReplyIndexes(context)
+    if (language := detect_reply_language(context, indexes)) != context.language:
+        context = localize_context(context, language)
     # Unreadable media gets a fixed request for text, which a model could only guess around.
     uses_model = get_integrations().model_client.is_configured and any(
         map(needs_model, context.unanswered)
     )
-    draft = draft_model_reply(context) if uses_model else draft_built_in_reply(context)
+    draft = (
+        draft_model_reply(context, indexes)
+        if uses_model
+        else run_engine(BuiltInReplyEngine(), context, indexes)
+    )
     return apply_content_rules(draft, context)
 
 
@@ -55,15 +63,15 @@ def needs_model(message: HistoryMessage) -> bool:
     return bool(message.text or message.transcript or has_context)
 
 
-def draft_built_in_reply(context: ReplyContext) -> ReplyDraft:
-    return BuiltInReplyEngine().generate_reply(context, BotTools(context))
+def run_engine(engine: ReplyEngine, context: ReplyContext, indexes: ReplyIndexes) -> ReplyDraft:
+    return engine.generate_reply(context, BotTools(context, indexes))
 
 
-def draft_model_reply(context: ReplyContext) -> ReplyDraft:
+def draft_model_reply(context: ReplyContext, indexes: ReplyIndexes) -> ReplyDraft:
     """The fallback gets new tools, so nothing that the model staged remains."""
     engine = ModelReplyEngine(get_integrations().model_client, get_settings())
     try:
-        return engine.generate_reply(context, BotTools(context))
+        return run_engine(engine, context, indexes)
     except (ModelError, ReplyRejectedError) as error:
         reason = (error.failure if isinstance(error, ModelError) else error.reason).value
         count_model_fallback(reason)
@@ -73,4 +81,6 @@ def draft_model_reply(context: ReplyContext) -> ReplyDraft:
             reason=reason,
             detail=str(error),
         )
-    return replace(draft_built_in_reply(context), fallback_reason=reason)
+    # Stock may have changed during the model call, so the indexes are checked again.
+    draft = run_engine(BuiltInReplyEngine(), context, ReplyIndexes(context))
+    return replace(draft, fallback_reason=reason)

@@ -10,7 +10,7 @@ from shopbell.models.message_details import ReplySource
 
 def find_hits(tools: BotTools, text: str) -> list[KnowledgeHit]:
     """Search without adding a tool call or a source to the reply's trace."""
-    return BotTools(tools.context).search_knowledge(text)
+    return BotTools(tools.context, tools.indexes).search_knowledge(text)
 
 
 def rank_sources(text: str, data: BusinessData) -> list[ReplySource]:

@@ -6,13 +6,22 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from shopbell.bot.retrieval.index_cache import fetch_rows
 from shopbell.bot.retrieval.products import ProductIndex, ProductInfo
 from shopbell.models.availability import Availability
 from shopbell.models.message_details import SourceType
 from shopbell.models.service import Service
+
+SERVICES_STATEMENT = (
+    select(Service).filter_by(business_id=bindparam("business_id")).order_by(Service.name)
+)
+HOURS_STATEMENT = (
+    select(Availability.weekday, Availability.start, Availability.end)
+    .filter_by(business_id=bindparam("business_id"))
+    .order_by(Availability.weekday, Availability.start)
+)
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -49,14 +58,8 @@ class ServiceIndex(ProductIndex):
 
 def load_service_index(business_id: UUID) -> ServiceIndex:
     """Not cached: a business has at most MAX_SERVICE_COUNT services."""
-    service_rows = fetch_rows(
-        select(Service).filter_by(business_id=business_id).order_by(Service.name)
-    )
-    hours_rows = fetch_rows(
-        select(Availability.weekday, Availability.start, Availability.end)
-        .filter_by(business_id=business_id)
-        .order_by(Availability.weekday, Availability.start)
-    )
+    service_rows = fetch_rows(SERVICES_STATEMENT, business_id=business_id)
+    hours_rows = fetch_rows(HOURS_STATEMENT, business_id=business_id)
     services = [
         ServiceInfo(
             id=str(row.id),
