@@ -1,7 +1,7 @@
 """The phrases of one language, merged from the `intents` and `topics` of its locale files."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence, Set
 from dataclasses import dataclass
 from functools import cache, lru_cache
 from itertools import combinations
@@ -48,7 +48,9 @@ class PhraseMatcher:
         self.words: set[str] = set()
         for section in sections:
             for label, phrases in section.items():
-                for phrase in map(parse_phrase, phrases.split(",")):
+                # Customers often omit apostrophes: "ill take it".
+                spellings = ",".join([phrases, phrases.replace("'", "")]).split(",")
+                for phrase in dict.fromkeys(map(parse_phrase, dict.fromkeys(spellings))):
                     self.phrases_by_first_word[phrase[0]].append((phrase, label))
                     self.words.update(phrase)
 
@@ -57,8 +59,10 @@ class PhraseMatcher:
     def select_patterns(self, word: str) -> tuple[str, ...]:
         return tuple(pattern for pattern in list_patterns(word) if pattern in self.words)
 
-    def find_matches(self, words: Sequence[str]) -> list[PhraseMatch]:
-        """Return the phrases in `words`, except those inside a longer one."""
+    def find_matches(
+        self, words: Sequence[str], clause_starts: Set[int] = frozenset()
+    ) -> list[PhraseMatch]:
+        """Return the phrases in `words`, except those inside a longer one or across two clauses."""
         patterns = list(map(self.find_patterns, words))
         matches = [
             PhraseMatch(label, range(start, start + len(phrase)))
@@ -67,6 +71,7 @@ class PhraseMatcher:
             for phrase, label in self.phrases_by_first_word.get(pattern, ())
             if start + len(phrase) <= len(words)
             and all(word in patterns[index] for index, word in enumerate(phrase, start))
+            and clause_starts.isdisjoint(range(start + 1, start + len(phrase)))
         ]
         inner_ranges = {
             match.indexes[start:stop]

@@ -59,7 +59,7 @@ phrases:
   remove: >-
     remove, drop, delete, skip, scratch, forget, forget about, cancel, take off, take out, leave
     out, get rid of, without, instead of, rather than, no more, never mind, don't want, do not want,
-    don't need, do not need, no longer want, don't add
+    don't need, do not need, no longer want, don't add, didn't order, didn't ask for
   less: less, fewer, minus, off
   negation: no, not, don't, never, wrong, didn't, haven't
   swap: change, swap, switch, replace, update, increase, reduce

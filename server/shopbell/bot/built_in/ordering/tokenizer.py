@@ -47,7 +47,8 @@ class Tokenizer:
         ]
         self.words = [self.correct_spelling(word) for word, _ in chunks]
         self.spans = [span for _, span in chunks]
-        self.cues = self.phrases.find_matches(self.words)
+        clause_starts = set(filter(self.follows_punctuation, range(len(self.words))))
+        self.cues = self.phrases.find_matches(self.words, clause_starts)
         self.intents = self.lexicon.intents.find_matches(self.words)
         self.topics = self.lexicon.topics.find_matches(self.words)
         self.numbers = find_numbers(self.words, self.lexicon.language)
