@@ -3,7 +3,7 @@ from string import Formatter
 
 import pytest
 
-from shopbell.bot.built_in.labels import SENSITIVE_TOPICS, Intent
+from shopbell.bot.built_in.labels import COMPARISON_INTENTS, SENSITIVE_TOPICS, Intent
 from shopbell.services.localization import Localizer, extract_first_name, list_languages, load_topic
 
 
@@ -27,7 +27,7 @@ def test_locale_has_the_english_templates_and_placeholders(language):
 def test_locale_has_every_intent_and_sensitive_topic(language):
     vocabulary = load_topic(language, "vocabulary")
 
-    assert set(vocabulary["intents"]) == set(Intent)
+    assert set(vocabulary["intents"]) == set(Intent) - COMPARISON_INTENTS
     assert set(vocabulary["topics"]) >= SENSITIVE_TOPICS
 
 

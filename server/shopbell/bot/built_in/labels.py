@@ -19,6 +19,8 @@ class Intent(StrEnum):
     TALK = auto()
     COMPLAINT = auto()
     PRICE = auto()
+    LOWEST_PRICE = auto()
+    HIGHEST_PRICE = auto()
     STOCK = auto()
     QUANTITY = auto()
     BUY = auto()
@@ -44,6 +46,7 @@ SMALL_TALK_INTENTS = frozenset(
 PRODUCT_INTENTS = frozenset(
     {Intent.PRICE, Intent.STOCK, Intent.QUANTITY, Intent.BUY, Intent.DETAILS}
 )
+COMPARISON_INTENTS = frozenset({Intent.LOWEST_PRICE, Intent.HIGHEST_PRICE})
 LIST_INTENTS = frozenset({Intent.PRICE_LIST, Intent.CATALOG})
 
 PRICE_TOPIC = "price"

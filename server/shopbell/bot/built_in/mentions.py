@@ -3,16 +3,21 @@
 from collections.abc import Sequence
 
 from shopbell.bot.language.lexicon import Lexicon
-from shopbell.bot.retrieval.products import ProductIndex, ProductInfo, ProductMatch
+from shopbell.bot.retrieval.products import (
+    MAX_CANDIDATE_COUNT,
+    ProductIndex,
+    ProductInfo,
+    ProductMatch,
+)
 from shopbell.services.words import split_words
 
 
 def find_mentions(
-    words: Sequence[str], index: ProductIndex, lexicon: Lexicon
+    words: Sequence[str], index: ProductIndex, lexicon: Lexicon, limit: int = MAX_CANDIDATE_COUNT
 ) -> list[ProductMatch]:
     """Return one product for each full name in `words`, and all candidates for a partial name."""
     groups: dict[frozenset[int], list[ProductMatch]] = {}
-    for match in index.find_matches(words, lexicon.stop_words):
+    for match in index.find_matches(words, lexicon.stop_words, limit):
         groups.setdefault(match.word_indexes, []).append(match)
 
     mentions: list[ProductMatch] = []

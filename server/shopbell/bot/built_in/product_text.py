@@ -1,19 +1,21 @@
 """Sentences about products, rendered from their rows."""
 
 from collections.abc import Sequence
+from itertools import chain, groupby, islice
 
 from shopbell.bot.built_in.turn import Answer, DialogTurn
 from shopbell.bot.retrieval.products import ProductInfo
 from shopbell.services.words import split_words
 
 MAX_LIST_LENGTH = 15
+MAX_LISTED_PRODUCT_COUNT = 50
 MAX_ALTERNATIVE_COUNT = 3
 
 
-def format_price(product: ProductInfo, turn: DialogTurn) -> str:
+def format_price(product: ProductInfo, turn: DialogTurn, quantity: int = 1) -> str:
     if product.price is None or product.currency is None:
         return ""
-    return turn.localizer.format_money(product.price, product.currency)
+    return turn.localizer.format_money(quantity * product.price, product.currency)
 
 
 def describe_products(products: Sequence[ProductInfo], template: str, turn: DialogTurn) -> Answer:
@@ -31,7 +33,7 @@ def describe_products(products: Sequence[ProductInfo], template: str, turn: Dial
     )
     lines += [turn.render_reply("sold_out", product=product.name) for product in sold_out]
 
-    described_products = available[:MAX_LIST_LENGTH] + sold_out
+    described_products = [*chain(*group_variants(available)), *sold_out]
     turn.remember_products(described_products)
     return Answer(
         "\n".join(lines),
@@ -40,10 +42,24 @@ def describe_products(products: Sequence[ProductInfo], template: str, turn: Dial
     )
 
 
+def group_variants(products: Sequence[ProductInfo]) -> list[list[ProductInfo]]:
+    """Return each line's products. A long list joins names that differ only in the last word."""
+    if len(products) <= MAX_LIST_LENGTH:
+        return [[product] for product in products]
+
+    def build_key(product: ProductInfo) -> object:
+        return (product.name.rpartition(" ")[0] or product.id, product.price, product.currency)
+
+    groups = (list(group) for _, group in groupby(products[:MAX_LISTED_PRODUCT_COUNT], build_key))
+    return list(islice(groups, MAX_LIST_LENGTH))
+
+
 def render_product_list(products: Sequence[ProductInfo], turn: DialogTurn) -> str:
     lines = [turn.render_reply("product_list")]
-    for product in products[:MAX_LIST_LENGTH]:
-        lines.append(f"• {product.name}: {format_price(product, turn)}")
+    groups = group_variants(products)
+    for product, *variants in groups:
+        name = " / ".join([product.name, *(item.name.rpartition(" ")[2] for item in variants)])
+        lines.append(f"• {name}: {format_price(product, turn)}")
     if len(products) > MAX_LIST_LENGTH:
         lines.append(turn.render_reply("more_products"))
     return "\n".join(lines)

@@ -4,8 +4,9 @@ from collections import Counter, defaultdict
 from collections.abc import Sequence, Set
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 from heapq import nsmallest
-from itertools import chain
+from itertools import chain, pairwise
 from uuid import UUID
 
 from rapidfuzz import process
@@ -18,13 +19,16 @@ from shopbell.models.message_details import ReplySource, SourceType
 from shopbell.models.product import Product
 from shopbell.services.words import (
     MAX_SUFFIX_LENGTH,
+    MIN_STEM_LENGTH,
     is_inflection,
     is_misspelling,
     is_unspaced,
+    load_name_synonyms,
     split_words,
 )
 
 MAX_CACHED_PRODUCTS = 50_000
+MAX_CACHED_WORD_COUNT = 500
 MAX_CANDIDATE_COUNT = 60
 MAX_QUERY_WORD_COUNT = 100
 
@@ -71,32 +75,72 @@ class ProductIndex:
             for word in set(words):
                 self.postings[word].append(product_index)
         self.spellings = [word for word in self.postings if not word.isdigit()]
+        self.compounds = {
+            "".join(pair): pair
+            for words in self.name_words
+            for pair in pairwise(words)
+            if len(pair[1]) >= MIN_STEM_LENGTH
+        }
+        self.find_spellings = lru_cache(MAX_CACHED_WORD_COUNT)(self.search_spellings)
 
-    def find_spellings(self, word: str) -> set[str]:
+    def find_aliases(self, word: str) -> set[str]:
+        """Return the name words for a synonym ("big") or two words written as one ("tshirt")."""
+        if word in self.postings or len(word) == 1 or not word.isalpha():
+            return set()
+        synonyms = self.postings.keys() & load_name_synonyms().get(word, ())
+        # The last letter can be a plural ending.
+        return synonyms.union(self.compounds.get(word) or self.compounds.get(word[:-1], ()))
+
+    def search_spellings(self, word: str) -> Set[str]:
         """Return the words of product names that `word` can stand for."""
         is_exact = word in self.postings
         candidates = process.extract(
             word, self.spellings, scorer=OSA.distance, score_cutoff=MAX_SUFFIX_LENGTH, limit=20
         )
-        return ({word} if is_exact else set()) | {
+        return ({word} if is_exact else self.find_aliases(word)) | {
             spelling
             for spelling, _, _ in candidates
             if is_inflection(word, spelling) or (not is_exact and is_misspelling(word, spelling))
         }
 
-    def find_matches(self, words: Sequence[str], stop_words: Set[str]) -> list[ProductMatch]:
+    def find_matches(
+        self, words: Sequence[str], stop_words: Set[str], limit: int = MAX_CANDIDATE_COUNT
+    ) -> list[ProductMatch]:
         """Return the products that `words` name in full or in part, best first."""
+        indexes_by_spelling = self.locate_spellings(words, stop_words)
+        word_counts = Counter(chain(*(self.postings[word] for word in indexes_by_spelling)))
+        candidates = nsmallest(
+            limit,
+            word_counts,
+            key=lambda index: (-word_counts[index], len(self.name_words[index])),
+        )
+        return self.build_matches(candidates, indexes_by_spelling, words, stop_words)
+
+    def find_full_matches(self, words: Sequence[str], stop_words: Set[str]) -> list[ProductMatch]:
+        """Return the products that `words` name in full. Several times faster than find_matches."""
+        indexes_by_spelling = self.locate_spellings(words, stop_words)
+        present_words = {*indexes_by_spelling, *stop_words}
+        product_indexes = set(chain(*(self.postings[word] for word in indexes_by_spelling)))
+        candidates = [
+            index for index in product_indexes if present_words.issuperset(self.name_words[index])
+        ]
+        return self.build_matches(sorted(candidates), indexes_by_spelling, words, stop_words)
+
+    def locate_spellings(self, words: Sequence[str], stop_words: Set[str]) -> dict[str, set[int]]:
+        """Map words of product names to the indexes of the `words` that stand for them."""
         indexes_by_spelling: dict[str, set[int]] = defaultdict(set)
         for index, word in enumerate(words[:MAX_QUERY_WORD_COUNT]):
             for spelling in () if word in stop_words else sorted(self.find_spellings(word)):
                 indexes_by_spelling[spelling].add(index)
-        word_counts = Counter(chain(*(self.postings[word] for word in indexes_by_spelling)))
-        candidates = nsmallest(
-            MAX_CANDIDATE_COUNT,
-            word_counts,
-            key=lambda index: (-word_counts[index], len(self.name_words[index])),
-        )
+        return indexes_by_spelling
 
+    def build_matches(
+        self,
+        candidates: Sequence[int],
+        indexes_by_spelling: dict[str, set[int]],
+        words: Sequence[str],
+        stop_words: Set[str],
+    ) -> list[ProductMatch]:
         matches = []
         for product_index in candidates:
             name_words = set(self.name_words[product_index]) - stop_words

@@ -24,7 +24,9 @@ common_words: >-
   shop should since size small soon start stop store such sure thing things think through time try
   under until use wait way week weekend went while without work year years yesterday monday tuesday
   wednesday thursday friday saturday sunday
-attribute_words: size color colour model
+attribute_words: size sizes color colors colour colours model models flavor flavors flavour flavours
+# Words that stand for each other in the name of a product or service.
+name_synonyms: small/s medium/m large/big/l gray/grey color/colour/dye/dyed
 intents:
   greeting: >-
     hi, hii, hello, helo, hey, heya, hiya, howdy, greetings, good morning, good afternoon, good
@@ -94,9 +96,11 @@ topics:
   hours: >-
     hours, open, opens, opening, close, closes, closed, closing, timing, timings, shut, opening
     times
+  holiday: christmas, xmas, easter, thanksgiving, new year, holiday*
   address: >-
     address, located, location, directions, where are you, where r u, where is the shop, where is
-    your, where is the store, find you, find us, get there, get to you, whereabouts, based
+    your, where is the store, find you, find us, get there, get to you, whereabouts, based, where we
+    are
   delivery: >-
     deliver*, ship, ships, shipping, shipped, postage, courier, dispatch*, to my house, to my home,
     to my door
@@ -111,6 +115,7 @@ topics:
   booking: book, booking, bookings, appointment*, reservation*, reserve
   walk_in: walk in, walk ins, without an appointment, drop in
   cancellation: cancel*, reschedul*
+  dimensions: how big, how large, how small, dimensions
   warranty: warranty, warranties, guarantee*
   pets: pet, pets, dog, dogs, puppy, cat, cats, animals
   children: kid, kids, child, children, toddler*
@@ -120,8 +125,9 @@ topics:
   jobs: jobs, a job, hiring, vacanc*, career*
   refund: refund*, return, returns, returned, returning, money back, exchange*, send it back
   discount: >-
-    discount*, coupon*, promo, promos, promotion*, deal, deals, offers, on sale, any cheaper, it cheaper, best
-    price, lowest price, negotiable
+    discount*, coupon*, promo, promos, promotion*, deal, deals, offers, on sale, any cheaper, it
+    cheaper, best price, lowest price, negotiable, them cheaper, for cheaper, go cheaper, do
+    cheaper, bit cheaper
   allergy: allerg*, intoleran*
   gluten: gluten, wheat, celiac*, coeliac*
   nuts: nut, nuts, peanut*, walnut*, hazelnut*

@@ -18,7 +18,8 @@ common_words: >-
   podemos poder pronto pues quién quiere quieres sabe sabes semana señor siempre siento tal tampoco
   tan tanto tarde tener tenía tiempo toda trabajo vas veces ven venir veo verdad vida viene lunes
   martes miércoles jueves viernes sábado domingo
-attribute_words: talla tamaño color modelo
+attribute_words: talla tallas tamaño tamaños color colores modelo modelos sabor sabores
+name_synonyms: pequeño/pequeña/chico/chica mediano/mediana/m tinte/teñir/teñirme
 intents:
   greeting: >-
     hola, ola, holi, buenas, buenos días, buen día, buenas tardes, buenas noches, qué tal, cómo
@@ -72,9 +73,10 @@ topics:
   hours: >-
     horario*, abren, abre, abrís, abrimos, abiert*, cierran, cierra, cerráis, cerramos, cerrad*,
     atienden
+  holiday: navidad, nochebuena, año nuevo, semana santa, festivo*, feriado*
   address: >-
     dirección, ubicación, ubicad*, dónde están, dónde estáis, dónde queda*, dónde se encuentra*,
-    cómo llego, cómo llegar, estamos en
+    cómo llego, cómo llegar, estamos en, dónde estamos
   delivery: envío, envíos, envían, enviamos, entreg*, domicilio, repart*, delivery
   order_status: mi pedido, mi paquete, mi orden, mi compra, seguimiento, rastre*
   pickup: recog*, retir*, para llevar
@@ -90,7 +92,9 @@ topics:
   wifi: wifi, internet
   voucher: tarjeta de regalo, tarjetas de regalo, tarjeta regalo
   refund: reembols*, devol*, devuelv*, cambio, cambios
-  discount: descuento*, cupón, promo, promoción, promociones, oferta*, rebaja*, más barato
+  discount: >-
+    descuento*, cupón, promo, promoción, promociones, oferta*, rebaja*, dej* más barat*, da* más
+    barat*, hac* más barat*, ser más barat*, poco más barat*
   allergy: alerg*, intoleran*
   gluten: gluten, trigo, celíac*, tacc
   nuts: nuez, nueces, frutos secos, maní, cacahu*, avellana*

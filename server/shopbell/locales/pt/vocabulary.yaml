@@ -17,7 +17,8 @@ common_words: >-
   nunca ontem pai parece pequeno perto pois pouco precisa quer sabe seja semana sempre senhor
   senhora será sinto tão tarde tempo tens teu tinha toda trabalho tua vem verdade vez vezes vida vir
   segunda terça quarta quinta sexta feira sábado domingo
-attribute_words: tamanho cor modelo
+attribute_words: tamanho tamanhos cor cores modelo modelos sabor sabores
+name_synonyms: pequeno/pequena/p coloração/tintura/tingir
 intents:
   greeting: >-
     olá, oi, oie, opa, bom dia, boa tarde, boa noite, tudo bem, tudo bom, e aí, ajuda, uma dúvida,
@@ -62,9 +63,10 @@ topics:
   hours: >-
     horário*, abre, abrem, abrimos, abert*, fecha, fecham, fechamos, fechad*, funcionamento,
     funcionam
+  holiday: natal, ano novo, páscoa, carnaval, feriado*
   address: >-
     endereço, morada, localiza*, onde fica*, onde vocês ficam, onde vocês estão, como chego,
-    ficamos, estamos na
+    ficamos, estamos na, onde estamos
   delivery: entreg*, frete, envio, envios, enviam, enviamos, delivery
   order_status: meu pedido, minha encomenda, minha compra, rastre*
   pickup: retir*, buscar
@@ -79,7 +81,9 @@ topics:
   children: criança*, infantil
   wifi: wifi, internet
   refund: reembols*, devol*, troca*, estorno, dinheiro de volta
-  discount: desconto*, cupom, promoção, promoções, oferta*, mais barato
+  discount: >-
+    desconto*, cupom, promoção, promoções, oferta*, faz* mais barat*, deix* mais barat*, ser mais
+    barat*, pouco mais barat*
   allergy: alerg*, intoleran*
   gluten: glúten, trigo, celíac*
   nuts: noz, nozes, amendoim, castanha*, avelã*

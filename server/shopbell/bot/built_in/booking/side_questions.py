@@ -5,14 +5,20 @@ from functools import reduce
 
 from shopbell.bot.built_in.booking.message import BookingMessage, Cue, parse_message
 from shopbell.bot.built_in.clauses import split_clauses
-from shopbell.bot.built_in.labels import LIST_INTENTS, SENSITIVE_TOPICS, Intent
+from shopbell.bot.built_in.labels import COMPARISON_INTENTS, LIST_INTENTS, SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.validation.schedule_facts import HOURS_TOPIC
 from shopbell.services.words import split_words
 
 MAX_CLAUSE_COUNT = 20
 INFORMATION_CUES = (Cue.DURATION, Cue.SERVICE_LIST, Cue.POLICY, Cue.REMARK)
-INFORMATION_INTENTS = (Intent.PRICE, Intent.IDENTITY, Intent.COMPLAINT, Intent.FILE)
+INFORMATION_INTENTS = (
+    *COMPARISON_INTENTS,
+    Intent.PRICE,
+    Intent.IDENTITY,
+    Intent.COMPLAINT,
+    Intent.FILE,
+)
 REQUEST_CUES = (Cue.BOOK, Cue.AVAILABILITY, Cue.RESCHEDULE, Cue.CANCEL, Cue.ABSENCE)
 
 
@@ -27,14 +33,14 @@ class BookingBurst:
 
 def split_burst(text: str, turn: DialogTurn) -> BookingBurst:
     booking_text, side_text, note = "", "", ""
-    other_clauses = []
+    other_clauses: list[BookingMessage] = []
     is_side = False
     for clause_text in split_clauses(text, turn.lexicon)[-MAX_CLAUSE_COUNT:]:
         clause = parse_message(clause_text, turn)
         is_side = (
             is_side_question(clause)
             or names_only_products(clause, turn)
-            or (is_side and is_continuation(clause, turn))
+            or (is_side and is_continuation(clause, other_clauses[-1], turn))
         )
         if is_side:
             side_text += clause_text
@@ -91,10 +97,10 @@ def is_side_question(message: BookingMessage) -> bool:
     return bool(message.unknown_words) and asks_something and not message.has_booking_content
 
 
-def is_continuation(message: BookingMessage, turn: DialogTurn) -> bool:
+def is_continuation(message: BookingMessage, previous: BookingMessage, turn: DialogTurn) -> bool:
     """True for the second clause of "how much is a cut and a beard trim?"."""
     is_coordinated = not turn.lexicon.conjunctions.isdisjoint(split_words(message.text)[:1])
     is_request = message.has_cue(*REQUEST_CUES) or message.has_intent(
         Intent.QUESTION, Intent.STOCK, Intent.BUY
     )
-    return is_coordinated and not is_request
+    return (is_coordinated or previous.has_intent(*COMPARISON_INTENTS)) and not is_request

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Sequence
 
 from shopbell.bot.built_in.dialogs import (
+    comparison,
     files,
     handoff,
     hours,
@@ -23,12 +24,14 @@ REQUEST_HANDLERS: Sequence[RequestHandler] = (
     small_talk.answer_identity_question,
     small_talk.answer_small_talk,
     files.answer_file_request,
+    comparison.answer_price_comparison,
     services.answer_service_question,
     hours.answer_hours_question,
     price_list.answer_list_request,
     products.answer_product_question,
     products.answer_from_description,
     knowledge.answer_follow_up,
+    hours.answer_weekday_follow_up,
     price_list.answer_general_price_question,
     knowledge.answer_from_knowledge,
     knowledge.answer_main_clause,

@@ -1,11 +1,26 @@
 """Questions about opening hours, answered from the weekly hours and time off."""
 
 from shopbell.bot.built_in.booking.message import parse_message
+from shopbell.bot.built_in.clauses import RequestText
 from shopbell.bot.built_in.dialogs.knowledge import answer_from_knowledge
-from shopbell.bot.built_in.request import CustomerRequest
+from shopbell.bot.built_in.request import CustomerRequest, parse_request
 from shopbell.bot.built_in.service_text import HOURS_SOURCE, describe_hours
 from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent
+from shopbell.bot.dates.terms import WEEKDAYS, load_date_phrases
 from shopbell.bot.validation.schedule_facts import HOURS_TOPIC
+
+
+def answer_weekday_follow_up(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
+    """Repeat the quoted hours for "and on Thursday?", a word that "Tue-Sat" does not have."""
+    previous_question = turn.state.referent.question
+    if not previous_question or request.topics or request.products:
+        return None
+    terms = load_date_phrases(turn.lexicon.language).find_matches(request.subject_words)
+    if not 0 < len(request.subject_words) <= sum(term.label in WEEKDAYS for term in terms):
+        return None
+    previous_request = parse_request(RequestText(previous_question), turn)
+    is_about_hours = HOURS_TOPIC in previous_request.topics
+    return answer_from_knowledge(previous_request, turn) if is_about_hours else None
 
 
 def answer_hours_question(request: CustomerRequest, turn: DialogTurn) -> Answer | None:

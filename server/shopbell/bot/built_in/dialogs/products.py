@@ -2,11 +2,17 @@
 
 from shopbell.bot.built_in.coverage import TextCoverage, is_in_reply_language
 from shopbell.bot.built_in.excerpts import MAX_EXCERPT_LENGTH, MAX_SHORT_BODY_LENGTH
-from shopbell.bot.built_in.labels import PRODUCT_INTENTS, SENSITIVE_TOPICS, Intent
+from shopbell.bot.built_in.labels import (
+    COMPARISON_INTENTS,
+    PRODUCT_INTENTS,
+    SENSITIVE_TOPICS,
+    Intent,
+)
 from shopbell.bot.built_in.product_text import (
     MAX_ALTERNATIVE_COUNT,
     describe_products,
     find_similar_products,
+    format_price,
     offer_alternatives,
 )
 from shopbell.bot.built_in.request import CustomerRequest
@@ -19,13 +25,18 @@ OFFER_INTENTS = (Intent.PRICE, Intent.STOCK, Intent.BUY)
 
 
 def answer_product_question(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
-    if request.topics or (request.has_intent(Intent.FILE) and not request.has_intent(Intent.PRICE)):
+    asks_for_file = request.has_intent(Intent.FILE) and not request.has_intent(Intent.PRICE)
+    if request.topics or asks_for_file or request.has_intent(*COMPARISON_INTENTS):
         return None
     if request.products:
         # Other words can change a stock question ("in blue?"), but a price only by adjoining.
-        is_understood = not request.subject_words or (
-            request.has_intent(Intent.PRICE, Intent.BUY)
-            and not (request.has_product_modifier or request.has_intent(Intent.QUESTION))
+        is_understood = (
+            not request.subject_words
+            or asks_for_variants(request, turn)
+            or (
+                request.has_intent(Intent.PRICE, Intent.BUY)
+                and not (request.has_product_modifier or request.has_intent(Intent.QUESTION))
+            )
         )
     else:
         has_only_numbers = all(word.isdigit() for word in request.subject_words)
@@ -34,6 +45,12 @@ def answer_product_question(request: CustomerRequest, turn: DialogTurn) -> Answe
         )
     products = request.products or turn.previous_products
     return offer_products(products, request, turn) if is_understood and products else None
+
+
+def asks_for_variants(request: CustomerRequest, turn: DialogTurn) -> bool:
+    """True for "which sizes does the jacket come in?", if several products have that name."""
+    has_variants = len(request.products) > 1 and not request.has_full_names
+    return has_variants and turn.lexicon.attribute_words.issuperset(request.subject_words)
 
 
 def answer_category_question(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
@@ -68,6 +85,9 @@ def offer_products(
         return join_answers(answers)
     if len(products) == 1 and is_count_relevant(product, request):
         answers.append(Answer(turn.render_reply("stock_count", count=product.available_quantity)))
+    elif len(products) == 1 and asks_for_price and request.quantity > 1:
+        total = format_price(product, turn, request.quantity)
+        answers.append(Answer(f"{request.quantity} × {product.name}: {total}"))
     is_order = request.intents & PRODUCT_INTENTS == {Intent.BUY}
     if is_order and turn.context.capabilities.allows_orders:
         answers.append(turn.forward_to_owner())

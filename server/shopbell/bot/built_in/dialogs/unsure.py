@@ -39,6 +39,8 @@ def answer_unsure(requests: list[CustomerRequest], turn: DialogTurn, is_partial:
 
 
 def asks_for_unknown_product(request: CustomerRequest) -> bool:
+    if request.has_full_names and request.has_intent(Intent.QUANTITY, Intent.DETAILS):
+        return False
     is_bare_name = request.has_product_modifier and not request.has_intent(Intent.QUESTION)
     return not request.topics and (is_bare_name or request.has_intent(*PRODUCT_INTENTS))
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from itertools import pairwise
 
-from shopbell.bot.built_in.labels import LIST_INTENTS, SENSITIVE_TOPICS, Intent
+from shopbell.bot.built_in.labels import COMPARISON_INTENTS, LIST_INTENTS, SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, FULFILMENT_CUES, Cue
 from shopbell.bot.built_in.ordering.items import demote_modifiers, find_phrase_start
 from shopbell.bot.built_in.ordering.tokens import (
@@ -21,6 +21,7 @@ LOOKAHEAD_LENGTH = 5
 REQUEST_CUES = (Cue.WANT, *EDIT_CUES)
 CLAUSE_START_CUES = (Cue.WANT, Cue.ADD, Cue.REMOVE, Cue.NEGATION, Cue.ONLY, Cue.POLITE_QUESTION)
 INQUIRY_INTENTS = (
+    *COMPARISON_INTENTS,
     *LIST_INTENTS,
     Intent.QUESTION,
     Intent.PRICE,

@@ -57,8 +57,8 @@ class NameFinder:
         inflections = {spelling for spelling in spellings if is_inflection(word, spelling)}
         inflections |= forms & self.index.postings.keys()
         if is_known or inflections:
-            return inflections
-        return spellings or {
+            return inflections or self.index.find_aliases(word)
+        return set(spellings) or {
             spelling for form in forms for spelling in self.find_similar_words(form)
         }
 

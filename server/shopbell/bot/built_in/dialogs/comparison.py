@@ -1,0 +1,70 @@
+"""Questions about which product or service costs least or most."""
+
+from collections.abc import Sequence
+
+from shopbell.bot.built_in.booking.service_names import find_service_mentions
+from shopbell.bot.built_in.booking.targets import list_services
+from shopbell.bot.built_in.labels import COMPARISON_INTENTS, Intent
+from shopbell.bot.built_in.mentions import find_mentions
+from shopbell.bot.built_in.product_text import (
+    MAX_ALTERNATIVE_COUNT,
+    describe_products,
+    find_similar_products,
+    format_price,
+)
+from shopbell.bot.built_in.request import CustomerRequest
+from shopbell.bot.built_in.turn import Answer, DialogTurn
+from shopbell.bot.retrieval.products import ProductInfo
+
+
+def answer_price_comparison(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
+    if not request.has_intent(*COMPARISON_INTENTS) or request.topics:
+        return None
+    candidates = list_candidates(request, turn)
+    if len(candidates) == 1:
+        candidates = find_similar_products(candidates[0], turn)
+    prices = {
+        item: item.price for item in candidates if item.is_available and item.price is not None
+    }
+    if len(prices) < 2:
+        return describe_products(candidates, "price", turn) if len(candidates) > 1 else None
+    if len({item.currency for item in prices}) > 1:
+        return None
+
+    is_lowest = request.has_intent(Intent.LOWEST_PRICE)
+    price = min(prices.values()) if is_lowest else max(prices.values())
+    products = [item for item in prices if item.price == price]
+    template = "lowest_price" if is_lowest else "highest_price"
+    return render_comparison(
+        "same_price" if len(products) == len(prices) else template, products, turn
+    )
+
+
+def list_candidates(request: CustomerRequest, turn: DialogTurn) -> Sequence[ProductInfo]:
+    """Return what `request` names, else what the last reply named, else the whole range."""
+    product_index, service_index = turn.tools.product_index, turn.tools.service_index
+    mentions = find_service_mentions(request.words, turn)
+    if set(request.subject_words) - {request.words[index] for index in mentions.token_indexes}:
+        return []
+    matches = find_mentions(request.words, product_index, turn.lexicon, limit=product_index.size)
+    return (
+        mentions.services
+        or [match.product for match in matches]
+        or turn.previous_products
+        or list_services(turn.state.referent.product_ids, turn)
+        or (product_index if turn.tools.is_shop else service_index).products
+    )
+
+
+def render_comparison(template: str, products: list[ProductInfo], turn: DialogTurn) -> Answer:
+    named_products = products[:MAX_ALTERNATIVE_COUNT]
+    names = [product.name for product in named_products]
+    if other_count := len(products) - len(named_products):
+        names.append(turn.render_text("comparison.other_count", count=other_count))
+    turn.remember_products(named_products)
+    text = turn.render_text(
+        f"comparison.{template}",
+        price=format_price(products[0], turn),
+        products=turn.localizer.format_list(names),
+    )
+    return Answer(text, [product.source for product in named_products])
