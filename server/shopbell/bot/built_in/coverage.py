@@ -38,6 +38,11 @@ class TextCoverage:
         return (required_topics - {"allergy"} or required_topics) <= self.topics
 
     @property
+    def lacks_holiday_hours(self) -> bool:
+        """The regular hours do not answer "are you open at Christmas?"."""
+        return {"hours", "holiday"} <= self.request.topics and "holiday" not in self.topics
+
+    @property
     def has_any_subject(self) -> bool:
         return bool(self.topics) or len(self.missing_words) < len(self.request.subject_words)
 

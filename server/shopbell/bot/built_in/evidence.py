@@ -4,9 +4,13 @@ from collections.abc import Iterator
 
 from shopbell.bot.built_in.coverage import TextCoverage
 from shopbell.bot.built_in.excerpts import is_short_entry
+from shopbell.bot.built_in.labels import SENSITIVE_TOPICS, Intent
+from shopbell.bot.built_in.quoting import find_named_products
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
+from shopbell.core.sentences import split_prose
+from shopbell.services.words import split_words
 
 MAX_CANDIDATE_COUNT = 3
 VERBATIM_SCORE = 0.9
@@ -18,7 +22,9 @@ MAX_MISSING_WORD_COUNT = 2
 def find_answering_hits(request: CustomerRequest, turn: DialogTurn) -> Iterator[KnowledgeHit]:
     """Yield the hits that can answer `request`, from the strongest evidence to the weakest."""
     hits = turn.tools.search_knowledge(request.text)
-    candidates = hits[:MAX_CANDIDATE_COUNT]
+    candidates = [
+        hit for hit in hits[:MAX_CANDIDATE_COUNT] if not is_about_other_product(hit, request, turn)
+    ]
     topic_entries = [hit for hit in candidates if is_entry_on_topic(hit, request, turn)]
     topic_entries.sort(key=lambda hit: hit.priority)
     for hit in candidates:
@@ -39,6 +45,22 @@ def find_answering_hits(request: CustomerRequest, turn: DialogTurn) -> Iterator[
             yield literal_hits[0]
 
 
+def is_about_other_product(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
+    """A text that calls only the brownie gluten free does not say whether the tart is."""
+    topics = request.topics & SENSITIVE_TOPICS
+    products = request.products or (
+        [] if request.has_intent(Intent.STOCK) else turn.previous_products
+    )
+    if not (topics and products):
+        return False
+    subjects = [
+        set(find_named_products(sentence, turn))
+        for sentence in split_prose(hit.build_excerpt(MAX_CHECKED_LENGTH))
+        if topics & turn.lexicon.find_topics(split_words(sentence))
+    ]
+    return bool(subjects) and all(subject and subject.isdisjoint(products) for subject in subjects)
+
+
 def is_similar_answer(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
     """A hit that shares only a product's name or "how much" with the question is no answer."""
     if not hit.is_relevant:
@@ -46,7 +68,9 @@ def is_similar_answer(hit: KnowledgeHit, request: CustomerRequest, turn: DialogT
     if turn.lexicon.stop_words.issuperset(request.words):
         return hit.best_passage_score >= VERBATIM_SCORE
     coverage = check_coverage(hit, request, turn)
-    return coverage.has_sensitive_topics and (coverage.has_any_subject or not request.has_subject)
+    if coverage.lacks_holiday_hours or not coverage.has_sensitive_topics:
+        return False
+    return coverage.has_any_subject or not request.has_subject
 
 
 def is_entry_on_topic(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:

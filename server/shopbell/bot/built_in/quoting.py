@@ -2,6 +2,7 @@
 
 from shopbell.bot.built_in.coverage import TextCoverage, is_in_reply_language
 from shopbell.bot.built_in.excerpts import select_sentences
+from shopbell.bot.built_in.labels import FEE_TOPICS
 from shopbell.bot.built_in.mentions import find_mentions
 from shopbell.bot.built_in.product_text import describe_products
 from shopbell.bot.built_in.request import CustomerRequest
@@ -31,6 +32,7 @@ def quote_hit(
     # Product rows outrank any text: an old price is replaced, and a sold-out product is marked.
     quoted_text = ""
     corrected_products: list[ProductInfo] = []
+    quoted_products: set[ProductInfo] = set()
     corrections: dict[str, Answer] = {}
     for sentence in sentences:
         if mispriced_products := find_mispriced_products(sentence, hit, turn):
@@ -40,10 +42,11 @@ def quote_hit(
         else:
             quoted_text += sentence
             products = find_named_products(sentence, turn)
+            quoted_products.update(products)
             corrected_products += [product for product in products if not product.is_available]
     answers = [Answer(quoted_text.strip(), [hit.source])] if quoted_text.strip() else []
     turn.state.referent = Referent(
-        product_ids=[product.id for product in request.products if request.has_full_names],
+        product_ids=[product.id for product in select_referents(request, quoted_products)],
         question=request.text,
         source_id=hit.source.id,
     )
@@ -51,6 +54,16 @@ def quote_hit(
         answers.append(describe_products(list(dict.fromkeys(corrected_products)), "price", turn))
     answers += corrections.values()
     return join_answers(answers) if answers else None
+
+
+def select_referents(
+    request: CustomerRequest, quoted_products: set[ProductInfo]
+) -> list[ProductInfo]:
+    """After "the brownie is gluten free", "how much is it?" asks about the brownie."""
+    if request.has_full_names:
+        return request.products
+    is_unambiguous = len(quoted_products) == 1 and not request.topics & FEE_TOPICS
+    return list(quoted_products) if is_unambiguous else []
 
 
 def find_named_products(sentence: str, turn: DialogTurn) -> list[ProductInfo]:
