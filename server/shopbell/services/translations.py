@@ -31,7 +31,7 @@ from shopbell.services.localization import (
 )
 
 # The topics whose texts services render from data. The model writes all other replies itself.
-NOTICE_TOPICS = ("orders", "payments", "appointments", "booking", "follow_ups")
+NOTICE_TOPICS = ("orders", "checkout", "payments", "appointments", "booking", "follow_ups")
 TIMEOUT_SECONDS = 20
 RETRY_DELAY = timedelta(minutes=10)
 MAX_LENGTH_RATIO = 6
