@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { locateButton, locateField, locateText } from './support/app';
+import { locateButton, locateField } from './support/app';
 import { chooseCsvFile } from './support/commerce';
 import { test } from './support/shop';
 
@@ -49,7 +49,7 @@ test('a paid manual order deducts its stock', async ({ page, owner }) => {
   await locateButton(page, /^Payment,/).click();
   await page.getByRole('radio', { name: 'Already paid' }).click();
 
-  await locateButton(page, 'Create order').click();
+  await locateButton(page, 'Create order · $56.00').click();
 
   await expect(locateButton(page, /^Noor Haddad, .*\$56\.00, .*Paid$/)).toBeVisible();
   expect((await owner.api.get('/products')).items).toMatchObject([{ stock: 4 }]);

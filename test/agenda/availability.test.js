@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { findRangeError, suggestNextRange } from '../../src/screens/agenda/weeklyHours';
 import { agenda } from '../handlers/agenda';
 import { business } from '../handlers/business';
-import { fillField, pressButton, renderScreen } from '../support';
+import { fillField, pickOption, pressButton, renderScreen } from '../support';
 import { buildAppointment } from '../support/commerceFactories';
 import { pickDateTime } from '../support/fakes/DateTimePicker';
 
@@ -61,7 +61,7 @@ test('a chosen buffer is saved at once', async () => {
   const { user } = await renderAvailability();
 
   await user.press(await screen.findByText('Buffer'));
-  await user.press(screen.getByText('30 minutes'));
+  await pickOption(user, 'Buffer', '30 minutes');
 
   await waitFor(() => expect(agenda.availability.items[0].bufferMin).toBe(30));
 });
@@ -106,7 +106,7 @@ test('Bot settings saves the reminder lead time', async () => {
   const { user } = await renderScreen('BotSettings');
 
   await user.press(await screen.findByText('Reminder before an appointment'));
-  await user.press(screen.getByText('3 hours'));
+  await pickOption(user, 'Reminder before an appointment', '3 hours');
   await pressButton(user, 'Save');
 
   await screen.findByText('Saved');

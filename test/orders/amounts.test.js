@@ -1,4 +1,9 @@
-import { addProduct, calculateTotal, validateLines } from '../../src/screens/orders/orderLines';
+import {
+  addProduct,
+  buildQuote,
+  calculateTotal,
+  validateLines,
+} from '../../src/screens/orders/orderLines';
 import { parseAmount, validateAmount } from '../../src/screens/payments/amounts';
 import { buildProduct } from '../support/commerceFactories';
 
@@ -36,4 +41,10 @@ test('lines in different currencies are refused', () => {
   const lines = ['USD', 'EUR'].map((currency) => ({ product: buildProduct({ currency }), qty: 1 }));
 
   expect(validateLines(lines)).toMatch(/different currencies/);
+});
+
+test('a delivery fee in another currency gives no total', () => {
+  const lines = [{ product: buildProduct({ currency: 'EUR' }), qty: 1 }];
+
+  expect(buildQuote(lines, { fee: '5.00', currency: 'USD' })).toBeNull();
 });

@@ -98,12 +98,21 @@ test('a manual order adds the delivery fee to its total', async () => {
   expect(screen.getByText('$61.00')).toBeOnTheScreen();
 });
 
+test('a typed quantity stops at the available stock', async () => {
+  const user = await fillNewOrder();
+
+  await fillField(user, 'Quantity of Lemon tart', '40');
+
+  expect(screen.getByLabelText('Quantity of Lemon tart')).toHaveDisplayValue('5');
+  expect(screen.getByText('5 × Lemon tart')).toBeOnTheScreen();
+});
+
 test('a retried manual order repeats its idempotency key', async () => {
   failNextRequest('post', '/orders');
   const requests = recordRequests('post', '/orders');
   const user = await fillNewOrder();
 
-  await pressButton(user, 'Create order');
+  await pressButton(user, 'Create order · $28.00');
   await pressButton(user, 'Retry');
 
   await screen.findByText('Order created');

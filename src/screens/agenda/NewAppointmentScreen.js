@@ -11,6 +11,7 @@ import { RowGroup, ScreenHeader, ScrollScreen, SelectField } from '../../compone
 import { useSaveAndClose } from '../../hooks';
 import {
   buildCustomerBody,
+  canReceiveNotices,
   CustomerField,
   DEFAULT_CUSTOMER_VALUES,
 } from '../payments/components/CustomerField';
@@ -87,7 +88,7 @@ function NewAppointmentForm({ services, preferredDay }) {
           />
         </RowGroup>
       )}
-      {service?.prepaid && contact && !isPaid && <InstructionsBanner />}
+      {service?.prepaid && canReceiveNotices(contact) && !isPaid && <InstructionsBanner />}
       <SlotField control={control} search={search} query={slotsQuery} />
       <NoteField control={control} operationId="createAppointment" />
     </EditorScreen>

@@ -10,6 +10,7 @@ import { useSaveAndClose } from '../../hooks';
 import { formatMoney } from '../../utils/money';
 import {
   buildCustomerBody,
+  canReceiveNotices,
   CustomerField,
   DEFAULT_CUSTOMER_VALUES,
 } from '../payments/components/CustomerField';
@@ -21,7 +22,7 @@ import { SwitchRow } from '../payments/components/SwitchRow';
 import { AddressField } from './components/AddressField';
 import { OrderItemsCard } from './components/OrderItemsCard';
 import { OrderLinesField } from './components/OrderLinesField';
-import { calculateTotal, validateLines } from './orderLines';
+import { buildQuote } from './orderLines';
 
 const INITIAL_STATUSES = ['awaiting_payment', 'paid', 'draft'];
 const DEFAULT_VALUES = {
@@ -43,21 +44,6 @@ function buildOrderBody(values) {
   };
 }
 
-/** Returns the fields of an order that <OrderItemsCard> shows. */
-function buildQuote(lines, isDelivery, deliveryFee) {
-  return {
-    items: lines.map((line) => ({
-      name: line.product.name,
-      qty: line.qty,
-      total: calculateTotal([line]),
-    })),
-    deliveryAddress: isDelivery ? '' : null,
-    deliveryFee,
-    total: calculateTotal(lines, isDelivery ? deliveryFee : '0'),
-    currency: lines[0].product.currency,
-  };
-}
-
 function NewOrderForm({ business: { deliveryEnabled, deliveryFee, currency } }) {
   const { t } = useTranslation('orders');
   const [createOrder] = useCreateOrderMutation();
@@ -73,14 +59,16 @@ function NewOrderForm({ business: { deliveryEnabled, deliveryFee, currency } }) 
     (values) => createOrder({ body: { clientId, ...buildOrderBody(values) } }),
     t('form.created'),
   );
+  const quote = buildQuote(lines, isDelivery ? { fee: deliveryFee, currency } : null);
+  const labelParts = [t('form.submit'), quote && formatMoney(quote.total, quote.currency)];
   const describeStatus = (value) =>
-    t(`form.statusHints.${value}`, { context: contact ? undefined : 'noChat' });
+    t(`form.statusHints.${value}`, { context: canReceiveNotices(contact) ? undefined : 'noChat' });
 
   return (
     <EditorScreen
       title={t('form.title')}
       form={form}
-      label={t('form.submit')}
+      label={labelParts.filter(Boolean).join(' · ')}
       onSubmit={submitForm}
     >
       <CustomerField control={control} />
@@ -108,14 +96,9 @@ function NewOrderForm({ business: { deliveryEnabled, deliveryFee, currency } }) 
           description: describeStatus(value),
         }))}
       />
-      {contact && status === 'awaiting_payment' && <InstructionsBanner />}
+      {canReceiveNotices(contact) && status === 'awaiting_payment' && <InstructionsBanner />}
       <NoteField control={control} operationId="createOrder" />
-      {validateLines(lines) === true && (
-        <OrderItemsCard
-          title={t('form.summary')}
-          order={buildQuote(lines, isDelivery, deliveryFee)}
-        />
-      )}
+      {quote && <OrderItemsCard title={t('form.summary')} order={quote} />}
     </EditorScreen>
   );
 }

@@ -41,3 +41,29 @@ export function validateLines(lines) {
   }
   return currencies.size === 1 || i18n.t('orders:form.mixedCurrencies');
 }
+
+/**
+ * Returns the fields of an order that <OrderItemsCard> shows, or null unless its amounts have
+ * exactly one currency.
+ *
+ * @param {{ fee: string, currency: string } | null} delivery Null for pickup.
+ */
+export function buildQuote(lines, delivery) {
+  const currency = lines[0]?.product.currency;
+  const deliveryFee = delivery?.fee ?? '0';
+  const hasForeignFee = Big(deliveryFee).gt(0) && delivery.currency !== currency;
+  if (validateLines(lines) !== true || hasForeignFee) {
+    return null;
+  }
+  return {
+    items: lines.map((line) => ({
+      name: line.product.name,
+      qty: line.qty,
+      total: calculateTotal([line]),
+    })),
+    deliveryAddress: delivery ? '' : null,
+    deliveryFee,
+    total: calculateTotal(lines, deliveryFee),
+    currency,
+  };
+}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { api, useReplaceAvailabilityMutation } from '../../../api/generated/endpoints';
-import { Row, RowGroup, Section, SelectSheet, useSnackbar } from '../../../components';
+import { Row, RowGroup, Section, useSnackbar } from '../../../components';
+import { OptionPicker } from '../../../services/device/OptionPicker';
 import { formatMinutes } from '../../bot/formatMinutes';
 import { getBufferMinutes } from '../weeklyHours';
 
@@ -25,7 +26,7 @@ function RuleRow({ name, minutes, onChange }) {
         value={formatOption(minutes)}
         onPress={() => setIsSheetOpen(true)}
       />
-      <SelectSheet
+      <OptionPicker
         title={t(`rules.${name}`)}
         isOpen={isSheetOpen}
         options={PRESET_MINUTES[name].map((value) => ({ value, label: formatOption(value) }))}

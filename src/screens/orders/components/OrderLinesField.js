@@ -51,6 +51,7 @@ export function OrderLinesField({ control }) {
                   value={qty}
                   maximum={getMaxQuantity(product)}
                   onStep={(delta) => onChange(setLineQuantity(lines, product, qty + delta))}
+                  onType={(quantity) => onChange(setLineQuantity(lines, product, quantity))}
                 />
               }
             />

@@ -17,6 +17,11 @@ export function buildCustomerBody({ contact, customerName }) {
   return contact ? { contactId: contact.id } : { customerName };
 }
 
+/** Marketplaces forbid messages about orders and appointments, and a walk-in has no chat. */
+export function canReceiveNotices(contact) {
+  return contact !== null && contact.channel.kind !== 'marketplace';
+}
+
 function getContactRowProps(contact) {
   const record = { contact, channel: contact.channel };
   return {
@@ -37,7 +42,10 @@ export function CustomerField({ control }) {
   return (
     <>
       {contact ? (
-        <FormField label={t('customer.label')} hint={t('customer.contactHint')}>
+        <FormField
+          label={t('customer.label')}
+          hint={t(canReceiveNotices(contact) ? 'customer.contactHint' : 'customer.marketplaceHint')}
+        >
           <RowGroup>
             <Row
               {...getContactRowProps(contact)}
