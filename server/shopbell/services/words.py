@@ -36,9 +36,9 @@ def normalize_text(text: str) -> str:
     return STRETCHED_LETTER.sub(r"\1", unmarked_text.translate(LETTER_VARIANTS))
 
 
-def list_affixes(key: str) -> list[str]:
+def list_vocabulary_entries(key: str) -> list[str]:
     vocabularies = (load_topic(language, "vocabulary") for language in list_languages())
-    return [affix for vocabulary in vocabularies for affix in vocabulary.get(key, "").split()]
+    return [entry for vocabulary in vocabularies for entry in vocabulary.get(key, "").split()]
 
 
 @cache
@@ -49,15 +49,25 @@ def compile_clitic_pattern() -> regex.Pattern[str]:
     """
     return regex.compile(
         r"\b\L<prefixes>(?=\p{L}{3})|\b['’](?:\L<contractions>\b|(?=\L<negations>\b))",
-        prefixes=list_affixes("word_prefixes"),
-        contractions=list_affixes("contractions"),
-        negations=list_affixes("negating_contractions"),
+        prefixes=list_vocabulary_entries("word_prefixes"),
+        contractions=list_vocabulary_entries("contractions"),
+        negations=list_vocabulary_entries("negating_contractions"),
     )
 
 
 @cache
 def load_word_list(language: str, key: str) -> frozenset[str]:
     return frozenset(split_words(load_topic(language, "vocabulary").get(key, "")))
+
+
+@cache
+def load_name_synonyms() -> dict[str, set[str]]:
+    """Map a word to those that it can stand for in a name. Names can be in any language."""
+    synonyms: dict[str, set[str]] = {}
+    for group in map(split_words, list_vocabulary_entries("name_synonyms")):
+        for word in group:
+            synonyms.setdefault(word, set()).update(group)
+    return synonyms
 
 
 def load_stop_words(language: str) -> frozenset[str]:
