@@ -67,12 +67,10 @@ def parse_label(text: str, product_index: ProductIndex) -> PriceLabel:
     if not words:
         return PriceLabel(products=[], has_other_words=False, is_fee=False)
     lexicon = select_lexicon(words)
-    matches = [
-        match
-        for match in product_index.find_matches(words, lexicon.stop_words)
-        # Nobody repeats a listing's whole title.
-        if match.name_coverage == 1 or match.product.source_type is SourceType.LISTING
-    ]
+    # Nobody repeats a listing's whole title.
+    is_listing = any(item.source_type is SourceType.LISTING for item in product_index.products[:1])
+    find_matches = product_index.find_matches if is_listing else product_index.find_full_matches
+    matches = find_matches(words, lexicon.stop_words)
     explained_indexes = {index for match in matches for index in match.word_indexes}
     topics = lexicon.topics.find_matches(words)
     price_phrases = [match for match in topics if match.label in (PRICE_TOPIC, CURRENCY_TOPIC)]
