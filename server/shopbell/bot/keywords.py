@@ -1,6 +1,6 @@
 """The words that carry the subject of a text."""
 
-from shopbell.bot.built_in.labels import LIST_INTENTS, Intent
+from shopbell.bot.language.labels import LIST_INTENTS, Intent
 from shopbell.bot.language.lexicon import load_lexicon
 from shopbell.bot.retrieval.terms import TOPIC_PREFIX
 from shopbell.services.words import split_words

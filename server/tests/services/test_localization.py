@@ -3,7 +3,7 @@ from string import Formatter
 
 import pytest
 
-from shopbell.bot.built_in.labels import COMPARISON_INTENTS, SENSITIVE_TOPICS, Intent
+from shopbell.bot.language.labels import COMPARISON_INTENTS, SENSITIVE_TOPICS, Intent
 from shopbell.services.localization import Localizer, extract_first_name, list_languages, load_topic
 
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import regex
 
-from shopbell.bot.built_in.labels import SMALL_TALK_INTENTS, Intent
+from shopbell.bot.language.labels import SMALL_TALK_INTENTS, Intent
 from shopbell.bot.language.lexicon import Lexicon
 from shopbell.core.sentences import has_question_mark, split_prose
 from shopbell.services.words import split_words

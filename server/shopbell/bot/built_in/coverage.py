@@ -2,10 +2,14 @@
 
 from collections.abc import Iterable
 
-from shopbell.bot.built_in.labels import SENSITIVE_TOPICS
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.context import ReplyContext
 from shopbell.bot.language.detection import detect_language
+from shopbell.bot.language.labels import (
+    HOLIDAY_TOPIC,
+    HOURS_TOPIC,
+    select_required_topics,
+)
 from shopbell.bot.language.lexicon import Lexicon
 from shopbell.services.words import contains_word_form, split_words
 
@@ -33,14 +37,15 @@ class TextCoverage:
 
     @property
     def has_sensitive_topics(self) -> bool:
-        required_topics = self.request.topics & SENSITIVE_TOPICS
-        # A text about nuts answers "nut allergy" without the word "allergy".
-        return (required_topics - {"allergy"} or required_topics) <= self.topics
+        return select_required_topics(self.request.topics) <= self.topics
 
     @property
     def lacks_holiday_hours(self) -> bool:
         """The regular hours do not answer "are you open at Christmas?"."""
-        return {"hours", "holiday"} <= self.request.topics and "holiday" not in self.topics
+        return {
+            HOURS_TOPIC,
+            HOLIDAY_TOPIC,
+        } <= self.request.topics and HOLIDAY_TOPIC not in self.topics
 
     @property
     def has_any_subject(self) -> bool:

@@ -8,12 +8,12 @@ from shopbell.bot.built_in.dialogs import REQUEST_HANDLERS
 from shopbell.bot.built_in.dialogs.handoff import HANDOFF_KEY
 from shopbell.bot.built_in.dialogs.small_talk import build_small_talk
 from shopbell.bot.built_in.dialogs.unsure import answer_unsure
-from shopbell.bot.built_in.labels import SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.request import CustomerRequest, parse_request
 from shopbell.bot.built_in.task_dialogs import run_task_dialogs
 from shopbell.bot.built_in.turn import STATE_KEY, Answer, DialogReply, DialogTurn, join_answers
 from shopbell.bot.context import ReplyContext, truncate_middle
 from shopbell.bot.draft import ReplyDraft, join_paragraphs
+from shopbell.bot.language.labels import SENSITIVE_TOPICS, Intent
 from shopbell.bot.tools import BotTools
 from shopbell.core.sentences import has_question_mark, split_sentences
 from shopbell.models.message_details import EngineName

@@ -4,10 +4,10 @@ from collections.abc import Iterator
 
 from shopbell.bot.built_in.coverage import TextCoverage
 from shopbell.bot.built_in.excerpts import is_short_entry
-from shopbell.bot.built_in.labels import SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.quoting import find_named_products
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.language.labels import SENSITIVE_TOPICS, Intent
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
 from shopbell.core.sentences import split_prose
 from shopbell.services.words import split_words

@@ -2,12 +2,12 @@
 
 from shopbell.bot.built_in.coverage import TextCoverage, is_in_reply_language
 from shopbell.bot.built_in.excerpts import select_sentences
-from shopbell.bot.built_in.labels import FEE_TOPICS
 from shopbell.bot.built_in.mentions import find_mentions
 from shopbell.bot.built_in.product_text import describe_products
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.service_text import correct_schedule_facts
 from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent, join_answers
+from shopbell.bot.language.labels import FEE_TOPICS
 from shopbell.bot.retrieval.documents import SourcePriority
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
 from shopbell.bot.retrieval.products import ProductInfo

@@ -4,15 +4,15 @@ from collections.abc import Iterable, Set
 from dataclasses import dataclass
 
 from shopbell.bot.built_in.clauses import RequestText
-from shopbell.bot.built_in.labels import (
+from shopbell.bot.built_in.mentions import find_mentions, find_variants
+from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.language.labels import (
     CURRENCY_TOPIC,
     PRICE_TOPIC,
     PRODUCT_INTENTS,
     SMALL_TALK_INTENTS,
     Intent,
 )
-from shopbell.bot.built_in.mentions import find_mentions, find_variants
-from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.language.lexicon import PhraseMatch
 from shopbell.bot.retrieval.products import ProductInfo, ProductMatch
 from shopbell.core.sentences import has_question_mark

@@ -6,10 +6,10 @@ from shopbell.bot.booking.state import BOOKING_DIALOG
 from shopbell.bot.built_in.booking.dialog import answer_booking, names_booking
 from shopbell.bot.built_in.clauses import split_requests
 from shopbell.bot.built_in.dialogs.handoff import is_complaint, is_person_request
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering.dialog import answer_order
 from shopbell.bot.built_in.request import parse_request
 from shopbell.bot.built_in.turn import DialogReply, DialogTurn
+from shopbell.bot.language.labels import Intent
 from shopbell.bot.orders.cart import ORDER_DIALOG
 from shopbell.services.words import split_words
 

@@ -1,9 +1,9 @@
 from dataclasses import replace
 
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.context import ReplyContext
 from shopbell.bot.draft import ReplyDraft, join_paragraphs
 from shopbell.bot.keywords import extract_keywords
+from shopbell.bot.language.labels import Intent
 from shopbell.bot.language.lexicon import load_lexicon
 from shopbell.bot.model_engine.business_data import EMPTY_REPLY, BusinessData
 from shopbell.bot.model_engine.encoding import TokenBudget, encode_data, estimate_tokens

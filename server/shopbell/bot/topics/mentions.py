@@ -6,8 +6,8 @@ from itertools import dropwhile
 import regex
 
 from shopbell.bot.built_in.clauses import split_clauses, split_requests
-from shopbell.bot.built_in.labels import LIST_INTENTS, SMALL_TALK_INTENTS, Intent
 from shopbell.bot.keywords import extract_keywords
+from shopbell.bot.language.labels import LIST_INTENTS, SMALL_TALK_INTENTS, Intent
 from shopbell.bot.language.lexicon import Lexicon, load_lexicon, select_lexicon
 from shopbell.bot.retrieval.terms import TOPIC_PREFIX
 from shopbell.bot.topics.redaction import (

@@ -6,7 +6,7 @@ from itertools import takewhile
 
 import regex
 
-from shopbell.bot.built_in.labels import Intent
+from shopbell.bot.language.labels import Intent
 from shopbell.bot.language.lexicon import Lexicon, PhraseMatcher
 from shopbell.bot.validation.identifiers import ADDRESS, LINK
 from shopbell.services.localization import load_topic

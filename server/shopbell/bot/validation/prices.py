@@ -7,9 +7,9 @@ from functools import cache, cached_property
 from babel import Locale, UnknownLocaleError
 from babel.numbers import get_currency_symbol
 
-from shopbell.bot.built_in.labels import FEE_TOPICS, Intent
 from shopbell.bot.context import ReplyContext
 from shopbell.bot.keywords import extract_keywords
+from shopbell.bot.language.labels import FEE_TOPICS, Intent
 from shopbell.bot.language.lexicon import load_lexicon
 from shopbell.bot.retrieval.products import ProductIndex
 from shopbell.bot.validation.amounts import (

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
-from shopbell.bot.built_in.labels import CURRENCY_TOPIC, FEE_TOPICS, PRICE_TOPIC
+from shopbell.bot.language.labels import CURRENCY_TOPIC, FEE_TOPICS, PRICE_TOPIC
 from shopbell.bot.language.lexicon import select_lexicon
 from shopbell.bot.retrieval.products import ProductIndex, ProductInfo
 from shopbell.bot.validation.amounts import find_amounts, normalize_digits

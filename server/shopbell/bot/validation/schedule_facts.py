@@ -4,6 +4,7 @@ import regex
 
 from shopbell.bot.dates.terms import CONTENT_WORD, MONTHS, WEEKDAYS, split_tokens, translate_tokens
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
+from shopbell.bot.language.labels import HOURS_TOPIC
 from shopbell.bot.language.lexicon import select_lexicon
 from shopbell.bot.retrieval.products import ProductInfo
 from shopbell.bot.retrieval.services import ServiceIndex
@@ -11,7 +12,6 @@ from shopbell.bot.tools import BotTools
 from shopbell.bot.validation.product_prices import find_contradicted_products, parse_label
 from shopbell.services.words import split_words
 
-HOURS_TOPIC = "hours"
 DURATION = regex.compile(r"(?<!\S)(\d{1,3}) (minute|hour)\b")
 # A longer period is a notice period, or how long a result lasts.
 MAX_STATED_DURATION_MIN = 6 * 60

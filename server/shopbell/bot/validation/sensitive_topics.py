@@ -1,7 +1,7 @@
 """Subjects on which a guess can harm the customer or cost the owner money."""
 
-from shopbell.bot.built_in.labels import SENSITIVE_TOPICS, Intent
 from shopbell.bot.context import ReplyContext
+from shopbell.bot.language.labels import Intent, select_required_topics
 from shopbell.bot.language.lexicon import load_lexicon, select_lexicon
 from shopbell.bot.validation.claims import is_handoff_statement, split_clauses
 from shopbell.bot.validation.evidence import Evidence
@@ -13,10 +13,7 @@ def find_uncovered_topics(context: ReplyContext, evidence: Evidence) -> set[str]
     """Return the sensitive topics that the customer raises and the evidence does not mention."""
     lexicon = load_lexicon(context.language)
     question_words = lexicon.correct_words(split_words(context.customer_text))
-    topics = lexicon.find_topics(question_words) & SENSITIVE_TOPICS
-    if len(topics) > 1:
-        # "I am allergic to nuts" is answered by a statement on nuts.
-        topics.discard("allergy")
+    topics = select_required_topics(lexicon.find_topics(question_words))
     for text in evidence.texts if topics else ():
         words = split_words(text)
         topics -= lexicon.find_topics(words) | select_lexicon(words).find_topics(words)

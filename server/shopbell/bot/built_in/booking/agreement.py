@@ -1,8 +1,8 @@
 """Whether the customer agrees to what the bot read back."""
 
 from shopbell.bot.built_in.booking.message import BookingMessage, Cue
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.language.answers import AGREEMENT, REFUSAL, label_answer, parse_yes_no
+from shopbell.bot.language.labels import Intent
 from shopbell.core.sentences import has_question_mark, split_sentences
 
 

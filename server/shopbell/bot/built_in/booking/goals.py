@@ -7,8 +7,8 @@ from shopbell.bot.booking.state import BookingQuestion
 from shopbell.bot.built_in.booking.agreement import read_answer
 from shopbell.bot.built_in.booking.message import BookingMessage, Cue
 from shopbell.bot.built_in.booking.targets import filter_by_start
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.language.labels import Intent
 
 CANCELLATION_QUESTIONS = (
     BookingQuestion.APPOINTMENT_TO_CANCEL,

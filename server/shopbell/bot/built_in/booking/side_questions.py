@@ -5,9 +5,14 @@ from functools import reduce
 
 from shopbell.bot.built_in.booking.message import BookingMessage, Cue, parse_message
 from shopbell.bot.built_in.clauses import split_clauses
-from shopbell.bot.built_in.labels import COMPARISON_INTENTS, LIST_INTENTS, SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.turn import DialogTurn
-from shopbell.bot.validation.schedule_facts import HOURS_TOPIC
+from shopbell.bot.language.labels import (
+    COMPARISON_INTENTS,
+    HOURS_TOPIC,
+    LIST_INTENTS,
+    SENSITIVE_TOPICS,
+    Intent,
+)
 from shopbell.services.words import split_words
 
 MAX_CLAUSE_COUNT = 20

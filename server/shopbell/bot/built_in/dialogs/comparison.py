@@ -4,7 +4,6 @@ from collections.abc import Sequence
 
 from shopbell.bot.built_in.booking.service_names import find_service_mentions
 from shopbell.bot.built_in.booking.targets import list_services
-from shopbell.bot.built_in.labels import COMPARISON_INTENTS, Intent
 from shopbell.bot.built_in.mentions import find_mentions
 from shopbell.bot.built_in.product_text import (
     MAX_ALTERNATIVE_COUNT,
@@ -14,6 +13,7 @@ from shopbell.bot.built_in.product_text import (
 )
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import Answer, DialogTurn
+from shopbell.bot.language.labels import COMPARISON_INTENTS, Intent
 from shopbell.bot.retrieval.products import ProductInfo
 
 

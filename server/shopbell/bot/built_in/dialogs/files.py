@@ -4,9 +4,9 @@ from collections.abc import Sequence
 from pathlib import PurePath
 
 from shopbell.bot.built_in.coverage import TextCoverage
-from shopbell.bot.built_in.labels import LIST_INTENTS, Intent
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import Answer, DialogTurn
+from shopbell.bot.language.labels import LIST_INTENTS, Intent
 from shopbell.bot.retrieval.assets import AssetInfo
 from shopbell.services.words import contains_word_form, split_words
 

@@ -1,8 +1,8 @@
 """Requests that go to a person."""
 
-from shopbell.bot.built_in.labels import SMALL_TALK_INTENTS, Intent
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import Answer, DialogTurn
+from shopbell.bot.language.labels import SMALL_TALK_INTENTS, Intent
 from shopbell.models.conversation import AttentionReason
 
 HANDOFF_KEY = "handoff"

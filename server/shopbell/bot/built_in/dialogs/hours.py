@@ -7,7 +7,7 @@ from shopbell.bot.built_in.request import CustomerRequest, parse_request
 from shopbell.bot.built_in.service_text import HOURS_SOURCE, describe_hours
 from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent
 from shopbell.bot.dates.terms import WEEKDAYS, load_date_phrases
-from shopbell.bot.validation.schedule_facts import HOURS_TOPIC
+from shopbell.bot.language.labels import HOURS_TOPIC
 
 
 def answer_weekday_follow_up(request: CustomerRequest, turn: DialogTurn) -> Answer | None:

@@ -2,10 +2,10 @@
 
 from shopbell.bot.built_in.clauses import RequestText
 from shopbell.bot.built_in.evidence import check_coverage, find_answering_hits, has_literal_answer
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.quoting import quote_hit
 from shopbell.bot.built_in.request import CustomerRequest, parse_request
 from shopbell.bot.built_in.turn import Answer, DialogTurn
+from shopbell.bot.language.labels import Intent
 
 
 def answer_from_knowledge(request: CustomerRequest, turn: DialogTurn) -> Answer | None:

@@ -2,12 +2,6 @@
 
 from shopbell.bot.built_in.coverage import TextCoverage, is_in_reply_language
 from shopbell.bot.built_in.excerpts import MAX_EXCERPT_LENGTH, MAX_SHORT_BODY_LENGTH
-from shopbell.bot.built_in.labels import (
-    COMPARISON_INTENTS,
-    PRODUCT_INTENTS,
-    SENSITIVE_TOPICS,
-    Intent,
-)
 from shopbell.bot.built_in.product_text import (
     MAX_ALTERNATIVE_COUNT,
     describe_products,
@@ -17,6 +11,12 @@ from shopbell.bot.built_in.product_text import (
 )
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import Answer, DialogTurn, join_answers
+from shopbell.bot.language.labels import (
+    COMPARISON_INTENTS,
+    PRODUCT_INTENTS,
+    SENSITIVE_TOPICS,
+    Intent,
+)
 from shopbell.bot.retrieval.products import ProductInfo
 from shopbell.core.sentences import split_prose
 from shopbell.services.messaging.text_splitting import split_text

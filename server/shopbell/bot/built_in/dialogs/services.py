@@ -5,10 +5,10 @@ from shopbell.bot.built_in.booking.message import DIALOG_TOPIC, Cue, parse_messa
 from shopbell.bot.built_in.booking.targets import list_services
 from shopbell.bot.built_in.coverage import TextCoverage
 from shopbell.bot.built_in.dialogs.products import quote_descriptions, select_description_excerpt
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.service_text import describe_services
 from shopbell.bot.built_in.turn import Answer, DialogTurn, join_answers
+from shopbell.bot.language.labels import Intent
 from shopbell.bot.retrieval.services import ServiceInfo
 from shopbell.services.localization import load_topic
 

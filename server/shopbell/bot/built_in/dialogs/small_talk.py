@@ -1,6 +1,6 @@
-from shopbell.bot.built_in.labels import SMALL_TALK_INTENTS, Intent
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import Answer, DialogTurn
+from shopbell.bot.language.labels import SMALL_TALK_INTENTS, Intent
 
 SMALL_TALK_KEY = "small_talk"
 # Intent, template, and the most subject words that the remark may have: "see you on Saturday" is a

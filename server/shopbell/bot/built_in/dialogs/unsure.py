@@ -2,11 +2,11 @@
 
 from shopbell.bot.built_in.dialogs.files import find_tagged_assets, send_assets
 from shopbell.bot.built_in.dialogs.products import quote_descriptions
-from shopbell.bot.built_in.labels import PRODUCT_INTENTS, Intent
 from shopbell.bot.built_in.product_text import describe_products, offer_alternatives
 from shopbell.bot.built_in.quoting import find_named_products, quote_hit
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import Answer, DialogTurn, join_answers
+from shopbell.bot.language.labels import PRODUCT_INTENTS, Intent
 from shopbell.models.conversation import AttentionReason
 from shopbell.services.words import split_words
 

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, Cue
 from shopbell.bot.built_in.ordering.tokens import (
     Token,
@@ -12,6 +11,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_unknown_word,
     quote_tokens,
 )
+from shopbell.bot.language.labels import Intent
 from shopbell.core.sentences import has_question_mark
 
 MAX_STREET_NAME_LENGTH = 4

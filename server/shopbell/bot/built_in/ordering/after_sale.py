@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering.cues import Cue
 from shopbell.bot.built_in.ordering.session import OrderSession
 from shopbell.bot.built_in.ordering.tokens import (
@@ -14,6 +13,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_unknown_word,
 )
 from shopbell.bot.language.answers import find_position, parse_yes_no
+from shopbell.bot.language.labels import Intent
 from shopbell.bot.orders.cart import OrderQuestion
 from shopbell.bot.orders.placed_orders import cancel_order, get_order_status, select_orders
 from shopbell.core.sentences import has_question_mark

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from itertools import pairwise
 
-from shopbell.bot.built_in.labels import COMPARISON_INTENTS, LIST_INTENTS, SENSITIVE_TOPICS, Intent
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, FULFILMENT_CUES, Cue
 from shopbell.bot.built_in.ordering.items import demote_modifiers, find_phrase_start
 from shopbell.bot.built_in.ordering.tokens import (
@@ -15,6 +14,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_name,
     has_unknown_word,
 )
+from shopbell.bot.language.labels import COMPARISON_INTENTS, LIST_INTENTS, SENSITIVE_TOPICS, Intent
 from shopbell.core.sentences import has_question_mark
 
 LOOKAHEAD_LENGTH = 5

@@ -1,6 +1,5 @@
 """Which step a parsed message leads to, with and without a draft order."""
 
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering import steps
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, Cue
 from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
@@ -15,6 +14,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_name,
 )
 from shopbell.bot.language.answers import filter_options, may_be_agreement
+from shopbell.bot.language.labels import Intent
 from shopbell.bot.orders.cart import Fulfilment, OrderQuestion
 from shopbell.core.sentences import has_question_mark
 from shopbell.services.words import split_words

@@ -3,7 +3,6 @@
 from dataclasses import replace
 from itertools import chain
 
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering import steps
 from shopbell.bot.built_in.ordering.after_sale import (
     AFTER_SALE_CUES,
@@ -25,6 +24,7 @@ from shopbell.bot.built_in.ordering.tokens import (
 from shopbell.bot.built_in.turn import Answer, DialogReply, DialogTurn
 from shopbell.bot.draft import join_paragraphs
 from shopbell.bot.language.answers import parse_yes_no
+from shopbell.bot.language.labels import Intent
 from shopbell.bot.orders.cart import OrderQuestion
 from shopbell.bot.orders.checkout import can_take_orders
 from shopbell.core.sentences import has_question_mark

@@ -6,7 +6,6 @@ from enum import StrEnum, auto
 
 from pydantic import BaseModel
 
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering.cues import Cue
 from shopbell.bot.built_in.ordering.names import NameMatch, list_singulars
 from shopbell.bot.built_in.ordering.tokens import (
@@ -17,6 +16,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_unknown_word,
     quote_tokens,
 )
+from shopbell.bot.language.labels import Intent
 from shopbell.services.words import split_words
 
 

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from itertools import chain, takewhile
 
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering import clauses
 from shopbell.bot.built_in.ordering.addresses import find_address
 from shopbell.bot.built_in.ordering.cues import FULFILMENT_CUES, Cue
@@ -28,6 +27,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     quote_tokens,
 )
 from shopbell.bot.language.answers import find_position, parse_yes_no
+from shopbell.bot.language.labels import Intent
 from shopbell.bot.orders.cart import Fulfilment, OrderQuestion
 from shopbell.core.sentences import has_question_mark
 

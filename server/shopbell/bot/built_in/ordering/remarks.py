@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from itertools import dropwhile
 
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering.clauses import has_dietary_need
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, Cue
 from shopbell.bot.built_in.ordering.message import OrderMessage
@@ -15,6 +14,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_name,
     quote_remark,
 )
+from shopbell.bot.language.labels import Intent
 from shopbell.bot.orders.cart import CartNote
 
 WISH_CUES = (Cue.WITH, Cue.RESTRICTION, Cue.NEGATION, Cue.OPTION, Cue.MEASURE)

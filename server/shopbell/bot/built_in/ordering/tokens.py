@@ -3,9 +3,9 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
-from shopbell.bot.built_in.labels import Intent
 from shopbell.bot.built_in.ordering.cues import Cue
 from shopbell.bot.built_in.ordering.names import NameMatch
+from shopbell.bot.language.labels import Intent
 
 OPENING_MARKS = ('"', "“", "«", "(")
 CLOSING_MARKS = ('"', "”", "»", ")")

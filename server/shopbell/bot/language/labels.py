@@ -1,5 +1,6 @@
-"""The labels of locales/<language>/vocabulary.yaml that the code refers to."""
+"""The labels of the locale files' intents and topics that the code refers to."""
 
+from collections.abc import Set
 from enum import StrEnum, auto
 
 
@@ -51,9 +52,17 @@ LIST_INTENTS = frozenset({Intent.PRICE_LIST, Intent.CATALOG})
 
 PRICE_TOPIC = "price"
 CURRENCY_TOPIC = "currency"
+HOURS_TOPIC = "hours"
+HOLIDAY_TOPIC = "holiday"
 # An amount in a sentence on one of these topics is not the price of a product that it names.
 FEE_TOPICS = frozenset({"delivery", "discount", "refund", "cancellation", "deposit"})
 # A text answers a question on one of these topics only if it has the same topic.
 SENSITIVE_TOPICS = frozenset(
     {"allergy", "gluten", "nuts", "dairy", "egg", "vegan", "halal", "health", "refund", "discount"}
 )
+
+
+def select_required_topics(topics: Set[str]) -> set[str]:
+    """Return the sensitive `topics`. A text about nuts answers "nut allergy" without "allergy"."""
+    sensitive_topics = set(topics & SENSITIVE_TOPICS)
+    return sensitive_topics - {"allergy"} or sensitive_topics
