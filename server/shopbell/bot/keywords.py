@@ -1,7 +1,7 @@
 """The words that carry the subject of a text."""
 
 from shopbell.bot.language.labels import LIST_INTENTS, Intent
-from shopbell.bot.language.lexicon import load_lexicon
+from shopbell.bot.language.lexicon import collect_phrase_indexes, load_lexicon
 from shopbell.bot.retrieval.terms import TOPIC_PREFIX
 from shopbell.services.words import split_words
 
@@ -17,7 +17,7 @@ def extract_keywords(text: str, language: str) -> set[str]:
     intents = lexicon.intents.find_matches(words)
     subject_intents = [match for match in intents if match.label in SUBJECT_INTENTS]
     labels = {match.label for match in (*topics, *subject_intents)}
-    phrase_indexes = {index for match in (*topics, *intents) for index in match.indexes}
+    phrase_indexes = collect_phrase_indexes([*topics, *intents])
     return {TOPIC_PREFIX + label for label in labels} | {
         word
         for index, word in enumerate(words)

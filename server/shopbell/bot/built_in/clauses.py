@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import regex
 
 from shopbell.bot.language.labels import SMALL_TALK_INTENTS, Intent
-from shopbell.bot.language.lexicon import Lexicon
+from shopbell.bot.language.lexicon import Lexicon, collect_phrase_indexes
 from shopbell.core.sentences import has_question_mark, split_prose
 from shopbell.services.words import split_words
 
@@ -53,7 +53,7 @@ def is_main_clause(clause: str, lexicon: Lexicon, is_new_sentence: bool) -> bool
     intents = {match.label for match in matches}
     if intents - SMALL_TALK_INTENTS - {Intent.QUESTION} or lexicon.find_topics(words):
         return True
-    phrase_indexes = {index for match in matches for index in match.indexes}
+    phrase_indexes = collect_phrase_indexes(matches)
     has_content = any(
         index not in phrase_indexes and word not in lexicon.stop_words
         for index, word in enumerate(words)

@@ -44,8 +44,8 @@ class BuiltInReplyEngine:
 
 
 def is_greeting_due(turn: DialogTurn) -> bool:
-    matches = turn.lexicon.intents.find_matches(split_words(turn.context.customer_text))
-    return turn.is_opening or any(match.label == Intent.GREETING for match in matches)
+    intents = turn.lexicon.find_intents(split_words(turn.context.customer_text))
+    return turn.is_opening or Intent.GREETING in intents
 
 
 def append_paragraph(answers: list[Answer], paragraph: Answer) -> Answer:

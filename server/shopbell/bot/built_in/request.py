@@ -13,7 +13,7 @@ from shopbell.bot.language.labels import (
     SMALL_TALK_INTENTS,
     Intent,
 )
-from shopbell.bot.language.lexicon import PhraseMatch
+from shopbell.bot.language.lexicon import PhraseMatch, collect_phrase_indexes
 from shopbell.bot.retrieval.products import ProductInfo, ProductMatch
 from shopbell.core.sentences import has_question_mark
 from shopbell.services.words import split_words
@@ -134,10 +134,6 @@ def exclude_phrases(mentions: list[ProductMatch], phrase_indexes: Set[int]) -> l
         for mention in mentions
         if mention.name_coverage == 1 or not mention.word_indexes <= phrase_indexes
     ]
-
-
-def collect_phrase_indexes(matches: Iterable[PhraseMatch]) -> set[int]:
-    return {index for match in matches for index in match.indexes}
 
 
 def select_phrase_indexes(matches: Iterable[PhraseMatch], labels: Set[str]) -> set[int]:

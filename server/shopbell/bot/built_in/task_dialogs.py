@@ -42,8 +42,7 @@ def select_first_dialog(text: str, turn: DialogTurn) -> str:
 
 
 def needs_person(text: str, turn: DialogTurn) -> bool:
-    matches = turn.lexicon.intents.find_matches(split_words(text))
-    if not any(match.label in HANDOFF_INTENTS for match in matches):
+    if turn.lexicon.find_intents(split_words(text)).isdisjoint(HANDOFF_INTENTS):
         return False
     requests = [parse_request(part, turn) for part in split_requests(text, turn.lexicon)]
     # In answer to a read-back, "the address is wrong" is a correction.

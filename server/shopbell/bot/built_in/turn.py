@@ -14,6 +14,8 @@ from shopbell.models.conversation import AttentionReason
 from shopbell.models.message_details import ReplySource
 
 STATE_KEY = "built_in"
+# After this many replies about something else, a dialog stops repeating its question.
+MAX_REMINDER_COUNT = 2
 SPACED_SENTENCE_END = regex.compile(r"[\p{Sentence_Terminal}\p{So}]")
 FULL_WIDTH_SENTENCE_ENDS = ("。", "！", "？")
 

@@ -1,10 +1,12 @@
 """A customer's answer to a closed question: yes, no, or one of several options."""
 
 from collections.abc import Sequence
+from typing import TypeVar
 
 import regex
 
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
+from shopbell.bot.language.lexicon import collect_phrase_indexes
 from shopbell.bot.language.numbers import find_numbers, find_ordinals
 from shopbell.core.sentences import has_question_mark
 from shopbell.services.words import contains_word_form, load_stop_words, split_words
@@ -13,6 +15,8 @@ AGREEMENT = "agreement"
 REFUSAL = "refusal"
 AGREEMENT_EMOJI = regex.compile("[👍👌✅✔🆗]")
 DOUBLED_LAST_LETTER = regex.compile(r"(\p{L})\1\Z")
+
+OptionT = TypeVar("OptionT")
 
 
 def label_answer(text: str, language: str) -> tuple[set[str], list[str]]:
@@ -23,7 +27,7 @@ def label_answer(text: str, language: str) -> tuple[set[str], list[str]]:
         for word in split_words(AGREEMENT_EMOJI.sub(" ok ", text))
     ]
     matches = phrases.find_matches(words)
-    indexes = {index for match in matches for index in match.indexes}
+    indexes = collect_phrase_indexes(matches)
     other_words = [word for index, word in enumerate(words) if index not in indexes]
     return {match.label for match in matches}, other_words
 
@@ -55,10 +59,7 @@ def filter_options(text: str, options: Sequence[str], language: str) -> list[int
     ]
     if len(set(scores)) > 1:
         return [index for index, score in enumerate(scores) if score == max(scores)]
-    position = find_position(words, language)
-    if position is None or not 0 < abs(position) <= len(options):
-        return []
-    return [position - 1 if position > 0 else len(options) + position]
+    return select_by_position(range(len(options)), find_position(words, language))
 
 
 def find_position(words: Sequence[str], language: str) -> int | None:
@@ -69,3 +70,10 @@ def find_position(words: Sequence[str], language: str) -> int | None:
         number for number in find_numbers(words, language) if number.indexes.start in marker_ends
     ]
     return positions[0].value if len(positions) == 1 else None
+
+
+def select_by_position(options: Sequence[OptionT], position: int | None) -> list[OptionT]:
+    """`position` counts from 1, or from the end if negative. Return [] if it is out of range."""
+    if position is None or not 0 < abs(position) <= len(options):
+        return []
+    return [options[position - 1 if position > 0 else position]]

@@ -26,6 +26,10 @@ class PhraseMatch:
     indexes: range
 
 
+def collect_phrase_indexes(matches: Iterable[PhraseMatch]) -> set[int]:
+    return {index for match in matches for index in match.indexes}
+
+
 def parse_phrase(text: str) -> Phrase:
     words: list[str] = []
     for part in text.split():
@@ -109,6 +113,9 @@ class Lexicon:
 
     def correct_words(self, words: Iterable[str]) -> list[str]:
         return [self.correct_spelling(word) for word in words]
+
+    def find_intents(self, words: Sequence[str]) -> set[str]:
+        return {match.label for match in self.intents.find_matches(words)}
 
     def find_topics(self, words: Sequence[str]) -> set[str]:
         return {match.label for match in self.topics.find_matches(words)}

@@ -92,10 +92,7 @@ def has_question(context: ReplyContext) -> bool:
 
 
 def infer_handoff_reason(context: ReplyContext) -> AttentionReason:
-    matches = load_lexicon(context.language).intents.find_matches(
-        split_words(context.customer_text)
-    )
-    intents = {match.label for match in matches}
+    intents = load_lexicon(context.language).find_intents(split_words(context.customer_text))
     has_subject = bool(extract_keywords(context.customer_text, context.language))
     if Intent.PERSON in intents and (Intent.TALK in intents or not has_subject):
         return AttentionReason.PERSON_REQUESTED

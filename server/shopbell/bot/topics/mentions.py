@@ -62,19 +62,15 @@ def format_label(text: str, lexicon: Lexicon) -> str:
 
 def is_remark(clause: str, lexicon: Lexicon) -> bool:
     """Return whether `clause` has only small talk and proper names: "Hello, this is Ana"."""
-    intents = find_intents(split_words(clause), lexicon)
+    intents = lexicon.find_intents(split_words(clause))
     has_keywords = extract_keywords(CAPITALIZED_WORD.sub("", clause), lexicon.language)
     is_bare_question = has_question_mark(clause) and not intents
     return intents <= SMALL_TALK_INTENTS and not (has_keywords or is_bare_question)
 
 
-def find_intents(words: list[str], lexicon: Lexicon) -> set[str]:
-    return {match.label for match in lexicon.intents.find_matches(words)}
-
-
 def classify_text(text: str, lexicon: Lexicon, is_marked_question: bool) -> TopicKind | None:
     words = lexicon.correct_words(split_words(text))
-    intents = find_intents(words, lexicon)
+    intents = lexicon.find_intents(words)
     has_cause = load_matcher(lexicon.language, CAUSES_TOPIC).find_matches(words)
     if (has_cause or Intent.COMPLAINT in intents) and Intent.CONDITION not in intents:
         return TopicKind.COMPLAINT
@@ -98,7 +94,7 @@ def extract_group_keywords(text: str, kind: TopicKind, lexicon: Lexicon) -> set[
         # Shared function words would pass for shared meaning, so only repeats are grouped.
         return {TOPIC_PREFIX + " ".join(words)}
     if kind is TopicKind.QUESTION:
-        intents = find_intents(words, lexicon) & {Intent.IDENTITY, Intent.PERSON}
+        intents = lexicon.find_intents(words) & {Intent.IDENTITY, Intent.PERSON}
         return extract_keywords(text, lexicon.language) or {TOPIC_PREFIX + name for name in intents}
     if causes := load_matcher(lexicon.language, CAUSES_TOPIC).find_matches(words):
         # Every late delivery is one complaint, whatever was delivered.

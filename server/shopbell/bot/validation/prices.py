@@ -78,9 +78,9 @@ class PriceCheck:
 
     def has_unknown_bare_number(self) -> bool:
         """In the answer to a question about a price, a number needs no currency to be one."""
-        intents = self.lexicon.intents.find_matches(split_words(self.context.customer_text))
+        intents = self.lexicon.find_intents(split_words(self.context.customer_text))
         numbers = find_values(FINAL_NUMBER, self.text) - self.known_prices
-        if not numbers or all(match.label != Intent.PRICE for match in intents):
+        if not numbers or Intent.PRICE not in intents:
             return False
         return bool(numbers - self.totals - find_values(ANY_NUMBER, self.statements))
 

@@ -25,8 +25,7 @@ def has_statement_on_topics(text: str, topics: set[str], language: str) -> bool:
     lexicon = load_lexicon(language)
     clauses = [words for sentence in split_sentences(text) for words in split_clauses(sentence)]
     return any(
-        topics & lexicon.find_topics(words)
-        or any(match.label == Intent.AFFIRMATION for match in lexicon.intents.find_matches(words))
+        topics & lexicon.find_topics(words) or Intent.AFFIRMATION in lexicon.find_intents(words)
         for words in clauses
         if not is_handoff_statement(words, language)
     )

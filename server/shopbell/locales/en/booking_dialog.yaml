@@ -57,7 +57,7 @@ phrases:
     fine, i'm ok
   attendance: be there, i'll come, i will come, i can come, i'm coming, still coming, i can make it
   # In answer to "Shall I cancel?", these can mean either yes or no.
-  reassurance: fine, good, alright, all right, it's ok*, that's ok*, its ok*, thats ok*, no problem
+  reassurance: fine, good, alright, all right, it's ok*, that's ok*, no problem
   payment: paid, how do i pay, how can i pay, where do i pay, how to pay, payment details
   earlier: earlier, sooner, too late, before that, forward
   later: later, too early, push, postpone

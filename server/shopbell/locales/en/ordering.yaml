@@ -45,12 +45,12 @@ abbreviations: { 'n': and, nd: and, wld: would, tmrw: tomorrow, tmr: tomorrow, t
 phrases:
   want: >-
     how do i order, how can i order, how to order, want, wants, wanted, wanna, need, needs, would
-    like, i'd like, id like, we'd like, she'd like, he'd like, would love, i'd love, id love, take,
-    get, getting, grab, buy, order, ordering, purchase, try, give me, give us, gimme, send me, send
-    us, bring me, make me, i'll have, ill have, we'll have, will have, can i have, can we have,
-    could i have, could we have, may i have, please have, just have, also have, to have, me have,
-    i'll do, can i do, let's do, go with, go for, could use, reserve, save me, set aside, put me
-    down for, hook me up with, in the mood for, craving, i'll take it
+    like, i'd like, we'd like, she'd like, he'd like, would love, i'd love, take, get, getting,
+    grab, buy, order, ordering, purchase, try, give me, give us, gimme, send me, send us, bring me,
+    make me, i'll have, we'll have, will have, can i have, can we have, could i have, could we have,
+    may i have, please have, just have, also have, to have, me have, i'll do, can i do, let's do, go
+    with, go for, could use, reserve, save me, set aside, put me down for, hook me up with, in the
+    mood for, craving, i'll take it
   start: >-
     how do i order, how can i order, how to order, order, buy, purchase, place an order, make an
     order, put in an order, new order, start an order
@@ -113,17 +113,15 @@ phrases:
   hour_prefix: at, by, around, before, after, until
   note: >-
     note, write, written, saying, that says, should say, message, name is, under the name, it's for,
-    its for, is for, it's a gift, ring, knock, leave it, leave at, leave them, call when, make sure,
-    make one, make both, wrap, put
+    is for, it's a gift, ring, knock, leave it, leave at, leave them, call when, make sure, make
+    one, make both, wrap, put
   clear_note: no note, remove the note, delete the note, forget the note, drop the note
   summary: >-
-    total, what's the total, what is the total, whats the total, what's my total, so far, what do i
-    have so far, summary, my cart, what's in my cart, what's in my order, what did i order, read it
-    back
+    total, what's the total, what is the total, what's my total, so far, what do i have so far,
+    summary, my cart, what's in my cart, what's in my order, what did i order, read it back
   done: >-
-    no more, that's all, thats all, that is all, that's it, thats it, that will be all, nothing,
-    nothing else, checkout, check out, place my order, continue, i'm ready, don't cancel, do not
-    cancel
+    no more, that's all, that is all, that's it, that will be all, nothing, nothing else, checkout,
+    check out, place my order, continue, i'm ready, don't cancel, do not cancel
   keep: keep, don't cancel, do not cancel, don't want to cancel, do not want to cancel
   postpone: >-
     later, think about it, let me think, let me check, let me ask, not yet, not now, not sure, hold
@@ -137,9 +135,7 @@ phrases:
   status: >-
     status, any news, any update*, update on, confirmed, go through, went through, did you get, did
     you receive
-  arrival: >-
-    where is my order, where's my order, wheres my order, ready, arrive, arriving, on its way,
-    track, tracking
+  arrival: where is my order, where's my order, ready, arrive, arriving, on its way, track, tracking
   paid: >-
     paid, payed, transferred, sent the money, sent the payment, sent payment, payment sent, payment
     done, payment made, made the payment, made the transfer, transfer done, my payment, the receipt,

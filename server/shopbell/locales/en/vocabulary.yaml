@@ -1,4 +1,4 @@
-# Phrases are separated by commas, and compared without letter case or accents.
+# Phrases are separated by commas, and compared without letter case, accents or apostrophes.
 # A word that ends with * matches any suffix. A phrase inside a longer one is ignored.
 contractions: s m d ll re ve
 negating_contractions: t

@@ -17,11 +17,16 @@ from shopbell.bot.built_in.booking.targets import (
 from shopbell.bot.built_in.clauses import RequestText
 from shopbell.bot.built_in.request import parse_request
 from shopbell.bot.built_in.service_text import describe_services
-from shopbell.bot.built_in.turn import Answer, DialogReply, DialogTurn, join_answers
+from shopbell.bot.built_in.turn import (
+    MAX_REMINDER_COUNT,
+    Answer,
+    DialogReply,
+    DialogTurn,
+    join_answers,
+)
 from shopbell.services.localization import load_topic
 from shopbell.services.payments.lifecycle import render_payment_request
 
-MAX_REMINDER_COUNT = 2
 MAX_ANSWER_WORD_COUNT = 6
 
 

@@ -7,13 +7,14 @@ from enum import StrEnum, auto
 from shopbell.bot.booking.offers import OFFER_COUNT
 from shopbell.bot.booking.state import BookingQuestion
 from shopbell.bot.built_in.booking.service_names import ServiceMentions, find_service_mentions
-from shopbell.bot.built_in.request import collect_labels, collect_phrase_indexes
+from shopbell.bot.built_in.request import collect_labels
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.dates.parsing import TimeRequest, parse_time_request
 from shopbell.bot.dates.terms import load_date_phrases, split_tokens
 from shopbell.bot.language.answers import find_position
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
 from shopbell.bot.language.labels import CURRENCY_TOPIC, PRICE_TOPIC, Intent
+from shopbell.bot.language.lexicon import collect_phrase_indexes
 from shopbell.bot.language.numbers import find_ordinals
 from shopbell.core.sentences import has_question_mark
 from shopbell.services.localization import load_topic

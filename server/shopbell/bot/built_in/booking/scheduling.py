@@ -8,6 +8,7 @@ from shopbell.bot.booking.tools import BookingTarget, BookingTools
 from shopbell.bot.built_in.booking.agreement import read_answer
 from shopbell.bot.built_in.booking.message import BookingMessage, Cue
 from shopbell.bot.built_in.booking.preferences import resolve_times, update_preferences
+from shopbell.bot.language.answers import select_by_position
 
 PREFERENCE_CUES = (
     Cue.EARLIER,
@@ -78,8 +79,10 @@ def select_offered_start(
         starts = [start for start in starts if start.time() in request.times]
     elif request.window or answer is False:
         return None
-    elif booking.is_pending(BookingQuestion.SLOT) and 0 < abs(position) <= len(starts):
-        return starts[position - 1 if position > 0 else position]
+    elif booking.is_pending(BookingQuestion.SLOT) and (
+        choices := select_by_position(starts, position)
+    ):
+        return choices[0]
     elif not answer or booking.is_pending(BookingQuestion.TIME):
         return None
     return starts[0] if len(starts) == 1 else None

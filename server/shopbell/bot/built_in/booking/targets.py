@@ -2,24 +2,15 @@
 
 from collections.abc import Sequence
 from datetime import date, time
-from typing import TypeVar
 
 from shopbell.bot.booking.appointments import AppointmentInfo
 from shopbell.bot.booking.dialog import BookingDialog
 from shopbell.bot.booking.texts import format_local_starts
 from shopbell.bot.built_in.booking.message import BookingMessage
 from shopbell.bot.built_in.turn import DialogTurn
-from shopbell.bot.language.answers import filter_options
+from shopbell.bot.language.answers import filter_options, select_by_position
 from shopbell.bot.retrieval.services import ServiceInfo
 from shopbell.models.message import MessageAuthor
-
-OptionT = TypeVar("OptionT")
-
-
-def select_by_position(options: list[OptionT], position: int | None) -> list[OptionT]:
-    if position is None or not 0 < abs(position) <= len(options):
-        return []
-    return [options[position - 1 if position > 0 else position]]
 
 
 def list_services(service_ids: Sequence[str | None], turn: DialogTurn) -> list[ServiceInfo]:

@@ -3,11 +3,11 @@
 from shopbell.bot.built_in.dialogs.files import list_keywords, send_assets
 from shopbell.bot.built_in.product_text import describe_products
 from shopbell.bot.built_in.quoting import quote_hit
-from shopbell.bot.built_in.request import CustomerRequest, collect_phrase_indexes
+from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.service_text import describe_services
 from shopbell.bot.built_in.turn import Answer, DialogTurn, join_answers
 from shopbell.bot.language.labels import LIST_INTENTS, Intent
-from shopbell.bot.language.lexicon import load_lexicon
+from shopbell.bot.language.lexicon import collect_phrase_indexes, load_lexicon
 from shopbell.services.localization import load_topic
 from shopbell.services.words import split_words
 

@@ -1,7 +1,7 @@
 """Questions about the price, stock or description of particular products."""
 
-from shopbell.bot.built_in.coverage import TextCoverage, is_in_reply_language
-from shopbell.bot.built_in.excerpts import MAX_EXCERPT_LENGTH, MAX_SHORT_BODY_LENGTH
+from shopbell.bot.built_in.coverage import TextCoverage
+from shopbell.bot.built_in.descriptions import quote_descriptions, select_description_excerpt
 from shopbell.bot.built_in.product_text import (
     MAX_ALTERNATIVE_COUNT,
     describe_products,
@@ -18,8 +18,6 @@ from shopbell.bot.language.labels import (
     Intent,
 )
 from shopbell.bot.retrieval.products import ProductInfo
-from shopbell.core.sentences import split_prose
-from shopbell.services.messaging.text_splitting import split_text
 
 OFFER_INTENTS = (Intent.PRICE, Intent.STOCK, Intent.BUY)
 
@@ -125,31 +123,3 @@ def answer_from_description(request: CustomerRequest, turn: DialogTurn) -> Answe
     if is_offer or not all(product.is_available for product in products):
         return join_answers([description, describe_products(products, "in_stock", turn)])
     return description
-
-
-def quote_descriptions(
-    products: list[ProductInfo], request: CustomerRequest, turn: DialogTurn
-) -> Answer | None:
-    lines, sources = [], []
-    for product in products[:MAX_ALTERNATIVE_COUNT]:
-        if excerpt := select_description_excerpt(product, request, turn):
-            lines.append(f"{product.name}: {excerpt}")
-            sources.append(product.source)
-    return Answer("\n".join(lines), sources) if lines else None
-
-
-def select_description_excerpt(
-    product: ProductInfo, request: CustomerRequest, turn: DialogTurn
-) -> str:
-    """Return "" if the description is in another language than the reply."""
-    excerpt = product.description.strip()
-    if len(excerpt) > MAX_SHORT_BODY_LENGTH:
-        relevant_text = "".join(
-            sentence
-            for sentence in split_prose(excerpt)
-            if TextCoverage([sentence], request, turn.lexicon).has_any_subject
-        )
-        excerpt, *_ = split_text(
-            relevant_text or excerpt, lambda text: len(text) <= MAX_EXCERPT_LENGTH
-        )
-    return excerpt if is_in_reply_language(excerpt, turn.context) else ""

@@ -4,7 +4,7 @@ from shopbell.bot.booking.dialog import allows_bookings
 from shopbell.bot.built_in.booking.message import DIALOG_TOPIC, Cue, parse_message
 from shopbell.bot.built_in.booking.targets import list_services
 from shopbell.bot.built_in.coverage import TextCoverage
-from shopbell.bot.built_in.dialogs.products import quote_descriptions, select_description_excerpt
+from shopbell.bot.built_in.descriptions import quote_descriptions, select_description_excerpt
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.service_text import describe_services
 from shopbell.bot.built_in.turn import Answer, DialogTurn, join_answers
@@ -48,8 +48,8 @@ def describe_in_detail(
     answers = [describe_services(services, turn)]
     if request.has_intent(Intent.DETAILS) and len(services) == 1:
         answers.append(Answer(select_description_excerpt(services[0], request, turn)))
-    is_wanted = request.has_intent(Intent.BUY) and not request.has_intent(Intent.PRICE)
-    if is_wanted and (referral := refer_booking(turn)):
+    asks_to_book = request.has_intent(Intent.BUY) and not request.has_intent(Intent.PRICE)
+    if asks_to_book and (referral := refer_booking(turn)):
         answers.append(referral)
     return join_answers(answers)
 

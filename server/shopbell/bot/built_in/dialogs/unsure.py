@@ -1,7 +1,7 @@
 """The reply to requests that no handler answered."""
 
+from shopbell.bot.built_in.descriptions import quote_descriptions
 from shopbell.bot.built_in.dialogs.files import find_tagged_assets, send_assets
-from shopbell.bot.built_in.dialogs.products import quote_descriptions
 from shopbell.bot.built_in.product_text import describe_products, offer_alternatives
 from shopbell.bot.built_in.quoting import find_named_products, quote_hit
 from shopbell.bot.built_in.request import CustomerRequest

@@ -12,7 +12,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_name,
     has_unknown_word,
 )
-from shopbell.bot.language.answers import find_position, parse_yes_no
+from shopbell.bot.language.answers import find_position, parse_yes_no, select_by_position
 from shopbell.bot.language.labels import Intent
 from shopbell.bot.orders.cart import OrderQuestion
 from shopbell.bot.orders.placed_orders import cancel_order, get_order_status, select_orders
@@ -149,8 +149,8 @@ def answer_cancellation_choice(
     is_agreed = answer or (has_cue(tokens, Cue.CANCEL) and not collect_topics(tokens) & {"booking"})
     if has_cue(tokens, Cue.EACH) or (is_agreed and len(numbers) == 1):
         chosen_numbers = numbers
-    elif position and abs(position) <= len(numbers):
-        chosen_numbers = [numbers[position - 1 if position > 0 else position]]
+    elif position:
+        chosen_numbers = select_by_position(numbers, position) or chosen_numbers
     if not chosen_numbers:
         return None
     session.tools.clear_question()

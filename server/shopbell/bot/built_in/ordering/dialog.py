@@ -21,7 +21,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_cue,
     has_intent,
 )
-from shopbell.bot.built_in.turn import Answer, DialogReply, DialogTurn
+from shopbell.bot.built_in.turn import MAX_REMINDER_COUNT, Answer, DialogReply, DialogTurn
 from shopbell.bot.draft import join_paragraphs
 from shopbell.bot.language.answers import parse_yes_no
 from shopbell.bot.language.labels import Intent
@@ -29,9 +29,6 @@ from shopbell.bot.orders.cart import OrderQuestion
 from shopbell.bot.orders.checkout import can_take_orders
 from shopbell.core.sentences import has_question_mark
 from shopbell.services.localization import load_topic
-
-# After this many replies about something else, the bot stops mentioning the open order.
-MAX_REMINDER_COUNT = 2
 
 
 def answer_order(text: str, turn: DialogTurn) -> DialogReply | None:

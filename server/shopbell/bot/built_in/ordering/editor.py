@@ -4,6 +4,7 @@ from shopbell.bot.built_in.ordering.cues import Cue
 from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
 from shopbell.bot.built_in.ordering.message import TIME_SUBJECT, OrderMessage
 from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.language.answers import select_by_position
 from shopbell.bot.orders.cart import Cart, CartNote
 from shopbell.services.words import split_words
 
@@ -60,8 +61,7 @@ class CartEditor:
 
     def select_position(self, position: int) -> None:
         options = self.open_requests[0].product_ids if self.open_requests else self.referent_ids
-        if 0 < abs(position) <= len(options):
-            product_id = options[position - 1 if position > 0 else position]
+        for product_id in select_by_position(options, position):
             self.apply_request(ItemRequest(product_ids=[product_id]))
 
     def apply_request(self, request: ItemRequest) -> None:

@@ -7,10 +7,9 @@ from rapidfuzz.distance import OSA
 from shopbell.bot.built_in.ordering.cues import DETAIL_CUES, LOCALE_TOPIC, Cue
 from shopbell.bot.built_in.ordering.names import NameFinder, NameMatch
 from shopbell.bot.built_in.ordering.tokens import Token
-from shopbell.bot.built_in.request import collect_phrase_indexes
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
-from shopbell.bot.language.lexicon import PhraseMatch
+from shopbell.bot.language.lexicon import PhraseMatch, collect_phrase_indexes
 from shopbell.bot.language.numbers import find_numbers
 from shopbell.core.sentences import split_prose
 from shopbell.services.localization import load_topic
