@@ -144,7 +144,7 @@ def test_reply_in_language_of_instructions_gets_portuguese_handoff(chat, model, 
     assert Localizer("pt").render_text("replies.unsure") in chat.replies[0]
 
 
-def test_unreadable_file_is_answered_without_model_call(chat, model):
+def test_unreadable_file_is_answered_without_model_call(chat, model, stopped_clock):
     chat.send_message(media=build_content(b"\x00\x01\x02", "archive.bin"))
 
     assert len(chat.replies) == 1
