@@ -9,7 +9,7 @@ export function Spinner({ size = 22, color = 'accent', label, ...viewProps }) {
   return (
     // ActivityIndicator passes `aria-*` props to its native view, which ignores them.
     <View accessible role="progressbar" aria-label={label ?? t('loading')} {...viewProps}>
-      <ActivityIndicator role="none" size={size} color={colors[color]} />
+      <ActivityIndicator size={size} color={colors[color]} />
     </View>
   );
 }
