@@ -1,8 +1,18 @@
-const SECONDS_PER_MINUTE = 60;
+import { minutesInDay, minutesInHour, secondsInMinute } from 'date-fns/constants';
+import { formatDuration } from 'date-fns/formatDuration';
+
+/** "30 minutes", "1 hour", "1 day 2 hours". */
+export function formatMinutes(totalMinutes) {
+  return formatDuration({
+    days: Math.floor(totalMinutes / minutesInDay),
+    hours: Math.floor((totalMinutes % minutesInDay) / minutesInHour),
+    minutes: totalMinutes % minutesInHour,
+  });
+}
 
 /** "0:07", "12:30". */
 export function formatPlaybackTime(seconds) {
   const wholeSeconds = Math.round(seconds);
-  const minutes = Math.floor(wholeSeconds / SECONDS_PER_MINUTE);
-  return `${minutes}:${String(wholeSeconds % SECONDS_PER_MINUTE).padStart(2, '0')}`;
+  const minutes = Math.floor(wholeSeconds / secondsInMinute);
+  return `${minutes}:${String(wholeSeconds % secondsInMinute).padStart(2, '0')}`;
 }

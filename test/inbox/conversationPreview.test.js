@@ -1,5 +1,5 @@
 import { buildPreview } from '../../src/screens/inbox/conversationPreview';
-import { getContactName } from '../../src/screens/inbox/labels';
+import { getContactName } from '../../src/utils/labels';
 import { buildConversation, buildMediaMessage, buildMessage } from '../support/chatFactories';
 
 test.each([

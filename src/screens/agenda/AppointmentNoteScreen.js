@@ -5,10 +5,9 @@ import {
   useGetAppointmentQuery,
   useUpdateAppointmentMutation,
 } from '../../api/generated/endpoints';
+import { EditorScreen, RecordLoader } from '../../components';
 import { useSaveAndClose } from '../../hooks';
-import { EditorScreen } from '../payments/components/EditorScreen';
 import { NoteField } from '../payments/components/NoteField';
-import { RecordLoader } from '../payments/components/RecordLoader';
 
 function NoteForm({ title, appointment: { id: appointmentId, note } }) {
   const [updateAppointment] = useUpdateAppointmentMutation();

@@ -3,14 +3,13 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
 import { useGetAppointmentQuery } from '../../api/generated/endpoints';
-import { Pill, Row, RowGroup } from '../../components';
+import { Pill, RecordLoader, Row, RowGroup } from '../../components';
 import { BellIcon, BriefcaseIcon, CalendarDaysIcon, CheckIcon } from '../../components/icons';
 import { CustomerCard } from '../payments/components/CustomerCard';
 import { NoteCard, PaymentDueRow, SyncRow } from '../payments/components/DetailRows';
 import { DetailScreen, DetailSkeleton, DetailSummary } from '../payments/components/DetailScreen';
 import { InstructionsBanner } from '../payments/components/InstructionsBanner';
 import { PendingReceipts, renderReviewedReceipts } from '../payments/components/Receipts';
-import { RecordLoader } from '../payments/components/RecordLoader';
 import { AppointmentActions, PaymentRequestButton } from './components/AppointmentActions';
 import { formatDate } from './days';
 import { useBusinessClock, useTimeZoneLabel } from './hooks/useBusinessClock';

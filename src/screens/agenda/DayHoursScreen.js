@@ -6,12 +6,9 @@ import {
   useGetAvailabilityQuery,
   useReplaceAvailabilityMutation,
 } from '../../api/generated/endpoints';
-import { Chip, FormField, RowGroup } from '../../components';
+import { Chip, EditorScreen, FormField, RecordLoader, RowGroup, SwitchRow } from '../../components';
 import { useSaveAndClose } from '../../hooks';
 import { spacing } from '../../theme';
-import { EditorScreen } from '../payments/components/EditorScreen';
-import { RecordLoader } from '../payments/components/RecordLoader';
-import { SwitchRow } from '../payments/components/SwitchRow';
 import { RangesField } from './components/RangesField';
 import { formatWeekday, WEEKDAYS } from './days';
 import { DEFAULT_RANGE, listDayRanges, replaceDayRanges } from './weeklyHours';

@@ -7,7 +7,15 @@ import {
   useCreateAppointmentMutation,
   useListServiceSlotsQuery,
 } from '../../api/generated/endpoints';
-import { RowGroup, ScreenHeader, ScrollScreen, SelectField } from '../../components';
+import {
+  EditorScreen,
+  RecordLoader,
+  RowGroup,
+  ScreenHeader,
+  ScrollScreen,
+  SelectField,
+  SwitchRow,
+} from '../../components';
 import { useSaveAndClose } from '../../hooks';
 import {
   buildCustomerBody,
@@ -15,11 +23,8 @@ import {
   CustomerField,
   DEFAULT_CUSTOMER_VALUES,
 } from '../payments/components/CustomerField';
-import { EditorScreen } from '../payments/components/EditorScreen';
 import { InstructionsBanner } from '../payments/components/InstructionsBanner';
 import { NoteField } from '../payments/components/NoteField';
-import { RecordLoader } from '../payments/components/RecordLoader';
-import { SwitchRow } from '../payments/components/SwitchRow';
 import { SetupPrompt } from './components/SetupPrompt';
 import { SlotField } from './components/SlotField';
 import { useAllServicesQuery } from './hooks/useBookingSetup';

@@ -6,11 +6,9 @@ import {
   useListAppointmentSlotsQuery,
   useUpdateAppointmentMutation,
 } from '../../api/generated/endpoints';
-import { Row, RowGroup, Text } from '../../components';
+import { EditorScreen, RecordLoader, Row, RowGroup, Text } from '../../components';
 import { useSaveAndClose } from '../../hooks';
 import { CustomerAvatar } from '../payments/components/CustomerCard';
-import { EditorScreen } from '../payments/components/EditorScreen';
-import { RecordLoader } from '../payments/components/RecordLoader';
 import { getCustomerName } from '../payments/labels';
 import { SlotField } from './components/SlotField';
 import { useBusinessClock } from './hooks/useBusinessClock';

@@ -9,16 +9,19 @@ import {
   useGetServiceQuery,
   useUpdateServiceMutation,
 } from '../../api/generated/endpoints';
-import { RowGroup, TextField } from '../../components';
+import {
+  DeleteButton,
+  EditorScreen,
+  RecordLoader,
+  RowGroup,
+  SwitchRow,
+  TextField,
+} from '../../components';
 import { useSaveAndClose } from '../../hooks';
 import { getCountRules, parseAmount, parseCount } from '../payments/amounts';
 import { PriceFields } from '../payments/components/AmountField';
-import { EditorScreen } from '../payments/components/EditorScreen';
 import { InstructionsBanner } from '../payments/components/InstructionsBanner';
 import { NoteField } from '../payments/components/NoteField';
-import { RecordLoader } from '../payments/components/RecordLoader';
-import { SwitchRow } from '../payments/components/SwitchRow';
-import { DeleteButton } from '../training/components/DeleteButton';
 
 const FIELD_HEIGHTS = [52, 52, 52, 92];
 const BLANK_SERVICE = { name: '', description: '', durationMin: 30, price: '', prepaid: false };

@@ -4,12 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { getFieldRules } from '../../api/fieldRules';
 import { useCreateTimeOffMutation, useGetBusinessQuery } from '../../api/generated/endpoints';
-import { FormField, RowGroup, TextField, useSnackbar } from '../../components';
+import {
+  EditorScreen,
+  FormField,
+  RecordLoader,
+  RowGroup,
+  SwitchRow,
+  TextField,
+  useSnackbar,
+} from '../../components';
 import { useDiscardPrompt, useFormSubmit } from '../../hooks';
 import { spacing } from '../../theme';
-import { EditorScreen } from '../payments/components/EditorScreen';
-import { RecordLoader } from '../payments/components/RecordLoader';
-import { SwitchRow } from '../payments/components/SwitchRow';
 import { PickerButton } from './components/PickerButton';
 import { useBusinessClock, useTimeZoneLabel } from './hooks/useBusinessClock';
 import { buildTimeOffPeriod } from './timeOff';

@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
+import { formatMinutes } from '../../utils/durations';
 import { formatMoney } from '../../utils/money';
-import { formatMinutes } from '../bot/formatMinutes';
 import { getReceiptPill } from '../payments/labels';
 
 const STATUS_TONES = {

@@ -6,6 +6,7 @@ import { useCreateBlacklistEntryMutation } from '../../api/generated/endpoints';
 import {
   Banner,
   FormFooter,
+  listChannelKindOptions,
   ScreenHeader,
   ScrollScreen,
   SelectField,
@@ -13,7 +14,6 @@ import {
 } from '../../components';
 import { AtSignIcon, PhoneIcon } from '../../components/icons';
 import { useSaveAndClose } from '../../hooks';
-import { listChannelKindOptions } from '../channels/channelKindOptions';
 
 const IDENTIFIER_TYPES = { whatsapp: 'phone', instagram: 'handle', tiktok: 'handle' };
 

@@ -1,4 +1,4 @@
-import { getContactName } from '../inbox/labels';
+import { getContactName } from '../../utils/labels';
 
 /** The server stores a handle without its "@". */
 export function formatIdentifier(identifier) {

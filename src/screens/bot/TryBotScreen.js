@@ -4,14 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getFieldConstraints } from '../../api/fieldRules';
-import { Chip, IconButton, Screen, ScreenHeader, SelectSheet } from '../../components';
+import {
+  Chip,
+  IconButton,
+  listChannelKindOptions,
+  Screen,
+  ScreenHeader,
+  SelectSheet,
+} from '../../components';
 import { ChevronDownIcon, RotateCcwIcon } from '../../components/icons';
+import { useSheet } from '../../hooks';
 import { spacing } from '../../theme';
-import { listChannelKindOptions } from '../channels/channelKindOptions';
 import { ChatScrollView } from '../chat/components/ChatScrollView';
 import { Composer } from '../chat/components/Composer';
 import { ReplyTraceSheet } from '../chat/components/ReplyTraceSheet';
-import { useSheet } from '../chat/hooks/useSheet';
 import { PreviewIntro } from './components/PreviewIntro';
 import { PreviewTurn } from './components/PreviewTurn';
 import { useBotPreview } from './hooks/useBotPreview';

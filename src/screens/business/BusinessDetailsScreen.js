@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpdateBusinessMutation } from '../../api/generated/endpoints';
 import { ErrorState, FormFooter, FormSkeleton, ScreenHeader, ScrollScreen } from '../../components';
-import { useSaveAndClose } from '../../hooks';
+import { useBusinessWithOptions, useSaveAndClose } from '../../hooks';
 import { sizes } from '../../theme';
 import { BusinessFields } from './components/BusinessFields';
-import { useBusinessWithOptions } from './hooks/useBusinessWithOptions';
 
 const SKELETON_FIELD_HEIGHTS = Array(4).fill(sizes.field);
 

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandMark, ErrorState, Screen, ScrollScreen, Spinner } from '../../components';
-import { useSignOut } from '../../hooks';
+import { useBusinessWithOptions, useSignOut } from '../../hooks';
 import { OnboardingForm } from './components/OnboardingForm';
-import { useBusinessWithOptions } from './hooks/useBusinessWithOptions';
 
 /** Follows every sign-in. For a business that is already set up, it closes once that is loaded. */
 export function OnboardingScreen() {

@@ -11,8 +11,8 @@ import {
 } from '../../components';
 import { MessageCircleIcon, MessageCircleOffIcon } from '../../components/icons';
 import { radii, sizes } from '../../theme';
+import { getChannelName } from '../../utils/labels';
 import { useMarkChatAlertsSeen } from '../alerts/hooks/useMarkChatAlertsSeen';
-import { getChannelName } from '../inbox/labels';
 import { ChatFooter } from './components/ChatFooter';
 import { ChatHeader } from './components/ChatHeader';
 import { ChatNotices } from './components/ChatNotices';

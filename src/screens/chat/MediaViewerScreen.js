@@ -10,8 +10,8 @@ import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { ErrorState, IconButton, Screen, ScreenHeader, Spinner } from '../../components';
 import { ExternalLinkIcon } from '../../components/icons';
+import { useOpenLink } from '../../hooks';
 import { buildImageSource } from '../../utils/images';
-import { useOpenLink } from './hooks/useOpenLink';
 
 const MAX_ZOOM_SCALE = 6;
 

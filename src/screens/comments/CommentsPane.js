@@ -3,13 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetCommentSummaryQuery } from '../../api/generated/endpoints';
-import { PagedList } from '../../components';
+import { EmptyPane, PagedList } from '../../components';
 import { CheckCheckIcon, MessageSquareTextIcon } from '../../components/icons';
-import { useDateFormatter, usePagedList } from '../../hooks';
+import { useDateFormatter, usePagedList, useSheet } from '../../hooks';
 import { commentPages } from '../../services/cache/comments';
 import { ReplyTraceSheet } from '../chat/components/ReplyTraceSheet';
-import { useSheet } from '../chat/hooks/useSheet';
-import { EmptyPane } from '../inbox/components/EmptyPane';
 import { CommentCard, CommentCardsSkeleton } from './components/CommentCard';
 import { CommentFilters } from './components/CommentFilters';
 

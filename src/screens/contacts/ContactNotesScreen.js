@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getFieldConstraints, getFieldRules } from '../../api/fieldRules';
 import { useGetContactQuery, useUpdateContactMutation } from '../../api/generated/endpoints';
-import { FormFooter, ScreenHeader, ScrollScreen, TextField } from '../../components';
+import { FormFooter, RecordLoader, ScreenHeader, ScrollScreen, TextField } from '../../components';
 import { useSaveAndClose } from '../../hooks';
-import { getContactName } from '../inbox/labels';
-import { RecordLoader } from '../payments/components/RecordLoader';
+import { getContactName } from '../../utils/labels';
 
 function NotesForm({ contact }) {
   const { t } = useTranslation('contacts');

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { api, useGetContactQuery } from '../../api/generated/endpoints';
-import { ScreenHeader, ScrollScreen } from '../../components';
-import { RecordLoader } from '../payments/components/RecordLoader';
+import { RecordLoader, ScreenHeader, ScrollScreen } from '../../components';
 import { ContactDetails } from './components/ContactDetails';
 import { ContactNotes } from './components/ContactNotes';
 import { ContactAppointments, ContactOrders } from './components/ContactRecords';

@@ -1,12 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, PagedList, Screen, ScreenHeader, SearchField } from '../../components';
+import {
+  EmptyState,
+  NoMatches,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+} from '../../components';
 import { UsersIcon } from '../../components/icons';
 import { useDateFormatter, usePagedList, useSearchText } from '../../hooks';
 import { contactPages } from '../../services/cache/contacts';
 import { spacing } from '../../theme';
-import { NoMatches } from '../payments/components/NoMatches';
 import { ContactRow, ContactRowDivider, ContactRowsSkeleton } from './components/ContactRow';
 
 export function ContactsScreen({ navigation }) {

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetInboxSummaryQuery } from '../../api/generated/endpoints';
+import { EmptyPane } from '../../components';
 import { CheckCheckIcon, MessagesSquareIcon } from '../../components/icons';
 import { usePagedList } from '../../hooks';
 import { conversationPages } from '../../services/cache/conversations';
 import { ConversationFilters, DEFAULT_FILTER } from './components/ConversationFilters';
 import { ConversationList } from './components/ConversationList';
 import { EmptyInbox } from './components/EmptyInbox';
-import { EmptyPane } from './components/EmptyPane';
 
 const QUERY_ARGUMENTS_BY_STATUS = {
   all: {},

@@ -11,11 +11,11 @@ import { SearchIcon } from '../../components/icons';
 import { usePagedList } from '../../hooks';
 import { conversationPages } from '../../services/cache/conversations';
 import { spacing } from '../../theme';
+import { appendCount } from '../../utils/labels';
 import { AlertsButton } from '../alerts/components/AlertsButton';
 import { DismissiblePermissionBanner } from '../alerts/components/PermissionBanner';
 import { CommentsPane } from '../comments/CommentsPane';
 import { ChatsPane } from './ChatsPane';
-import { appendCount } from './labels';
 
 export function InboxScreen({ navigation, route }) {
   const { t } = useTranslation('inbox');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetAccountQuery } from '../../api/generated/endpoints';
 import { ErrorBanner, Row, RowGroup, ScrollScreen, Section, TabHeader } from '../../components';
 import { ChartColumnIcon, StoreIcon, UserIcon } from '../../components/icons';
-import { useBusinessWithOptions } from '../business/hooks/useBusinessWithOptions';
+import { useBusinessWithOptions } from '../../hooks';
 import { BusinessCard, BusinessCardSkeleton } from './components/BusinessCard';
 import { CustomerRows } from './components/CustomerRows';
 

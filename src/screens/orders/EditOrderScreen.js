@@ -2,10 +2,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useGetOrderQuery, useUpdateOrderMutation } from '../../api/generated/endpoints';
+import { EditorScreen, RecordLoader } from '../../components';
 import { useSaveAndClose } from '../../hooks';
-import { EditorScreen } from '../payments/components/EditorScreen';
 import { NoteField } from '../payments/components/NoteField';
-import { RecordLoader } from '../payments/components/RecordLoader';
 import { AddressField } from './components/AddressField';
 
 function EditOrderForm({ order: { id: orderId, note, deliveryAddress } }) {

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateOrderMutation, useGetBusinessQuery } from '../../api/generated/endpoints';
-import { RowGroup, SelectField } from '../../components';
+import { EditorScreen, RecordLoader, RowGroup, SelectField, SwitchRow } from '../../components';
 import { TruckIcon } from '../../components/icons';
 import { useSaveAndClose } from '../../hooks';
 import { formatMoney } from '../../utils/money';
@@ -14,11 +14,8 @@ import {
   CustomerField,
   DEFAULT_CUSTOMER_VALUES,
 } from '../payments/components/CustomerField';
-import { EditorScreen } from '../payments/components/EditorScreen';
 import { InstructionsBanner } from '../payments/components/InstructionsBanner';
 import { NoteField } from '../payments/components/NoteField';
-import { RecordLoader } from '../payments/components/RecordLoader';
-import { SwitchRow } from '../payments/components/SwitchRow';
 import { AddressField } from './components/AddressField';
 import { OrderItemsCard } from './components/OrderItemsCard';
 import { OrderLinesField } from './components/OrderLinesField';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useGetOrderQuery } from '../../api/generated/endpoints';
-import { IconButton, Row, RowGroup } from '../../components';
+import { IconButton, RecordLoader, Row, RowGroup } from '../../components';
 import { CopyIcon, SheetIcon, StoreIcon, TruckIcon } from '../../components/icons';
 import { useCopyText } from '../../hooks';
 import { formatMoney } from '../../utils/money';
@@ -12,7 +12,6 @@ import { NoteCard, PaymentDueRow, SyncRow } from '../payments/components/DetailR
 import { DetailScreen, DetailSkeleton, DetailSummary } from '../payments/components/DetailScreen';
 import { InstructionsBanner } from '../payments/components/InstructionsBanner';
 import { PendingReceipts, renderReviewedReceipts } from '../payments/components/Receipts';
-import { RecordLoader } from '../payments/components/RecordLoader';
 import { OrderActions } from './components/OrderActions';
 import { OrderItemsCard } from './components/OrderItemsCard';
 import { getOrderPill } from './labels';

@@ -8,8 +8,8 @@ import { Chip, ChipRow, EmptyState, PagedList } from '../../components';
 import { ListFilterIcon, ShoppingBagIcon } from '../../components/icons';
 import { usePagedList } from '../../hooks';
 import { spacing } from '../../theme';
+import { appendCount } from '../../utils/labels';
 import { useBusinessClock } from '../agenda/hooks/useBusinessClock';
-import { appendCount } from '../inbox/labels';
 import { InstructionsBanner } from '../payments/components/InstructionsBanner';
 import { OrderCard, OrderCardsSkeleton } from './components/OrderCard';
 

@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { getFieldConstraints, getFieldRules } from '../../api/fieldRules';
 import { useGetBusinessQuery, useUpdateBusinessMutation } from '../../api/generated/endpoints';
-import { Banner, RowGroup, TextField } from '../../components';
+import {
+  Banner,
+  EditorScreen,
+  RecordLoader,
+  RowGroup,
+  SwitchRow,
+  TextField,
+} from '../../components';
 import { ShieldCheckIcon, TruckIcon } from '../../components/icons';
 import { useSaveAndClose } from '../../hooks';
 import { parseAmount } from './amounts';
 import { AmountField } from './components/AmountField';
-import { EditorScreen } from './components/EditorScreen';
-import { RecordLoader } from './components/RecordLoader';
-import { SwitchRow } from './components/SwitchRow';
 
 function PaymentSettingsForm({ business }) {
   const { t } = useTranslation('payments');

@@ -3,8 +3,8 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { ReceiptIcon } from '../../components/icons';
 import { i18n } from '../../i18n';
+import { getContactName } from '../../utils/labels';
 import { formatMoney } from '../../utils/money';
-import { getContactName } from '../inbox/labels';
 
 /** Takes an order or an appointment. */
 export function getCustomerName({ contact, channel, customerName }) {

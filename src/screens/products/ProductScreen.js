@@ -7,15 +7,18 @@ import {
   useGetBusinessQuery,
   useGetProductQuery,
 } from '../../api/generated/endpoints';
-import { RowGroup, TextField } from '../../components';
+import {
+  DeleteButton,
+  EditorScreen,
+  RecordLoader,
+  RowGroup,
+  SwitchRow,
+  TextField,
+} from '../../components';
 import { useSaveAndClose } from '../../hooks';
 import { getCountRules } from '../payments/amounts';
 import { PriceFields } from '../payments/components/AmountField';
-import { EditorScreen } from '../payments/components/EditorScreen';
 import { NoteField } from '../payments/components/NoteField';
-import { RecordLoader } from '../payments/components/RecordLoader';
-import { SwitchRow } from '../payments/components/SwitchRow';
-import { DeleteButton } from '../training/components/DeleteButton';
 import { PhotoField } from './components/PhotoField';
 import { getImageUri } from './components/ProductThumbnail';
 import { useSaveProduct } from './hooks/useSaveProduct';

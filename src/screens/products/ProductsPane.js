@@ -3,11 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, EmptyState, PagedList, SearchField, SkeletonRows } from '../../components';
+import {
+  Chip,
+  EmptyState,
+  NoMatches,
+  PagedList,
+  SearchField,
+  SkeletonRows,
+} from '../../components';
 import { PackageCheckIcon, PackageIcon } from '../../components/icons';
+import { useSearchableList } from '../../hooks';
 import { spacing } from '../../theme';
-import { NoMatches } from '../payments/components/NoMatches';
-import { useSearchableList } from '../payments/hooks/useSearchableList';
 import { ProductCard } from './components/ProductCard';
 import { productPages } from './productCache';
 

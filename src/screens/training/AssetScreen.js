@@ -10,6 +10,7 @@ import {
 } from '../../api/generated/endpoints';
 import {
   Banner,
+  DeleteButton,
   FormFooter,
   Row,
   RowGroup,
@@ -18,12 +19,10 @@ import {
   TextField,
 } from '../../components';
 import { ExternalLinkIcon } from '../../components/icons';
-import { useSaveAndClose } from '../../hooks';
+import { useOpenLink, useSaveAndClose } from '../../hooks';
 import { colors } from '../../theme';
 import { formatFileSize } from '../../utils/numbers';
-import { useOpenLink } from '../chat/hooks/useOpenLink';
 import { AssetIcon } from './components/AssetIcon';
-import { DeleteButton } from './components/DeleteButton';
 import { ExtractedText } from './components/ExtractedText';
 import { RecordFallbackScreen } from './components/RecordFallbackScreen';
 import { TagsField } from './components/TagsField';
@@ -50,7 +49,7 @@ function AssetForm({ asset }) {
           title={t('asset.title')}
           action={
             <DeleteButton
-              keyPrefix="asset"
+              keyPrefix="training:asset"
               requestDeletion={() => deleteAsset({ assetId })}
               onDeleted={goBackWithoutPrompt}
             />

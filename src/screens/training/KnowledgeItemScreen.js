@@ -7,11 +7,17 @@ import {
   useGetKnowledgeItemQuery,
   useUpdateKnowledgeItemMutation,
 } from '../../api/generated/endpoints';
-import { Banner, FormFooter, Row, RowGroup, ScreenHeader, ScrollScreen } from '../../components';
+import {
+  Banner,
+  DeleteButton,
+  FormFooter,
+  Row,
+  RowGroup,
+  ScreenHeader,
+  ScrollScreen,
+} from '../../components';
 import { ExternalLinkIcon } from '../../components/icons';
-import { useSaveAndClose } from '../../hooks';
-import { useOpenLink } from '../chat/hooks/useOpenLink';
-import { DeleteButton } from './components/DeleteButton';
+import { useOpenLink, useSaveAndClose } from '../../hooks';
 import { KnowledgeItemFields } from './components/KnowledgeItemFields';
 import { RecordFallbackScreen } from './components/RecordFallbackScreen';
 import { formatAddress } from './formatAddress';
@@ -39,7 +45,7 @@ function KnowledgeItemForm({ item }) {
           title={t(`${keyPrefix}.itemTitle`)}
           action={
             <DeleteButton
-              keyPrefix={keyPrefix}
+              keyPrefix={`training:${keyPrefix}`}
               requestDeletion={() => deleteItem({ itemId })}
               onDeleted={goBackWithoutPrompt}
             />

@@ -21,7 +21,7 @@ import {
   Text,
 } from '../../components';
 import { MessageCircleIcon, ShoppingBagIcon } from '../../components/icons';
-import { useBusinessUpdate } from '../bot/hooks/useBusinessUpdate';
+import { useBusinessUpdate } from '../../hooks';
 import { EntriesSection } from './components/EntriesSection';
 import { FilesSection } from './components/FilesSection';
 import { WebsiteSection } from './components/WebsiteSection';

@@ -10,8 +10,8 @@ import {
   SheetIcon,
   UnplugIcon,
 } from '../../../components/icons';
+import { useOpenLink } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { useOpenLink } from '../../chat/hooks/useOpenLink';
 import { useConnectGoogle } from '../hooks/useConnectGoogle';
 import { useDisconnectGoogle } from '../hooks/useDisconnectGoogle';
 

@@ -3,10 +3,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Pill, Skeleton, SkeletonGroup, Text } from '../../../components';
+import { Card, MeterRow, Pill, Skeleton, SkeletonGroup, Text } from '../../../components';
 import { colors, spacing } from '../../../theme';
 import { formatNumber } from '../../../utils/numbers';
-import { MeterRow } from '../../report/components/Meter';
 
 const TONES_BY_STATUS = {
   trial: 'accent',

@@ -7,10 +7,9 @@ import {
   useRequestAppointmentPaymentMutation,
   useUpdateAppointmentMutation,
 } from '../../../api/generated/endpoints';
-import { Button } from '../../../components';
+import { Button, ButtonRow } from '../../../components';
 import { SendIcon } from '../../../components/icons';
 import { formatMoney } from '../../../utils/money';
-import { ButtonRow } from '../../payments/components/ButtonRow';
 import { useConfirmedAction } from '../../payments/hooks/useConfirmedAction';
 import { getCustomerName } from '../../payments/labels';
 

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { api, useReplaceAvailabilityMutation } from '../../../api/generated/endpoints';
 import { Row, RowGroup, Section, useSnackbar } from '../../../components';
 import { OptionPicker } from '../../../services/device/OptionPicker';
-import { formatMinutes } from '../../bot/formatMinutes';
+import { formatMinutes } from '../../../utils/durations';
 import { getBufferMinutes } from '../weeklyHours';
 
 const PRESET_MINUTES = {

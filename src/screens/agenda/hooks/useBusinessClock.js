@@ -3,9 +3,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetBusinessQuery } from '../../../api/generated/endpoints';
-import { useDateFormatter } from '../../../hooks';
+import { useCurrentTime, useDateFormatter } from '../../../hooks';
 import { createDateFormatter } from '../../../utils/dates';
-import { useCurrentTime } from '../../payments/hooks/useCurrentTime';
 import { convertToDay, formatDate, getRelativeDayKey } from '../days';
 
 /** Extends useDateFormatter with the current time and with days in the business's time zone. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components';
 import { LanguagesIcon } from '../../../components/icons';
-import { useBusinessWithOptions } from '../../business/hooks/useBusinessWithOptions';
+import { useBusinessWithOptions } from '../../../hooks';
 
 /** The built-in engine cannot translate, so an answer has to be in its question's `language`. */
 export function AnswerLanguageNotice({ language }) {

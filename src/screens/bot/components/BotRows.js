@@ -9,9 +9,9 @@ import {
   SlidersHorizontalIcon,
   WalletIcon,
 } from '../../../components/icons';
+import { formatMinutes } from '../../../utils/durations';
 import { summarizePaymentSettings } from '../../payments/labels';
 import { CHARACTERS } from '../characters';
-import { formatMinutes } from '../formatMinutes';
 
 function summarizeTraining(t, { pageCount, entryCount, fileCount }) {
   const counts = Object.entries({ pages: pageCount, entries: entryCount, files: fileCount })

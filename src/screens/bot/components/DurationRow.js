@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { Row } from '../../../components';
 import { OptionPicker } from '../../../services/device/OptionPicker';
-import { formatMinutes } from '../formatMinutes';
+import { formatMinutes } from '../../../utils/durations';
 
 /**
  * A row that edits a form field in minutes.

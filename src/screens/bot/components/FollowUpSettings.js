@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getFieldConstraints, getFieldRules } from '../../../api/fieldRules';
 import { useGetFollowUpOptionsQuery } from '../../../api/generated/endpoints';
 import { Banner, TextField } from '../../../components';
-import { getChannelName } from '../../inbox/labels';
-import { formatMinutes } from '../formatMinutes';
+import { formatMinutes } from '../../../utils/durations';
+import { getChannelName } from '../../../utils/labels';
 import { DurationRow } from './DurationRow';
 
 // 1,380 minutes, 23 hours, is the longest choice inside a 24-hour messaging window.

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Skeleton, SkeletonGroup, Switch, Text } from '../../../components';
 import { MessageCircleIcon } from '../../../components/icons';
+import { useBusinessUpdate } from '../../../hooks';
 import { radii, sizes, spacing } from '../../../theme';
 import { formatRelativeTime } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
-import { useBusinessUpdate } from '../hooks/useBusinessUpdate';
 
 function Figure({ value, label }) {
   const { t } = useTranslation('bot');

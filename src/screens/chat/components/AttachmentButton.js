@@ -5,11 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { ActionSheet, Button, IconButton, Sheet } from '../../../components';
 import { FilesIcon, ImagesIcon, PlusIcon, SendHorizontalIcon } from '../../../components/icons';
-import { useFilePicker } from '../../../hooks';
+import { useFilePicker, useSheet } from '../../../hooks';
 import { playImpactHaptic } from '../../../services/device/haptics';
 import { colors, radii } from '../../../theme';
 import { formatFileSize } from '../../../utils/numbers';
-import { useSheet } from '../hooks/useSheet';
 import { getFileIcon } from '../messageIcons';
 import { FileSummary } from './FileSummary';
 

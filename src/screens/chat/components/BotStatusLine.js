@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../../components';
 import { useDateFormatter } from '../../../hooks';
 import { spacing } from '../../../theme';
+import { getChannelName } from '../../../utils/labels';
 import { useConversationActions } from '../../inbox/hooks/useConversationActions';
-import { getChannelName } from '../../inbox/labels';
 import { getSkipReason } from '../replyStatus';
 
 function describeResumeTime(t, { formatDayLabel, formatTime, isSameDay }, botResumesAt) {

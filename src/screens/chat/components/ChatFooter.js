@@ -9,7 +9,7 @@ import { CircleCheckIcon, HourglassIcon, UnplugIcon } from '../../../components/
 import { draftChanged, selectDraft } from '../../../redux/chatSlice';
 import { queueFile, queueText } from '../../../services/outbox';
 import { spacing } from '../../../theme';
-import { getChannelName, getContactName } from '../../inbox/labels';
+import { getChannelName, getContactName } from '../../../utils/labels';
 import { getSkipReason } from '../replyStatus';
 import { AttachmentButton } from './AttachmentButton';
 import { BotStatusLine, ComposerHint } from './BotStatusLine';

@@ -2,14 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionSheet, IconButton, ScreenHeader, Text, Touchable } from '../../../components';
+import {
+  ActionSheet,
+  ContactAvatar,
+  IconButton,
+  ScreenHeader,
+  Text,
+  Touchable,
+} from '../../../components';
 import { EllipsisVerticalIcon, NotebookPenIcon } from '../../../components/icons';
+import { useSheet } from '../../../hooks';
 import { colors, COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from '../../../theme';
-import { ContactAvatar } from '../../inbox/components/ContactAvatar';
+import { getContactName } from '../../../utils/labels';
 import { listMenuItems } from '../../inbox/conversationMenu';
 import { useConversationActions } from '../../inbox/hooks/useConversationActions';
-import { getContactName } from '../../inbox/labels';
-import { useSheet } from '../hooks/useSheet';
 import { getSkipReason } from '../replyStatus';
 
 const STATUS_COLORS = {

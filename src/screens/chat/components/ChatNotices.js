@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { Banner, ChannelIcon, Row } from '../../../components';
 import { ArrowUpRightIcon, HandIcon } from '../../../components/icons';
+import { isOpenableUrl, useOpenLink } from '../../../hooks';
 import { colors, spacing } from '../../../theme';
+import { getChannelName } from '../../../utils/labels';
 import { formatMoney } from '../../../utils/money';
 import { useConversationActions } from '../../inbox/hooks/useConversationActions';
-import { getChannelName } from '../../inbox/labels';
-import { isOpenableUrl, useOpenLink } from '../hooks/useOpenLink';
 
 function ListingRow({ listing: { title, price, currency, url }, channel }) {
   const openLink = useOpenLink();

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '../../../components';
 import { ArrowUpRightIcon } from '../../../components/icons';
+import { isOpenableUrl, useOpenLink } from '../../../hooks';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
-import { isOpenableUrl, useOpenLink } from '../hooks/useOpenLink';
 import { CONTEXT_ICONS } from '../messageIcons';
 
 function CartLine({ item: { name, qty, unitPrice, currency } }) {

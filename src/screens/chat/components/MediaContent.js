@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ProgressBar } from '../../../components';
+import { useOpenLink } from '../../../hooks';
 import { selectUploadProgress } from '../../../redux/outboxSlice';
 import { formatFileSize } from '../../../utils/numbers';
-import { useOpenLink } from '../hooks/useOpenLink';
 import { getFileIcon, MEDIA_ICONS } from '../messageIcons';
 import { AudioContent } from './AudioContent';
 import { FileSummary } from './FileSummary';

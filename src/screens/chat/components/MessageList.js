@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ListFooter, Skeleton, SkeletonGroup, Text } from '../../../components';
-import { useDateFormatter } from '../../../hooks';
+import { useDateFormatter, useSheet } from '../../../hooks';
 import { radii, spacing } from '../../../theme';
 import { AUTOSCROLL_THRESHOLD, useScrollToNewest } from '../hooks/useScrollToNewest';
-import { useSheet } from '../hooks/useSheet';
 import { getInitialRowIndex } from '../messageRows';
 import { AudioPlaybackProvider } from './AudioPlayback';
 import { ChatScrollView } from './ChatScrollView';

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '../../../components';
-import { useCopyText } from '../../../hooks';
-import { isOpenableUrl, useOpenLink } from '../hooks/useOpenLink';
+import { isOpenableUrl, useCopyText, useOpenLink } from '../../../hooks';
 import { useBubblePalette } from './Bubble';
 
 /** A message's text, with tappable web and email addresses. */

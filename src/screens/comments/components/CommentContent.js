@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Text, Touchable } from '../../../components';
 import { ArrowUpRightIcon } from '../../../components/icons';
+import { isOpenableUrl, useOpenLink } from '../../../hooks';
 import { colors, sizes, spacing } from '../../../theme';
-import { isOpenableUrl, useOpenLink } from '../../chat/hooks/useOpenLink';
 import { getAuthorName, getPostTitle } from '../labels';
 
 /** A comment's author, post and text. */

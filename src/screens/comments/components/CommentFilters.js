@@ -14,7 +14,7 @@ import { ChevronDownIcon, ImagesIcon } from '../../../components/icons';
 import { usePagedList } from '../../../hooks';
 import { postPages } from '../../../services/cache/comments';
 import { formatRelativeTime } from '../../../utils/dates';
-import { appendCount } from '../../inbox/labels';
+import { appendCount } from '../../../utils/labels';
 import { getNetworkName, getPostTitle } from '../labels';
 
 const OPTION_ICON_SIZE = 34;

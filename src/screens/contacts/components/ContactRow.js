@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Pill, Text, Touchable } from '../../../components';
+import { ContactAvatar, Pill, Text, Touchable } from '../../../components';
 import { BanIcon } from '../../../components/icons';
 import { colors, COMPACT_FONT_SCALE_LIMIT, spacing } from '../../../theme';
-import { ContactAvatar } from '../../inbox/components/ContactAvatar';
+import { getChannelName, getContactName } from '../../../utils/labels';
 import { ConversationRowsSkeleton } from '../../inbox/components/ConversationRow';
-import { getChannelName, getContactName } from '../../inbox/labels';
 
 /** `children` replace the second line, which by default has the channel and the phone or handle. */
 export function ContactRow({ contact, channel, timeLabel, onPress, children }) {

@@ -4,14 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useGetBusinessQuery } from '../../../api/generated/endpoints';
-import { Button, Card, Skeleton, SkeletonGroup, Text, useSnackbar } from '../../../components';
+import {
+  Button,
+  Card,
+  ContactAvatar,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  useSnackbar,
+} from '../../../components';
 import { MessageCircleIcon, PhoneIcon } from '../../../components/icons';
 import { radii, spacing } from '../../../theme';
 import { formatRelativeTime } from '../../../utils/dates';
+import { getChannelName, getContactName } from '../../../utils/labels';
 import { formatMoney } from '../../../utils/money';
 import { formatNumber } from '../../../utils/numbers';
-import { ContactAvatar } from '../../inbox/components/ContactAvatar';
-import { getChannelName, getContactName } from '../../inbox/labels';
 
 const AVATAR_SIZE = 80;
 

@@ -7,7 +7,7 @@ import { useDeleteContactMutation } from '../../../api/generated/endpoints';
 import { Button, useConfirm, useSnackbar } from '../../../components';
 import { TrashIcon } from '../../../components/icons';
 import { evictContact } from '../../../services/cache/contacts';
-import { getContactName } from '../../inbox/labels';
+import { getContactName } from '../../../utils/labels';
 
 /** Returns the navigation action that closes the contact's page and any of its chats. */
 function closeContactScreens({ id, conversationIds }) {

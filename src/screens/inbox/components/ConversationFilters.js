@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChannelIcon, Chip, ChipRow, IconTile, SelectSheet } from '../../../components';
 import { ChevronDownIcon, MessagesSquareIcon } from '../../../components/icons';
 import { channelColors } from '../../../theme';
-import { appendCount } from '../labels';
+import { appendCount } from '../../../utils/labels';
 
 const CHANNEL_KINDS = Object.keys(channelColors);
 const OPTION_ICON_SIZE = 34;

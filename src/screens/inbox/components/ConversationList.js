@@ -3,14 +3,13 @@ import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionSheet, PagedList } from '../../../components';
-import { useDateFormatter } from '../../../hooks';
+import { useDateFormatter, useSheet } from '../../../hooks';
 import { playImpactHaptic } from '../../../services/device/haptics';
 import { colors, sizes, spacing } from '../../../theme';
 import { isDeepEqual } from '../../../utils/equality';
-import { useSheet } from '../../chat/hooks/useSheet';
+import { getContactName } from '../../../utils/labels';
 import { listMenuItems } from '../conversationMenu';
 import { useConversationActions } from '../hooks/useConversationActions';
-import { getContactName } from '../labels';
 import { ConversationRow, ConversationRowsSkeleton } from './ConversationRow';
 import { SwipeActions } from './SwipeActions';
 

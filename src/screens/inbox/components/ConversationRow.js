@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Pill, Skeleton, SkeletonGroup, Text, Touchable } from '../../../components';
+import { ContactAvatar, Pill, Skeleton, SkeletonGroup, Text, Touchable } from '../../../components';
 import { BanIcon, BotIcon, UserIcon } from '../../../components/icons';
 import { selectDraft } from '../../../redux/chatSlice';
 import { selectConversationOutbox } from '../../../redux/outboxSlice';
 import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '../../../theme';
+import { getChannelName, getContactName } from '../../../utils/labels';
 import { buildPreview } from '../conversationPreview';
-import { getChannelName, getContactName } from '../labels';
-import { ContactAvatar } from './ContactAvatar';
 
 const AVATAR_SIZE = 52;
 const SKELETON_ROW_COUNT = 7;

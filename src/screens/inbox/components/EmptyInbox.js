@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useListChannelsQuery } from '../../../api/generated/endpoints';
-import { BrandMark, ChannelIcon } from '../../../components';
+import { BrandMark, ChannelIcon, EmptyPane } from '../../../components';
 import { spacing } from '../../../theme';
-import { EmptyPane } from './EmptyPane';
 
 const MIN_WINDOW_HEIGHT_FOR_FULL_SIZE = 780;
 // Offsets from the illustration's top left corner, at full size.

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { useConfirm, useSnackbar } from '../../../components';
 import { changeConversation, setContactBlocked } from '../../../services/cache/conversations';
-import { getContactName } from '../labels';
+import { getContactName } from '../../../utils/labels';
 
 /** Returns the owner's actions on a conversation. Each is optimistic and reports its result. */
 export function useConversationActions() {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { api, useUpdateOrderMutation } from '../../../api/generated/endpoints';
-import { Button, Sheet, Text } from '../../../components';
+import { Button, ButtonRow, Sheet, Text } from '../../../components';
 import { formatMoney } from '../../../utils/money';
-import { ButtonRow } from '../../payments/components/ButtonRow';
 import { useConfirmedAction } from '../../payments/hooks/useConfirmedAction';
 import { getCustomerName } from '../../payments/labels';
 

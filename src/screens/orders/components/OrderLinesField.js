@@ -4,10 +4,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldConstraints } from '../../../api/fieldRules';
-import { Button, EmptyState, FormField, Row, RowGroup } from '../../../components';
+import { Button, EmptyState, FormField, Row, RowGroup, SearchSheet } from '../../../components';
 import { PackageIcon, PlusIcon } from '../../../components/icons';
 import { formatMoney } from '../../../utils/money';
-import { SearchSheet } from '../../payments/components/SearchSheet';
 import { ProductThumbnail } from '../../products/components/ProductThumbnail';
 import { Stepper } from '../../products/components/Stepper';
 import { productPages } from '../../products/productCache';

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Card, IconButton, Row } from '../../../components';
+import { Avatar, Card, ContactAvatar, IconButton, Row } from '../../../components';
 import { MessageCircleIcon } from '../../../components/icons';
 import { spacing } from '../../../theme';
-import { ContactAvatar } from '../../inbox/components/ContactAvatar';
-import { getChannelName } from '../../inbox/labels';
+import { getChannelName } from '../../../utils/labels';
 import { getCustomerName } from '../labels';
 
 const AVATAR_SIZE = 42;

@@ -3,12 +3,19 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldRules } from '../../../api/fieldRules';
-import { EmptyState, FormField, IconButton, Row, RowGroup, TextField } from '../../../components';
+import {
+  EmptyState,
+  FormField,
+  IconButton,
+  Row,
+  RowGroup,
+  SearchSheet,
+  TextField,
+} from '../../../components';
 import { UsersIcon, XIcon } from '../../../components/icons';
 import { contactPages } from '../../../services/cache/contacts';
-import { getChannelName, getContactName } from '../../inbox/labels';
+import { getChannelName, getContactName } from '../../../utils/labels';
 import { CustomerAvatar } from './CustomerCard';
-import { SearchSheet } from './SearchSheet';
 
 export const DEFAULT_CUSTOMER_VALUES = { contact: null, customerName: '' };
 

@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useReviewReceiptMutation } from '../../../api/generated/endpoints';
-import { Banner, Button } from '../../../components';
+import { Banner, Button, ButtonRow } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { useConfirmedAction } from '../hooks/useConfirmedAction';
 import { describePayment } from '../labels';
-import { ButtonRow } from './ButtonRow';
 
 /** The warnings about a pending receipt, with Reject and Approve. */
 export function ReceiptReview({ receipt: { id, payment, reusedFrom }, onReviewed }) {

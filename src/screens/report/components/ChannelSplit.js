@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChannelIcon } from '../../../components';
+import { ChannelIcon, MeterRow } from '../../../components';
 import { formatShare } from '../figures';
-import { MeterRow } from './Meter';
 import { ReportCard } from './ReportCard';
 
 export function ChannelSplit({ channels, totalCount }) {

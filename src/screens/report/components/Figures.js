@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconTile, Text } from '../../../components';
+import { Card, IconTile, Meter, Text } from '../../../components';
 import { BanknoteIcon, BotIcon } from '../../../components/icons';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { formatNumber } from '../../../utils/numbers';
 import { computeCountChange, computeRevenueChange, formatShare } from '../figures';
-import { Meter } from './Meter';
 import { CARD_GAP } from './ReportCard';
 
 const COUNT_NAMES = ['chats', 'botReplies', 'orders', 'bookings'];

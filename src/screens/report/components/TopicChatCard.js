@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, Text } from '../../../components';
-import { ContactAvatar } from '../../inbox/components/ContactAvatar';
-import { getChannelName, getContactName } from '../../inbox/labels';
+import { Card, ContactAvatar, Row, Text } from '../../../components';
+import { getChannelName, getContactName } from '../../../utils/labels';
 
 export function TopicChatCard({ chat: { conversation, text }, timeLabel, onPress }) {
   const name = getContactName(conversation);

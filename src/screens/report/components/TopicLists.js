@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Text } from '../../../components';
-import { useDateFormatter } from '../../../hooks';
+import { Banner, MeterRow, Text } from '../../../components';
+import { useCurrentTime, useDateFormatter } from '../../../hooks';
 import { formatRelativeTime } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
-import { useCurrentTime } from '../../payments/hooks/useCurrentTime';
-import { MeterRow } from './Meter';
 import { ReportCard } from './ReportCard';
 
 /** @param {{ listName: 'topQuestions' | 'topComplaints' }} props */

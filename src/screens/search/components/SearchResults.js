@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { injectPagedEndpoint } from '../../../api/pagination';
-import { ErrorBanner, ListFooter, PagedList, Section, Text } from '../../../components';
+import { ErrorBanner, ListFooter, NoMatches, PagedList, Section, Text } from '../../../components';
 import { useDateFormatter, usePagedList } from '../../../hooks';
 import { contactPages } from '../../../services/cache/contacts';
 import { spacing } from '../../../theme';
@@ -12,7 +12,6 @@ import {
   ContactRowDivider,
   ContactRowsSkeleton,
 } from '../../contacts/components/ContactRow';
-import { NoMatches } from '../../payments/components/NoMatches';
 
 const CONTACT_PAGE_SIZE = 4;
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: true };

@@ -3,10 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getFieldConstraints, getFieldRules } from '../../../api/fieldRules';
-import { Chip, ChipRow, IconTile, SelectField, TextField } from '../../../components';
+import {
+  Chip,
+  ChipRow,
+  IconTile,
+  listChannelKindOptions,
+  SelectField,
+  TextField,
+} from '../../../components';
 import { MessagesSquareIcon } from '../../../components/icons';
 import { spacing } from '../../../theme';
-import { listChannelKindOptions } from '../../channels/channelKindOptions';
 
 const SUGGESTION_KEYS = ['hours', 'delivery', 'address', 'payment', 'returns'];
 

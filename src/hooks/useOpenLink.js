@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { useSnackbar } from '../../../components';
+import { useSnackbar } from '../components/overlays/SnackbarProvider';
 
 /** Customers supply URLs, so other schemes could start an action in another app. */
 export function isOpenableUrl(url) {
@@ -9,14 +9,14 @@ export function isOpenableUrl(url) {
 }
 
 export function useOpenLink() {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation();
   const { showSnackbar } = useSnackbar();
 
   return async function openLink(url) {
     try {
       await Linking.openURL(url);
     } catch {
-      showSnackbar(t('media.openFailed'));
+      showSnackbar(t('linkFailed'));
     }
   };
 }

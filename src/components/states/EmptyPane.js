@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../../components';
-import { useRefreshControl } from '../../../hooks';
-import { spacing } from '../../../theme';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { spacing } from '../../theme';
+import { EmptyState } from './EmptyState';
 
 /** An <EmptyState> that is centred in place of a list, scrolls and can be pulled to refresh. */
 export function EmptyPane({ onRefresh, ...emptyStateProps }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components';
-import { SearchXIcon } from '../../../components/icons';
+import { SearchXIcon } from '../icons';
+import { EmptyState } from './EmptyState';
 
 export function NoMatches() {
   const { t } = useTranslation();

@@ -1,6 +1,8 @@
 import { useFormState } from 'react-hook-form';
 
-import { FormFooter, ScreenHeader, ScrollScreen } from '../../../components';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { ScrollScreen } from '../layout/ScrollScreen';
+import { FormFooter } from './FormFooter';
 
 /**
  * A form's screen, with its submit button in the footer. Further props go to that button.

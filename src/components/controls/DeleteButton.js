@@ -1,18 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, useConfirm, useSnackbar } from '../../../components';
-import { TrashIcon } from '../../../components/icons';
+import { TrashIcon } from '../icons';
+import { useConfirm } from '../overlays/ConfirmProvider';
+import { useSnackbar } from '../overlays/SnackbarProvider';
+import { IconButton } from './IconButton';
 
 /**
  * A header button that deletes the screen's record after a confirmation.
  *
  * @param {object} props
- * @param {string} props.keyPrefix The group of `training` texts that names the record.
+ * @param {string} props.keyPrefix The namespace and group of the texts that name the record.
  * @param {() => Promise<{ error?: object }>} props.requestDeletion
  */
 export function DeleteButton({ keyPrefix, requestDeletion, onDeleted }) {
-  const { t } = useTranslation('training');
+  const { t } = useTranslation();
   const confirm = useConfirm();
   const { showSnackbar, showError } = useSnackbar();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -33,7 +35,7 @@ export function DeleteButton({ keyPrefix, requestDeletion, onDeleted }) {
     const isConfirmed = await confirm({
       title: t(`${keyPrefix}.deleteTitle`),
       message: t(`${keyPrefix}.deleteMessage`),
-      confirmLabel: t('common:actions.delete'),
+      confirmLabel: t('actions.delete'),
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -1,4 +1,5 @@
-import { usePagedList, useSearchText } from '../../../hooks';
+import { usePagedList } from './usePagedList';
+import { useSearchText } from './useSearchText';
 
 /** Reads a paged `endpoint` whose `search` parameter follows a <SearchField>. */
 export function useSearchableList(endpoint, queryArguments) {

@@ -2,12 +2,16 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ErrorState, ListFooter, Row, SearchField, SkeletonRows } from '../../../components';
-import { SheetHeader, SheetModal } from '../../../components/overlays/SheetModal';
-import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
-import { spacing } from '../../../theme';
-import { useSearchableList } from '../hooks/useSearchableList';
-import { NoMatches } from './NoMatches';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useSearchableList } from '../../hooks/useSearchableList';
+import { spacing } from '../../theme';
+import { SearchField } from '../form/SearchField';
+import { Row } from '../layout/Row';
+import { ErrorState } from '../states/ErrorState';
+import { ListFooter } from '../states/ListFooter';
+import { NoMatches } from '../states/NoMatches';
+import { SkeletonRows } from '../states/Skeleton';
+import { SheetHeader, SheetModal } from './SheetModal';
 
 const SNAP_POINTS = ['100%'];
 

@@ -1,5 +1,5 @@
-import { api } from '../../../api/generated/endpoints';
-import { useOptimisticMutation } from '../../../hooks';
+import { api } from '../api/generated/endpoints';
+import { useOptimisticMutation } from './useOptimisticMutation';
 
 /** Returns a function that changes the business optimistically, and rolls back on failure. */
 export function useBusinessUpdate() {

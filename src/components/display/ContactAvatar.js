@@ -1,4 +1,4 @@
-import { Avatar } from '../../../components';
+import { Avatar } from './Avatar';
 
 export function ContactAvatar({ conversation: { contact, channel }, size }) {
   return (

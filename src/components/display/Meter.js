@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text, Touchable } from '../../../components';
-import { ChevronRightIcon } from '../../../components/icons';
-import { colors, radii, sizes, spacing } from '../../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { Touchable } from '../controls/Touchable';
+import { ChevronRightIcon } from '../icons';
+import { Text } from './Text';
 
 const METER_HEIGHT = 4;
 

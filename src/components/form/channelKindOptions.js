@@ -1,4 +1,4 @@
-import { ChannelIcon } from '../../components';
+import { ChannelIcon } from '../display/ChannelIcon';
 
 const CHANNEL_KINDS = [
   'whatsapp',

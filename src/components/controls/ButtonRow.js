@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../../../theme';
+import { spacing } from '../../theme';
 
 const MIN_BUTTON_WIDTH = 96;
 

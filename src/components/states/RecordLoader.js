@@ -1,14 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  ErrorState,
-  FormSkeleton,
-  ScreenHeader,
-  ScrollScreen,
-} from '../../../components';
-import { FileXIcon } from '../../../components/icons';
+import { FormSkeleton } from '../form/FormSkeleton';
+import { FileXIcon } from '../icons';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { ScrollScreen } from '../layout/ScrollScreen';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
 
 /**
  * Renders `children(record)` once `query` has loaded, and until then a screen with its state.
@@ -22,7 +20,7 @@ export function RecordLoader({
   skeleton = <FormSkeleton fieldHeights={heights} />,
   children,
 }) {
-  const { t } = useTranslation('payments');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   // The content stays while the screen slides away after its own Delete.
   const isMissing = useIsFocused() && error?.status === 404;

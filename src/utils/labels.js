@@ -1,4 +1,4 @@
-import { i18n } from '../../i18n';
+import { i18n } from '../i18n';
 
 export function getContactName({ contact, channel }) {
   const fallbackKey = channel.kind === 'website' ? 'visitor' : 'customer';

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 
-import { Row, Switch } from '../../../components';
+import { Switch } from '../controls/Switch';
+import { Row } from '../layout/Row';
 
 /** A <Row> with a switch that is bound to react-hook-form. */
 export function SwitchRow({ control, name, title, ...rowProps }) {

@@ -1,5 +1,5 @@
-import { combineQueries } from '../../../api/combineQueries';
-import { useGetBusinessQuery, useGetLocaleOptionsQuery } from '../../../api/generated/endpoints';
+import { combineQueries } from '../api/combineQueries';
+import { useGetBusinessQuery, useGetLocaleOptionsQuery } from '../api/generated/endpoints';
 
 /** Loads the business and the lists of languages, time zones and currencies as one resource. */
 export function useBusinessWithOptions() {
