@@ -9,6 +9,7 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.events import enqueue_task
 from shopbell.models.extraction_job import ExtractionJob
+from shopbell.services.media.fair_share import enqueue_next_job, exceeds_fair_share
 from shopbell.services.records import lock_record
 from shopbell.services.recovery import BATCH_SIZE
 
@@ -29,10 +30,12 @@ def create_job(job: ExtractionJob) -> None:
 
 
 def claim_job(job_id: UUID) -> ExtractionJob | None:
-    """Lease the job and count the attempt. Return None if it has ended or is running."""
+    """Lease the job and count the attempt. Return None if it has ended, runs or must wait."""
     job = lock_record(ExtractionJob, job_id)
     now = get_current_time()
     if job is None or (job.lease_expires_at is not None and job.lease_expires_at > now):
+        return None
+    if exceeds_fair_share(job):
         return None
     job.attempt_count += 1
     job.lease_expires_at = job.requeue_at = now + LEASE_DURATION
@@ -45,6 +48,7 @@ def schedule_retry(job_id: UUID) -> None:
         job.lease_expires_at = None
         job.requeue_at = due_at + QUEUE_TIMEOUT
         enqueue_task(get_task_name(job), job.id, due_at=due_at)
+        enqueue_next_job(job)
 
 
 def end_job(job_id: UUID) -> bool:
@@ -52,6 +56,7 @@ def end_job(job_id: UUID) -> bool:
     job = lock_record(ExtractionJob, job_id)
     if job is not None:
         db.session.delete(job)
+        enqueue_next_job(job)
     return job is not None
 
 
