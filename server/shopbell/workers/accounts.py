@@ -43,6 +43,8 @@ def delete_expired_connection_attempts() -> None:
 def prepare_account(channel: Channel) -> ChannelAccount:
     """Return the account for a provider call, and end the transaction before that call."""
     if channel.refresh_due_at is not None and channel.refresh_due_at <= get_current_time():
+        # Releases the caller's locks before the channel's is taken.
+        db.session.commit()
         refresh_credentials(channel)
     account = load_account(channel)
     db.session.commit()

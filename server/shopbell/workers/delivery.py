@@ -20,8 +20,8 @@ logger = structlog.get_logger()
 @shared_task(name="deliver_messages")
 def deliver_messages(conversation_id: UUID) -> None:
     while delivery := claim_delivery(conversation_id):
-        db.session.commit()
         try:
+            # use_account commits the claim.
             with use_account(delivery.conversation.channel) as account:
                 external_id = send_delivery(delivery, account)
         except ProviderError as error:

@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import structlog
-from sqlalchemy import bindparam, delete, insert, select
+from sqlalchemy import bindparam, delete, insert, select, update
 from sqlalchemy.orm import defer
 
 from shopbell.channels.events import ChannelEvent
@@ -23,6 +23,7 @@ RETENTION_PERIOD = timedelta(days=3)
 SELECT_UNPROCESSED_EVENT = select(WebhookEvent).where(
     WebhookEvent.id == bindparam("id"), WebhookEvent.processed_at.is_(None)
 )
+UPDATE_EVENT = update(WebhookEvent).where(WebhookEvent.id == bindparam("event_id"))
 
 logger = structlog.get_logger()
 
@@ -69,9 +70,8 @@ def parse_webhook_event(webhook_event: WebhookEvent) -> list[ChannelEvent]:
 
 def mark_processed(webhook_event: WebhookEvent) -> None:
     """Drop the body too, so that deleting a message or a business leaves no copy behind."""
-    webhook_event.retry_at = None
-    webhook_event.processed_at = get_current_time()
-    webhook_event.body = b""
+    values = {"retry_at": None, "processed_at": get_current_time(), "body": b""}
+    db.session.connection().execute(UPDATE_EVENT, {"event_id": webhook_event.id, **values})
 
 
 def delete_old_events() -> None:
