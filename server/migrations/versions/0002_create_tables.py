@@ -1667,6 +1667,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_topic_mentions_group_id_sent_at_id"),
+        "topic_mentions",
+        ["group_id", "sent_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_topic_mentions_message_id"), "topic_mentions", ["message_id"], unique=False
     )
     op.create_table(
@@ -1813,6 +1819,7 @@ def downgrade() -> None:
     )
     op.drop_table("unanswered_questions")
     op.drop_index(op.f("ix_topic_mentions_message_id"), table_name="topic_mentions")
+    op.drop_index(op.f("ix_topic_mentions_group_id_sent_at_id"), table_name="topic_mentions")
     op.drop_index(op.f("ix_topic_mentions_group_id_label_rank"), table_name="topic_mentions")
     op.drop_index(op.f("ix_topic_mentions_conversation_id"), table_name="topic_mentions")
     op.drop_index(op.f("ix_topic_mentions_business_id_sent_at"), table_name="topic_mentions")
