@@ -33,7 +33,11 @@ class TopicMention(BusinessRecord):
     """One question or complaint in a customer's message."""
 
     __tablename__ = "topic_mentions"
-    __table_args__ = (Index(None, "business_id", "sent_at"), Index(None, "group_id", "label_rank"))
+    __table_args__ = (
+        Index(None, "business_id", "sent_at"),
+        Index(None, "group_id", "label_rank"),
+        Index(None, "group_id", "sent_at", "id"),
+    )
 
     # A group has no row of its own, so no label outlives the message that it quotes.
     group_id: Mapped[UUID]

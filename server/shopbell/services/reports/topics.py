@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import exists, func, select, tuple_
+from sqlalchemy.orm import aliased, selectinload
 
 from shopbell.core.database import db
 from shopbell.models.business import Business
@@ -43,17 +43,16 @@ def list_topic_chats(
 ) -> RowPage[TopicMention]:
     """Return each chat's latest mention. `topic_id` is the id of any mention in the group."""
     group_id = get_owned_record(TopicMention, business, topic_id).group_id
-    latest_id = func.first_value(TopicMention.id).over(
-        partition_by=TopicMention.conversation_id,
-        order_by=(TopicMention.sent_at.desc(), TopicMention.id),
-    )
-    latest_ids = select(latest_id).where(
-        TopicMention.group_id == group_id,
-        TopicMention.sent_at >= build_period(business, query.days).start_time,
+    newer = aliased(TopicMention)
+    has_newer_mention = exists().where(
+        newer.group_id == group_id,
+        newer.conversation_id == TopicMention.conversation_id,
+        tuple_(newer.sent_at, newer.id) > tuple_(TopicMention.sent_at, TopicMention.id),
     )
     statement = (
         select(TopicMention)
-        .where(TopicMention.id.in_(latest_ids))
+        .where(TopicMention.group_id == group_id, ~has_newer_mention)
+        .where(TopicMention.sent_at >= build_period(business, query.days).start_time)
         .options(selectinload(TopicMention.conversation).joinedload(Conversation.last_message))
     )
     return fetch_page(statement, query, [TopicMention.sent_at, TopicMention.id])
