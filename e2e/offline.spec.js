@@ -18,6 +18,8 @@ test('messages written offline survive a restart and are delivered once', async 
   owner,
   messenger,
 }) => {
+  // The app is launched four times.
+  test.slow();
   await owner.api.patch('/business', { botPaused: true });
   await messenger.sendCustomerMessage('Tom Becker', 'Hello');
   await openChat(page, 'Tom Becker');

@@ -5,10 +5,8 @@ import { getFieldRules } from '../../api/fieldRules';
 import { useCreateBlacklistEntryMutation } from '../../api/generated/endpoints';
 import {
   Banner,
-  FormFooter,
+  EditorScreen,
   listChannelKindOptions,
-  ScreenHeader,
-  ScrollScreen,
   SelectField,
   TextField,
 } from '../../components';
@@ -27,11 +25,11 @@ export function NewBlacklistEntryScreen() {
   const isPhone = identifierType === 'phone';
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader title={t('add')} />}
-      footer={
-        <FormFooter control={form.control} label={t('common:actions.add')} onSubmit={submitForm} />
-      }
+    <EditorScreen
+      title={t('add')}
+      form={form}
+      label={t('common:actions.add')}
+      onSubmit={submitForm}
     >
       <SelectField
         control={form.control}
@@ -58,6 +56,6 @@ export function NewBlacklistEntryScreen() {
         onSubmitEditing={submitForm}
       />
       <Banner message={t('form.note')} />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }

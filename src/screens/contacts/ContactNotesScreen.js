@@ -1,29 +1,21 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldConstraints, getFieldRules } from '../../api/fieldRules';
 import { useGetContactQuery, useUpdateContactMutation } from '../../api/generated/endpoints';
-import { FormFooter, RecordLoader, ScreenHeader, ScrollScreen, TextField } from '../../components';
-import { useSaveAndClose } from '../../hooks';
+import { EditorScreen, RecordLoader, TextField } from '../../components';
+import { useRecordForm, useSaveAndClose } from '../../hooks';
 import { getContactName } from '../../utils/labels';
 
 function NotesForm({ contact }) {
   const { t } = useTranslation('contacts');
   const [updateContact] = useUpdateContactMutation();
-  const form = useForm({
-    values: { notes: contact.notes },
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-  });
-  const { isDirty } = form.formState;
+  const form = useRecordForm({ notes: contact.notes });
   const { submitForm } = useSaveAndClose(form, (body) =>
     updateContact({ contactId: contact.id, body }),
   );
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader title={t('notes.title')} />}
-      footer={<FormFooter control={form.control} disabled={!isDirty} onSubmit={submitForm} />}
-    >
+    <EditorScreen title={t('notes.title')} form={form} requiresChanges onSubmit={submitForm}>
       <TextField
         multiline
         autoFocus
@@ -35,7 +27,7 @@ function NotesForm({ contact }) {
         placeholder={t('notes.placeholder')}
         hint={t('notes.hint')}
       />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 
@@ -44,7 +36,7 @@ export function ContactNotesScreen({ route }) {
   const query = useGetContactQuery({ contactId: route.params.contactId });
 
   return (
-    <RecordLoader title={t('notes.title')} query={query} heights={[140]}>
+    <RecordLoader title={t('notes.title')} query={query} fieldHeights={[140]}>
       {(contact) => <NotesForm contact={contact} />}
     </RecordLoader>
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGetBusinessQuery } from '../../../api/generated/endpoints';
 import {
   Button,
+  ButtonRow,
   Card,
   ContactAvatar,
   Skeleton,
@@ -69,14 +70,13 @@ export function ContactSummary({ contact }) {
           />
         </View>
         {Boolean(conversationId || phone) && (
-          <View style={styles.buttons}>
+          <ButtonRow>
             {Boolean(conversationId) && (
               <Button
                 isCompact
                 icon={MessageCircleIcon}
                 label={t('openChat')}
                 onPress={() => navigation.navigate('Chat', { conversationId }, { pop: true })}
-                style={styles.button}
               />
             )}
             {Boolean(phone) && (
@@ -86,10 +86,9 @@ export function ContactSummary({ contact }) {
                 icon={PhoneIcon}
                 label={t('call')}
                 onPress={() => openURL(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(showError)}
-                style={styles.button}
               />
             )}
-          </View>
+          </ButtonRow>
         )}
       </Card>
     </>
@@ -119,6 +118,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingRight: spacing.md,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
 });

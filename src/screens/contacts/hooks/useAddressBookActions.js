@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import {
   useReplaceAddressBookMutation,
 } from '../../../api/generated/endpoints';
 import { useConfirm, useSnackbar } from '../../../components';
+import { useSettingsPrompt } from '../../../hooks';
 import { useServices } from '../../../services/ServicesContext';
 
 const MAX_NUMBER_COUNT = getFieldConstraints('replaceAddressBook', 'phoneNumbers').maxItems;
@@ -23,6 +23,7 @@ export function useAddressBookActions() {
   const { t } = useTranslation('contacts');
   const { addressBook } = useServices();
   const confirm = useConfirm();
+  const offerSettings = useSettingsPrompt();
   const { showSnackbar, showError } = useSnackbar();
   const [replaceAddressBook] = useReplaceAddressBookMutation();
   const [clearAddressBook] = useClearAddressBookMutation();
@@ -34,20 +35,12 @@ export function useAddressBookActions() {
     setIsPending(false);
   }
 
-  async function offerSettings() {
-    const isConfirmed = await confirm({
-      title: t('addressBook.deniedTitle'),
-      message: t('addressBook.deniedMessage'),
-      confirmLabel: t('common:filePicker.openSettings'),
-    });
-    if (isConfirmed) {
-      await openSettings();
-    }
-  }
-
   async function uploadNumbers() {
     if (!(await addressBook.requestPermission())) {
-      await offerSettings();
+      await offerSettings({
+        title: t('addressBook.deniedTitle'),
+        message: t('addressBook.deniedMessage'),
+      });
       return;
     }
     const phoneNumbers = await addressBook.listPhoneNumbers();
