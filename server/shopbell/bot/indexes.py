@@ -1,4 +1,4 @@
-from functools import cached_property
+from werkzeug.utils import cached_property
 
 from shopbell.bot.context import ReplyContext
 from shopbell.bot.retrieval.documents import build_listing_document
@@ -9,7 +9,11 @@ from shopbell.bot.retrieval.services import ServiceIndex, load_service_index
 
 
 class ReplyIndexes:
-    """The search indexes of one reply. Each is checked against PostgreSQL once, on first use."""
+    """The search indexes of one reply. Each is checked against PostgreSQL once, on first use.
+
+    In Python 3.11, functools.cached_property holds one lock for all instances, which would make
+    every reply of the process wait for this one's queries. Werkzeug's has no lock.
+    """
 
     def __init__(self, context: ReplyContext) -> None:
         self.context = context

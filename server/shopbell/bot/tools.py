@@ -1,8 +1,9 @@
 """What a reply engine can read and request. Tools write nothing: they stage actions."""
 
 from copy import deepcopy
-from functools import cached_property
 from uuid import UUID
+
+from werkzeug.utils import cached_property
 
 from shopbell.bot.context import MAX_CUSTOMER_TEXT_LENGTH, ReplyContext
 from shopbell.bot.draft import Action, ReplyDraft, RequestHandoff, SendAsset, SendCatalog

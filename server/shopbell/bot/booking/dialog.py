@@ -1,8 +1,9 @@
 """The records and the pending question of one turn of a booking."""
 
 from datetime import datetime
-from functools import cached_property
 from zoneinfo import ZoneInfo
+
+from werkzeug.utils import cached_property
 
 from shopbell.bot.booking.appointments import AppointmentInfo, load_appointments
 from shopbell.bot.booking.commands import AppointmentCommand, build_refusal_result

@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time
-from functools import cached_property
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
+from werkzeug.utils import cached_property
 
 from shopbell.bot.dates.clock_times import TimeWindow
 from shopbell.core.clock import get_current_time

@@ -1,9 +1,9 @@
 """What the steps of the order dialog share during one turn."""
 
 from collections.abc import Sequence
-from functools import cached_property
 
 from pydantic import BaseModel
+from werkzeug.utils import cached_property
 
 from shopbell.bot.built_in.ordering.cues import LOCALE_TOPIC
 from shopbell.bot.built_in.ordering.items import ItemRequest
