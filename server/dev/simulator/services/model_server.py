@@ -68,6 +68,7 @@ class ModelServerService(SimulatedService):
 
     def reset_state(self) -> None:
         self.queued_responses: deque[ScriptedResponse] = deque()
+        self.default_response: ScriptedResponse = build_default_answer
         self.requests: deque[dict[str, Any]] = deque(maxlen=100)
 
     @property
@@ -85,7 +86,7 @@ class ModelServerService(SimulatedService):
         self.requests.append(body)
         if violations := list_rule_violations(body):
             return build_error_response(400, "; ".join(violations), type="invalid_request_error")
-        script = self.queued_responses.popleft() if self.queued_responses else build_default_answer
+        script = self.queued_responses.popleft() if self.queued_responses else self.default_response
         if latency_match := LATENCY_SUFFIX.search(body["model"]):
             time.sleep(int(latency_match[1]) / 1000)
         response = script if isinstance(script, str | Response) else script(body)

@@ -1,0 +1,1 @@
+"""Checks that run the production entry points as separate processes on loopback."""

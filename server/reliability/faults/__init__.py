@@ -1,0 +1,1 @@
+"""Customer traffic during crashes and outages, followed by a check of the invariants."""
