@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import axios from 'axios';
+import axios, { create as createHttpClient } from 'axios';
 
 import { apiUrl } from './addresses';
 
@@ -9,7 +9,7 @@ const baseURL = `${apiUrl}/api/v1`;
 /** Returns the owner's credentials and token, and `api`, whose calls resolve to the body. */
 async function authenticateOwner(path, credentials) {
   const { data } = await axios.post(path, credentials, { baseURL });
-  const api = axios.create({ baseURL, headers: { Authorization: `Bearer ${data.token}` } });
+  const api = createHttpClient({ baseURL, headers: { Authorization: `Bearer ${data.token}` } });
   api.interceptors.response.use((response) => response.data);
   return { ...credentials, token: data.token, api };
 }
