@@ -6,3 +6,5 @@ intents:
   lowest_price: >-
     cheapest, cheaper, least expensive, less expensive, most affordable, more affordable, cost* less
   highest_price: most expensive, more expensive, priciest, pricier
+phrases:
+  price_limit: under, below, less than, up to, max, at most

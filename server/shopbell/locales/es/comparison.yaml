@@ -5,3 +5,5 @@ other_count: '{count} más'
 intents:
   lowest_price: más barat*, sale más barat*, más económic*, menos caro, menos cara, cuesta menos
   highest_price: más caro, más cara, más costos*
+phrases:
+  price_limit: menos de, por debajo de, hasta, máximo

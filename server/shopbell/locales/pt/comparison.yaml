@@ -5,3 +5,5 @@ other_count: 'mais {count}'
 intents:
   lowest_price: mais barat*, sai mais barat*, mais em conta, menos caro, menos cara, custa menos
   highest_price: mais caro, mais cara
+phrases:
+  price_limit: menos de, abaixo de, até, no máximo

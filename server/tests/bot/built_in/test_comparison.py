@@ -38,3 +38,9 @@ def test_comparison_covers_every_match_in_a_large_catalog(business):
 @pytest.mark.parametrize("text", ["can you do it cheaper?", "me lo dejas más barato?"])
 def test_bargaining_goes_to_the_owner(bakery, text):
     assert generate_last_reply(bakery, "carrot cake price", text).needs_attention
+
+
+def test_price_limit_lists_only_the_products_within_it(bakery):
+    draft = generate_reply(bakery, "any cakes under $30?")
+
+    assert [source.title for source in draft.sources] == ["Carrot cake, small"]

@@ -11,3 +11,9 @@ def test_negation_before_a_comma_does_not_negate_the_request(bakery):
     draft = generate_last_reply(bakery, "hola, quiero 3 brownies", "no, cancela")
 
     assert "descarté" in draft.text
+
+
+def test_amount_of_money_is_no_quantity(bakery):
+    draft = generate_last_reply(bakery, "cakes under 30 dollars")
+
+    assert "Carrot cake, small is $24.00" in draft.text

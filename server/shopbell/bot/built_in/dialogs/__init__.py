@@ -25,6 +25,7 @@ REQUEST_HANDLERS: Sequence[RequestHandler] = (
     small_talk.answer_small_talk,
     files.answer_file_request,
     comparison.answer_price_comparison,
+    comparison.answer_price_limit,
     services.answer_service_question,
     hours.answer_hours_question,
     price_list.answer_list_request,

@@ -1,9 +1,10 @@
-"""Questions about which product or service costs least or most."""
+"""Questions about what costs least, most, or no more than an amount."""
 
 from collections.abc import Sequence
 
 from shopbell.bot.built_in.booking.service_names import find_service_mentions
 from shopbell.bot.built_in.booking.targets import list_services
+from shopbell.bot.built_in.clauses import RequestText
 from shopbell.bot.built_in.mentions import find_mentions
 from shopbell.bot.built_in.product_text import (
     MAX_ALTERNATIVE_COUNT,
@@ -11,10 +12,14 @@ from shopbell.bot.built_in.product_text import (
     find_similar_products,
     format_price,
 )
-from shopbell.bot.built_in.request import CustomerRequest
+from shopbell.bot.built_in.request import CustomerRequest, parse_request
 from shopbell.bot.built_in.turn import Answer, DialogTurn
+from shopbell.bot.language.dialog_phrases import load_dialog_phrases
 from shopbell.bot.language.labels import COMPARISON_INTENTS, Intent
+from shopbell.bot.language.lexicon import collect_phrase_indexes
 from shopbell.bot.retrieval.products import ProductInfo
+from shopbell.bot.validation.amounts import find_amounts, normalize_digits
+from shopbell.services.words import split_words
 
 
 def answer_price_comparison(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
@@ -38,6 +43,28 @@ def answer_price_comparison(request: CustomerRequest, turn: DialogTurn) -> Answe
     return render_comparison(
         "same_price" if len(products) == len(prices) else template, products, turn
     )
+
+
+def answer_price_limit(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
+    """Answer "any cakes under $20?"."""
+    phrases = load_dialog_phrases(turn.lexicon.language, "comparison")
+    if request.topics or not phrases.find_matches(request.words):
+        return None
+    text = normalize_digits(request.text)
+    amounts = find_amounts(text)
+    if len(amounts) != 1:
+        return None
+    words = split_words(f"{text[: amounts[0].start]} {text[amounts[0].end :]}")
+    phrase_indexes = collect_phrase_indexes(phrases.find_matches(words))
+    subject = " ".join(word for index, word in enumerate(words) if index not in phrase_indexes)
+    products = [
+        product
+        for product in list_candidates(parse_request(RequestText(subject), turn), turn)
+        if product.is_available
+        and product.price is not None
+        and product.price <= max(amounts[0].values, default=0)
+    ]
+    return describe_products(products, "price", turn) if products else None
 
 
 def list_candidates(request: CustomerRequest, turn: DialogTurn) -> Sequence[ProductInfo]:

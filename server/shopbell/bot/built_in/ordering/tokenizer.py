@@ -9,6 +9,7 @@ from shopbell.bot.built_in.ordering.names import NameFinder, NameMatch
 from shopbell.bot.built_in.ordering.tokens import Token
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
+from shopbell.bot.language.labels import CURRENCY_TOPIC
 from shopbell.bot.language.lexicon import PhraseMatch, collect_phrase_indexes
 from shopbell.bot.language.numbers import find_numbers
 from shopbell.core.sentences import split_prose
@@ -157,6 +158,8 @@ class Tokenizer:
         is_identifier = word.isdecimal() and len(word) >= MIN_IDENTIFIER_LENGTH
         if is_identifier and not self.find_name(indexes.stop):
             return Cue.MEASURE
+        if CURRENCY_TOPIC in select_labels(self.topics, range(indexes.stop, len(self.words))):
+            return None if self.find_name(indexes.stop) else Cue.MEASURE
         for match in self.cues:
             if match.label == Cue.HOUR_PREFIX and match.indexes.stop == indexes.start:
                 return Cue.TIME
