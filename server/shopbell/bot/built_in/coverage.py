@@ -6,8 +6,6 @@ from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.context import ReplyContext
 from shopbell.bot.language.detection import detect_language
 from shopbell.bot.language.labels import (
-    HOLIDAY_TOPIC,
-    HOURS_TOPIC,
     select_required_topics,
 )
 from shopbell.bot.language.lexicon import Lexicon
@@ -38,14 +36,6 @@ class TextCoverage:
     @property
     def has_sensitive_topics(self) -> bool:
         return select_required_topics(self.request.topics) <= self.topics
-
-    @property
-    def lacks_holiday_hours(self) -> bool:
-        """The regular hours do not answer "are you open at Christmas?"."""
-        return {
-            HOURS_TOPIC,
-            HOLIDAY_TOPIC,
-        } <= self.request.topics and HOLIDAY_TOPIC not in self.topics
 
     @property
     def has_any_subject(self) -> bool:

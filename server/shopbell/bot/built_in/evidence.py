@@ -4,18 +4,14 @@ from collections.abc import Iterator
 
 from shopbell.bot.built_in.coverage import TextCoverage
 from shopbell.bot.built_in.excerpts import is_short_entry
-from shopbell.bot.built_in.quoting import find_named_products
+from shopbell.bot.built_in.misleading_hits import build_checked_text, is_misleading
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.turn import DialogTurn
-from shopbell.bot.language.labels import SENSITIVE_TOPICS, Intent
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
-from shopbell.core.sentences import split_prose
-from shopbell.services.words import split_words
 
 MAX_CANDIDATE_COUNT = 3
 VERBATIM_SCORE = 0.9
 MIN_LITERAL_SCORE = 0.3
-MAX_CHECKED_LENGTH = 3000
 MAX_MISSING_WORD_COUNT = 2
 
 
@@ -23,7 +19,7 @@ def find_answering_hits(request: CustomerRequest, turn: DialogTurn) -> Iterator[
     """Yield the hits that can answer `request`, from the strongest evidence to the weakest."""
     hits = turn.tools.search_knowledge(request.text)
     candidates = [
-        hit for hit in hits[:MAX_CANDIDATE_COUNT] if not is_about_other_product(hit, request, turn)
+        hit for hit in hits[:MAX_CANDIDATE_COUNT] if not is_misleading(hit, request, turn)
     ]
     topic_entries = [hit for hit in candidates if is_entry_on_topic(hit, request, turn)]
     topic_entries.sort(key=lambda hit: hit.priority)
@@ -39,26 +35,10 @@ def find_answering_hits(request: CustomerRequest, turn: DialogTurn) -> Iterator[
     if request.subject_words and request.is_question:
         # A rare word has little weight in a long sentence, but may occur in only one document.
         literal_hits = [
-            hit for hit in candidates if check_coverage(hit, request, turn).has_any_subject
+            hit for hit in candidates if check_coverage(hit, request, turn).has_all_subjects
         ]
         if len(literal_hits) == 1 and has_literal_answer(literal_hits[0], request, turn):
             yield literal_hits[0]
-
-
-def is_about_other_product(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
-    """A text that calls only the brownie gluten free does not say whether the tart is."""
-    topics = request.topics & SENSITIVE_TOPICS
-    products = request.products or (
-        [] if request.has_intent(Intent.STOCK) else turn.previous_products
-    )
-    if not (topics and products):
-        return False
-    subjects = [
-        set(find_named_products(sentence, turn))
-        for sentence in split_prose(hit.build_excerpt(MAX_CHECKED_LENGTH))
-        if topics & turn.lexicon.find_topics(split_words(sentence))
-    ]
-    return bool(subjects) and all(subject and subject.isdisjoint(products) for subject in subjects)
 
 
 def is_similar_answer(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
@@ -68,9 +48,7 @@ def is_similar_answer(hit: KnowledgeHit, request: CustomerRequest, turn: DialogT
     if turn.lexicon.stop_words.issuperset(request.words):
         return hit.best_passage_score >= VERBATIM_SCORE
     coverage = check_coverage(hit, request, turn)
-    if coverage.lacks_holiday_hours or not coverage.has_sensitive_topics:
-        return False
-    return coverage.has_any_subject or not request.has_subject
+    return coverage.has_sensitive_topics and (coverage.has_any_subject or not request.has_subject)
 
 
 def is_entry_on_topic(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
@@ -97,5 +75,4 @@ def covers_as_much(
 
 
 def check_coverage(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> TextCoverage:
-    texts = [hit.source.title, hit.build_excerpt(MAX_CHECKED_LENGTH)]
-    return TextCoverage(texts, request, turn.lexicon)
+    return TextCoverage([build_checked_text(hit)], request, turn.lexicon)

@@ -53,7 +53,7 @@ intents:
   question: >-
     what time, what, whats, when, where, which, why, how, who, do you, do u, do i, does, can i, can
     you, can u, can we, could you, is there, is it, is the, is this, are the, any, are there, are
-    you, r u
+    you, r u, is your, are your
   identity: >-
     bot, robot, chatbot, ai, automated, who are you, who is this, your name, are you real, are you
     human, are you a human, are you a person, are you a real person, is this a real person, is this
@@ -135,4 +135,4 @@ topics:
   egg: egg, eggs, eggless
   vegan: vegan*, plant based
   halal: halal
-  health: pregnan*, diabet*, breastfeeding, medication*, side effect*, safe
+  health: pregnan*, diabet*, breastfeeding, medication*, side effect*, safe, toxic, poison*

@@ -102,4 +102,4 @@ topics:
   egg: huevo*
   vegan: vegan*
   halal: halal
-  health: embaraz*, diabét*, lactancia, medicament*, efectos secundarios
+  health: embaraz*, diabét*, lactancia, medicament*, efectos secundarios, tóxic*, venenos*

@@ -7,7 +7,7 @@ stop_words: >-
   o onde os outra outro para pela pelo pode podem poderia por porque posso possível pra preciso
   quais qual quando que quem queria quero saber são se sei sem ser seu seus só sobre somos sou sua
   suas tá te tem têm temos tenho ter tipo todo todos três tu tudo um uma vai vamos vc vcs ver você
-  vocês vou pfv
+  vocês vou pfv r
 special_characters: áàâãçéêíóôõú
 common_words: >-
   acho água alguém ali amigo ano anos antes aquele assim bem boa bom casa cedo coisa comigo consigo
@@ -91,4 +91,4 @@ topics:
   egg: ovo, ovos
   vegan: vegan*
   halal: halal
-  health: grávida*, gestante*, diabét*, amament*, remédio*, efeitos colaterais
+  health: grávida*, gestante*, diabét*, amament*, remédio*, efeitos colaterais, tóxic*, venenos*

@@ -38,3 +38,26 @@ def test_weekday_follow_up_repeats_the_hours(business):
 
 def test_regular_hours_do_not_answer_for_a_holiday(business):
     assert generate_reply(business, "are you open on christmas day?").needs_attention
+
+
+def test_health_entry_on_another_subject_is_no_answer(business):
+    KnowledgeItemFactory(business=business, title="Lilies", body="Lilies are toxic to cats.")
+
+    assert generate_reply(business, "are roses toxic to cats?").needs_attention
+
+
+def test_sentence_with_every_word_is_quoted_although_another_page_has_one(business):
+    events = (
+        "We decorate weddings and parties. Consultations last about an hour. Bridal bouquets "
+        "start at $120 and buttonholes at $8. We rent vases, arches and candle holders."
+    )
+    KnowledgeItemFactory(business=business, title="Events", body=events)
+    KnowledgeItemFactory(business=business, title="Care", body="Most bouquets last a week.")
+
+    assert "$120" in generate_reply(business, "how much is a bridal bouquet").text
+
+
+def test_entry_on_pregnancy_does_not_answer_for_diabetes(business):
+    KnowledgeItemFactory(business=business, title="Pregnancy", body="All our cakes are suitable.")
+
+    assert generate_reply(business, "are your cakes suitable for diabetics?").needs_attention
