@@ -52,6 +52,7 @@ LIST_INTENTS = frozenset({Intent.PRICE_LIST, Intent.CATALOG})
 
 PRICE_TOPIC = "price"
 CURRENCY_TOPIC = "currency"
+HEALTH_TOPIC = "health"
 HOURS_TOPIC = "hours"
 HOLIDAY_TOPIC = "holiday"
 # An amount in a sentence on one of these topics is not the price of a product that it names.
