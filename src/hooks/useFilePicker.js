@@ -1,10 +1,9 @@
-import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../components/overlays/ConfirmProvider';
 import { useSnackbar } from '../components/overlays/SnackbarProvider';
 import { useServices } from '../services/ServicesContext';
 import { formatFileSize } from '../utils/numbers';
+import { useSettingsPrompt } from './useSettingsPrompt';
 
 export const MAX_FILE_BYTES = 25 * 1024 * 1024;
 
@@ -15,25 +14,17 @@ export const MAX_FILE_BYTES = 25 * 1024 * 1024;
 export function useFilePicker() {
   const { t } = useTranslation();
   const { mediaPicker } = useServices();
-  const confirm = useConfirm();
+  const offerSettings = useSettingsPrompt();
   const { showSnackbar } = useSnackbar();
-
-  async function offerSettings() {
-    const isConfirmed = await confirm({
-      title: t('filePicker.deniedTitle'),
-      message: t('filePicker.deniedMessage'),
-      confirmLabel: t('filePicker.openSettings'),
-    });
-    if (isConfirmed) {
-      await openSettings();
-    }
-  }
 
   async function resolveFile(pendingResult) {
     try {
       const result = await pendingResult;
       if (result.status === 'denied') {
-        await offerSettings();
+        await offerSettings({
+          title: t('filePicker.deniedTitle'),
+          message: t('filePicker.deniedMessage'),
+        });
       }
       if (result.file?.size > MAX_FILE_BYTES) {
         showSnackbar(t('filePicker.tooLarge', { limit: formatFileSize(MAX_FILE_BYTES) }));
