@@ -11,13 +11,16 @@ import { ErrorState } from './ErrorState';
 /**
  * Renders `children(record)` once `query` has loaded, and until then a screen with its state.
  *
- * @param {{ heights?: number[] }} props The field heights of the default `skeleton`.
+ * @param {object} props
+ * @param {number[]} [props.fieldHeights] The fields of the default `skeleton`.
+ * @param {object} [props.missingStateProps] Overrides for the <EmptyState> of a deleted record.
  */
 export function RecordLoader({
   title,
   query: { currentData, error, refetch },
-  heights = [52, 52, 130],
-  skeleton = <FormSkeleton fieldHeights={heights} />,
+  fieldHeights = [52, 52, 130],
+  skeleton = <FormSkeleton fieldHeights={fieldHeights} />,
+  missingStateProps,
   children,
 }) {
   const { t } = useTranslation();
@@ -38,6 +41,7 @@ export function RecordLoader({
           title={t('missing.title')}
           message={t('missing.message')}
           action={action}
+          {...missingStateProps}
         />
       );
     }

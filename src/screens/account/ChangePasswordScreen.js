@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useChangePasswordMutation } from '../../api/generated/endpoints';
-import { Banner, FormFooter, ScreenHeader, ScrollScreen } from '../../components';
+import { Banner, EditorScreen } from '../../components';
 import { useSaveAndClose } from '../../hooks';
 import { NewPasswordField } from '../auth/components/NewPasswordField';
 import { CurrentPasswordField } from './components/CurrentPasswordField';
@@ -18,11 +18,11 @@ export function ChangePasswordScreen() {
   );
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader title={t('password.title')} />}
-      footer={
-        <FormFooter control={form.control} label={t('password.submit')} onSubmit={submitForm} />
-      }
+    <EditorScreen
+      title={t('password.title')}
+      form={form}
+      label={t('password.submit')}
+      onSubmit={submitForm}
     >
       <CurrentPasswordField
         control={form.control}
@@ -39,6 +39,6 @@ export function ChangePasswordScreen() {
         onSubmitEditing={submitForm}
       />
       <Banner tone="neutral" message={t('password.otherDevices')} />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -6,12 +5,12 @@ import {
   useUpdateAppointmentMutation,
 } from '../../api/generated/endpoints';
 import { EditorScreen, RecordLoader } from '../../components';
-import { useSaveAndClose } from '../../hooks';
+import { useRecordForm, useSaveAndClose } from '../../hooks';
 import { NoteField } from '../payments/components/NoteField';
 
 function NoteForm({ title, appointment: { id: appointmentId, note } }) {
   const [updateAppointment] = useUpdateAppointmentMutation();
-  const form = useForm({ defaultValues: { note } });
+  const form = useRecordForm({ note });
   const { submitForm } = useSaveAndClose(form, (body) =>
     updateAppointment({ appointmentId, body }),
   );
@@ -29,7 +28,7 @@ export function AppointmentNoteScreen({ route }) {
   const title = t('detail.editNote');
 
   return (
-    <RecordLoader title={title} query={query} heights={[92]}>
+    <RecordLoader title={title} query={query} fieldHeights={[92]}>
       {(appointment) => <NoteForm title={title} appointment={appointment} />}
     </RecordLoader>
   );

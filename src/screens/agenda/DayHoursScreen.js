@@ -93,7 +93,7 @@ export function DayHoursScreen({ route }) {
     <RecordLoader
       title={formatWeekday(weekday)}
       query={useGetAvailabilityQuery()}
-      heights={[58, 52, 34]}
+      fieldHeights={[58, 52, 34]}
     >
       {({ items }) => <DayHoursForm weekday={weekday} items={items} />}
     </RecordLoader>

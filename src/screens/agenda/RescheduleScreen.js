@@ -67,7 +67,7 @@ export function RescheduleScreen({ route }) {
   const query = useGetAppointmentQuery({ appointmentId: route.params.appointmentId });
 
   return (
-    <RecordLoader title={t('reschedule.title')} query={query} heights={[64, 64, 150]}>
+    <RecordLoader title={t('reschedule.title')} query={query} fieldHeights={[64, 64, 150]}>
       {(appointment) => <RescheduleForm appointment={appointment} />}
     </RecordLoader>
   );

@@ -1,4 +1,4 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldRules } from '../../api/fieldRules';
@@ -17,7 +17,7 @@ import {
   SwitchRow,
   TextField,
 } from '../../components';
-import { useSaveAndClose } from '../../hooks';
+import { useRecordForm, useSaveAndClose } from '../../hooks';
 import { getCountRules, parseAmount, parseCount } from '../payments/amounts';
 import { PriceFields } from '../payments/components/AmountField';
 import { InstructionsBanner } from '../payments/components/InstructionsBanner';
@@ -32,9 +32,13 @@ function ServiceForm({ title, service: { id: serviceId, ...service } }) {
   const [updateService] = useUpdateServiceMutation();
   const [deleteService] = useDeleteServiceMutation();
   const { name, description, durationMin, price, currency, prepaid } = service;
-  const form = useForm({
-    values: { name, description, durationMin: String(durationMin), price, currency, prepaid },
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
+  const form = useRecordForm({
+    name,
+    description,
+    durationMin: String(durationMin),
+    price,
+    currency,
+    prepaid,
   });
   const { control } = form;
   const isPrepaid = useWatch({ control, name: 'prepaid' });
@@ -108,7 +112,7 @@ export function ServiceScreen({ route }) {
   const query = useGetServiceQuery({ serviceId: route.params.serviceId });
 
   return (
-    <RecordLoader title={t('services.title')} query={query} heights={FIELD_HEIGHTS}>
+    <RecordLoader title={t('services.title')} query={query} fieldHeights={FIELD_HEIGHTS}>
       {(service) => <ServiceForm title={t('services.title')} service={service} />}
     </RecordLoader>
   );
@@ -119,7 +123,7 @@ export function NewServiceScreen() {
   const title = t('add.services');
 
   return (
-    <RecordLoader title={title} query={useGetBusinessQuery()} heights={FIELD_HEIGHTS}>
+    <RecordLoader title={title} query={useGetBusinessQuery()} fieldHeights={FIELD_HEIGHTS}>
       {({ currency }) => <ServiceForm title={title} service={{ ...BLANK_SERVICE, currency }} />}
     </RecordLoader>
   );

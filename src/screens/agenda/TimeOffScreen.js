@@ -107,7 +107,11 @@ export function TimeOffScreen() {
 
   // The form starts at today's date, which depends on the business's time zone.
   return (
-    <RecordLoader title={t('timeOff.title')} query={useGetBusinessQuery()} heights={[58, 52, 52]}>
+    <RecordLoader
+      title={t('timeOff.title')}
+      query={useGetBusinessQuery()}
+      fieldHeights={[58, 52, 52]}
+    >
       {() => <TimeOffForm />}
     </RecordLoader>
   );

@@ -7,9 +7,9 @@ import { getFieldConstraints, getFieldRules } from '../../api/fieldRules';
 import { useAnswerUnansweredQuestionMutation } from '../../api/generated/endpoints';
 import {
   Card,
+  EditorScreen,
   EmptyState,
   ErrorState,
-  FormFooter,
   FormSkeleton,
   RowGroup,
   ScreenHeader,
@@ -26,7 +26,7 @@ import { ExampleChatRow } from './components/ExampleChatRow';
 import { QuestionSummary } from './components/QuestionSummary';
 import { useUnansweredQuestions } from './hooks/useUnansweredQuestions';
 
-function AnswerForm({ header, question }) {
+function AnswerForm({ question }) {
   const { t } = useTranslation('bot');
   const [answerQuestion] = useAnswerUnansweredQuestionMutation();
   const form = useForm({ defaultValues: { answer: '' } });
@@ -38,11 +38,11 @@ function AnswerForm({ header, question }) {
   );
 
   return (
-    <ScrollScreen
-      header={header}
-      footer={
-        <FormFooter control={form.control} label={t('unanswered.save')} onSubmit={submitForm} />
-      }
+    <EditorScreen
+      title={t('unanswered.formTitle')}
+      form={form}
+      label={t('unanswered.save')}
+      onSubmit={submitForm}
     >
       <Card style={styles.question}>
         <QuestionSummary question={question} />
@@ -78,7 +78,7 @@ function AnswerForm({ header, question }) {
           </RowGroup>
         </Section>
       )}
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 
@@ -91,13 +91,12 @@ export function AnswerQuestionScreen({ navigation, route }) {
   if (listedQuestion && listedQuestion !== question) {
     setQuestion(listedQuestion);
   }
-  const header = <ScreenHeader title={t('unanswered.formTitle')} />;
 
   if (question) {
-    return <AnswerForm header={header} question={question} />;
+    return <AnswerForm question={question} />;
   }
   return (
-    <ScrollScreen header={header}>
+    <ScrollScreen header={<ScreenHeader title={t('unanswered.formTitle')} />}>
       {isLoading && <FormSkeleton fieldHeights={[60, 130]} />}
       {error && <ErrorState error={error} onRetry={refetch} />}
       {!isLoading && !error && (

@@ -1,4 +1,3 @@
-import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldConstraints, getFieldRules } from '../../api/fieldRules';
@@ -8,19 +7,14 @@ import {
   useUpdateBusinessMutation,
 } from '../../api/generated/endpoints';
 import {
-  ErrorState,
-  FormFooter,
-  FormSkeleton,
-  Row,
+  EditorScreen,
+  RecordLoader,
   RowGroup,
-  ScreenHeader,
-  ScrollScreen,
   Section,
-  Switch,
+  SwitchRow,
   TextField,
 } from '../../components';
-import { useSaveAndClose } from '../../hooks';
-import { ReminderRow } from '../agenda/components/ReminderRow';
+import { useRecordForm, useSaveAndClose } from '../../hooks';
 import { SavedContactsSettings } from '../contacts/components/SavedContactsSettings';
 import { CharacterPicker } from './components/CharacterPicker';
 import { DurationRow } from './components/DurationRow';
@@ -37,23 +31,17 @@ const FIELD_NAMES = [
   'discloseBot',
 ];
 const TAKEOVER_PRESET_MINUTES = [15, 30, 60, 120, 240, 720, 1440, 10080];
+const REMINDER_PRESET_MINUTES = [15, 30, 60, 120, 180, 360, 720, 1440, 2880, 10080];
 
-function BotSettingsForm({ header, business }) {
+function BotSettingsForm({ business }) {
   const { t } = useTranslation('bot');
   const { data: status } = useGetBotStatusQuery();
   const [updateBusiness] = useUpdateBusinessMutation();
-  const form = useForm({
-    values: Object.fromEntries(FIELD_NAMES.map((name) => [name, business[name]])),
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-  });
-  const { isDirty } = form.formState;
+  const form = useRecordForm(Object.fromEntries(FIELD_NAMES.map((name) => [name, business[name]])));
   const { submitForm } = useSaveAndClose(form, (body) => updateBusiness({ body }));
 
   return (
-    <ScrollScreen
-      header={header}
-      footer={<FormFooter control={form.control} disabled={!isDirty} onSubmit={submitForm} />}
-    >
+    <EditorScreen title={t('settings.title')} form={form} requiresChanges onSubmit={submitForm}>
       <CharacterPicker control={form.control} />
       <TextField
         multiline
@@ -75,49 +63,38 @@ function BotSettingsForm({ header, business }) {
             presetMinutes={TAKEOVER_PRESET_MINUTES}
             offOption={{ value: 0, label: t('settings.takeoverManual') }}
           />
-          <ReminderRow control={form.control} />
+          <DurationRow
+            control={form.control}
+            name="reminderLeadMinutes"
+            title={t('agenda:reminderLead')}
+            presetMinutes={REMINDER_PRESET_MINUTES}
+          />
         </RowGroup>
       </Section>
       <FollowUpMessageField control={form.control} />
       <SavedContactsSettings control={form.control} />
       <RowGroup>
-        <Controller
+        <SwitchRow
           control={form.control}
           name="discloseBot"
-          render={({ field }) => (
-            <Row
-              title={t('settings.disclosure')}
-              subtitle={t('settings.disclosureHint')}
-              trailing={
-                <Switch
-                  label={t('settings.disclosure')}
-                  value={field.value}
-                  onValueChange={field.onChange}
-                />
-              }
-            />
-          )}
+          title={t('settings.disclosure')}
+          subtitle={t('settings.disclosureHint')}
         />
       </RowGroup>
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 
 export function BotSettingsScreen() {
   const { t } = useTranslation('bot');
-  const { data: business, error, refetch } = useGetBusinessQuery();
-  const header = <ScreenHeader title={t('settings.title')} />;
 
-  if (business) {
-    return <BotSettingsForm header={header} business={business} />;
-  }
   return (
-    <ScrollScreen header={header}>
-      {error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <FormSkeleton fieldHeights={[140, 130, 58]} />
-      )}
-    </ScrollScreen>
+    <RecordLoader
+      title={t('settings.title')}
+      query={useGetBusinessQuery()}
+      fieldHeights={[140, 130, 58]}
+    >
+      {(business) => <BotSettingsForm business={business} />}
+    </RecordLoader>
   );
 }

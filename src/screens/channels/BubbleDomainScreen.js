@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getFieldRules } from '../../api/fieldRules';
 import { useCreateChannelMutation, useUpdateChannelMutation } from '../../api/generated/endpoints';
-import { FormFooter, ScreenHeader, ScrollScreen, TextField } from '../../components';
+import { EditorScreen, TextField } from '../../components';
 import { GlobeIcon } from '../../components/icons';
 import { useDiscardPrompt, useFormSubmit } from '../../hooks';
 import { ChannelHero } from './components/ChannelHero';
@@ -28,16 +28,12 @@ export function BubbleDomainScreen({ route }) {
   });
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader title={t('providers.website.name')} />}
-      footer={
-        <FormFooter
-          control={form.control}
-          label={t(channelId ? 'common:actions.save' : 'website.create')}
-          disabled={Boolean(channelId) && !isDirty}
-          onSubmit={submitForm}
-        />
-      }
+    <EditorScreen
+      title={t('providers.website.name')}
+      form={form}
+      label={t(channelId ? 'common:actions.save' : 'website.create')}
+      requiresChanges={Boolean(channelId)}
+      onSubmit={submitForm}
     >
       <ChannelHero kind="website" message={t('providers.website.description')} />
       <TextField
@@ -57,6 +53,6 @@ export function BubbleDomainScreen({ route }) {
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }

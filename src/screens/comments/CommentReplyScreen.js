@@ -3,19 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getFieldRules } from '../../api/fieldRules';
 import { useGetCommentQuery, useSetCommentReplyMutation } from '../../api/generated/endpoints';
-import {
-  Banner,
-  Card,
-  ErrorState,
-  FormFooter,
-  ScreenHeader,
-  ScrollScreen,
-  Skeleton,
-  SkeletonGroup,
-  TextField,
-} from '../../components';
+import { Banner, Card, EditorScreen, RecordLoader, TextField } from '../../components';
 import { useDateFormatter, useSaveAndClose } from '../../hooks';
-import { radii, spacing } from '../../theme';
 import { countCharacters } from '../../utils/text';
 import { CommentContent } from './components/CommentContent';
 import { getNetworkName } from './labels';
@@ -30,7 +19,6 @@ function CommentReplyForm({ comment }) {
   const form = useForm({
     defaultValues: { text: comment.unsentText ?? (isEdit ? comment.replyText : '') },
   });
-  const { isDirty } = form.formState;
   const rules = getFieldRules('setCommentReply', 'text', {
     required: t('form.required'),
     validate: {
@@ -46,16 +34,12 @@ function CommentReplyForm({ comment }) {
   );
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader title={t(isEdit ? 'form.editTitle' : 'form.replyTitle')} />}
-      footer={
-        <FormFooter
-          control={form.control}
-          onSubmit={submitForm}
-          label={isEdit ? editLabel : t('form.post')}
-          disabled={isEdit && !isDirty && !comment.unsentText}
-        />
-      }
+    <EditorScreen
+      title={t(isEdit ? 'form.editTitle' : 'form.replyTitle')}
+      form={form}
+      label={isEdit ? editLabel : t('form.post')}
+      requiresChanges={isEdit && !comment.unsentText}
+      onSubmit={submitForm}
     >
       <Card>
         <CommentContent comment={comment} timeLabel={formatListTime(comment.commentedAt)} />
@@ -76,27 +60,16 @@ function CommentReplyForm({ comment }) {
         autoFocus={!isEdit}
         characterLimit={textLimit}
       />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 
 export function CommentReplyScreen({ route }) {
-  const { commentId } = route.params;
-  const { data: comment, error, refetch } = useGetCommentQuery({ commentId });
+  const query = useGetCommentQuery({ commentId: route.params.commentId });
 
-  if (comment) {
-    return <CommentReplyForm comment={comment} />;
-  }
   return (
-    <ScrollScreen header={<ScreenHeader />}>
-      {error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <SkeletonGroup style={{ gap: spacing.lg }}>
-          <Skeleton height={110} radius={radii.card} />
-          <Skeleton height={140} radius={radii.field} />
-        </SkeletonGroup>
-      )}
-    </ScrollScreen>
+    <RecordLoader query={query} fieldHeights={[110, 140]}>
+      {(comment) => <CommentReplyForm comment={comment} />}
+    </RecordLoader>
   );
 }

@@ -1,9 +1,8 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useGetOrderQuery, useUpdateOrderMutation } from '../../api/generated/endpoints';
 import { EditorScreen, RecordLoader } from '../../components';
-import { useSaveAndClose } from '../../hooks';
+import { useRecordForm, useSaveAndClose } from '../../hooks';
 import { NoteField } from '../payments/components/NoteField';
 import { AddressField } from './components/AddressField';
 
@@ -11,7 +10,7 @@ function EditOrderForm({ order: { id: orderId, note, deliveryAddress } }) {
   const { t } = useTranslation('orders');
   const [updateOrder] = useUpdateOrderMutation();
   const isDelivery = deliveryAddress !== null;
-  const form = useForm({ defaultValues: isDelivery ? { note, deliveryAddress } : { note } });
+  const form = useRecordForm(isDelivery ? { note, deliveryAddress } : { note });
   const { submitForm } = useSaveAndClose(form, (body) => updateOrder({ orderId, body }));
 
   return (
@@ -27,7 +26,7 @@ export function EditOrderScreen({ route }) {
   const query = useGetOrderQuery({ orderId: route.params.orderId });
 
   return (
-    <RecordLoader title={t('detail.edit')} query={query} heights={[92, 92]}>
+    <RecordLoader title={t('detail.edit')} query={query} fieldHeights={[92, 92]}>
       {(order) => <EditOrderForm order={order} />}
     </RecordLoader>
   );

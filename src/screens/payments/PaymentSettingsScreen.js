@@ -1,4 +1,4 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldConstraints, getFieldRules } from '../../api/fieldRules';
@@ -12,7 +12,7 @@ import {
   TextField,
 } from '../../components';
 import { ShieldCheckIcon, TruckIcon } from '../../components/icons';
-import { useSaveAndClose } from '../../hooks';
+import { useRecordForm, useSaveAndClose } from '../../hooks';
 import { parseAmount } from './amounts';
 import { AmountField } from './components/AmountField';
 
@@ -20,10 +20,7 @@ function PaymentSettingsForm({ business }) {
   const { t } = useTranslation('payments');
   const [updateBusiness] = useUpdateBusinessMutation();
   const { paymentInstructions, deliveryEnabled, deliveryFee, currency } = business;
-  const form = useForm({
-    values: { paymentInstructions, deliveryEnabled, deliveryFee },
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-  });
+  const form = useRecordForm({ paymentInstructions, deliveryEnabled, deliveryFee });
   const { control } = form;
   const isDeliveryEnabled = useWatch({ control, name: 'deliveryEnabled' });
   const { submitForm } = useSaveAndClose(form, (values) => {
@@ -71,7 +68,11 @@ export function PaymentSettingsScreen() {
   const { t } = useTranslation('payments');
 
   return (
-    <RecordLoader title={t('settings.title')} query={useGetBusinessQuery()} heights={[130, 58]}>
+    <RecordLoader
+      title={t('settings.title')}
+      query={useGetBusinessQuery()}
+      fieldHeights={[130, 58]}
+    >
       {(business) => <PaymentSettingsForm business={business} />}
     </RecordLoader>
   );

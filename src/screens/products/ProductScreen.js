@@ -1,4 +1,4 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldRules } from '../../api/fieldRules';
@@ -15,7 +15,7 @@ import {
   SwitchRow,
   TextField,
 } from '../../components';
-import { useSaveAndClose } from '../../hooks';
+import { useRecordForm, useSaveAndClose } from '../../hooks';
 import { getCountRules } from '../payments/amounts';
 import { PriceFields } from '../payments/components/AmountField';
 import { NoteField } from '../payments/components/NoteField';
@@ -44,10 +44,7 @@ function ProductForm({ title, product }) {
   const { id: productId, reserved } = product;
   const [deleteProduct] = useDeleteProductMutation();
   const { saveProduct, setPickedFile, uploadProgress } = useSaveProduct(productId);
-  const form = useForm({
-    values: buildFormValues(product),
-    resetOptions: { keepDirtyValues: true, keepDirty: true, keepErrors: true },
-  });
+  const form = useRecordForm(buildFormValues(product));
   const { control } = form;
   const { dirtyFields } = form.formState;
   const isUnlimited = useWatch({ control, name: 'unlimited' });
@@ -129,7 +126,7 @@ export function ProductScreen({ route }) {
   const query = useGetProductQuery({ productId: route.params.productId });
 
   return (
-    <RecordLoader title={t('form.title')} query={query} heights={FIELD_HEIGHTS}>
+    <RecordLoader title={t('form.title')} query={query} fieldHeights={FIELD_HEIGHTS}>
       {(product) => <ProductForm title={t('form.title')} product={product} />}
     </RecordLoader>
   );
@@ -140,7 +137,7 @@ export function NewProductScreen() {
   const title = t('form.newTitle');
 
   return (
-    <RecordLoader title={title} query={useGetBusinessQuery()} heights={FIELD_HEIGHTS}>
+    <RecordLoader title={title} query={useGetBusinessQuery()} fieldHeights={FIELD_HEIGHTS}>
       {({ currency }) => <ProductForm title={title} product={{ ...BLANK_PRODUCT, currency }} />}
     </RecordLoader>
   );

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldRules } from '../../api/fieldRules';
@@ -11,20 +9,18 @@ import {
 import {
   Banner,
   DeleteButton,
-  FormFooter,
+  EditorScreen,
+  RecordLoader,
   Row,
   RowGroup,
-  ScreenHeader,
-  ScrollScreen,
   TextField,
 } from '../../components';
 import { ExternalLinkIcon } from '../../components/icons';
-import { useOpenLink, useSaveAndClose } from '../../hooks';
+import { useOpenLink, useRecordForm, useSaveAndClose } from '../../hooks';
 import { colors } from '../../theme';
 import { formatFileSize } from '../../utils/numbers';
 import { AssetIcon } from './components/AssetIcon';
 import { ExtractedText } from './components/ExtractedText';
-import { RecordFallbackScreen } from './components/RecordFallbackScreen';
 import { TagsField } from './components/TagsField';
 import { mergeTags } from './mergeTags';
 
@@ -34,35 +30,24 @@ function AssetForm({ asset }) {
   const [updateAsset] = useUpdateAssetMutation();
   const [deleteAsset] = useDeleteAssetMutation();
   const { id: assetId, readStatus } = asset;
-  const form = useForm({
-    values: { name: asset.name, tags: asset.tags, pendingTags: '' },
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-  });
+  const form = useRecordForm({ name: asset.name, tags: asset.tags, pendingTags: '' });
   const { submitForm, goBackWithoutPrompt } = useSaveAndClose(form, ({ name, tags, pendingTags }) =>
     updateAsset({ assetId, body: { name, tags: mergeTags(tags, pendingTags) } }),
   );
 
   return (
-    <ScrollScreen
-      header={
-        <ScreenHeader
-          title={t('asset.title')}
-          action={
-            <DeleteButton
-              keyPrefix="training:asset"
-              requestDeletion={() => deleteAsset({ assetId })}
-              onDeleted={goBackWithoutPrompt}
-            />
-          }
+    <EditorScreen
+      title={t('asset.title')}
+      headerAction={
+        <DeleteButton
+          keyPrefix="training:asset"
+          requestDeletion={() => deleteAsset({ assetId })}
+          onDeleted={goBackWithoutPrompt}
         />
       }
-      footer={
-        <FormFooter
-          control={form.control}
-          disabled={!form.formState.isDirty}
-          onSubmit={submitForm}
-        />
-      }
+      form={form}
+      requiresChanges
+      onSubmit={submitForm}
     >
       <RowGroup>
         <Row
@@ -91,25 +76,22 @@ function AssetForm({ asset }) {
       />
       <TagsField form={form} />
       {asset.extractedText !== '' && <ExtractedText text={asset.extractedText} />}
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 
 export function AssetScreen({ route }) {
   const { t } = useTranslation('training');
   const query = useGetAssetQuery({ assetId: route.params.assetId });
-  // The form stays while the screen slides away after its own Delete.
-  const isMissing = useIsFocused() && query.error?.status === 404;
 
-  if (query.currentData && !isMissing) {
-    return <AssetForm asset={query.currentData} />;
-  }
   return (
-    <RecordFallbackScreen
+    <RecordLoader
       title={t('asset.title')}
-      missingTitle={t('asset.missingTitle')}
-      fieldHeights={[64, 52, 52]}
       query={query}
-    />
+      fieldHeights={[64, 52, 52]}
+      missingStateProps={{ title: t('asset.missingTitle'), message: t('missingMessage') }}
+    >
+      {(asset) => <AssetForm asset={asset} />}
+    </RecordLoader>
   );
 }

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,19 +5,10 @@ import {
   useGetKnowledgeItemQuery,
   useUpdateKnowledgeItemMutation,
 } from '../../api/generated/endpoints';
-import {
-  Banner,
-  DeleteButton,
-  FormFooter,
-  Row,
-  RowGroup,
-  ScreenHeader,
-  ScrollScreen,
-} from '../../components';
+import { Banner, DeleteButton, EditorScreen, RecordLoader, Row, RowGroup } from '../../components';
 import { ExternalLinkIcon } from '../../components/icons';
-import { useOpenLink, useSaveAndClose } from '../../hooks';
+import { useOpenLink, useRecordForm, useSaveAndClose } from '../../hooks';
 import { KnowledgeItemFields } from './components/KnowledgeItemFields';
-import { RecordFallbackScreen } from './components/RecordFallbackScreen';
 import { formatAddress } from './formatAddress';
 import { KNOWLEDGE_SOURCES } from './knowledgeSources';
 
@@ -30,35 +19,24 @@ function KnowledgeItemForm({ item }) {
   const [deleteItem] = useDeleteKnowledgeItemMutation();
   const { id: itemId, title, body, channelKind } = item;
   const { keyPrefix } = KNOWLEDGE_SOURCES[item.source];
-  const form = useForm({
-    values: { title, body, channelKind },
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-  });
+  const form = useRecordForm({ title, body, channelKind });
   const { submitForm, goBackWithoutPrompt } = useSaveAndClose(form, (values) =>
     updateItem({ itemId, body: values }),
   );
 
   return (
-    <ScrollScreen
-      header={
-        <ScreenHeader
-          title={t(`${keyPrefix}.itemTitle`)}
-          action={
-            <DeleteButton
-              keyPrefix={`training:${keyPrefix}`}
-              requestDeletion={() => deleteItem({ itemId })}
-              onDeleted={goBackWithoutPrompt}
-            />
-          }
+    <EditorScreen
+      title={t(`${keyPrefix}.itemTitle`)}
+      headerAction={
+        <DeleteButton
+          keyPrefix={`training:${keyPrefix}`}
+          requestDeletion={() => deleteItem({ itemId })}
+          onDeleted={goBackWithoutPrompt}
         />
       }
-      footer={
-        <FormFooter
-          control={form.control}
-          disabled={!form.formState.isDirty}
-          onSubmit={submitForm}
-        />
-      }
+      form={form}
+      requiresChanges
+      onSubmit={submitForm}
     >
       {item.url && (
         <>
@@ -75,25 +53,22 @@ function KnowledgeItemForm({ item }) {
         </>
       )}
       <KnowledgeItemFields form={form} />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 
 export function KnowledgeItemScreen({ route }) {
   const { t } = useTranslation('training');
   const query = useGetKnowledgeItemQuery({ itemId: route.params.knowledgeItemId });
-  // The form stays while the screen slides away after its own Delete.
-  const isMissing = useIsFocused() && query.error?.status === 404;
 
-  if (query.currentData && !isMissing) {
-    return <KnowledgeItemForm item={query.currentData} />;
-  }
   return (
-    <RecordFallbackScreen
+    <RecordLoader
       title={t('entries.itemTitle')}
-      missingTitle={t('item.missingTitle')}
-      fieldHeights={[52, 200, 52]}
       query={query}
-    />
+      fieldHeights={[52, 200, 52]}
+      missingStateProps={{ title: t('item.missingTitle'), message: t('missingMessage') }}
+    >
+      {(item) => <KnowledgeItemForm item={item} />}
+    </RecordLoader>
   );
 }

@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateKnowledgeItemMutation } from '../../api/generated/endpoints';
-import { FormFooter, ScreenHeader, ScrollScreen } from '../../components';
+import { EditorScreen } from '../../components';
 import { useSaveAndClose } from '../../hooks';
 import { CapacityNotice } from './components/CapacityNotice';
 import { KnowledgeItemFields } from './components/KnowledgeItemFields';
@@ -16,12 +16,9 @@ export function NewKnowledgeItemScreen({ route }) {
   const { submitForm } = useSaveAndClose(form, (body) => createItem({ body }), t('item.created'));
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader title={t('item.newTitle')} />}
-      footer={<FormFooter control={form.control} onSubmit={submitForm} />}
-    >
+    <EditorScreen title={t('item.newTitle')} form={form} onSubmit={submitForm}>
       <CapacityNotice />
       <KnowledgeItemFields form={form} />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }

@@ -1,20 +1,16 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldRules } from '../../api/fieldRules';
 import { useGetWebsiteCrawlQuery, useSetWebsiteCrawlMutation } from '../../api/generated/endpoints';
-import { FormFooter, Hero, ScreenHeader, ScrollScreen, TextField } from '../../components';
+import { EditorScreen, Hero, TextField } from '../../components';
 import { GlobeIcon } from '../../components/icons';
-import { useSaveAndClose } from '../../hooks';
+import { useRecordForm, useSaveAndClose } from '../../hooks';
 
 export function WebsiteAddressScreen() {
   const { t } = useTranslation('training');
   const currentUrl = useGetWebsiteCrawlQuery().data?.url ?? '';
   const [setWebsite] = useSetWebsiteCrawlMutation();
-  const form = useForm({
-    values: { url: currentUrl },
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-  });
+  const form = useRecordForm({ url: currentUrl });
   const { submitForm } = useSaveAndClose(
     form,
     (body) => setWebsite({ body }),
@@ -22,12 +18,7 @@ export function WebsiteAddressScreen() {
   );
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader />}
-      footer={
-        <FormFooter control={form.control} label={t('website.submit')} onSubmit={submitForm} />
-      }
-    >
+    <EditorScreen form={form} label={t('website.submit')} onSubmit={submitForm}>
       <Hero icon={GlobeIcon} title={t('website.formTitle')} subtitle={t('website.formSubtitle')} />
       <TextField
         control={form.control}
@@ -44,6 +35,6 @@ export function WebsiteAddressScreen() {
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
