@@ -1,22 +1,12 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useSearchableList } from '../../hooks/useSearchableList';
-import { spacing } from '../../theme';
-import { SearchField } from '../form/SearchField';
 import { Row } from '../layout/Row';
 import { ErrorState } from '../states/ErrorState';
 import { ListFooter } from '../states/ListFooter';
 import { NoMatches } from '../states/NoMatches';
 import { SkeletonRows } from '../states/Skeleton';
-import { SheetHeader, SheetModal } from './SheetModal';
-
-const SNAP_POINTS = ['100%'];
+import { FullHeightSheet, SheetSearchList } from './FullHeightSheet';
 
 function SearchResults({ endpoint, queryArguments, renderItem, emptyState }) {
-  const bottomInset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   const { list, isSearching, searchFieldProps } = useSearchableList(endpoint, queryArguments);
 
   function renderPlaceholder() {
@@ -30,18 +20,14 @@ function SearchResults({ endpoint, queryArguments, renderItem, emptyState }) {
   }
 
   return (
-    <>
-      <SearchField style={styles.search} {...searchFieldProps} />
-      <BottomSheetFlatList
-        data={list.items}
-        renderItem={renderItem}
-        onEndReached={list.loadNextPage}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.list, { paddingBottom: bottomInset + spacing.lg }]}
-        ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={<ListFooter list={list} />}
-      />
-    </>
+    <SheetSearchList
+      searchFieldProps={searchFieldProps}
+      data={list.items}
+      renderItem={renderItem}
+      onEndReached={list.loadNextPage}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={<ListFooter list={list} />}
+    />
   );
 }
 
@@ -67,22 +53,8 @@ export function SearchSheet({ isOpen, onClose, title, getRowProps, onSelect, ...
   );
 
   return (
-    <SheetModal
-      isOpen={isOpen}
-      enableDynamicSizing={false}
-      snapPoints={SNAP_POINTS}
-      onClose={onClose}
-    >
-      <View style={styles.content} onAccessibilityEscape={onClose}>
-        <SheetHeader title={title} onClose={onClose} />
-        <SearchResults renderItem={renderItem} {...resultProps} />
-      </View>
-    </SheetModal>
+    <FullHeightSheet isOpen={isOpen} onClose={onClose} title={title}>
+      <SearchResults renderItem={renderItem} {...resultProps} />
+    </FullHeightSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  list: { paddingHorizontal: spacing.xl },
-});

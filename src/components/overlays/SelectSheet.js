@@ -1,22 +1,16 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { playSelectionHaptic } from '../../services/device/haptics';
 import { colors, spacing } from '../../theme';
 import { normalizeSearchText } from '../../utils/text';
-import { SearchField } from '../form/SearchField';
-import { CheckIcon, SearchXIcon } from '../icons';
+import { CheckIcon } from '../icons';
 import { Row } from '../layout/Row';
-import { EmptyState } from '../states/EmptyState';
+import { NoMatches } from '../states/NoMatches';
+import { FullHeightSheet, SheetSearchList } from './FullHeightSheet';
 import { Sheet } from './Sheet';
-import { SheetHeader, SheetModal } from './SheetModal';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 10;
-const SEARCH_SNAP_POINTS = ['100%'];
 
 /**
  * @typedef {object} SelectOption
@@ -54,32 +48,18 @@ function filterOptions(options, searchText, selectedValue) {
 }
 
 function SearchableOptions({ options, value, renderOption }) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(useKeyboardHeight(), insets.bottom) + spacing.lg;
   const [searchText, setSearchText] = useState('');
   // Fixed at opening, so that rows do not move while the sheet closes.
   const [initialValue] = useState(value);
 
   return (
-    <>
-      <SearchField value={searchText} onChangeText={setSearchText} style={styles.search} />
-      <BottomSheetFlatList
-        data={filterOptions(options, searchText, initialValue)}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => renderOption(item)}
-        initialNumToRender={15}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.list, { paddingBottom }]}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchXIcon}
-            title={t('search.noResults')}
-            message={t('search.noResultsHint')}
-          />
-        }
-      />
-    </>
+    <SheetSearchList
+      searchFieldProps={{ value: searchText, onChangeText: setSearchText }}
+      data={filterOptions(options, searchText, initialValue)}
+      keyExtractor={(option) => String(option.value)}
+      renderItem={({ item }) => renderOption(item)}
+      ListEmptyComponent={<NoMatches />}
+    />
   );
 }
 
@@ -112,23 +92,12 @@ export function SelectSheet({ isOpen, onClose, title, options, value, onChange }
     );
   }
   return (
-    <SheetModal
-      isOpen={isOpen}
-      onClose={onClose}
-      snapPoints={SEARCH_SNAP_POINTS}
-      enableDynamicSizing={false}
-    >
-      <View onAccessibilityEscape={onClose} style={styles.searchable}>
-        <SheetHeader title={title} onClose={onClose} />
-        <SearchableOptions options={options} value={value} renderOption={renderOption} />
-      </View>
-    </SheetModal>
+    <FullHeightSheet isOpen={isOpen} onClose={onClose} title={title}>
+      <SearchableOptions options={options} value={value} renderOption={renderOption} />
+    </FullHeightSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  searchable: { flex: 1 },
-  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  list: { paddingHorizontal: spacing.xl },
   option: { minHeight: 50, paddingVertical: spacing.xs },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { injectPagedEndpoint } from '../../api/pagination';
 import {
   EmptyState,
   IconButton,
+  NoMatches,
   PagedList,
   RowGroup,
   Screen,
@@ -14,23 +14,18 @@ import {
   SearchField,
   SkeletonRows,
 } from '../../components';
-import { PlusIcon, SearchXIcon } from '../../components/icons';
-import { useDebouncedValue, usePagedList } from '../../hooks';
+import { PlusIcon } from '../../components/icons';
+import { useSearchableList } from '../../hooks';
 import { spacing } from '../../theme';
 import { KnowledgeItemRow } from './components/KnowledgeItemRow';
 import { KNOWLEDGE_SOURCES } from './knowledgeSources';
-
-const SEARCH_DELAY_MS = 300;
-const MAX_SEARCH_LENGTH = 200;
 
 const knowledgeItemPages = injectPagedEndpoint('listKnowledgeItems');
 
 function KnowledgeList({ source, addLabel, addRouteName }) {
   const { t } = useTranslation('training');
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
-  const list = usePagedList(knowledgeItemPages, { source, search });
+  const { list, isSearching, searchFieldProps } = useSearchableList(knowledgeItemPages, { source });
   const { icon, keyPrefix } = KNOWLEDGE_SOURCES[source];
   const addAction = { label: addLabel, onPress: () => navigation.navigate(addRouteName) };
 
@@ -45,13 +40,7 @@ function KnowledgeList({ source, addLabel, addRouteName }) {
         />
       }
     >
-      <SearchField
-        label={t(`${keyPrefix}.search`)}
-        value={searchText}
-        onChangeText={setSearchText}
-        maxLength={MAX_SEARCH_LENGTH}
-        style={styles.search}
-      />
+      <SearchField label={t(`${keyPrefix}.search`)} style={styles.search} {...searchFieldProps} />
       <PagedList
         list={list}
         renderItem={({ item }) => (
@@ -61,12 +50,8 @@ function KnowledgeList({ source, addLabel, addRouteName }) {
         )}
         skeleton={<SkeletonRows rowCount={6} />}
         emptyState={
-          search ? (
-            <EmptyState
-              icon={SearchXIcon}
-              title={t('common:search.noResults')}
-              message={t('common:search.noResultsHint')}
-            />
+          isSearching ? (
+            <NoMatches />
           ) : (
             <EmptyState
               icon={icon}
