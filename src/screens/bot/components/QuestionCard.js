@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, Skeleton, SkeletonGroup } from '../../../components';
+import { Button, ButtonRow, Card, Skeleton, SkeletonGroup } from '../../../components';
 import { radii, sizes, spacing } from '../../../theme';
 import { ExampleChatRow } from './ExampleChatRow';
 import { QuestionSummary } from './QuestionSummary';
@@ -22,23 +22,21 @@ export function QuestionCard({ question, onDismiss }) {
           style={styles.example}
         />
       )}
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           isCompact
           variant="secondary"
           label={t('unanswered.dismiss')}
           aria-label={t('unanswered.dismissQuestion', { question: question.text })}
           onPress={() => onDismiss(question)}
-          style={styles.button}
         />
         <Button
           isCompact
           label={t('unanswered.answer')}
           aria-label={t('unanswered.answerQuestion', { question: question.text })}
           onPress={() => navigation.navigate('AnswerQuestion', { groupId: question.id })}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
@@ -61,7 +59,5 @@ export function QuestionCardsSkeleton() {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   example: { minHeight: sizes.touchTarget, paddingVertical: 0 },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
   skeletonList: { gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { Share, StyleSheet } from 'react-native';
 
-import { Button, Card, Section, Text, useSnackbar } from '../../../components';
+import { Button, ButtonRow, Card, Section, Text, useSnackbar } from '../../../components';
 import { CopyIcon, ShareIcon } from '../../../components/icons';
 import { useCopyText } from '../../../hooks';
 import { spacing } from '../../../theme';
@@ -22,14 +22,13 @@ export function CodeSection({ title, code, note }) {
         <Text selectable variant="code" color="textBody">
           {code}
         </Text>
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             isCompact
             icon={CopyIcon}
             label={t('common:actions.copy')}
             aria-label={t('actions.copyValue', { label: title })}
             onPress={() => copyText(code)}
-            style={styles.button}
           />
           <Button
             isCompact
@@ -38,9 +37,8 @@ export function CodeSection({ title, code, note }) {
             label={t('actions.share')}
             aria-label={t('actions.shareValue', { label: title })}
             onPress={shareCode}
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       </Card>
     </Section>
   );
@@ -48,6 +46,4 @@ export function CodeSection({ title, code, note }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });

@@ -1,13 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChannelIcon, Chip, ChipRow, IconTile, SelectSheet } from '../../../components';
+import { Chip, ChipRow, IconTile, listChannelKindOptions, SelectSheet } from '../../../components';
 import { ChevronDownIcon, MessagesSquareIcon } from '../../../components/icons';
-import { channelColors } from '../../../theme';
 import { appendCount } from '../../../utils/labels';
-
-const CHANNEL_KINDS = Object.keys(channelColors);
-const OPTION_ICON_SIZE = 34;
 
 export const DEFAULT_FILTER = { status: 'all', channelKind: undefined };
 
@@ -24,13 +20,9 @@ export function ConversationFilters({ filter, onChange, summary }) {
     {
       value: undefined,
       label: t('filters.allChannels'),
-      leading: <IconTile icon={MessagesSquareIcon} size={OPTION_ICON_SIZE} />,
+      leading: <IconTile icon={MessagesSquareIcon} size={32} />,
     },
-    ...CHANNEL_KINDS.map((kind) => ({
-      value: kind,
-      label: t(`common:channelKinds.${kind}`),
-      leading: <ChannelIcon kind={kind} size={OPTION_ICON_SIZE} />,
-    })),
+    ...listChannelKindOptions(t),
   ];
 
   return (
