@@ -16,7 +16,6 @@ export const colors = {
   backdrop: 'rgba(0, 0, 0, 0.7)',
   transparent: 'transparent',
   white: '#FFFFFF',
-  black: '#000000',
 
   accent: '#17CBE8',
   accentBorder: '#1B5E6E',
