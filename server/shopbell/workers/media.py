@@ -82,9 +82,9 @@ def run_attempt(
     except Exception as error:
         db.session.rollback()
         is_expected = isinstance(error, MediaError | SoftTimeLimitExceeded)
-        logger.warning(
-            "extraction_failed", job_id=str(job_id), error=repr(error), exc_info=not is_expected
-        )
+        # The arguments of an unexpected error can quote the file.
+        details = {"error": repr(error)} if is_expected else {"exc_info": True}
+        logger.warning("extraction_failed", job_id=str(job_id), **details)
         # A customer's reply waits for the result, so only an asset waits for a failing model.
         is_retryable = not is_expected or (is_asset and isinstance(error, ModelCallError))
         if is_retryable and attempt_count < jobs.MAX_ATTEMPTS:

@@ -1,5 +1,6 @@
 from typing import Any, Literal
 
+import structlog
 from flask import Flask, request
 from flask_socketio import ConnectionRefusedError, SocketIO
 from limits import RateLimitItem
@@ -13,10 +14,12 @@ AsyncMode = Literal["threading", "gevent"]
 # Clients only listen, so the handshake is the largest message that they send.
 MAX_CLIENT_MESSAGE_BYTES = 4096
 
+logger = structlog.get_logger()
 socketio = SocketIO()
 
 
 def configure_socket_server(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
+    socketio.on_error_default(handle_socket_error)
     socketio.init_app(
         app,
         async_mode=async_mode,
@@ -28,6 +31,12 @@ def configure_socket_server(app: Flask, settings: Settings, async_mode: AsyncMod
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
     )
+
+
+def handle_socket_error(error: Exception) -> bool:
+    """Return False, because any other result accepts a handshake that raised `error`."""
+    logger.error("socket_event_failed", exc_info=error)
+    return False
 
 
 def get_handshake_token(auth: Any) -> str:
