@@ -1,5 +1,7 @@
 """The owner's view of conversations."""
 
+from typing import Any
+
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
@@ -28,11 +30,16 @@ NEEDS_ATTENTION = Conversation.attention_reason.is_not(None)
 IS_BOT_REPLY = Message.trace.is_not(None) & (Message.status != MessageStatus.FAILED)
 
 
-def list_conversations(business: Business, query: ConversationQuery) -> RowPage[Conversation]:
-    statement = select_owned(Conversation, business).options(
+def build_preview_options() -> list[Any]:
+    """Return the loader options for the messages that ConversationResponse reads."""
+    return [
         joinedload(Conversation.last_message).joinedload(Message.media_file),
         joinedload(Conversation.handoff_message).lazyload("*"),
-    )
+    ]
+
+
+def list_conversations(business: Business, query: ConversationQuery) -> RowPage[Conversation]:
+    statement = select_owned(Conversation, business).options(*build_preview_options())
     if query.channel_kind is not None:
         channel_ids = select(Channel.id).filter_by(business_id=business.id, kind=query.channel_kind)
         statement = statement.where(Conversation.channel_id.in_(channel_ids))

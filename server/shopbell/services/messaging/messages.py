@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import selectinload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from shopbell.core.database import db
@@ -9,9 +10,10 @@ from shopbell.core.events import emit_to_owner
 from shopbell.models.channel import Channel
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message
+from shopbell.models.payment import Receipt
 from shopbell.schemas.common import PageQuery
 from shopbell.schemas.messages import MessagePage, MessageQuery, MessageResponse
-from shopbell.services.pagination import RowPage, decode_cursor, encode_cursor, fetch_page
+from shopbell.services.pagination import decode_cursor, encode_cursor, fetch_page
 from shopbell.services.records import lock_record
 
 NEWER_CURSOR_PREFIX = "newer."
@@ -59,15 +61,13 @@ def lock_message_conversation(message: Message) -> Conversation:
     return conversation
 
 
-def list_messages(conversation: Conversation, query: PageQuery) -> RowPage[Message]:
-    """Return one page, newest first."""
-    statement = select(Message).where(Message.conversation_id == conversation.id)
-    return fetch_page(statement, query, [Message.sequence])
-
-
 def fetch_message_page(conversation: Conversation, query: MessageQuery) -> MessagePage:
     """Return the newest, an older, a newer or a centred page. Each is ordered newest first."""
-    statement = select(Message).filter_by(conversation_id=conversation.id)
+    statement = (
+        select(Message)
+        .filter_by(conversation_id=conversation.id)
+        .options(selectinload(Message.stored_receipt).joinedload(Receipt.reused_from))
+    )
     sort_columns = [Message.sequence]
     if query.cursor and query.cursor.startswith(NEWER_CURSOR_PREFIX):
         cursor = query.cursor.removeprefix(NEWER_CURSOR_PREFIX)
@@ -80,7 +80,7 @@ def fetch_message_page(conversation: Conversation, query: MessageQuery) -> Messa
             raise NotFoundError
         max_sequence = message.sequence + query.limit // 2
     else:
-        return MessagePage.model_validate(list_messages(conversation, query))
+        return MessagePage.model_validate(fetch_page(statement, query, sort_columns))
 
     statement = statement.where(Message.sequence <= max_sequence)
     rows = fetch_page(statement, PageQuery(limit=query.limit), sort_columns)

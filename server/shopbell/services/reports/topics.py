@@ -7,9 +7,9 @@ from sqlalchemy.orm import aliased, selectinload
 
 from shopbell.core.database import db
 from shopbell.models.business import Business
-from shopbell.models.conversation import Conversation
 from shopbell.models.report_snapshot import TopicKind, TopicMention
 from shopbell.schemas.reports import ReportTopic, TopicChatQuery
+from shopbell.services.messaging.inbox import build_preview_options
 from shopbell.services.pagination import RowPage, fetch_page
 from shopbell.services.records import get_owned_record
 from shopbell.services.reports.periods import Period, build_period
@@ -53,6 +53,6 @@ def list_topic_chats(
         select(TopicMention)
         .where(TopicMention.group_id == group_id, ~has_newer_mention)
         .where(TopicMention.sent_at >= build_period(business, query.days).start_time)
-        .options(selectinload(TopicMention.conversation).joinedload(Conversation.last_message))
+        .options(selectinload(TopicMention.conversation).options(*build_preview_options()))
     )
     return fetch_page(statement, query, [TopicMention.sent_at, TopicMention.id])
