@@ -63,7 +63,10 @@ def claim_turn(conversation_id: UUID) -> Turn | None:
         return None
 
     model_deadline = timedelta(seconds=get_settings().model_deadline_seconds)
-    conversation.lease_token = uuid4()
+    # An expired lease can belong to a slow worker. Attempts at the same messages share a token,
+    # so the first draft to finish is sent. Otherwise an overload would discard every attempt.
+    if conversation.lease_token is None or conversation.burst_started_at is not None:
+        conversation.lease_token = uuid4()
     conversation.lease_expires_at = get_current_time() + model_deadline + LEASE_MARGIN
     conversation.reply_attempt_count += 1
     # The next customer message starts a new burst, which is how commit_turn detects it.

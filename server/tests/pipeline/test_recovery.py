@@ -64,6 +64,43 @@ def test_draft_with_an_expired_lease_is_not_sent_after_its_replacement(chat, wor
     assert chat.replies == ["Re: Hello"]
 
 
+def claim_after_lease_expiry(chat):
+    chat.worker.clock.shift(timedelta(minutes=1))
+    turn = claim_turn(chat.conversation.id)
+    db.session.commit()
+    return turn
+
+
+def commit_and_deliver(chat, engine, turn):
+    commit_turn(turn, engine.draft_reply(turn.context))
+    db.session.commit()
+    chat.worker.run_queued_tasks()
+
+
+def test_first_of_two_overlapping_attempts_is_sent_once(chat, worker, engine):
+    chat.post_message("Hello")
+    run_until_task(worker, "generate_reply")
+    turns = [claim_after_lease_expiry(chat), claim_after_lease_expiry(chat)]
+
+    for turn in turns:
+        commit_and_deliver(chat, engine, turn)
+        assert chat.replies == ["Re: Hello"]
+
+
+def test_slow_attempt_is_discarded_if_its_replacement_has_a_newer_message(chat, worker, engine):
+    turns = []
+    for text in ("Hello", "Do you deliver?"):
+        chat.post_message(text)
+        run_until_task(worker, "generate_reply")
+        turns.append(claim_after_lease_expiry(chat))
+
+    for turn in turns:
+        commit_and_deliver(chat, engine, turn)
+
+    [reply] = chat.replies
+    assert "Do you deliver?" in reply
+
+
 def test_crash_during_a_provider_call_is_reported_and_not_resent(chat, worker):
     chat.post_message("Hello")
     run_until_task(worker, "deliver_messages")
