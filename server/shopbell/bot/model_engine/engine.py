@@ -5,9 +5,9 @@ from shopbell.bot.draft import ReplyDraft, join_paragraphs
 from shopbell.bot.keywords import extract_keywords
 from shopbell.bot.language.labels import Intent
 from shopbell.bot.language.lexicon import load_lexicon
-from shopbell.bot.model_engine.business_data import EMPTY_REPLY, BusinessData
+from shopbell.bot.model_engine.business_data import BusinessData
 from shopbell.bot.model_engine.encoding import TokenBudget, encode_data, estimate_tokens
-from shopbell.bot.model_engine.output import extract_reply_text
+from shopbell.bot.model_engine.output import extract_reply_text, is_empty_reply
 from shopbell.bot.model_engine.prompt import build_prompt
 from shopbell.bot.model_engine.requirements import has_localized_disclosure
 from shopbell.bot.model_engine.sources import rank_sources
@@ -76,7 +76,7 @@ class ModelReplyEngine:
                     messages.append(build_tool_message(call, encode_data(result)))
                 if data.rendered_texts and not has_question(context):
                     return ""
-            elif data.rendered_texts and completion.text.strip(" .").upper() in ("", EMPTY_REPLY):
+            elif data.rendered_texts and is_empty_reply(completion):
                 return ""
             elif text := extract_reply_text(completion):
                 return text

@@ -2,6 +2,7 @@
 
 import regex
 
+from shopbell.bot.model_engine.business_data import EMPTY_REPLY
 from shopbell.core.sentences import split_sentences
 from shopbell.integrations.model_server import Completion
 
@@ -15,9 +16,13 @@ MARKDOWN_MARKER = regex.compile(r"\*\*|`|^#+ ", regex.MULTILINE)
 ALPHANUMERIC_OR_EMOJI = regex.compile(r"[\p{L}\p{N}\p{So}]")
 
 
+def is_empty_reply(completion: Completion) -> bool:
+    return completion.text.strip(" .").upper() in ("", EMPTY_REPLY)
+
+
 def extract_reply_text(completion: Completion) -> str | None:
     """Return plain text, or None if `completion` holds nothing to send."""
-    if MACHINE_SYNTAX.search(completion.text):
+    if is_empty_reply(completion) or MACHINE_SYNTAX.search(completion.text):
         return None
     text = completion.text[:MAX_REPLY_LENGTH]
     if completion.is_truncated or text != completion.text:

@@ -64,6 +64,7 @@ def test_model_timeout_falls_back(chat, model, settings, monkeypatch):
         ([build_message_response("We deliver to", finish_reason="length")] * 2, "invalid_output"),
         (["<think>The customer wants"], "invalid_output"),
         ([RAW_TOOL_CALL] * 2, "invalid_output"),
+        (["NONE"] * 2, "invalid_output"),
         ([build_error_response(503)] * 3, "unavailable"),
         ([build_error_response(401)], "request_rejected"),
         ([build_error_response(400, type="exceed_context_size_error")], "context_overflow"),
