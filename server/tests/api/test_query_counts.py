@@ -62,13 +62,13 @@ def test_query_count_does_not_depend_on_page_size(business, simulator, worker, s
     prepare_bookings(business, worker.clock)
     owner_client = create_owner_client(business)
     visitor = create_website_visitor(ChannelFactory(business=business))
+    # The last page of a search takes one more query, whatever its size.
+    visitor.send_text("Can I get a sample?")
     for _ in WORDS:
         visitor.send_file(PHOTO)
     for index in range(len(WORDS)):
         chat = create_chat(business, simulator.services["instagram"], worker)
         add_row_to_each_list(owner_client, chat, index)
-    # The last page of a search takes one more query, whatever its size.
-    chat.send_message("One more sample")
     get_report(owner_client)
     ids = {"conversation_id": chat.conversation.id, "topic_id": list_rows(TopicMention)[0].id}
 
