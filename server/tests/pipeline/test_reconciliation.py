@@ -50,6 +50,17 @@ def test_delayed_echo_cancels_a_retry_that_has_not_started(
     assert (unconfirmed_reply.status, chat.replies) == (MessageStatus.SENT, [])
 
 
+def test_chat_stays_flagged_until_every_failed_send_is_resolved(chat, unconfirmed_reply):
+    with patch_send_with_timeout(chat):
+        chat.send_message("Do you deliver?")
+
+    ingest_echo(chat, text=chat.messages[-1].text)
+    assert chat.conversation.needs_attention
+
+    ingest_echo(chat, text=unconfirmed_reply.text)
+    assert not chat.conversation.needs_attention
+
+
 def test_echo_of_the_first_attempt_after_a_retry_is_no_takeover(
     chat, unconfirmed_reply, owner_client
 ):

@@ -34,11 +34,22 @@ def mark_sent(conversation: Conversation, message: Message, external_id: str) ->
     message.failure_reason = None
     message.delivery_started_at = None
     conversation.consecutive_sent_count += 1
-    if was_failed and conversation.attention_reason is AttentionReason.SEND_FAILED:
-        conversation.attention_reason = None
+    if was_failed:
+        clear_resolved_flag(conversation)
     publish_message_change(message)
     publish_visitor_message(conversation, message)
     publish_conversation(conversation)
+
+
+def clear_resolved_flag(conversation: Conversation) -> None:
+    """The owner may not have seen the chat, so another failed message keeps it flagged."""
+    if conversation.attention_reason is not AttentionReason.SEND_FAILED:
+        return
+    failed_ids = select(Message.id).filter_by(
+        conversation_id=conversation.id, status=MessageStatus.FAILED
+    )
+    if db.session.scalar(failed_ids.limit(1)) is None:
+        conversation.attention_reason = None
 
 
 def mark_failed(conversation: Conversation, message: Message, reason: FailureReason) -> None:
