@@ -96,7 +96,9 @@ def is_side_question(message: BookingMessage) -> bool:
     asks_something = is_request or message.is_question or message.has_intent(Intent.STOCK)
     if message.topics and asks_something:
         is_statement = is_request and not message.is_question
-        return not (has_subject and (message.time.has_preference or is_statement))
+        # The number in "do you cut kids under 5?" is no hour.
+        is_specific = is_request or message.mentions.is_exact or message.time.days
+        return not (has_subject and ((message.time.has_preference and is_specific) or is_statement))
     if message.has_intent(Intent.DETAILS, Intent.PRAISE, *LIST_INTENTS):
         return not is_request
     return bool(message.unknown_words) and asks_something and not message.has_booking_content
