@@ -13,6 +13,10 @@ def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
     try:
         settings = Settings()
     except ValidationError as error:
-        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        problems = [
+            # An error that spans several settings has no location.
+            f"{str(item['loc'][0]).upper()}: {item['msg']}" if item["loc"] else item["msg"]
+            for item in error.errors()
+        ]
         raise SystemExit("Invalid environment. " + "; ".join(problems)) from None
     return create_app(settings, build_integrations(settings, PublicHttpClient()), async_mode)

@@ -8,7 +8,6 @@ from types import SimpleNamespace
 from unittest.mock import Mock
 
 import gunicorn.config
-import gunicorn.glogging
 import pytest
 from gunicorn.http.errors import InvalidHeader
 from gunicorn.workers.base import Worker
@@ -93,8 +92,8 @@ def test_failed_task_logs_its_id_without_the_value(app, log_stream, monkeypatch)
 def test_gunicorn_logs_no_part_of_a_failed_request(monkeypatch, error):
     stream = StringIO()
     monkeypatch.setattr("sys.stdout", stream)
-    server = SimpleNamespace(log=gunicorn.glogging.Logger(gunicorn.config.Config()))
-    runpy.run_path(Path(__file__).parents[2] / "gunicorn.conf.py")["on_starting"](server)
+    logger_class = runpy.run_path(Path(__file__).parents[2] / "gunicorn.conf.py")["logger_class"]
+    gunicorn_worker = Mock(log=logger_class(gunicorn.config.Config()))
     request = SimpleNamespace(method="GET", uri=f"/media?signature={PRIVATE_TEXT}")
     monkeypatch.setattr("gunicorn.workers.base.default_environ", lambda *_arguments: {})
     monkeypatch.setattr("gunicorn.workers.base.Response", Mock())
@@ -102,7 +101,7 @@ def test_gunicorn_logs_no_part_of_a_failed_request(monkeypatch, error):
     try:
         raise error
     except Exception:
-        Worker.handle_error(Mock(log=server.log), request, Mock(), ("127.0.0.1", 1), error)
+        Worker.handle_error(gunicorn_worker, request, Mock(), ("127.0.0.1", 1), error)
 
     assert [entry["logger"] for entry in parse_entries(stream)] == ["gunicorn.error"]
     assert PRIVATE_TEXT not in stream.getvalue()
