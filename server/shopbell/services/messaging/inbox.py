@@ -41,7 +41,9 @@ def build_preview_options() -> list[Any]:
 def list_conversations(business: Business, query: ConversationQuery) -> RowPage[Conversation]:
     statement = select_owned(Conversation, business).options(*build_preview_options())
     if query.channel_kind is not None:
-        channel_ids = select(Channel.id).filter_by(business_id=business.id, kind=query.channel_kind)
+        channels = select(Channel.id).filter_by(business_id=business.id, kind=query.channel_kind)
+        # With a subquery, the planner scans all of the business's chats for a quiet channel.
+        channel_ids = db.session.scalars(channels).all()
         statement = statement.where(Conversation.channel_id.in_(channel_ids))
     if query.unread is not None:
         statement = statement.where(IS_UNREAD if query.unread else ~IS_UNREAD)
