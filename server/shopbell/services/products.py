@@ -8,7 +8,7 @@ from sqlalchemy.orm import selectinload
 from werkzeug.datastructures import FileStorage
 
 from shopbell.core.database import db
-from shopbell.core.errors import InvalidFieldError
+from shopbell.core.errors import ConflictError, InvalidFieldError
 from shopbell.models.business import Business
 from shopbell.models.media_file import MediaFile
 from shopbell.models.product import LOW_STOCK_THRESHOLD, MAX_STOCK, Product, build_search_key
@@ -18,9 +18,10 @@ from shopbell.services.media.files import read_upload, store_media
 from shopbell.services.media.owner_uploads import convert_upload
 from shopbell.services.money import normalize_amount
 from shopbell.services.pagination import RowPage, fetch_page
-from shopbell.services.records import apply_changes, select_owned
+from shopbell.services.records import apply_changes, count_rows, lock_business, select_owned
 from shopbell.services.training.assets import is_portable
 
+MAX_PRODUCTS_PER_BUSINESS = 100_000
 LIKE_METACHARACTER = re.compile(r"[\\%_]")
 
 
@@ -38,11 +39,20 @@ def list_products(business: Business, query: ProductQuery) -> RowPage[Product]:
 
 
 def create_product(business: Business, request: ProductRequest) -> Product:
+    check_product_limit(business, added_count=1)
     product = Product(business_id=business.id, reserved=0)
     update_product(product, dict(request) | {"currency": request.currency or business.currency})
     db.session.add(product)
     db.session.flush()
     return product
+
+
+def check_product_limit(business: Business, added_count: int) -> None:
+    lock_business(business)
+    if count_rows(Product, business) + added_count > MAX_PRODUCTS_PER_BUSINESS:
+        raise ConflictError(
+            "product_limit_reached", f"You can have up to {MAX_PRODUCTS_PER_BUSINESS:,} products."
+        )
 
 
 def update_product(product: Product, changes: dict[str, Any]) -> None:

@@ -2,6 +2,10 @@
 
 import pytest
 
+from dev.sample_media import create_spreadsheet, create_video
+from shopbell.services.media.decoding import decode_media
+from shopbell.services.media.documents import read_document
+from shopbell.services.media.errors import MediaLimitError
 from tests.support.api_client import get_error_fields
 from tests.support.appointments import ServiceFactory
 from tests.support.factories import ChannelFactory
@@ -22,6 +26,11 @@ def list_oversized_values(operation, ids):
                 yield argument, field, build_value(schema, ids, field) * (schema["maxItems"] + 1)
             elif "maximum" in schema:
                 yield argument, field, int(schema["maximum"]) + 1
+
+
+def import_two_products(owner_client):
+    file = build_file_field(build_content(b"name,price\nTart,5\nCake,9\n", "products.csv"))
+    return owner_client.post("/api/v1/products/import", data={"file": file}).status_code
 
 
 def test_field_past_its_declared_limit_is_refused_by_name(simulator, worker):
@@ -73,13 +82,47 @@ def test_time_off_past_the_count_limit_is_refused(owner_client, monkeypatch):
     assert statuses == [201, 409]
 
 
+def test_product_past_the_count_limit_is_refused(owner_client, monkeypatch):
+    monkeypatch.setattr("shopbell.services.products.MAX_PRODUCTS_PER_BUSINESS", 1)
+    body = {"name": "Tart", "price": "5"}
+
+    statuses = [owner_client.post("/api/v1/products", json=body).status_code for _ in range(2)]
+
+    assert statuses == [201, 409]
+
+
+@pytest.mark.parametrize(("limit", "expected_status"), [(1, 409), (2, 200)])
+def test_import_counts_only_its_new_products(owner_client, monkeypatch, limit, expected_status):
+    monkeypatch.setattr("shopbell.services.products.MAX_PRODUCTS_PER_BUSINESS", limit)
+
+    assert [import_two_products(owner_client) for _ in range(2)] == [expected_status] * 2
+
+
+def test_full_blacklist_refuses_only_a_new_entry(owner_client, monkeypatch):
+    monkeypatch.setattr("shopbell.services.customers.blacklist.MAX_ENTRIES", 1)
+    bodies = [{"channelKind": "tiktok", "identifier": name} for name in ("spam", "spam", "ads")]
+
+    responses = [owner_client.post("/api/v1/blacklist-entries", json=body) for body in bodies]
+
+    assert [response.status_code for response in responses] == [201, 201, 409]
+
+
 @pytest.mark.parametrize("limit_name", ["table.MAX_PRODUCT_COUNT", "files.MAX_CELL_COUNT"])
 def test_import_past_a_limit_is_refused(owner_client, monkeypatch, limit_name):
-    def import_products():
-        file = build_file_field(build_content(b"name,price\nTart,5\nCake,9\n", "products.csv"))
-        return owner_client.post("/api/v1/products/import", data={"file": file}).status_code
-
-    status_within_limit = import_products()
     monkeypatch.setattr(f"shopbell.services.product_import.{limit_name}", 1)
 
-    assert (status_within_limit, import_products()) == (200, 422)
+    assert import_two_products(owner_client) == 422
+
+
+@pytest.mark.parametrize(
+    ("limit_name", "create_content", "read_content"),
+    [
+        ("excel.MAX_SHEET_CELLS", create_spreadsheet, lambda content: read_document(content, 1000)),
+        ("video.MAX_VIDEO_FRAME_PIXELS", create_video, decode_media),
+    ],
+)
+def test_file_past_a_limit_is_not_read(monkeypatch, limit_name, create_content, read_content):
+    monkeypatch.setattr(f"shopbell.services.media.{limit_name}", 1)
+
+    with pytest.raises(MediaLimitError):
+        read_content(create_content())

@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.core.database import db
-from shopbell.core.errors import InvalidFieldError
+from shopbell.core.errors import ConflictError, InvalidFieldError
 from shopbell.models.blacklist import BlacklistEntry, BlacklistItem
 from shopbell.models.business import Business
 from shopbell.models.channel import ChannelKind
@@ -13,8 +13,9 @@ from shopbell.schemas.common import PageQuery
 from shopbell.services.customers.contacts import update_contact
 from shopbell.services.customers.identifiers import get_phone_region, normalize_identifier
 from shopbell.services.pagination import RowPage, fetch_page
-from shopbell.services.records import lock_owned_record, select_owned
+from shopbell.services.records import count_rows, lock_business, lock_owned_record, select_owned
 
+MAX_ENTRIES = 10_000
 SELECT_HAS_ENTRY = select(
     exists().where(
         BlacklistEntry.business_id == bindparam("business_id"),
@@ -46,6 +47,13 @@ def add_entry(business: Business, channel_kind: ChannelKind, identifier: str) ->
         "channel_kind": channel_kind,
         "identifier": normalized_identifier,
     }
+    lock_business(business)
+    is_new = db.session.scalar(select(BlacklistEntry.id).filter_by(**key)) is None
+    if is_new and count_rows(BlacklistEntry, business) >= MAX_ENTRIES:
+        raise ConflictError(
+            "blacklist_limit_reached",
+            f"Your blacklist holds up to {MAX_ENTRIES:,} entries. Remove one to add another.",
+        )
     return db.session.scalars(
         insert(BlacklistEntry)
         .values(key)

@@ -26,6 +26,7 @@ from shopbell.services.media.files import read_upload
 from shopbell.services.orders.stock import lock_products, select_products
 from shopbell.services.product_import.rows import RowParser
 from shopbell.services.product_import.table import ProductTable, format_column, read_product_table
+from shopbell.services.products import check_product_limit
 from shopbell.services.records import apply_changes, lock_business
 
 
@@ -52,6 +53,7 @@ def import_products(
     lock_business(business)
     changes, problems = plan_changes(business, table)
     response = build_response(table, changes, problems)
+    check_product_limit(business, response.created_count)
     if not is_dry_run:
         check_no_problems(response.errors)
         save_changes(business, changes)
