@@ -53,5 +53,8 @@ class ManagedProcess:
         wait_until(
             lambda: self.process.poll() is not None or self.is_ready(), START_TIMEOUT_SECONDS
         )
+        self.raise_if_exited()
+
+    def raise_if_exited(self) -> None:
         if (exit_code := self.process.poll()) is not None:
             raise RuntimeError(f"{self.name} exited with code {exit_code}; see {self.log_path}")

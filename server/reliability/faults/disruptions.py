@@ -20,7 +20,7 @@ from shopbell.channels.http import READ_TIMEOUT_SECONDS
 from shopbell.core.settings import get_settings
 
 # Each disruption happens once in this many messages, and at least once in a run.
-MESSAGES_PER_ROUND = 400
+MESSAGES_PER_ROUND = 500
 REDIS_OUTAGE_SECONDS = 3
 # Repeated, because one attempt rarely finds a connection inside a transaction.
 TERMINATION_COUNT = 5

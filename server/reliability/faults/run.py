@@ -6,7 +6,6 @@ from contextlib import ExitStack
 from random import Random
 from threading import Event
 
-from dev.simulator.app import Simulator
 from reliability.cluster import Cluster
 from reliability.faults.dialogs import build_model_response
 from reliability.faults.disruptions import Disruptor, install_fault_injectors
@@ -51,7 +50,7 @@ def run_faults(cluster: Cluster, message_count: int, seed: int) -> Report:
             service.send_webhook = webhook_sender.send_webhook
 
         owners = executor.submit(run_owners, shops, cluster.api_urls, stop_event)
-        send_messages(simulator, customers, disruptor, schedule, executor)
+        send_messages(cluster, customers, disruptor, schedule, executor)
         for injector in injectors.values():
             injector.is_enabled = False
         for worker in cluster.workers:
@@ -78,7 +77,7 @@ def run_faults(cluster: Cluster, message_count: int, seed: int) -> Report:
 
 
 def send_messages(
-    simulator: Simulator,
+    cluster: Cluster,
     customers: list[Customer],
     disruptor: Disruptor,
     schedule: dict[int, str],
@@ -86,8 +85,8 @@ def send_messages(
 ) -> None:
     start_time = time.monotonic()
     futures = []
-    for index, (customer, text) in enumerate(generate_messages(customers)):
-        send_message = simulator.services[customer.account.provider].send_message
+    for index, (customer, text) in enumerate(generate_messages(cluster, customers)):
+        send_message = cluster.stack.simulator.services[customer.account.provider].send_message
         futures.append(executor.submit(send_message, customer.account, customer.profile, text))
         if action_name := schedule.get(index):
             disruptor.actions[action_name]()

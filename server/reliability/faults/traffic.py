@@ -13,6 +13,7 @@ import requests
 from sqlalchemy import func, select
 
 from dev.simulator.state import SimulatedAccount, SimulatedCustomer
+from reliability.cluster import Cluster
 from reliability.faults.dialogs import DIALOG_LENGTH, build_dialog
 from reliability.faults.shops import Shop
 from shopbell.core.database import db
@@ -21,7 +22,7 @@ from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message, MessageAuthor
 
 MESSAGES_PER_SHOP = 200
-MAX_ACTIVE_CUSTOMERS = 70
+MAX_ACTIVE_CUSTOMERS = 36
 MESSAGE_INTERVAL_SECONDS = 0.1
 MESSAGES_PER_QUERY = 10
 # Reached only if the server lost a message, which the checks then report.
@@ -53,9 +54,13 @@ def create_customers(shops: list[Shop], message_count: int, random: Random) -> l
     ]
 
 
-def generate_messages(customers: list[Customer]) -> Iterator[tuple[Customer, str]]:
+def generate_messages(
+    cluster: Cluster, customers: list[Customer]
+) -> Iterator[tuple[Customer, str]]:
     """A customer waits for the end of the bot's turn, so that each message is owed one reply."""
     while active := [item for item in customers if item.unsent_texts][:MAX_ACTIVE_CUSTOMERS]:
+        for process in cluster.processes:
+            process.raise_if_exited()
         ready_customers = list_ready_customers(active)[:MESSAGES_PER_QUERY]
         for customer in ready_customers:
             customer.sent_count += 1

@@ -45,6 +45,9 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
             "socket_keepalive": True,
             # A request fails fast while Redis is down; recovery requeues its task.
             "max_retries": 0,
+            # With emulation, a worker that loses Redis while it holds a scheduled task can exit
+            # (Kombu 5.7). Recovery requeues lost tasks from PostgreSQL instead.
+            "ack_emulation": False,
         },
         task_default_queue=REPLIES_QUEUE,
         task_routes={
