@@ -260,7 +260,6 @@ def upgrade() -> None:
         sa.Column("refresh_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("refresh_lease_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("poll_due_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("ingestion_slot_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"],
