@@ -1,8 +1,10 @@
 """HTTP calls to providers, with transport failures converted to ProviderError."""
 
+import os
 from http.cookiejar import DefaultCookiePolicy
 from typing import Any
 from urllib.parse import urlsplit
+from urllib.request import getproxies
 
 import requests
 from requests.adapters import HTTPAdapter
@@ -14,6 +16,7 @@ from shopbell.core.text import sanitize_json
 CONNECT_TIMEOUT_SECONDS = 3
 READ_TIMEOUT_SECONDS = 20
 CONNECTIONS_PER_HOST = 100
+CA_BUNDLE_VARIABLES = {"REQUESTS_CA_BUNDLE", "CURL_CA_BUNDLE"}
 
 
 def create_session() -> requests.Session:
@@ -22,6 +25,8 @@ def create_session() -> requests.Session:
     session.mount("http://", HTTPAdapter(pool_maxsize=CONNECTIONS_PER_HOST))
     # All businesses share the session, so it must keep no cookies.
     session.cookies.set_policy(DefaultCookiePolicy(allowed_domains=[]))
+    # With trust_env, every call scans the whole environment twice.
+    session.trust_env = bool(getproxies() or CA_BUNDLE_VARIABLES & os.environ.keys())
     return session
 
 

@@ -83,7 +83,5 @@ class Channel(BusinessRecord):
     refresh_lease_expires_at: Mapped[datetime | None]
     # None is due at once, if the provider is polled.
     poll_due_at: Mapped[datetime | None] = mapped_column(index=True)
-    # The last slot that was reserved for one of its webhooks while the workers lagged.
-    ingestion_slot_at: Mapped[datetime | None] = mapped_column(deferred=True)
 
     business: Mapped[Business] = relationship()

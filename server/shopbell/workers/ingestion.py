@@ -23,7 +23,7 @@ from shopbell.services.connections import connection_attempts, webhook_events
 from shopbell.services.connections.channel_events import apply_account_event, list_event_channels
 from shopbell.services.connections.connection_requests import get_failure_reason
 from shopbell.services.connections.data_deletion import delete_customer_data
-from shopbell.services.connections.ingestion_pacing import defer_excess_webhook, is_lagging
+from shopbell.services.connections.ingestion_pacing import defer_excess_webhook
 from shopbell.services.customers.contacts import find_contact
 from shopbell.services.messaging.message_edits import MessageNotStoredError
 from shopbell.workers.accounts import use_account
@@ -41,11 +41,9 @@ def ingest_webhook_event(event_id: UUID) -> None:
     if webhook_event is None:
         return
     events = webhook_events.parse_webhook_event(webhook_event)
-    if is_lagging(webhook_event):
-        is_deferred = defer_excess_webhook(webhook_event, events)
+    if defer_excess_webhook(webhook_event, events):
         db.session.commit()
-        if is_deferred:
-            return
+        return
     if ingest_events(webhook_event.provider, events):
         webhook_events.mark_processed(webhook_event)
         db.session.commit()

@@ -4,23 +4,19 @@ The queue is first in, first out, so without this a flood would delay every busi
 """
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
-
-from sqlalchemy import func, update
+from datetime import UTC, datetime, timedelta
 
 from shopbell.channels.events import (
-    AccountEvent,
     ChannelEvent,
     CommentReceived,
     MessageReceived,
     ResourceChanged,
 )
 from shopbell.core.clock import get_current_time
-from shopbell.core.database import db
 from shopbell.core.events import enqueue_task
-from shopbell.models.channel import Channel, ChannelStatus, Provider
+from shopbell.core.redis_client import get_redis_client
+from shopbell.core.settings import get_settings
 from shopbell.models.webhook_event import WebhookEvent
-from shopbell.services.connections.channel_events import build_address_condition
 from shopbell.services.connections.webhook_events import FIRST_RETRY_DELAY
 
 MAX_QUEUE_LAG = timedelta(milliseconds=300)
@@ -33,18 +29,14 @@ MAX_TASK_DELAY = timedelta(minutes=1)
 PACED_EVENT_TYPES = (MessageReceived, CommentReceived, ResourceChanged)
 
 
-def is_lagging(webhook_event: WebhookEvent) -> bool:
-    """A deferred event is old by design, and is never deferred again."""
-    queue_lag = get_current_time() - webhook_event.created_at
-    return queue_lag > MAX_QUEUE_LAG and not webhook_event.is_deferred
-
-
 def defer_excess_webhook(webhook_event: WebhookEvent, events: Sequence[ChannelEvent]) -> bool:
-    """Reserve the channel's next slot. Return whether `webhook_event` must wait for it."""
-    event = find_paced_event(events)
-    slot_at = reserve_slot(webhook_event.provider, event) if event else None
+    """Return whether `webhook_event` was postponed to its account's next slot, at most once."""
     now = get_current_time()
-    if slot_at is None or slot_at <= now:
+    is_lagging = now - webhook_event.created_at > MAX_QUEUE_LAG
+    if webhook_event.is_deferred or not is_lagging or not (address := get_paced_address(events)):
+        return False
+    slot_at = reserve_slot(f"{webhook_event.provider}:{address}")
+    if slot_at <= now + MAX_QUEUE_LAG:
         return False
     webhook_event.is_deferred = True
     webhook_event.retry_at = slot_at + FIRST_RETRY_DELAY
@@ -53,21 +45,24 @@ def defer_excess_webhook(webhook_event: WebhookEvent, events: Sequence[ChannelEv
     return True
 
 
-def find_paced_event(events: Sequence[ChannelEvent]) -> AccountEvent | None:
-    """Return the first of `events`, if all have a paced type and address the same account."""
-    paced_events = [event for event in events if isinstance(event, PACED_EVENT_TYPES)]
-    addresses = {(event.external_account_id, str(event.state_match)) for event in paced_events}
-    return paced_events[0] if len(paced_events) == len(events) and len(addresses) == 1 else None
+def get_paced_address(events: Sequence[ChannelEvent]) -> str | None:
+    """Return the account of `events`, if all have a paced type and the same account."""
+    addresses = {
+        str(event.state_match or event.external_account_id)
+        if isinstance(event, PACED_EVENT_TYPES)
+        else None
+        for event in events
+    }
+    return addresses.pop() if len(addresses) == 1 else None
 
 
-def reserve_slot(provider: Provider, event: AccountEvent) -> datetime | None:
-    """Return None if no channel receives `event`."""
-    earliest_slot_at = get_current_time() - SLOT_INTERVAL * BURST_SIZE
-    slot_at = func.greatest(Channel.ingestion_slot_at, earliest_slot_at) + SLOT_INTERVAL
-    return db.session.scalar(
-        update(Channel)
-        .where(build_address_condition(provider, event))
-        .where(Channel.status != ChannelStatus.DISCONNECTED)
-        .values(ingestion_slot_at=slot_at)
-        .returning(Channel.ingestion_slot_at)
-    )
+def reserve_slot(address: str) -> datetime:
+    """Advance the last slot of `address`, which is its score in a sorted set."""
+    key = f"{get_settings().redis_key_prefix}ingestion_slots"
+    earliest_timestamp = (get_current_time() - SLOT_INTERVAL * BURST_SIZE).timestamp()
+    with get_redis_client().pipeline() as pipeline:
+        pipeline.zremrangebyscore(key, 0, earliest_timestamp)
+        pipeline.zadd(key, {address: earliest_timestamp}, nx=True)
+        pipeline.zincrby(key, SLOT_INTERVAL.total_seconds(), address)
+        *_, slot_timestamp = pipeline.execute()
+    return datetime.fromtimestamp(slot_timestamp, UTC)
