@@ -4,7 +4,7 @@ const { defineConfig } = require('@playwright/test');
 
 const { apiPort, appPort, appUrl, simulatorPort } = require('./e2e/support/addresses');
 
-const STARTUP_TIMEOUT_MS = 300_000;
+const STARTUP_TIMEOUT_MS = 900_000;
 
 function findChromium() {
   const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
