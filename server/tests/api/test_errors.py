@@ -1,3 +1,4 @@
+from io import BytesIO
 from unittest.mock import ANY
 
 import pytest
@@ -33,6 +34,12 @@ def test_body_that_is_not_a_json_object_is_refused(owner_client, body):
 
 def test_form_body_on_a_json_route_is_refused(owner_client):
     assert owner_client.post(PRODUCTS_PATH, data={"name": "Tart"}).status_code == 415
+
+
+def test_upload_without_a_required_field_names_it(owner_client):
+    response = owner_client.post("/api/v1/assets", data={"other": (BytesIO(b"Menu"), "menu.txt")})
+
+    assert (response.status_code, get_error_fields(response)) == (422, ["file"])
 
 
 def test_oversized_body_is_refused(owner_client):

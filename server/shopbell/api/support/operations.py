@@ -7,7 +7,6 @@ from typing import Any, get_type_hints
 
 import flask
 from flask import request
-from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
 from spectree import Response, SecurityScheme, SpecTree
 from spectree.models import SecureType, SecuritySchemeData
@@ -15,16 +14,9 @@ from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from shopbell.api.support.rate_limits import authorize_owner_request
 from shopbell.api.support.spectree_plugin import ApiPlugin, FileResponseSpec
-from shopbell.api.support.validation import convert_validation_error
 from shopbell.schemas.common import ErrorResponse
 
 View = Callable[..., Any]
-
-
-def raise_validation_error(_request: Any, _response: Any, error: Any, *_details: Any) -> None:
-    if isinstance(error, ValidationError):
-        raise convert_validation_error(error)
-
 
 api_spec = SpecTree(
     backend=ApiPlugin,
@@ -33,7 +25,6 @@ api_spec = SpecTree(
     mode="strict",
     annotations=True,
     page_templates={},
-    before=raise_validation_error,
     validation_error_model=ErrorResponse,
     naming_strategy=lambda model: model.__name__,
     nested_naming_strategy=lambda _parent, child: child,
