@@ -1,4 +1,5 @@
 export { useBackHandler } from './useBackHandler';
+export { useBusinessClock, useFormatClockTime, useTimeZoneLabel } from './useBusinessClock';
 export { useBusinessUpdate } from './useBusinessUpdate';
 export { useBusinessWithOptions } from './useBusinessWithOptions';
 export { useCopyText } from './useCopyText';

@@ -10,11 +10,11 @@ import { Card, EmptyState, PagedList, Text } from '../../components';
 import { CalendarDaysIcon } from '../../components/icons';
 import { usePagedList } from '../../hooks';
 import { spacing } from '../../theme';
+import { getWeekStart, shiftDay } from '../../utils/days';
 import { AgendaToolbar, DayHeading } from './components/AgendaToolbar';
 import { AppointmentCard, AppointmentCardsSkeleton } from './components/AppointmentCard';
 import { SetupPrompt } from './components/SetupPrompt';
 import { WeekStrip } from './components/WeekStrip';
-import { getWeekStart, shiftDay } from './days';
 import { useMissingSetupStep } from './hooks/useBookingSetup';
 
 // On each side of the selected week, so that the dots are there during a swipe.

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton, Screen, SegmentedControl, TabHeader } from '../../components';
 import { PlusIcon } from '../../components/icons';
+import { useBusinessClock, useTimeZoneLabel } from '../../hooks';
 import { spacing } from '../../theme';
+import { formatDay } from '../../utils/days';
 import { AgendaPane } from './AgendaPane';
 import { AvailabilityPane } from './AvailabilityPane';
-import { formatDay } from './days';
-import { useBusinessClock, useTimeZoneLabel } from './hooks/useBusinessClock';
 import { ServicesPane } from './ServicesPane';
 
 const SEGMENTS = ['agenda', 'services', 'availability'];

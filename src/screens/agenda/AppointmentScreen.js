@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useGetAppointmentQuery } from '../../api/generated/endpoints';
 import { Pill, RecordLoader, Row, RowGroup } from '../../components';
 import { BellIcon, BriefcaseIcon, CalendarDaysIcon, CheckIcon } from '../../components/icons';
+import { useBusinessClock, useTimeZoneLabel } from '../../hooks';
+import { formatDate } from '../../utils/days';
 import { CustomerCard } from '../payments/components/CustomerCard';
 import { NoteCard, PaymentDueRow, SyncRow } from '../payments/components/DetailRows';
 import { DetailScreen, DetailSkeleton, DetailSummary } from '../payments/components/DetailScreen';
 import { InstructionsBanner } from '../payments/components/InstructionsBanner';
 import { PendingReceipts, renderReviewedReceipts } from '../payments/components/Receipts';
 import { AppointmentActions, PaymentRequestButton } from './components/AppointmentActions';
-import { formatDate } from './days';
-import { useBusinessClock, useTimeZoneLabel } from './hooks/useBusinessClock';
 import { describeService, formatRange, getAppointmentPill } from './labels';
 
 function AppointmentSummary({ appointment, clock }) {

@@ -14,12 +14,11 @@ import {
   Touchable,
 } from '../../components';
 import { ChevronRightIcon } from '../../components/icons';
-import { useRefreshControl } from '../../hooks';
+import { useFormatClockTime, useRefreshControl } from '../../hooks';
 import { colors, sizes, spacing } from '../../theme';
+import { formatWeekday, WEEKDAYS } from '../../utils/days';
 import { BookingRules } from './components/BookingRules';
 import { TimeOffSection } from './components/TimeOffSection';
-import { formatWeekday, WEEKDAYS } from './days';
-import { useFormatClockTime } from './hooks/useBusinessClock';
 import { formatRange } from './labels';
 import { listDayRanges } from './weeklyHours';
 

@@ -9,8 +9,8 @@ import {
 import { Chip, EditorScreen, FormField, RecordLoader, RowGroup, SwitchRow } from '../../components';
 import { useSaveAndClose } from '../../hooks';
 import { spacing } from '../../theme';
+import { formatWeekday, WEEKDAYS } from '../../utils/days';
 import { RangesField } from './components/RangesField';
-import { formatWeekday, WEEKDAYS } from './days';
 import { DEFAULT_RANGE, listDayRanges, replaceDayRanges } from './weeklyHours';
 
 function CopyTargetsField({ control, sourceWeekday, hint }) {

@@ -7,11 +7,10 @@ import {
   useUpdateAppointmentMutation,
 } from '../../api/generated/endpoints';
 import { EditorScreen, RecordLoader, Row, RowGroup, Text } from '../../components';
-import { useSaveAndClose } from '../../hooks';
+import { useBusinessClock, useSaveAndClose } from '../../hooks';
 import { CustomerAvatar } from '../payments/components/CustomerCard';
 import { getCustomerName } from '../payments/labels';
 import { SlotField } from './components/SlotField';
-import { useBusinessClock } from './hooks/useBusinessClock';
 import { useSlotSearch } from './hooks/useSlotSearch';
 
 function RescheduleForm({ appointment }) {

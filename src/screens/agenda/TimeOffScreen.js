@@ -13,10 +13,9 @@ import {
   TextField,
   useSnackbar,
 } from '../../components';
-import { useDiscardPrompt, useFormSubmit } from '../../hooks';
+import { useBusinessClock, useDiscardPrompt, useFormSubmit, useTimeZoneLabel } from '../../hooks';
 import { spacing } from '../../theme';
 import { PickerButton } from './components/PickerButton';
-import { useBusinessClock, useTimeZoneLabel } from './hooks/useBusinessClock';
 import { buildTimeOffPeriod } from './timeOff';
 
 const DEFAULT_VALUES = { isAllDay: true, startTime: '12:00', endTime: '14:00', note: '' };

@@ -1,4 +1,4 @@
-import { formatDate, shiftDay } from './days';
+import { formatDate, shiftDay } from '../../utils/days';
 import { formatRange } from './labels';
 
 /** Converts the form's values to local times in the business's zone. `end` is exclusive. */

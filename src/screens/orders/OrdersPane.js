@@ -6,10 +6,9 @@ import { StyleSheet } from 'react-native';
 import { injectPagedEndpoint } from '../../api/pagination';
 import { Chip, ChipRow, EmptyState, PagedList } from '../../components';
 import { ListFilterIcon, ShoppingBagIcon } from '../../components/icons';
-import { usePagedList } from '../../hooks';
+import { useBusinessClock, usePagedList } from '../../hooks';
 import { spacing } from '../../theme';
 import { appendCount } from '../../utils/labels';
-import { useBusinessClock } from '../agenda/hooks/useBusinessClock';
 import { InstructionsBanner } from '../payments/components/InstructionsBanner';
 import { OrderCard, OrderCardsSkeleton } from './components/OrderCard';
 

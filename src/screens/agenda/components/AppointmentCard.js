@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Pill, Skeleton, SkeletonGroup, Text, Touchable } from '../../../components';
 import { COMPACT_FONT_SCALE_LIMIT, radii, spacing, tones } from '../../../theme';
+import { formatDate } from '../../../utils/days';
 import { getCustomerName } from '../../payments/labels';
-import { formatDate } from '../days';
 import { formatRange, getAppointmentPill } from '../labels';
 
 const TIME_COLUMN_WIDTHS = { hours24: 46, hours12: 72 };

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { Text, Touchable } from '../../../components';
 import { fieldStyles } from '../../../components/form/fieldStyles';
+import { useFormatClockTime } from '../../../hooks';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
-import { formatDay } from '../days';
-import { useFormatClockTime } from '../hooks/useBusinessClock';
+import { formatDay } from '../../../utils/days';
 
 /** A date or a time that looks like a field and opens the platform's picker. */
 export function PickerButton({ mode, label, value, onChange, isInvalid = false }) {

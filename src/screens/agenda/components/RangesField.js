@@ -6,7 +6,7 @@ import { getFieldConstraints } from '../../../api/fieldRules';
 import { Button, FieldError, FormField, IconButton, Text } from '../../../components';
 import { PlusIcon, TrashIcon } from '../../../components/icons';
 import { spacing } from '../../../theme';
-import { WEEKDAYS } from '../days';
+import { WEEKDAYS } from '../../../utils/days';
 import { findRangeError, suggestNextRange } from '../weeklyHours';
 import { PickerButton } from './PickerButton';
 

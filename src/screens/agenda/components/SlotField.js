@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, ErrorBanner, Text } from '../../../components';
+import { useTimeZoneLabel } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { formatDate, formatDay } from '../days';
+import { formatDate, formatDay } from '../../../utils/days';
 import { useMissingSetupStep } from '../hooks/useBookingSetup';
-import { useTimeZoneLabel } from '../hooks/useBusinessClock';
 import { DayJumpButton } from './DayJumpButton';
 import { SetupPrompt } from './SetupPrompt';
 import { SlotGrid, SlotGridSkeleton } from './SlotGrid';

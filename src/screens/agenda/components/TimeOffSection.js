@@ -7,7 +7,7 @@ import {
 } from '../../../api/generated/endpoints';
 import { IconButton, Row, RowGroup, Section, useSnackbar } from '../../../components';
 import { CalendarOffIcon, PlusIcon, TrashIcon } from '../../../components/icons';
-import { useBusinessClock } from '../hooks/useBusinessClock';
+import { useBusinessClock } from '../../../hooks';
 import { describeTimeOff } from '../timeOff';
 
 export function TimeOffSection({ periods }) {

@@ -13,7 +13,7 @@ import {
   spacing,
   typography,
 } from '../../../theme';
-import { formatDay, getWeekStart, WEEKDAYS } from '../days';
+import { formatDay, getWeekStart, WEEKDAYS } from '../../../utils/days';
 
 const CALENDAR_THEME = { calendarBackground: colors.transparent };
 const MONDAY = 1;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { getWeekStart, shiftDay } from '../days';
-import { useBusinessClock } from './useBusinessClock';
+import { useBusinessClock } from '../../../hooks';
+import { getWeekStart, shiftDay } from '../../../utils/days';
 
 // Reaches past the visible week, so that a full day can point to the next free one.
 const SEARCH_DAY_COUNT = 28;

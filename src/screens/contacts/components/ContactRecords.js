@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner, ListFooter, Section } from '../../../components';
-import { usePagedList } from '../../../hooks';
+import { useBusinessClock, usePagedList } from '../../../hooks';
 import { appointmentPages } from '../../agenda/AgendaPane';
 import { AppointmentCard, AppointmentCardsSkeleton } from '../../agenda/components/AppointmentCard';
-import { useBusinessClock } from '../../agenda/hooks/useBusinessClock';
 import { OrderCard, OrderCardsSkeleton } from '../../orders/components/OrderCard';
 import { orderPages } from '../../orders/OrdersPane';
 

@@ -5,11 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Row, Touchable } from '../../../components';
 import { ReceiptIcon } from '../../../components/icons';
-import { useOpenLink } from '../../../hooks';
+import { useBusinessClock, useOpenLink } from '../../../hooks';
 import { colors, radii, spacing } from '../../../theme';
 import { buildImageSource } from '../../../utils/images';
 import { formatMoney } from '../../../utils/money';
-import { useBusinessClock } from '../../agenda/hooks/useBusinessClock';
 import { ReceiptReview } from './ReceiptReview';
 
 /** Returns a function that shows the receipt's file, or undefined if it has none. */

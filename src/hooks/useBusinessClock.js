@@ -2,10 +2,11 @@ import { useCalendars } from 'expo-localization';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetBusinessQuery } from '../../../api/generated/endpoints';
-import { useCurrentTime, useDateFormatter } from '../../../hooks';
-import { createDateFormatter } from '../../../utils/dates';
-import { convertToDay, formatDate, getRelativeDayKey } from '../days';
+import { useGetBusinessQuery } from '../api/generated/endpoints';
+import { createDateFormatter } from '../utils/dates';
+import { convertToDay, formatDate, getRelativeDayKey } from '../utils/days';
+import { useCurrentTime } from './useCurrentTime';
+import { useDateFormatter } from './useDateFormatter';
 
 /** Extends useDateFormatter with the current time and with days in the business's time zone. */
 export function useBusinessClock() {

@@ -7,7 +7,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
-import { i18n } from '../../i18n';
+import { i18n } from '../i18n';
 
 const RELATIVE_DAY_KEYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 const REFERENCE_MONDAY = '2024-01-01';
