@@ -5,6 +5,7 @@ from typing import Any
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
+from shopbell.core.database import db
 from shopbell.models.business import Business
 from shopbell.models.channel import Channel
 from shopbell.models.conversation import Conversation, ConversationMode
