@@ -14,6 +14,8 @@ from shopbell.workers.celery_app import REPLIES_QUEUE
 
 # No lexicon has all of these words, so detection loads every lexicon and the trigram models.
 WARM_UP_TEXT = "lorem ipsum dolor sit amet"
+# The default of 700 collects several times during every task.
+ALLOCATIONS_PER_COLLECTION = 10_000
 
 
 @celeryd_after_setup.connect
@@ -25,6 +27,7 @@ def prepare_worker(instance: Any, **signal_arguments: Any) -> None:
     # the pages that a forked process shares with its parent.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(ALLOCATIONS_PER_COLLECTION)
 
 
 def load_language_data() -> None:
