@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from dev.sample_media import (
@@ -51,6 +53,12 @@ def test_upload_returns_the_asset(owner_client):
 
 def test_name_defaults_to_the_file_name(owner_client):
     assert upload_asset(owner_client, create_pdf()).json["name"] == "menu"
+
+
+def test_percent_encoded_file_name_is_decoded(owner_client):
+    pdf = replace(create_pdf(), file_name="Men%C3%BA%20del%20d%C3%ADa.pdf")
+
+    assert upload_asset(owner_client, pdf).json["name"] == "Menú del día"
 
 
 @pytest.mark.parametrize(

@@ -3,6 +3,7 @@
 import hashlib
 from dataclasses import dataclass, field
 from datetime import timedelta
+from urllib.parse import unquote
 from uuid import UUID, uuid4
 
 from sqlalchemy import insert, update
@@ -39,7 +40,8 @@ def read_upload(upload: FileStorage) -> MediaContent:
         raise UploadTooLargeError
     if not data:
         raise InvalidFieldError("file", "This file is empty.")
-    return identify_content(data, upload.filename)
+    # React Native percent-encodes the file name.
+    return identify_content(data, unquote(upload.filename or ""))
 
 
 def store_upload(business_id: UUID, upload: FileStorage) -> MediaFile:
