@@ -10,5 +10,5 @@ const config = JSON.parse(JSON.stringify(productionConfig), (_key, value) =>
 module.exports = {
   ...config,
   platforms: [...config.platforms, 'web'],
-  web: { bundler: 'metro', output: 'single', favicon: config.icon },
+  web: { bundler: 'metro', output: 'single', favicon: path.resolve(__dirname, config.icon) },
 };

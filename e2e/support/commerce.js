@@ -25,7 +25,7 @@ export async function connectSpreadsheet(page, { email }) {
   const consentPage = await openAuthorization(page, 'Connect Google Sheets');
   await consentPage.getByLabel('Google account').fill(email);
   await locateButton(consentPage, 'Allow').click();
-  await locateText(page, `Connected · ${email}`).waitFor();
+  await locateText(page, `Connected ${email}`).waitFor();
   await locateButton(page, 'Back').click();
 }
 
