@@ -47,7 +47,7 @@ services:
 
   replies:
     <<: *process
-    command: celery --app shopbell.worker --quiet worker -Q replies --pool threads -c 100
+    command: celery --app shopbell.worker --quiet worker -Q replies --pool gevent -c 100
     deploy:
       replicas: 2
 

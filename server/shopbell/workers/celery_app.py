@@ -15,7 +15,7 @@ from shopbell.core.database import db
 from shopbell.core.modules import import_submodules
 from shopbell.core.settings import Settings
 
-# Tasks that mostly wait for the network, on a thread pool. This is the default queue.
+# Tasks that mostly wait for the network, on a gevent pool. This is the default queue.
 REPLIES_QUEUE = "replies"
 # CPU-bound tasks with time limits, on process pools.
 MEDIA_QUEUE = "media"
