@@ -1,4 +1,4 @@
-import { createStorage } from '../shared/storage';
+import { createStorage } from '../common/storage';
 import { createOutbox } from './outbox';
 
 const flushPromises = () => new Promise((resolve) => setTimeout(resolve));

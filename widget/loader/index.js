@@ -1,8 +1,8 @@
 /* global PANEL_HASH */
 import { LAUNCHER_TEXTS } from '../locales/launcher';
-import { adoptStyles, createElement } from '../shared/dom';
-import { selectLocale } from '../shared/language';
-import { createStorage } from '../shared/storage';
+import { adoptStyles, createElement } from '../common/dom';
+import { selectLocale } from '../common/language';
+import { createStorage } from '../common/storage';
 import { createLauncher } from './launcher';
 import styles from './launcher.css';
 

@@ -1,5 +1,5 @@
-import { createElement, createIcon } from '../shared/dom';
-import { CHAT_ICON, CHEVRON_DOWN_ICON } from '../shared/icons';
+import { createElement, createIcon } from '../common/dom';
+import { CHAT_ICON, CHEVRON_DOWN_ICON } from '../common/icons';
 
 const MAX_BADGE_COUNT = 9;
 

@@ -1,4 +1,4 @@
-import { selectLocale } from '../shared/language';
+import { selectLocale } from '../common/language';
 import { LAUNCHER_TEXTS } from './launcher';
 import { PANEL_TEXTS } from './panel';
 

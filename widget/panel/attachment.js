@@ -1,5 +1,5 @@
-import { createElement, createIcon } from '../shared/dom';
-import { CLOSE_ICON, FILE_ICON } from '../shared/icons';
+import { createElement, createIcon } from '../common/dom';
+import { CLOSE_ICON, FILE_ICON } from '../common/icons';
 import { createIconButton } from './controls';
 
 export function createAttachment(view, { type, mediaFile }) {

@@ -1,5 +1,5 @@
-import { createElement } from '../shared/dom';
-import { PLUS_ICON, SEND_ICON } from '../shared/icons';
+import { createElement } from '../common/dom';
+import { PLUS_ICON, SEND_ICON } from '../common/icons';
 import { createIconButton } from './controls';
 
 const MAX_TEXT_LENGTH = 4096;

@@ -1,4 +1,4 @@
-import { createElement, createIcon } from '../shared/dom';
+import { createElement, createIcon } from '../common/dom';
 
 export function createIconButton(label, icon, attributes) {
   return createElement(

@@ -1,4 +1,4 @@
-import { createElement } from '../shared/dom';
+import { createElement } from '../common/dom';
 
 const FULL_SCREEN_QUERY = '(max-width: 520px), (max-height: 480px)';
 

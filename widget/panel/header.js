@@ -1,5 +1,5 @@
-import { createElement, createIcon } from '../shared/dom';
-import { CHAT_ICON, CLOSE_ICON, PERSON_ICON } from '../shared/icons';
+import { createElement, createIcon } from '../common/dom';
+import { CHAT_ICON, CLOSE_ICON, PERSON_ICON } from '../common/icons';
 import { createIconButton } from './controls';
 
 function getInitials(name) {

@@ -1,6 +1,6 @@
 import { createChat } from '../chat';
 import { PANEL_TEXTS } from '../locales/panel';
-import { adoptStyles, createElement, updateText } from '../shared/dom';
+import { adoptStyles, createElement, updateText } from '../common/dom';
 import { createComposer } from './composer';
 import { createPanelDialog } from './dialog';
 import { createFormatters } from './formatters';

@@ -1,4 +1,4 @@
-import { createElement } from '../shared/dom';
+import { createElement } from '../common/dom';
 
 // Web and email addresses only, so no other scheme, such as javascript:, can become a link.
 const LINK_PATTERN =

@@ -1,4 +1,4 @@
-import { createElement, updateText } from '../shared/dom';
+import { createElement, updateText } from '../common/dom';
 import { createAttachment, createFileCard } from './attachment';
 import { createTextButton } from './controls';
 import { isSameDay } from './formatters';

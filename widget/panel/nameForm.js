@@ -1,4 +1,4 @@
-import { createElement } from '../shared/dom';
+import { createElement } from '../common/dom';
 
 const MAX_NAME_LENGTH = 100;
 
