@@ -33,7 +33,7 @@ class Cluster:
         self.apis = [self.define_api(f"api{index}", port) for index, port in enumerate(api_ports)]
         self.workers = [
             self.define_worker(
-                f"replies{index}", f"-Q replies --pool threads -c {REPLIES_CONCURRENCY}"
+                f"replies{index}", f"-Q replies --pool gevent -c {REPLIES_CONCURRENCY}"
             )
             for index in range(REPLIES_WORKER_COUNT)
         ]
