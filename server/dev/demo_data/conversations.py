@@ -75,7 +75,8 @@ def seed_messages(
                 latency_ms=BOT_DELAY // timedelta(milliseconds=1),
             )
         append_message(conversation, message)
-    conversation.last_answered_sequence = conversation.last_sequence
+        if message.author is MessageAuthor.CUSTOMER:
+            conversation.last_answered_sequence = message.sequence
 
 
 def index_sources(business: Business) -> dict[str, ReplySource]:

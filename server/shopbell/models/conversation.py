@@ -15,7 +15,7 @@ from shopbell.models.channel import Channel
 from shopbell.models.column_types import PydanticJson
 from shopbell.models.contact import Contact
 from shopbell.models.listing import Listing
-from shopbell.models.message import Message
+from shopbell.models.message import Message, MessageAuthor
 
 
 class ConversationMode(StrEnum):
@@ -117,6 +117,7 @@ class Conversation(BusinessRecord):
         primaryjoin=lambda: (
             (Message.conversation_id == Conversation.id)
             & (Message.sequence == Conversation.handoff_sequence)
+            & (Message.author == MessageAuthor.CUSTOMER)
         ),
         viewonly=True,
     )
