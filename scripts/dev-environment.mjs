@@ -28,7 +28,7 @@ function findLanAddress() {
   return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
 }
 
-/** Returns the port that `variable` selects, after checking that it is free. 0 selects any. */
+/** Returns the port that `variable` selects, after checking that it is free. */
 async function selectPort(variable, defaultPort) {
   const requestedPort = Number(process.env[variable] ?? defaultPort);
   const listener = createServer().listen(requestedPort);
@@ -50,7 +50,8 @@ export async function buildEnvironment(isServerOnly) {
     DEV_HOST: process.env.DEV_HOST ?? findLanAddress() ?? 'localhost',
     PORT: apiPort,
     SIMULATOR_PORT: simulatorPort,
-    SMTP_PORT: process.env.SMTP_PORT ?? (await selectPort('SMTP_PORT', 0)),
+    // An ephemeral port could be taken by an outgoing connection before the simulator binds it.
+    SMTP_PORT: await selectPort('SMTP_PORT', Number(simulatorPort) + 1000),
     EXPO_PORT: isServerOnly ? '' : await selectPort('EXPO_PORT', 8081),
     EXPO_PUBLIC_API_PORT: apiPort,
     EXPO_PUBLIC_SIMULATOR_PORT: simulatorPort,
