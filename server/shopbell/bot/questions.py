@@ -1,6 +1,7 @@
 """The question that the bot asked last. There is only one, so a "yes" has one meaning."""
 
 from datetime import datetime, timedelta
+from typing import Any
 
 from pydantic import BaseModel, Field
 
@@ -29,6 +30,13 @@ class PendingQuestion(BaseModel):
         ]
         # A channel's length limit can split the question over several messages.
         return not texts or self.text.rpartition("\n")[2] in texts[-1]
+
+    def build_entries(self, state: BaseModel) -> dict[str, Any]:
+        """Return the entries of `dialog_state` for this question and its dialog's `state`."""
+        return {
+            self.dialog: state.model_dump(mode="json"),
+            QUESTION_KEY: self.model_dump(mode="json"),
+        }
 
 
 def load_pending_question(context: ReplyContext) -> PendingQuestion | None:

@@ -4,6 +4,7 @@ from dataclasses import replace
 from decimal import Decimal
 
 from shopbell.bot.context import ReplyContext
+from shopbell.bot.dialogs import Dialog
 from shopbell.bot.draft import join_paragraphs
 from shopbell.bot.orders.cart import ORDER_DIALOG, Cart, Fulfilment, OrderQuestion, OrderState
 from shopbell.bot.orders.commands import SubmitOrder, build_placed_result
@@ -32,11 +33,12 @@ def get_max_quantity(product: ProductInfo | None) -> int:
     return min(product.available_quantity, MAX_ITEM_QUANTITY)
 
 
-class Checkout:
+class Checkout(Dialog):
+    key = ORDER_DIALOG
+
     def __init__(self, tools: BotTools) -> None:
-        self.tools = tools
+        super().__init__(tools)
         self.business = tools.context.business
-        self.localizer = tools.context.localizer
         state = OrderState.model_validate(tools.dialog_state.get(ORDER_DIALOG, {}))
         self.is_expired = get_current_time() - state.updated_at >= DIALOG_TIMEOUT
         self.state = OrderState() if self.is_expired else state
@@ -136,13 +138,9 @@ class Checkout:
 
     def get_agreed_total(self) -> Decimal | None:
         """A yes applies to the read-back of an earlier turn, if this turn asks for no change."""
-        question = self.tools.pending_question
-        if question is None or (question.dialog, question.name) != (
-            ORDER_DIALOG,
-            OrderQuestion.CONFIRMATION,
-        ):
+        if not self.is_pending(OrderQuestion.CONFIRMATION):
             return None
-        previous = OrderState.model_validate(self.tools.context.dialog_state.get(ORDER_DIALOG, {}))
+        previous = OrderState.model_validate(self.context.dialog_state.get(ORDER_DIALOG, {}))
         is_unchanged = all(
             call.arguments == previous.cart.build_tool_arguments()
             for call in self.tools.tool_calls
@@ -158,8 +156,7 @@ class Checkout:
 
     def discard_cart(self) -> None:
         self.state = OrderState()
-        self.tools.dialog_state.pop(ORDER_DIALOG, None)
-        self.tools.clear_question()
+        self.end_dialog()
 
     def save_state(self, state: OrderState) -> None:
         self.state = state

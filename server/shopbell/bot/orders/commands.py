@@ -4,7 +4,7 @@ from uuid import UUID
 
 from shopbell.bot.commands import Command, CommandResult
 from shopbell.bot.orders.cart import ORDER_DIALOG, Cart, OrderQuestion, OrderState
-from shopbell.bot.questions import QUESTION_KEY, PendingQuestion
+from shopbell.bot.questions import PendingQuestion
 from shopbell.models.conversation import Conversation
 from shopbell.models.order import Order
 from shopbell.services.localization import Localizer
@@ -43,10 +43,7 @@ class SubmitOrder(Command):
             name=OrderQuestion.CHANGE,
             text=localizer.render_text("checkout.ask_to_continue"),
         )
-        dialog_state = {
-            ORDER_DIALOG: OrderState(cart=self.cart).model_dump(mode="json"),
-            QUESTION_KEY: question.model_dump(mode="json"),
-        }
+        dialog_state = question.build_entries(OrderState(cart=self.cart))
         return CommandResult(f"{text} {question.text}", is_refusal=True, dialog_state=dialog_state)
 
 

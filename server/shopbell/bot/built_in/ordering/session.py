@@ -30,16 +30,13 @@ class OrderSession:
         self.tools = turn.tools
         self.language = turn.context.language
         self.checkout = Checkout(turn.tools)
-        self.state = SessionState()
-        # True if the pending question is this dialog's, even if other messages have followed it.
-        self.is_asking = False
+        self.is_asking = self.checkout.question is not None
+        latest_question = self.checkout.latest_question
         # The name of the question that the customer's message directly follows.
-        self.question: str | None = None
-        question = turn.tools.pending_question
-        if question is not None and question.dialog == ORDER_DIALOG:
-            self.is_asking = True
-            self.state = SessionState.model_validate(turn.tools.dialog_state.get(STATE_KEY, {}))
-            self.question = question.name if question.is_latest_message(turn.context) else None
+        self.question = latest_question.name if latest_question else None
+        self.state = SessionState.model_validate(
+            turn.tools.dialog_state.get(STATE_KEY, {}) if self.is_asking else {}
+        )
         product_ids = turn.tools.product_index.products_by_id.keys()
         self.state.open_requests = [
             request for request in self.state.open_requests if product_ids >= {*request.product_ids}
