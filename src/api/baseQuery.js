@@ -3,6 +3,7 @@ import axios, { AxiosError, isAxiosError } from 'axios';
 
 import { i18n } from '../i18n';
 import { selectToken, sessionEnded } from '../redux/sessionSlice';
+import { buildRequestHeaders } from './headers';
 import { MultipartBody } from './MultipartBody';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -67,7 +68,7 @@ export async function sendRequest(request, queryApi, extraOptions) {
       method,
       params,
       paramsSerializer: { indexes: null },
-      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      headers: { ...headers, ...buildRequestHeaders(token) },
       signal,
       transitional: { clarifyTimeoutError: true },
       ...bodyOptions,

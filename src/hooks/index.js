@@ -11,6 +11,7 @@ export { MAX_FILE_BYTES, useFilePicker } from './useFilePicker';
 export { useFormSubmit } from './useFormSubmit';
 export { useIsInForeground } from './useIsInForeground';
 export { useIsOffline } from './useIsOffline';
+export { useLocaleSync } from './useLocaleSync';
 export { isOpenableUrl, useOpenLink } from './useOpenLink';
 export { useOptimisticMutation } from './useOptimisticMutation';
 export { usePagedList } from './usePagedList';
