@@ -5,6 +5,7 @@ from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import limiter
 from shopbell.core.database import db
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.security import compute_keyed_hash
 from shopbell.integrations.container import get_integrations
 from shopbell.schemas.auth import (
@@ -81,5 +82,5 @@ def reset_password(json: PasswordResetRequest) -> TokenResponse:
     # A failed attempt is committed too, so that it counts against the code.
     db.session.commit()
     if token is None:
-        raise InvalidFieldError("code", "That code is wrong or has expired.")
+        raise InvalidFieldError("code", OwnerText("That code is wrong or has expired."))
     return TokenResponse(token=token)

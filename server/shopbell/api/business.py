@@ -7,7 +7,7 @@ from shopbell.core.database import db
 from shopbell.schemas.business import BusinessResponse, BusinessUpdateRequest
 from shopbell.schemas.locale import LocaleOptionsResponse
 from shopbell.services.accounts.locale_options import build_locale_options
-from shopbell.services.money import normalize_amount
+from shopbell.services.money import normalize_delivery_fee
 from shopbell.services.records import apply_changes
 
 blueprint = Blueprint("business", __name__, url_prefix="/api/v1")
@@ -26,9 +26,7 @@ def update_business(json: BusinessUpdateRequest) -> BusinessResponse:
     """Change the given fields."""
     business = get_current_business()
     apply_changes(business, json.get_changes())
-    business.delivery_fee = normalize_amount(
-        business.delivery_fee, business.currency, "deliveryFee", "Delivery fees"
-    )
+    business.delivery_fee = normalize_delivery_fee(business.delivery_fee, business.currency)
     db.session.commit()
     return BusinessResponse.model_validate(business)
 

@@ -4,6 +4,7 @@ import structlog
 from flask import Blueprint
 
 from shopbell.api.support.authentication import get_current_business
+from shopbell.api.support.locales import get_request_locale
 from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
@@ -45,7 +46,9 @@ def start_connection(json: ConnectionStartRequest) -> ConnectionResponse:
     business = get_current_business()
     adapter = connection_requests.get_configured_adapter(json.provider)
     connection_requests.check_return_url(json.return_url)
-    request = connection_requests.build_connection_request(adapter, json.fields)
+    request = connection_requests.build_connection_request(
+        adapter, json.fields, get_request_locale()
+    )
     authorization_url = adapter.build_authorization_url(request)
     channel = None if authorization_url else connect_with_fields(adapter, request)
     attempt = connection_attempts.open_attempt(

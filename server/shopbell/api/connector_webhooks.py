@@ -10,6 +10,7 @@ from shopbell.channels.marketplaces.connector.adapter import verify_request
 from shopbell.channels.marketplaces.connector.contract import AccountReference, parse_event
 from shopbell.core.database import db
 from shopbell.core.errors import ForbiddenError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.channel import Channel, Provider
 from shopbell.services.connections.channel_events import list_event_channels
 from shopbell.services.connections.channels import load_account
@@ -36,7 +37,8 @@ def receive_connector_event() -> str:
 def authenticate_channel() -> Channel:
     """An unknown account gets the same response as a wrong signature."""
     refusal = ForbiddenError(
-        "invalid_signature", "The accountId, the signature or its timestamp is not valid."
+        "invalid_signature",
+        OwnerText("The accountId, the signature or its timestamp is not valid."),
     )
     try:
         reference = AccountReference.model_validate(request.get_json(force=True, silent=True))

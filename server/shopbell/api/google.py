@@ -8,11 +8,13 @@ from werkzeug import Response
 
 from shopbell.api.connection_callbacks import add_privacy_headers, render_invalid_link
 from shopbell.api.support.authentication import get_current_business
+from shopbell.api.support.locales import get_request_locale
 from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import get_business_key, limit_public_pages, limiter
 from shopbell.channels.errors import ProviderError
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError
+from shopbell.core.owner_text import OwnerText
 from shopbell.integrations.container import get_integrations
 from shopbell.integrations.google.oauth import GoogleGrant
 from shopbell.models.connection_attempt import ConnectionFailureReason, ConnectionStatus
@@ -48,10 +50,14 @@ def start_google_connection(json: GoogleStartRequest) -> GoogleStartResponse:
     """Return the address of Google's consent page."""
     oauth_client = get_integrations().google_oauth_client
     if not oauth_client.is_configured:
-        raise ConflictError("provider_not_configured", "Google isn't set up on this server yet.")
+        raise ConflictError(
+            "provider_not_configured", OwnerText("Google isn't set up on this server yet.")
+        )
     connection_requests.check_return_url(json.return_url)
     fields = {"features": " ".join(dict.fromkeys(json.features))}
-    connection_request = connection_requests.generate_connection_request("google", fields)
+    connection_request = connection_requests.generate_connection_request(
+        "google", fields, get_request_locale()
+    )
     attempt = connection_attempts.open_attempt(
         GoogleAttempt(), get_current_business(), connection_request, json.return_url
     )

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from shopbell.core.database import db
 from shopbell.core.errors import UnavailableError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.redis_client import get_redis_client
 
 blueprint = Blueprint("health", __name__)
@@ -15,5 +16,5 @@ def check_health() -> dict[str, str]:
     try:
         get_redis_client().ping()
     except RedisError as error:
-        raise UnavailableError("unavailable", "Redis is not responding.") from error
+        raise UnavailableError("unavailable", OwnerText("Redis is not responding.")) from error
     return {"status": "ok"}

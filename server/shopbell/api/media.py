@@ -13,6 +13,7 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import ForbiddenError, NotFoundError
 from shopbell.core.media_urls import MediaVariant, compute_signature
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.security import compare_secrets
 from shopbell.integrations.container import get_integrations
 from shopbell.models.media_file import MediaFile
@@ -69,7 +70,9 @@ def verify_signature(file_id: UUID, variant: MediaVariant) -> int:
     is_authentic = compare_secrets(signature, compute_signature(file_id, variant, expires))
     remaining_seconds = expires - int(get_current_time().timestamp())
     if not is_authentic or remaining_seconds <= 0:
-        raise ForbiddenError("link_expired", "This link has expired. Open the chat again.")
+        raise ForbiddenError(
+            "link_expired", OwnerText("This link has expired. Open the chat again.")
+        )
     return remaining_seconds
 
 

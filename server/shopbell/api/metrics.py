@@ -5,6 +5,7 @@ from redis import RedisError
 
 from shopbell.api.support.authentication import get_bearer_token
 from shopbell.core.errors import NotFoundError, UnauthorizedError, UnavailableError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.security import compare_secrets
 from shopbell.core.settings import get_settings
 from shopbell.services.metrics import DeploymentCollector
@@ -22,5 +23,5 @@ def get_metrics() -> Response:
     try:
         body = generate_latest(DeploymentCollector())
     except (OperationalError, RedisError) as error:
-        raise UnavailableError("unavailable", "Redis is not responding.") from error
+        raise UnavailableError("unavailable", OwnerText("Redis is not responding.")) from error
     return Response(body, content_type=CONTENT_TYPE_PLAIN_0_0_4)

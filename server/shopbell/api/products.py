@@ -3,6 +3,7 @@ from uuid import UUID
 from flask import Blueprint
 
 from shopbell.api.support.authentication import get_current_business
+from shopbell.api.support.locales import get_request_locale
 from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.api.support.uploads import define_upload_operation
@@ -47,7 +48,9 @@ def import_products(query: ProductImportQuery, form: ProductFileForm) -> Product
 
     A dry run lists the invalid rows. Otherwise an invalid row gives 422, and nothing is saved.
     """
-    response = importer.import_products(get_current_business(), form.file, is_dry_run=query.dry_run)
+    response = importer.import_products(
+        get_current_business(), form.file, get_request_locale(), is_dry_run=query.dry_run
+    )
     db.session.commit()
     return response
 

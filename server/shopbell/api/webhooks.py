@@ -4,6 +4,7 @@ from werkzeug import Response
 from shopbell.channels.adapter import ChannelAdapter
 from shopbell.core.database import db
 from shopbell.core.errors import ApiError, ForbiddenError, NotFoundError
+from shopbell.core.owner_text import OwnerText
 from shopbell.integrations.container import get_integrations
 from shopbell.services.connections.webhook_events import store_webhook_event
 
@@ -17,7 +18,9 @@ blueprint = Blueprint("webhooks", __name__, url_prefix="/webhooks")
 def answer_challenge(provider_name: str) -> Response:
     response = get_named_adapter(provider_name).answer_challenge(request)
     if response is None:
-        raise ForbiddenError("invalid_challenge", "The verification request is not valid.")
+        raise ForbiddenError(
+            "invalid_challenge", OwnerText("The verification request is not valid.")
+        )
     return response
 
 
@@ -26,7 +29,7 @@ def receive_webhook(provider_name: str) -> str:
     request.max_content_length = MAX_WEBHOOK_BYTES
     adapter = get_named_adapter(provider_name)
     if not adapter.verify_webhook(request):
-        error = ApiError("invalid_signature", "The signature is not valid.")
+        error = ApiError("invalid_signature", OwnerText("The signature is not valid."))
         error.status_code = adapter.invalid_signature_status
         raise error
     store_webhook_event(adapter.provider, request.get_data())

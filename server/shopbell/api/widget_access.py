@@ -7,6 +7,7 @@ from flask_cors import cross_origin
 
 from shopbell.api.support.authentication import get_bearer_token
 from shopbell.core.errors import ForbiddenError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.channel import Channel
 from shopbell.services.visitors import visitor_origins, visitor_sessions
 from shopbell.services.visitors.visitor_sessions import Visitor
@@ -19,7 +20,9 @@ def check_origin(channel: Channel) -> None:
     origin = request.origin
     g.is_origin_allowed = origin is None or visitor_origins.is_origin_allowed(channel, origin)
     if not g.is_origin_allowed:
-        raise ForbiddenError("origin_not_allowed", "This chat isn't set up for this website.")
+        raise ForbiddenError(
+            "origin_not_allowed", OwnerText("This chat isn't set up for this website.")
+        )
 
 
 def authorize_widget_key(widget_key: str) -> Channel:

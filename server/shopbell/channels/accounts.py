@@ -4,6 +4,8 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 
+from shopbell.core.owner_text import SOURCE_LOCALE
+
 
 @dataclass(frozen=True, kw_only=True)
 class ChannelAccount:
@@ -37,6 +39,8 @@ class ConnectionRequest:
     # A PKCE verifier, for providers that use one.
     code_verifier: str = field(repr=False)
     fields: dict[str, str] = field(repr=False)
+    # The language of the app that started the connection.
+    language: str = SOURCE_LOCALE.language
 
     @property
     def code_challenge(self) -> str:

@@ -5,6 +5,7 @@ from datetime import timedelta
 from http import HTTPStatus
 from typing import Any
 
+from babel import Locale
 from werkzeug import Request, Response
 
 from shopbell.channels.accounts import ChannelAccount, ConnectionField, ConnectionRequest
@@ -57,7 +58,7 @@ class ChannelAdapter(ABC):
         """Exchange the authorization code, or verify the credentials of exactly one account."""
         return []
 
-    def send_confirmation_link(self, account: ChannelAccount, url: str) -> None:
+    def send_confirmation_link(self, account: ChannelAccount, url: str, locale: Locale) -> None:
         """After AccountLinked, send `url` privately to the person who holds `account`."""
         raise PermanentProviderError(f"provider {self.provider} sends no confirmation link")
 

@@ -1,5 +1,6 @@
 """Provider failures in provider-neutral terms. Messages must contain no token or customer text."""
 
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.channel import ChannelErrorReason
 from shopbell.models.message import FailureReason
 
@@ -45,8 +46,9 @@ class MediaTooLargeError(PermanentProviderError):
 
 
 class ConnectionFieldError(PermanentProviderError):
-    """The ConnectionField `field_name` has a wrong value. The owner reads `message` as written."""
+    """The ConnectionField `field_name` has a wrong value. The owner reads `message`."""
 
-    def __init__(self, field_name: str, message: str) -> None:
-        super().__init__(message)
+    def __init__(self, field_name: str, message: OwnerText) -> None:
+        super().__init__(str(message))
+        self.message = message
         self.field_name = field_name

@@ -1,18 +1,24 @@
-"""Errors that become an HTTP response. Their messages are shown to the user as written."""
+"""Errors that become an HTTP response. Their messages are shown in the request's locale."""
 
 from dataclasses import dataclass
+
+from shopbell.core.owner_text import OwnerText
+
+SIGN_IN_MESSAGE = OwnerText("Please sign in again.")
 
 
 @dataclass(frozen=True)
 class FieldError:
     field: str
-    message: str
+    message: OwnerText
 
 
 class ApiError(Exception):
     status_code = 400
 
-    def __init__(self, code: str, message: str, details: list[FieldError] | None = None) -> None:
+    def __init__(
+        self, code: str, message: OwnerText, details: list[FieldError] | None = None
+    ) -> None:
         super().__init__(message)
         self.code = code
         self.message = message
@@ -22,7 +28,7 @@ class ApiError(Exception):
 class UnauthorizedError(ApiError):
     status_code = 401
 
-    def __init__(self, code: str = "unauthorized", message: str = "Please sign in again.") -> None:
+    def __init__(self, code: str = "unauthorized", message: OwnerText = SIGN_IN_MESSAGE) -> None:
         super().__init__(code, message)
 
 
@@ -34,7 +40,7 @@ class NotFoundError(ApiError):
     status_code = 404
 
     def __init__(self) -> None:
-        super().__init__("not_found", "We couldn't find that. It may have been deleted.")
+        super().__init__("not_found", OwnerText("We couldn't find that. It may have been deleted."))
 
 
 class ConflictError(ApiError):
@@ -44,12 +50,12 @@ class ConflictError(ApiError):
 class InvalidInputError(ApiError):
     status_code = 422
 
-    def __init__(self, message: str, details: list[FieldError]) -> None:
+    def __init__(self, message: OwnerText, details: list[FieldError]) -> None:
         super().__init__("validation_error", message, details)
 
 
 class InvalidFieldError(InvalidInputError):
-    def __init__(self, field: str, message: str) -> None:
+    def __init__(self, field: str, message: OwnerText) -> None:
         super().__init__(message, [FieldError(field, message)])
 
 

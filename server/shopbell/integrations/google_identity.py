@@ -9,6 +9,7 @@ from google.auth.transport.requests import Request
 from google.oauth2.id_token import verify_token
 
 from shopbell.core.errors import UnauthorizedError, UnavailableError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.settings import Settings
 
 GOOGLE_ISSUERS = ("accounts.google.com", "https://accounts.google.com")
@@ -24,7 +25,7 @@ class GoogleIdentity:
 
 class InvalidGoogleTokenError(UnauthorizedError):
     def __init__(self) -> None:
-        super().__init__("invalid_credentials", "Google couldn't confirm that account.")
+        super().__init__("invalid_credentials", OwnerText("Google couldn't confirm that account."))
 
 
 class GoogleTokenVerifier:
@@ -36,7 +37,9 @@ class GoogleTokenVerifier:
 
     def verify_id_token(self, id_token: str) -> GoogleIdentity:
         if not self.settings.google_client_ids:
-            raise UnavailableError("not_configured", "Google sign-in isn't set up on this server.")
+            raise UnavailableError(
+                "not_configured", OwnerText("Google sign-in isn't set up on this server.")
+            )
         try:
             claims = verify_token(
                 id_token,
@@ -47,7 +50,8 @@ class GoogleTokenVerifier:
             )
         except TransportError as error:
             raise UnavailableError(
-                "provider_unavailable", "We couldn't reach Google. Try again in a moment."
+                "provider_unavailable",
+                OwnerText("We couldn't reach Google. Try again in a moment."),
             ) from error
         except (GoogleAuthError, ValueError) as error:
             raise InvalidGoogleTokenError from error

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 from shopbell.models.appointment import AppointmentCancelReason, AppointmentStatus, CalendarStatus
 from shopbell.schemas.availability import BusinessTime, LocalDate
@@ -24,7 +25,9 @@ class DayRangeQuery(Schema):
     @classmethod
     def check_range(cls, last_day: date, info: ValidationInfo) -> date:
         if not 0 <= (last_day - info.data.get("first_day", last_day)).days < MAX_RANGE_DAYS:
-            raise ValueError(f"Choose a range of 1 to {MAX_RANGE_DAYS} days.")
+            raise ValueError(
+                OwnerText("Choose a range of 1 to {count} days.", count=MAX_RANGE_DAYS)
+            )
         return last_day
 
 

@@ -2,6 +2,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field, validate_email
 
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 from shopbell.schemas.common import CLEAN_TEXT
 
@@ -10,7 +11,7 @@ def normalize_email(value: str) -> str:
     try:
         _name, address = validate_email(value)
     except ValueError:
-        raise ValueError("Enter an email address like you@yourshop.com.") from None
+        raise ValueError(OwnerText("Enter an email address like you@yourshop.com.")) from None
     return address.lower()
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, BeforeValidator, Field, PlainSerializer, WithJsonSchema
 
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 from shopbell.schemas.common import CLEAN_TEXT, Page
 
@@ -18,14 +19,14 @@ def normalize_midnight(value: Any) -> Any:
 
 def check_clock_time(value: time) -> time:
     if value.tzinfo or value.second or value.microsecond:
-        raise ValueError("Enter a time like 09:30.")
+        raise ValueError(OwnerText("Enter a time like 09:30."))
     return value
 
 
 def check_year(value: date) -> date:
     """Keep date arithmetic away from the limits of `datetime`."""
     if not 2000 <= value.year <= 2200:
-        raise ValueError("Choose a year from 2000 to 2200.")
+        raise ValueError(OwnerText("Choose a year from 2000 to 2200."))
     return value
 
 

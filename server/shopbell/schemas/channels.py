@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, HttpUrl
 
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 from shopbell.models.channel import ChannelErrorReason, ChannelKind, ChannelStatus, Provider
 from shopbell.schemas.common import CLEAN_TEXT, UNSET, Page, UpdateRequest
@@ -16,7 +17,7 @@ def normalize_domain(value: str) -> str:
     except ValueError:
         host = ""
     if "*" in host or ("." not in host and host != "localhost"):
-        raise ValueError("Enter your website's address, like yourshop.com.")
+        raise ValueError(OwnerText("Enter your website's address, like yourshop.com."))
     return host.removeprefix("www.")
 
 

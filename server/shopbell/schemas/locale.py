@@ -6,6 +6,7 @@ from babel import localedata
 from babel.numbers import is_currency
 from pydantic import AfterValidator, Field
 
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 
 get_time_zone_names = cache(available_timezones)
@@ -13,19 +14,19 @@ get_time_zone_names = cache(available_timezones)
 
 def validate_language(value: str) -> str:
     if not localedata.exists(value):
-        raise ValueError("Choose a language from the list.")
+        raise ValueError(OwnerText("Choose a language from the list."))
     return value
 
 
 def validate_time_zone(value: str) -> str:
     if value not in get_time_zone_names():
-        raise ValueError("Choose a time zone from the list.")
+        raise ValueError(OwnerText("Choose a time zone from the list."))
     return value
 
 
 def validate_currency(value: str) -> str:
     if not is_currency(value.upper()):
-        raise ValueError("Choose a currency from the list.")
+        raise ValueError(OwnerText("Choose a currency from the list."))
     return value.upper()
 
 

@@ -4,12 +4,13 @@ from uuid import UUID
 from pydantic import Field, PlainValidator, WithJsonSchema
 from werkzeug.datastructures import FileStorage
 
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 
 
 def validate_uploaded_file(value: Any) -> FileStorage:
     if not isinstance(value, FileStorage):
-        raise ValueError("Choose one file.")
+        raise ValueError(OwnerText("Choose one file."))
     return value
 
 

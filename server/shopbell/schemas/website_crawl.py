@@ -4,11 +4,12 @@ from urllib.parse import urldefrag
 
 from pydantic import AfterValidator, Field, HttpUrl
 
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 from shopbell.models.website_crawl import CrawlFailureReason, CrawlLimit, CrawlStatus
 from shopbell.schemas.common import CLEAN_TEXT
 
-INVALID_URL_MESSAGE = "Enter your website's address, like yourshop.com."
+INVALID_URL_MESSAGE = OwnerText("Enter your website's address, like yourshop.com.")
 
 
 def normalize_website_url(value: str) -> str:

@@ -3,19 +3,30 @@ from decimal import Decimal
 from babel.numbers import get_currency_precision
 
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 
 
 def quantize_amount(amount: Decimal, currency: str) -> Decimal:
     return amount.quantize(Decimal(1).scaleb(-get_currency_precision(currency)))
 
 
-def normalize_amount(
-    amount: Decimal, currency: str, field: str, subject: str = "Amounts"
-) -> Decimal:
+def normalize_amount(amount: Decimal, currency: str, field: str) -> Decimal:
     """Give `amount` the decimal places of `currency`. Refuse one that would need rounding."""
     normalized_amount = quantize_amount(amount, currency)
     if normalized_amount != amount:
         precision = get_currency_precision(currency)
-        limit = f"at most {precision} decimal places" if precision else "no decimal places"
-        raise InvalidFieldError(field, f"{subject} in {currency} have {limit}.")
+        if precision:
+            message = OwnerText("Amounts in {currency} have at most {count} decimal places.")
+        else:
+            message = OwnerText("Amounts in {currency} have no decimal places.")
+        raise InvalidFieldError(field, message.bind_values(currency=currency, count=precision))
     return normalized_amount
+
+
+def normalize_delivery_fee(fee: Decimal, currency: str) -> Decimal:
+    """The error names the fee, because a change of currency on another screen can cause it."""
+    try:
+        return normalize_amount(fee, currency, "deliveryFee")
+    except InvalidFieldError as error:
+        message = OwnerText("Check your delivery fee. {problem}", problem=error.message)
+        raise InvalidFieldError("deliveryFee", message) from None

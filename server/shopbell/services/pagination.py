@@ -12,6 +12,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from shopbell.core.database import db
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.security import derive_key
 from shopbell.schemas.common import PageQuery
 
@@ -54,7 +55,7 @@ def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[Any, ...]:
     try:
         values = create_serializer(sort_columns).loads(cursor)
     except BadData as error:
-        raise InvalidFieldError("cursor", "This list has changed. Reload it.") from error
+        raise InvalidFieldError("cursor", OwnerText("This list has changed. Reload it.")) from error
     return tuple(
         TypeAdapter(column.type.python_type).validate_python(value)
         for column, value in zip(sort_columns, values, strict=True)

@@ -9,6 +9,7 @@ from werkzeug.datastructures import FileStorage
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.business import Business
 from shopbell.models.media_file import MediaFile
 from shopbell.models.product import LOW_STOCK_THRESHOLD, MAX_STOCK, Product, build_search_key
@@ -51,7 +52,8 @@ def check_product_limit(business: Business, added_count: int) -> None:
     lock_business(business)
     if count_rows(Product, business) + added_count > MAX_PRODUCTS_PER_BUSINESS:
         raise ConflictError(
-            "product_limit_reached", f"You can have up to {MAX_PRODUCTS_PER_BUSINESS:,} products."
+            "product_limit_reached",
+            OwnerText("You can have up to {count} products.", count=MAX_PRODUCTS_PER_BUSINESS),
         )
 
 
@@ -65,22 +67,27 @@ def update_product(product: Product, changes: dict[str, Any]) -> None:
 def check_stock_covers_reserved(stock: int, reserved: int) -> None:
     if stock < reserved:
         raise InvalidFieldError(
-            "stock", f"Unpaid orders have reserved {reserved}. Cancel them to go below that."
+            "stock",
+            OwnerText(
+                "Unpaid orders have reserved {count}. Cancel them to go below that.", count=reserved
+            ),
         )
 
 
 def adjust_stock(product: Product, delta: int) -> None:
     if product.unlimited:
-        raise InvalidFieldError("delta", "This product's stock is unlimited.")
+        raise InvalidFieldError("delta", OwnerText("This product's stock is unlimited."))
     if not 0 <= product.stock + delta <= MAX_STOCK:
-        raise InvalidFieldError("delta", f"Stock must be between 0 and {MAX_STOCK:,}.")
+        raise InvalidFieldError(
+            "delta", OwnerText("Stock must be between 0 and {count}.", count=MAX_STOCK)
+        )
     update_product(product, {"stock": product.stock + delta})
 
 
 def store_image(business: Business, upload: FileStorage) -> MediaFile:
     """Call with no transaction open."""
     if not read_upload(upload).mime.startswith("image/"):
-        raise InvalidFieldError("file", "Choose a photo.")
+        raise InvalidFieldError("file", OwnerText("Choose a photo."))
     upload.seek(0)
     converted = convert_upload(upload, is_portable)
     return store_media(business.id, converted.content, converted.preview)

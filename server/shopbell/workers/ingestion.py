@@ -3,6 +3,7 @@ from dataclasses import replace
 from uuid import UUID
 
 import structlog
+from babel import Locale
 from celery import shared_task
 
 from shopbell.channels.errors import ProviderError
@@ -101,11 +102,12 @@ def send_confirmation_link(provider: Provider, event: AccountLinked) -> None:
     attempt = connection_attempts.consume_state(ConnectionAttempt, event.state, provider)
     if attempt is None or not connection_attempts.is_open(attempt):
         return
+    locale = Locale(connection_attempts.load_request(attempt).language)
     code = connection_attempts.record_authorization(attempt, [event.account])
     db.session.commit()
     try:
         get_adapter(provider).send_confirmation_link(
-            event.account, connection_attempts.build_confirmation_url(attempt, code)
+            event.account, connection_attempts.build_confirmation_url(attempt, code), locale
         )
     except ProviderError as error:
         logger.warning("confirmation_link_failed", provider=provider, error=repr(error))

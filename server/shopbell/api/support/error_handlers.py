@@ -6,20 +6,26 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
-from shopbell.core.errors import ApiError
+from shopbell.api.support.locales import get_request_locale
+from shopbell.core.errors import ApiError, NotFoundError
+from shopbell.core.owner_text import OwnerText
 from shopbell.schemas.common import ErrorBody, ErrorDetail, ErrorResponse
 
-INTERNAL_ERROR = ApiError("internal_error", "Something went wrong on our side. Please try again.")
+INTERNAL_ERROR = ApiError(
+    "internal_error", OwnerText("Something went wrong on our side. Please try again.")
+)
 ERRORS_BY_STATUS = {
-    400: ApiError("bad_request", "The request couldn't be read."),
-    403: ApiError("forbidden", "That isn't allowed."),
-    404: ApiError("not_found", "We couldn't find that. It may have been deleted."),
-    405: ApiError("method_not_allowed", "That action isn't available here."),
-    413: ApiError("too_large", "That is too large to send."),
-    415: ApiError("unsupported_media_type", "The request has the wrong content type."),
-    416: ApiError("range_not_satisfiable", "That part of the file doesn't exist."),
-    429: ApiError("rate_limited", "Too many tries. Please wait a few minutes."),
-    503: ApiError("unavailable", "Shopbell is busy right now. Please try again in a moment."),
+    400: ApiError("bad_request", OwnerText("The request couldn't be read.")),
+    403: ApiError("forbidden", OwnerText("That isn't allowed.")),
+    404: NotFoundError(),
+    405: ApiError("method_not_allowed", OwnerText("That action isn't available here.")),
+    413: ApiError("too_large", OwnerText("That is too large to send.")),
+    415: ApiError("unsupported_media_type", OwnerText("The request has the wrong content type.")),
+    416: ApiError("range_not_satisfiable", OwnerText("That part of the file doesn't exist.")),
+    429: ApiError("rate_limited", OwnerText("Too many tries. Please wait a few minutes.")),
+    503: ApiError(
+        "unavailable", OwnerText("Shopbell is busy right now. Please try again in a moment.")
+    ),
 }
 
 logger = structlog.get_logger()
@@ -53,10 +59,14 @@ def handle_unexpected_error(error: Exception) -> Response:
 
 
 def build_error_response(error: ApiError, status_code: int) -> Response:
+    locale = get_request_locale()
     body = ErrorBody(
         code=error.code,
-        message=error.message,
-        details=[ErrorDetail.model_validate(detail) for detail in error.details],
+        message=error.message.render_text(locale),
+        details=[
+            ErrorDetail(field=detail.field, message=detail.message.render_text(locale))
+            for detail in error.details
+        ],
         request_id=g.request_id,
     )
     response = jsonify(ErrorResponse(error=body).model_dump(mode="json"))

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from typing import Any
 
+from babel import Locale
 from werkzeug import Request
 
 from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
@@ -15,6 +16,7 @@ from shopbell.channels.response_checks import convert_malformed_response
 from shopbell.channels.telegram import updates
 from shopbell.channels.telegram.client import TelegramClient
 from shopbell.channels.webhook_registration import WebhookRegistrar, build_webhook_url
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.security import compare_secrets
 from shopbell.core.settings import Settings
 from shopbell.models.channel import ChannelKind, Provider
@@ -39,7 +41,7 @@ ALLOWED_UPDATES = [
     "edited_business_message",
     "deleted_business_messages",
 ]
-LINK_INSTRUCTIONS = (
+LINK_INSTRUCTIONS = OwnerText(
     "Two steps left to connect Shopbell.\n\n"
     "1. Tap this link to confirm. Don't share it with anyone.\n{url}\n\n"
     "2. In Telegram, open Settings > Chat Automation (or Telegram Business > Chatbots), add "
@@ -95,10 +97,11 @@ class TelegramAdapter(ChannelAdapter, WebhookRegistrar):
         return f"{self.settings.telegram_link_url}/{self.bot_username}?start={request.state}"
 
     @convert_malformed_response()
-    def send_confirmation_link(self, account: ChannelAccount, url: str) -> None:
+    def send_confirmation_link(self, account: ChannelAccount, url: str, locale: Locale) -> None:
+        instructions = LINK_INSTRUCTIONS.bind_values(url=url, bot_username=self.bot_username)
         parameters = {
             "chat_id": account.external_account_id,
-            "text": LINK_INSTRUCTIONS.format(url=url, bot_username=self.bot_username),
+            "text": instructions.render_text(locale),
             # Telegram would otherwise request `url` itself.
             "link_preview_options": {"is_disabled": True},
         }

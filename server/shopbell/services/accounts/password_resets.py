@@ -8,6 +8,7 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import UnavailableError
 from shopbell.core.events import enqueue_task
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.passwords import hash_password
 from shopbell.core.security import compare_secrets, compute_keyed_hash
 from shopbell.integrations.container import get_integrations
@@ -22,7 +23,9 @@ MAX_CODE_ATTEMPTS = 5
 def request_reset_code(email: str) -> None:
     """Mail a code from a worker, so that the response is the same for an unknown `email`."""
     if not get_integrations().mailer.is_configured:
-        raise UnavailableError("not_configured", "Password reset isn't set up on this server.")
+        raise UnavailableError(
+            "not_configured", OwnerText("Password reset isn't set up on this server.")
+        )
     if user := find_user(email):
         enqueue_task("send_reset_code", user.id)
 

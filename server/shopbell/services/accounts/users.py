@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, FieldError, InvalidFieldError, UnauthorizedError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.passwords import hash_password, is_password_correct
 from shopbell.integrations.container import get_integrations
 from shopbell.integrations.google_identity import GoogleIdentity, InvalidGoogleTokenError
@@ -16,7 +17,7 @@ from shopbell.services.accounts.auth_sessions import revoke_matching_sessions
 def create_password_user(email: str, password: str) -> User:
     user = insert_user(email=email, password_hash=hash_password(password))
     if user is None:
-        message = "This email already has an account. Sign in instead."
+        message = OwnerText("This email already has an account. Sign in instead.")
         raise ConflictError("email_taken", message, [FieldError("email", message)])
     return user
 
@@ -27,14 +28,16 @@ def authenticate_password(email: str, password: str) -> User:
     # An unknown email costs the same hashing time as a wrong password.
     is_match = is_password_correct(password_hash or get_dummy_password_hash(), password)
     if user is None or password_hash is None or not is_match:
-        raise UnauthorizedError("invalid_credentials", "That email or password isn't right.")
+        raise UnauthorizedError(
+            "invalid_credentials", OwnerText("That email or password isn't right.")
+        )
     return user
 
 
 def verify_password(user: User, password: str, field: str) -> None:
     """Re-authenticate a signed-in user. A refusal is 422, because 401 signs the app out."""
     if not (user.password_hash and is_password_correct(user.password_hash, password)):
-        raise InvalidFieldError(field, "That password isn't right.")
+        raise InvalidFieldError(field, OwnerText("That password isn't right."))
 
 
 def verify_google_token(user: User, id_token: str) -> None:
@@ -43,7 +46,9 @@ def verify_google_token(user: User, id_token: str) -> None:
     except InvalidGoogleTokenError as error:
         raise InvalidFieldError("idToken", error.message) from error
     if identity.subject != user.google_subject:
-        raise InvalidFieldError("idToken", "Choose the Google account that you signed in with.")
+        raise InvalidFieldError(
+            "idToken", OwnerText("Choose the Google account that you signed in with.")
+        )
 
 
 def change_password(auth_session: AuthSession, password: str) -> None:
@@ -60,7 +65,8 @@ def get_or_create_google_user(identity: GoogleIdentity) -> User:
     user = user or insert_user(email=identity.email, google_subject=identity.subject)
     if user is None:
         raise ConflictError(
-            "email_taken", "This email already has an account. Sign in with your password."
+            "email_taken",
+            OwnerText("This email already has an account. Sign in with your password."),
         )
     return user
 

@@ -5,6 +5,7 @@ from sqlalchemy import Text, bindparam, func, select
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.text_folding import UNSPACED_CHARACTER, fold_text
 from shopbell.models.alert_keyword import AlertKeyword
 from shopbell.models.business import Business
@@ -36,7 +37,7 @@ def add_keyword(business: Business, word: str) -> AlertKeyword:
     """Insert the keyword, or return the existing one for another spelling of `word`."""
     folded_word = fold_phrase(word)
     if not folded_word:
-        raise InvalidFieldError("word", "Enter a word or a phrase.")
+        raise InvalidFieldError("word", OwnerText("Enter a word or a phrase."))
     lock_business(business)
     rows = db.session.scalars(select_owned(AlertKeyword, business))
     keywords = {keyword.folded_word: keyword for keyword in rows}
@@ -44,7 +45,8 @@ def add_keyword(business: Business, word: str) -> AlertKeyword:
         return keywords[folded_word]
     if len(keywords) >= MAX_KEYWORDS:
         raise ConflictError(
-            "keyword_limit_reached", f"You have {MAX_KEYWORDS} keywords. Remove one to add another."
+            "keyword_limit_reached",
+            OwnerText("You have {count} keywords. Remove one to add another.", count=MAX_KEYWORDS),
         )
     keyword = AlertKeyword(business_id=business.id, word=word, folded_word=folded_word)
     db.session.add(keyword)

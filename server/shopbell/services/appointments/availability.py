@@ -1,16 +1,17 @@
 """Weekly hours and time off. Changing them leaves existing appointments as they are."""
 
-import calendar
 from collections.abc import Sequence
 from datetime import time
 from itertools import pairwise
 from zoneinfo import ZoneInfo
 
+from babel.dates import get_day_names
 from sqlalchemy import delete, func, select
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.appointment import OPEN_STATUSES, Appointment
 from shopbell.models.availability import Availability, TimeOff
 from shopbell.models.business import Business
@@ -52,14 +53,20 @@ def check_ranges(ranges: list[HoursRange]) -> None:
         if get_closing_time(hours) <= hours.start:
             raise InvalidFieldError(
                 f"items.{index}.end",
-                "Choose an end after the start. Add hours past midnight to the next day.",
+                OwnerText(
+                    "Choose an end after the start. Add hours past midnight to the next day."
+                ),
             )
     sorted_ranges = sorted(enumerate(ranges), key=lambda item: (item[1].weekday, item[1].start))
     for (_, previous), (index, hours) in pairwise(sorted_ranges):
         if previous.weekday == hours.weekday and hours.start < get_closing_time(previous):
-            raise InvalidFieldError(
-                f"items.{index}.start", f"Your hours on {calendar.day_name[hours.weekday]} overlap."
-            )
+            raise InvalidFieldError(f"items.{index}.start", describe_overlap(hours.weekday))
+
+
+def describe_overlap(weekday: int) -> OwnerText:
+    return OwnerText(
+        "Your hours on {day} overlap.", day=lambda locale: get_day_names(locale=locale)[weekday]
+    )
 
 
 def get_closing_time(hours: HoursRange) -> time:
@@ -75,13 +82,14 @@ def create_time_off(business: Business, request: TimeOffRequest) -> TimeOff:
     time_zone = ZoneInfo(business.time_zone)
     start, end = convert_to_utc(request.start, time_zone), convert_to_utc(request.end, time_zone)
     if end <= start:
-        raise InvalidFieldError("end", "Choose an end after the start.")
+        raise InvalidFieldError("end", OwnerText("Choose an end after the start."))
     if end <= get_current_time():
-        raise InvalidFieldError("end", "That time has already passed.")
+        raise InvalidFieldError("end", OwnerText("That time has already passed."))
     lock_business(business)
     if len(list_time_off(business)) >= MAX_TIME_OFF_COUNT:
         raise ConflictError(
-            "time_off_limit_reached", f"You can plan up to {MAX_TIME_OFF_COUNT} periods off."
+            "time_off_limit_reached",
+            OwnerText("You can plan up to {count} periods off.", count=MAX_TIME_OFF_COUNT),
         )
     time_off = TimeOff(business_id=business.id, start=start, end=end, note=request.note)
     db.session.add(time_off)

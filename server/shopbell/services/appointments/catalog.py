@@ -6,6 +6,7 @@ from sqlalchemy import select, update
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.appointment import Appointment
 from shopbell.models.business import Business
 from shopbell.models.service import Service
@@ -42,15 +43,18 @@ def update_service(service: Service, changes: dict[str, Any]) -> None:
     ).all()
     if len(other_names) >= MAX_SERVICE_COUNT:
         raise ConflictError(
-            "service_limit_reached", f"You can have up to {MAX_SERVICE_COUNT} services."
+            "service_limit_reached",
+            OwnerText("You can have up to {count} services.", count=MAX_SERVICE_COUNT),
         )
     apply_changes(service, changes)
     service.price = normalize_amount(service.price, service.currency, field="price")
     # Customers choose a service by its name.
     if service.name.casefold() in map(str.casefold, other_names):
-        raise InvalidFieldError("name", "You already have a service with this name.")
+        raise InvalidFieldError("name", OwnerText("You already have a service with this name."))
     if service.prepaid and not service.price:
-        raise InvalidFieldError("price", "Enter the price that customers pay in advance.")
+        raise InvalidFieldError(
+            "price", OwnerText("Enter the price that customers pay in advance.")
+        )
 
 
 def delete_service(business: Business, service: Service) -> None:

@@ -2,9 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from zoneinfo import ZoneInfo
 
-from babel.dates import format_datetime
-
-from shopbell.core.errors import ConflictError
+from shopbell.core.owner_text import OwnerText
+from shopbell.services.refusals import RefusalError
 
 
 class BookingRefusal(StrEnum):
@@ -21,25 +20,25 @@ class BookingRefusal(StrEnum):
 
 
 OWNER_MESSAGES = {
-    BookingRefusal.SLOT_PAST: "That time has already passed.",
-    BookingRefusal.SLOT_TOO_SOON: "That time is too soon.",
-    BookingRefusal.SLOT_TOO_FAR: "You can book up to a year ahead.",
-    BookingRefusal.SLOT_NONEXISTENT: "That time doesn't exist: the clocks go forward that day.",
-    BookingRefusal.SLOT_CLOSED: "That time doesn't fit in your available hours.",
-    BookingRefusal.SLOT_TAKEN: "That time is already taken.",
-    BookingRefusal.SERVICE_UNAVAILABLE: "That service has been deleted.",
-    BookingRefusal.TOO_MANY_BOOKINGS: "This customer has too many upcoming appointments.",
-    BookingRefusal.BOOKINGS_NOT_ALLOWED: "This channel doesn't allow bookings in chat.",
-    BookingRefusal.NOT_CHANGEABLE: "This appointment can no longer be changed.",
+    BookingRefusal.SLOT_PAST: OwnerText("That time has already passed."),
+    BookingRefusal.SLOT_TOO_SOON: OwnerText("That time is too soon."),
+    BookingRefusal.SLOT_TOO_FAR: OwnerText("You can book up to a year ahead."),
+    BookingRefusal.SLOT_NONEXISTENT: OwnerText(
+        "That time doesn't exist: the clocks go forward that day."
+    ),
+    BookingRefusal.SLOT_CLOSED: OwnerText("That time doesn't fit in your available hours."),
+    BookingRefusal.SLOT_TAKEN: OwnerText("That time is already taken."),
+    BookingRefusal.SERVICE_UNAVAILABLE: OwnerText("That service has been deleted."),
+    BookingRefusal.TOO_MANY_BOOKINGS: OwnerText(
+        "This customer has too many upcoming appointments."
+    ),
+    BookingRefusal.BOOKINGS_NOT_ALLOWED: OwnerText("This channel doesn't allow bookings in chat."),
+    BookingRefusal.NOT_CHANGEABLE: OwnerText("This appointment can no longer be changed."),
 }
 
 
-class BookingRefusedError(ConflictError):
-    """Raised before anything is written, so the transaction stays usable."""
-
-    def __init__(self, reason: BookingRefusal) -> None:
-        super().__init__(reason.value, OWNER_MESSAGES[reason])
-        self.reason = reason
+class BookingRefusedError(RefusalError[BookingRefusal]):
+    owner_messages = OWNER_MESSAGES
 
 
 class SlotUnavailableError(BookingRefusedError):
@@ -49,9 +48,9 @@ class SlotUnavailableError(BookingRefusedError):
         super().__init__(reason)
         self.alternatives = alternatives
         self.time_zone = time_zone
-        labels = [
-            format_datetime(start, "EEE d MMM 'at' HH:mm", time_zone, "en")
-            for start in alternatives
-        ]
-        if labels:
-            self.message += f" Nearest free times: {', '.join(labels)}."
+        if alternatives:
+            self.message = OwnerText(
+                "{problem} Nearest free times: {starts}.",
+                problem=self.message,
+                starts=[start.astimezone(time_zone) for start in alternatives],
+            )

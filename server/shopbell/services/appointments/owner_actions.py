@@ -3,6 +3,7 @@
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.appointment import (
     OPEN_STATUSES,
     Appointment,
@@ -22,7 +23,7 @@ from shopbell.services.records import lock_business, select_owned
 
 def create_manual_appointment(business: Business, request: AppointmentRequest) -> Appointment:
     if request.contact_id is None and not request.customer_name:
-        raise InvalidFieldError("customerName", "Choose a customer or enter a name.")
+        raise InvalidFieldError("customerName", OwnerText("Choose a customer or enter a name."))
     customer = lock_customer(business, request.contact_id) if request.contact_id else None
     lock_business(business)
     same_request = select_owned(Appointment, business).filter_by(client_id=request.client_id)
@@ -81,10 +82,13 @@ def request_payment(appointment: Appointment) -> None:
     """Send the payment request and restart its timeout."""
     payment = lock_subject(appointment).payment
     if payment is None or not can_request_payment(appointment):
-        raise ConflictError("payment_not_due", "This appointment isn't waiting for a payment.")
+        raise ConflictError(
+            "payment_not_due", OwnerText("This appointment isn't waiting for a payment.")
+        )
     if not appointment.business.payment_instructions:
         raise ConflictError(
-            "payment_instructions_missing", "Add your payment instructions to send this request."
+            "payment_instructions_missing",
+            OwnerText("Add your payment instructions to send this request."),
         )
     payment.requested_at = get_current_time()
     set_due_time(payment, payment.requested_at + PAYMENT_TIMEOUT)

@@ -6,12 +6,14 @@ from zoneinfo import ZoneInfo
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.appointment import Appointment, AppointmentCancelReason, AppointmentStatus
 from shopbell.models.notification import NotificationType
 from shopbell.models.payment import PaymentStatus
 from shopbell.services.appointments import announcements
 from shopbell.services.appointments.local_times import convert_to_utc
 from shopbell.services.appointments.slots import build_move_search, resolve_slot
+from shopbell.services.display_names import APPOINTMENT_STATUS_NAMES
 from shopbell.services.google.calendar_events import request_event_update
 from shopbell.services.payments.lifecycle import PAYMENT_TIMEOUT, close_payment, set_due_time
 from shopbell.services.records import lock_business
@@ -32,10 +34,11 @@ def list_next_statuses(appointment: Appointment) -> list[AppointmentStatus]:
 
 def check_transition(appointment: Appointment, status: AppointmentStatus) -> None:
     if status not in list_next_statuses(appointment):
-        current_status = appointment.status.replace("_", " ")
-        raise ConflictError(
-            "invalid_transition", f"You can't do that: this appointment is {current_status}."
+        message = OwnerText(
+            "You can't do that: this appointment is {status}.",
+            status=APPOINTMENT_STATUS_NAMES[appointment.status],
         )
+        raise ConflictError("invalid_transition", message)
 
 
 def claim_slot(appointment: Appointment, start: datetime, *, by_owner: bool) -> None:

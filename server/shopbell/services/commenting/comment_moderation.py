@@ -4,6 +4,7 @@ from sqlalchemy import func
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.business import Business
 from shopbell.models.channel import ChannelStatus
 from shopbell.models.comment import CommentPost, CommentReply, CommentStatus, CommentStep
@@ -46,14 +47,16 @@ def set_reply_text(comment: CommentReply, text: str) -> None:
     """Publish `text` as the one reply, in place of any other. Repeating the call does nothing."""
     capabilities = get_comment_adapter(comment.channel).comment_capabilities
     if len(text) > capabilities.text_limit:
-        raise InvalidFieldError("text", f"Use at most {capabilities.text_limit:,} characters.")
+        raise InvalidFieldError(
+            "text", OwnerText("Use at most {count} characters.", count=capabilities.text_limit)
+        )
     if comment.status is CommentStatus.PENDING and text == comment.unsent_text:
         return
     if comment.status is CommentStatus.SENT and text == comment.reply_text:
         clear_flag(comment)
         return
     if comment.is_deleted:
-        raise ConflictError("comment_deleted", "This comment was deleted.")
+        raise ConflictError("comment_deleted", OwnerText("This comment was deleted."))
     check_changeable(comment)
     comment.unsent_text = text
     comment.reply_author = MessageAuthor.OWNER
@@ -72,7 +75,7 @@ def hide_reply(comment: CommentReply) -> None:
     if is_hiding or comment.status is CommentStatus.HIDDEN:
         return
     if comment.status in (CommentStatus.UNANSWERED, CommentStatus.FAILED):
-        raise ConflictError("no_reply", "This comment has no reply to hide.")
+        raise ConflictError("no_reply", OwnerText("This comment has no reply to hide."))
     check_changeable(comment)
     comment.unsent_text = None
     if comment.attention_reason is AttentionReason.SEND_FAILED:
@@ -95,6 +98,8 @@ def clear_flag(comment: CommentReply) -> None:
 
 def check_changeable(comment: CommentReply) -> None:
     if comment.channel.status is not ChannelStatus.CONNECTED:
-        raise ConflictError("channel_unavailable", "Reconnect this channel first.")
+        raise ConflictError("channel_unavailable", OwnerText("Reconnect this channel first."))
     if comment.lease_token is not None and comment.pending_step is not CommentStep.DRAFT:
-        raise ConflictError("reply_in_progress", "This reply is being sent. Try again in a moment.")
+        raise ConflictError(
+            "reply_in_progress", OwnerText("This reply is being sent. Try again in a moment.")
+        )

@@ -9,6 +9,7 @@ from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.events import AccessChanged
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError
+from shopbell.core.owner_text import OwnerText
 from shopbell.integrations.container import get_adapter
 from shopbell.models.business import Business
 from shopbell.models.channel import Channel, ChannelStatus, Provider
@@ -52,7 +53,9 @@ def reserve_channel(business: Business, provider: Provider, account: ChannelAcco
     except IntegrityError:
         raise ConflictError(
             "account_in_use",
-            "This account is connected to another Shopbell business. Disconnect it there first.",
+            OwnerText(
+                "This account is connected to another Shopbell business. Disconnect it there first."
+            ),
         ) from None
     return channel
 
@@ -69,7 +72,9 @@ def release_channel(channel: Channel) -> None:
 
 def activate_channel(channel: Channel, account: ChannelAccount) -> None:
     if lock_channel(channel).status is ChannelStatus.DISCONNECTED:
-        raise ConflictError("channel_disconnected", "This channel was disconnected. Try again.")
+        raise ConflictError(
+            "channel_disconnected", OwnerText("This channel was disconnected. Try again.")
+        )
     store_account(channel, account)
     awaits_access = get_adapter(channel.provider).authorizes_in_provider_app
     if not awaits_access or channel.status is ChannelStatus.CONNECTED:

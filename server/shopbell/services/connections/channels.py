@@ -8,6 +8,7 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from shopbell.core.events import emit_to_owner
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.settings import get_settings
 from shopbell.integrations.container import get_adapter
 from shopbell.models.business import Business
@@ -59,7 +60,9 @@ def check_channel_limit(business: Business) -> None:
     if len(statuses) - statuses.count(ChannelStatus.DISCONNECTED) >= MAX_CHANNELS:
         raise ConflictError(
             "channel_limit_reached",
-            f"You can connect up to {MAX_CHANNELS} channels. Disconnect one first.",
+            OwnerText(
+                "You can connect up to {count} channels. Disconnect one first.", count=MAX_CHANNELS
+            ),
         )
 
 
@@ -97,7 +100,9 @@ def mark_connected(channel: Channel) -> None:
 def update_channel(channel: Channel, changes: dict[str, Any]) -> None:
     if "allowed_domain" in changes:
         if channel.allowed_domain is None:
-            raise InvalidFieldError("allowedDomain", "Only a website chat bubble has a domain.")
+            raise InvalidFieldError(
+                "allowedDomain", OwnerText("Only a website chat bubble has a domain.")
+            )
         channel.display_name = changes["allowed_domain"]
     apply_changes(channel, changes)
     publish_channel(channel)

@@ -19,6 +19,7 @@ from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, ForbiddenError, InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.security import compare_secrets, compute_keyed_hash
 from shopbell.core.settings import get_settings
 from shopbell.models.business import Business
@@ -134,10 +135,13 @@ def find_by_code(attempt_id: UUID, code: str) -> ConnectionAttempt | None:
 def check_confirmation_code(attempt: AuthorizationAttempt, code: str) -> None:
     expire_if_due(attempt)
     if not is_open(attempt):
-        raise ConflictError("connection_closed", "This connection has expired. Connect again.")
+        raise ConflictError(
+            "connection_closed", OwnerText("This connection has expired. Connect again.")
+        )
     if not is_code_valid(attempt, code):
         raise ForbiddenError(
-            "invalid_confirmation_code", "Allow access on this phone to finish connecting."
+            "invalid_confirmation_code",
+            OwnerText("Allow access on this phone to finish connecting."),
         )
 
 
@@ -148,7 +152,7 @@ def select_account(
     for account in load_accounts(attempt):
         if account.external_account_id == external_account_id:
             return account
-    raise InvalidFieldError("externalAccountId", "Choose one of the accounts.")
+    raise InvalidFieldError("externalAccountId", OwnerText("Choose one of the accounts."))
 
 
 def build_return_url(attempt: AuthorizationAttempt, code: str | None) -> str:

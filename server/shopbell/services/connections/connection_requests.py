@@ -4,6 +4,8 @@ import re
 import secrets
 from collections.abc import Mapping
 
+from babel import Locale
+
 from shopbell.channels.accounts import ConnectionField, ConnectionRequest
 from shopbell.channels.adapter import ChannelAdapter
 from shopbell.channels.errors import (
@@ -20,6 +22,7 @@ from shopbell.core.errors import (
     InvalidInputError,
     UnavailableError,
 )
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.settings import get_settings
 from shopbell.integrations.container import get_integrations
 from shopbell.models.channel import ChannelErrorReason, Provider
@@ -27,13 +30,13 @@ from shopbell.models.connection_attempt import ConnectionFailureReason
 
 REFUSAL_MESSAGES = {
     ConnectionFailureReason.PROVIDER_REJECTED: (
-        "The platform didn't accept this account. Check your details and try again."
+        OwnerText("The platform didn't accept this account. Check your details and try again.")
     ),
     ConnectionFailureReason.PERMISSION_MISSING: (
-        "Shopbell needs every permission it asks for. Connect again and allow them all."
+        OwnerText("Shopbell needs every permission it asks for. Connect again and allow them all.")
     ),
     ConnectionFailureReason.ACCOUNT_RESTRICTED: (
-        "The platform has restricted this account. Check it there, then try again."
+        OwnerText("The platform has restricted this account. Check it there, then try again.")
     ),
 }
 
@@ -48,16 +51,20 @@ def get_configured_adapter(provider: Provider) -> ChannelAdapter:
     for adapter in list_connectable_adapters():
         if adapter.provider is provider and adapter.is_configured:
             return adapter
-    raise ConflictError("provider_not_configured", "This channel isn't set up on this server yet.")
+    raise ConflictError(
+        "provider_not_configured", OwnerText("This channel isn't set up on this server yet.")
+    )
 
 
 def check_return_url(return_url: str) -> None:
     if not any(pattern.fullmatch(return_url) for pattern in get_settings().return_url_patterns):
-        raise InvalidFieldError("returnUrl", "This app isn't allowed to connect accounts.")
+        raise InvalidFieldError(
+            "returnUrl", OwnerText("This app isn't allowed to connect accounts.")
+        )
 
 
 def build_connection_request(
-    adapter: ChannelAdapter, values: Mapping[str, str]
+    adapter: ChannelAdapter, values: Mapping[str, str], locale: Locale
 ) -> ConnectionRequest:
     fields = {field.name: values.get(field.name, "") for field in adapter.connection_fields}
     errors = [
@@ -66,25 +73,30 @@ def build_connection_request(
         if (message := get_field_error(field, fields[field.name]))
     ]
     if errors:
-        raise InvalidInputError("Check the highlighted fields.", errors)
-    return generate_connection_request(adapter.provider, fields)
+        raise InvalidInputError(OwnerText("Check the highlighted fields."), errors)
+    return generate_connection_request(adapter.provider, fields, locale)
 
 
-def generate_connection_request(provider_name: str, fields: dict[str, str]) -> ConnectionRequest:
+def generate_connection_request(
+    provider_name: str, fields: dict[str, str], locale: Locale
+) -> ConnectionRequest:
     return ConnectionRequest(
         state=secrets.token_urlsafe(32),
         redirect_uri=f"{get_settings().public_url}/connections/{provider_name}/callback/",
         code_verifier=secrets.token_urlsafe(48),
         fields=fields,
+        language=locale.language,
     )
 
 
-def get_field_error(field: ConnectionField, value: str) -> str | None:
+def get_field_error(field: ConnectionField, value: str) -> OwnerText | None:
     if field.options:
-        return None if value in field.options else "Choose one of the options."
+        return None if value in field.options else OwnerText("Choose one of the options.")
     if re.fullmatch(field.pattern, value):
         return None
-    return "This doesn't look right. Check it and try again." if value else "Fill this in."
+    if not value:
+        return OwnerText("Fill this in.")
+    return OwnerText("This doesn't look right. Check it and try again.")
 
 
 def get_failure_reason(error: ProviderError) -> ConnectionFailureReason:
@@ -103,8 +115,10 @@ def get_failure_reason(error: ProviderError) -> ConnectionFailureReason:
 
 def convert_provider_error(error: ProviderError) -> ApiError:
     if isinstance(error, ConnectionFieldError):
-        return InvalidFieldError(f"fields.{error.field_name}", str(error))
+        return InvalidFieldError(f"fields.{error.field_name}", error.message)
     reason = get_failure_reason(error)
     if reason is ConnectionFailureReason.PROVIDER_UNAVAILABLE:
-        return UnavailableError(reason, "The platform isn't responding. Try again in a minute.")
+        return UnavailableError(
+            reason, OwnerText("The platform isn't responding. Try again in a minute.")
+        )
     return ConflictError(reason, REFUSAL_MESSAGES[reason])

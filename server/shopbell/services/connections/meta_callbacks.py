@@ -15,6 +15,7 @@ from shopbell.channels.meta.owner_callbacks import (
 from shopbell.channels.meta.signatures import read_signed_user_id
 from shopbell.core.database import db
 from shopbell.core.errors import ForbiddenError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.security import compute_keyed_hash, create_cipher
 from shopbell.integrations.container import get_integrations
 from shopbell.models.channel import Channel
@@ -40,7 +41,7 @@ def store_owner_callback(callback: OwnerCallback, signed_request: str) -> str:
         and (user_id := read_signed_user_id(signed_request, adapter.app_secrets))
     }
     if not user_ids:
-        raise ForbiddenError("invalid_signature", "The signature is not valid.")
+        raise ForbiddenError("invalid_signature", OwnerText("The signature is not valid."))
     for provider, user_id in user_ids.items():
         store_webhook_event(provider, encode_owner_callback(callback, user_id))
     return next(iter(user_ids.values()))

@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.blacklist import BlacklistEntry, BlacklistItem
 from shopbell.models.business import Business
 from shopbell.models.channel import ChannelKind
@@ -41,7 +42,7 @@ def add_entry(business: Business, channel_kind: ChannelKind, identifier: str) ->
     """Insert the entry, or return the existing one for another spelling of `identifier`."""
     normalized_identifier = normalize_identifier(identifier, get_phone_region(business))
     if not normalized_identifier:
-        raise InvalidFieldError("identifier", "Enter a phone number or a username.")
+        raise InvalidFieldError("identifier", OwnerText("Enter a phone number or a username."))
     key = {
         "business_id": business.id,
         "channel_kind": channel_kind,
@@ -52,7 +53,10 @@ def add_entry(business: Business, channel_kind: ChannelKind, identifier: str) ->
     if is_new and count_rows(BlacklistEntry, business) >= MAX_ENTRIES:
         raise ConflictError(
             "blacklist_limit_reached",
-            f"Your blacklist holds up to {MAX_ENTRIES:,} entries. Remove one to add another.",
+            OwnerText(
+                "Your blacklist holds up to {count} entries. Remove one to add another.",
+                count=MAX_ENTRIES,
+            ),
         )
     return db.session.scalars(
         insert(BlacklistEntry)

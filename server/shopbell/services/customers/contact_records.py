@@ -8,6 +8,7 @@ from sqlalchemy import case, delete, select, update
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError
 from shopbell.core.events import emit_to_owner
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.appointment import OPEN_STATUSES, Appointment, AppointmentStatus
 from shopbell.models.business import Business
 from shopbell.models.contact import Contact
@@ -89,7 +90,7 @@ def delete_contact(business: Business, contact: Contact) -> None:
     if has_open_records(contact) or any(item.receipt_to_check for item in conversations):
         raise ConflictError(
             "contact_has_open_records",
-            "Finish or cancel this contact's open orders, bookings and receipts first.",
+            OwnerText("Finish or cancel this contact's open orders, bookings and receipts first."),
         )
     if contact.blocked:
         # Otherwise the next message would create a new, unblocked contact.

@@ -14,6 +14,7 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import InvalidFieldError
 from shopbell.core.media_urls import MediaVariant
+from shopbell.core.owner_text import OwnerText
 from shopbell.integrations.container import get_integrations
 from shopbell.models.media_file import MediaFile, StorageEntry
 from shopbell.services.media.file_types import identify_content
@@ -39,7 +40,7 @@ def read_upload(upload: FileStorage) -> MediaContent:
     if len(data) > MAX_FILE_BYTES:
         raise UploadTooLargeError
     if not data:
-        raise InvalidFieldError("file", "This file is empty.")
+        raise InvalidFieldError("file", OwnerText("This file is empty."))
     # React Native percent-encodes the file name.
     return identify_content(data, unquote(upload.filename or ""))
 

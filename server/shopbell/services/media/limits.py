@@ -1,4 +1,5 @@
 from shopbell.core.errors import ApiError
+from shopbell.core.owner_text import OwnerText
 from shopbell.services.media.errors import MediaLimitError
 
 MEGABYTE = 1024 * 1024
@@ -22,7 +23,8 @@ class UploadTooLargeError(ApiError):
     status_code = 413
 
     def __init__(self) -> None:
-        super().__init__("too_large", f"Files can be up to {MAX_FILE_BYTES // MEGABYTE} MB.")
+        message = OwnerText("Files can be up to {size} MB.", size=MAX_FILE_BYTES // MEGABYTE)
+        super().__init__("too_large", message)
 
 
 def check_limit(name: str, value: float, limit: float) -> None:

@@ -6,6 +6,7 @@ from typing import TYPE_CHECKING
 from werkzeug.datastructures import FileStorage
 
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.threads import run_in_thread
 from shopbell.services.media.errors import MediaLimitError, UnreadableMediaError
 from shopbell.services.media.files import read_upload
@@ -26,8 +27,8 @@ def convert_upload(upload: FileStorage, is_accepted: "FilePredicate") -> "Conver
         with conversion_semaphore:
             return run_in_thread(lambda: convert_file(content, is_accepted))
     except MediaLimitError as error:
-        message = "The resolution is too high. Choose a smaller version."
+        message = OwnerText("The resolution is too high. Choose a smaller version.")
         raise InvalidFieldError("file", message) from error
     except UnreadableMediaError as error:
-        message = "This file is damaged or in a format we can't open."
+        message = OwnerText("This file is damaged or in a format we can't open.")
         raise InvalidFieldError("file", message) from error

@@ -7,6 +7,7 @@ from werkzeug.datastructures import FileStorage
 from shopbell.channels.capabilities import ChannelCapabilities
 from shopbell.channels.outbound import MediaContent
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.conversation import Conversation
 from shopbell.models.media_file import MediaFile
 from shopbell.models.message import MediaStatus, Message, MessageAuthor, MessageType
@@ -27,7 +28,7 @@ def store_attachment(conversation: Conversation, upload: FileStorage) -> MediaFi
     """Store `upload` in a form that the channel carries. Call with no transaction open."""
     capabilities = get_capabilities(conversation.channel)
     if not capabilities.media_limits:
-        raise InvalidFieldError("file", "This channel can only send text.")
+        raise InvalidFieldError("file", OwnerText("This channel can only send text."))
     converted = convert_upload(
         upload, lambda mime, size_bytes: size_bytes <= capabilities.get_media_limit(mime)
     )
@@ -60,8 +61,10 @@ def send_owner_file(conversation: Conversation, client_id: UUID, media_file: Med
 def check_media_limit(capabilities: ChannelCapabilities, content: MediaContent) -> None:
     max_bytes = capabilities.get_media_limit(content.mime)
     if max_bytes == 0:
-        raise InvalidFieldError("file", "This channel can't send this type of file.")
+        raise InvalidFieldError("file", OwnerText("This channel can't send this type of file."))
     if len(content.data) > max_bytes:
-        raise InvalidFieldError(
-            "file", f"This channel sends files of this type up to {max_bytes / MEGABYTE:.0f} MB."
+        message = OwnerText(
+            "This channel sends files of this type up to {size} MB.",
+            size=round(max_bytes / MEGABYTE),
         )
+        raise InvalidFieldError("file", message)

@@ -5,6 +5,7 @@ from uuid import UUID
 from shopbell.core.clock import get_current_time
 from shopbell.core.errors import ConflictError, InvalidFieldError
 from shopbell.core.events import enqueue_task
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.conversation import AttentionReason, Conversation
 from shopbell.models.message import Message, MessageAuthor, MessageStatus
 from shopbell.models.message_details import ReplyTrace
@@ -50,9 +51,14 @@ def send_owner_text(conversation: Conversation, client_id: UUID, text: str) -> M
         return existing_message
     capabilities = get_capabilities(conversation.channel)
     if capabilities.accepts_single_answer and not capabilities.fits_text(text):
-        raise InvalidFieldError("text", f"Use at most {capabilities.text_limit:,} characters.")
+        raise InvalidFieldError(
+            "text", OwnerText("Use at most {count} characters.", count=capabilities.text_limit)
+        )
     if len(text) < capabilities.min_text_length:
-        raise InvalidFieldError("text", f"Use at least {capabilities.min_text_length} characters.")
+        raise InvalidFieldError(
+            "text",
+            OwnerText("Use at least {count} characters.", count=capabilities.min_text_length),
+        )
     message = queue_text(conversation, MessageAuthor.OWNER, text, client_id=client_id)
     record_owner_reply(conversation)
     publish_conversation(conversation)
@@ -61,7 +67,7 @@ def send_owner_text(conversation: Conversation, client_id: UUID, text: str) -> M
 
 def retry_message(conversation: Conversation, message: Message) -> None:
     if message.status is not MessageStatus.FAILED:
-        raise ConflictError("not_failed", "This message is already sent or on its way.")
+        raise ConflictError("not_failed", OwnerText("This message is already sent or on its way."))
     reset_delivery(message)
     if conversation.attention_reason is AttentionReason.SEND_FAILED:
         conversation.attention_reason = None

@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 
 from shopbell.core.database import db
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.business import Business
 from shopbell.models.conversation import Conversation
 from shopbell.models.notification import NotificationType
@@ -51,7 +52,7 @@ def create_manual_order(business: Business, request: OrderRequest) -> Order:
     if request.contact_id is not None:
         contact, conversation = lock_customer(business, request.contact_id)
     elif not request.customer_name:
-        raise InvalidFieldError("customerName", "Choose a customer or enter a name.")
+        raise InvalidFieldError("customerName", OwnerText("Choose a customer or enter a name."))
     if request.client_id and (existing_order := find_by_client_id(business, request.client_id)):
         return existing_order
 

@@ -1,6 +1,7 @@
 from enum import StrEnum, auto
 
-from shopbell.core.errors import ConflictError
+from shopbell.core.owner_text import OwnerText
+from shopbell.services.refusals import RefusalError
 
 
 class OrderRefusal(StrEnum):
@@ -16,22 +17,21 @@ class OrderRefusal(StrEnum):
 
 
 OWNER_MESSAGES = {
-    OrderRefusal.PRODUCT_UNAVAILABLE: "One of these products is no longer for sale.",
-    OrderRefusal.SOLD_OUT: "{product} is sold out.",
-    OrderRefusal.INSUFFICIENT_STOCK: "{product}: only {count} available.",
-    OrderRefusal.MIXED_CURRENCIES: "Everything in one order must be in the same currency.",
-    OrderRefusal.DELIVERY_UNAVAILABLE: "Turn on delivery in Payment and delivery first.",
-    OrderRefusal.TOTAL_CHANGED: "The total has changed.",
-    OrderRefusal.TOO_MANY_UNPAID: "This customer already has {count} unpaid orders.",
-    OrderRefusal.ORDERS_NOT_ALLOWED: "This channel doesn't allow orders in chat.",
-    OrderRefusal.NOT_CANCELLABLE: "Only the owner can cancel an order that may have been paid.",
+    OrderRefusal.PRODUCT_UNAVAILABLE: OwnerText("One of these products is no longer for sale."),
+    OrderRefusal.SOLD_OUT: OwnerText("{product} is sold out."),
+    OrderRefusal.INSUFFICIENT_STOCK: OwnerText("{product}: only {count} available."),
+    OrderRefusal.MIXED_CURRENCIES: OwnerText(
+        "Everything in one order must be in the same currency."
+    ),
+    OrderRefusal.DELIVERY_UNAVAILABLE: OwnerText("Turn on delivery in Payment and delivery first."),
+    OrderRefusal.TOTAL_CHANGED: OwnerText("The total has changed."),
+    OrderRefusal.TOO_MANY_UNPAID: OwnerText("This customer already has {count} unpaid orders."),
+    OrderRefusal.ORDERS_NOT_ALLOWED: OwnerText("This channel doesn't allow orders in chat."),
+    OrderRefusal.NOT_CANCELLABLE: OwnerText(
+        "Only the owner can cancel an order that may have been paid."
+    ),
 }
 
 
-class OrderRefusedError(ConflictError):
-    """Raised before anything is written, so the transaction stays usable."""
-
-    def __init__(self, reason: OrderRefusal, **values: object) -> None:
-        super().__init__(reason.value, OWNER_MESSAGES[reason].format_map(values))
-        self.reason = reason
-        self.values = values
+class OrderRefusedError(RefusalError[OrderRefusal]):
+    owner_messages = OWNER_MESSAGES

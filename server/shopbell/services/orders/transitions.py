@@ -5,9 +5,11 @@ from datetime import timedelta
 from shopbell.core.clock import get_current_time
 from shopbell.core.errors import ConflictError
 from shopbell.core.events import emit_to_owner, enqueue_task
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.order import Order, OrderCancelReason, OrderStatus
 from shopbell.models.payment import PaymentKind, PaymentStatus
 from shopbell.schemas.orders import OrderResponse
+from shopbell.services.display_names import ORDER_STATUS_NAMES
 from shopbell.services.google.sheet_rows import request_row_update
 from shopbell.services.google.sync_jobs import mark_sync_due
 from shopbell.services.messaging.notices import create_localizer, send_notice
@@ -33,10 +35,11 @@ def list_next_statuses(order: Order) -> list[OrderStatus]:
 
 def check_transition(order: Order, status: OrderStatus) -> None:
     if status not in list_next_statuses(order):
-        current_status = order.status.replace("_", " ")
-        raise ConflictError(
-            "invalid_transition", f"You can't do that: this order's status is {current_status}."
+        message = OwnerText(
+            "You can't do that: this order's status is {status}.",
+            status=ORDER_STATUS_NAMES[order.status],
         )
+        raise ConflictError("invalid_transition", message)
 
 
 def can_request_payment(order: Order) -> bool:
@@ -49,7 +52,8 @@ def reserve_order(order: Order) -> None:
     check_transition(order, OrderStatus.AWAITING_PAYMENT)
     if not can_request_payment(order):
         raise ConflictError(
-            "payment_instructions_missing", "Add your payment instructions to send this request."
+            "payment_instructions_missing",
+            OwnerText("Add your payment instructions to send this request."),
         )
     stock.reserve_stock(order)
     order.status = OrderStatus.AWAITING_PAYMENT

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.conversation import Conversation
 from shopbell.models.order import UNPAID_STATUSES, Order, OrderCancelReason, OrderStatus
 from shopbell.schemas.orders import OrderUpdateRequest
@@ -18,7 +19,7 @@ def update_order(order: Order, request: OrderUpdateRequest) -> None:
     changes = request.get_changes()
     if "delivery_address" in changes:
         if order.delivery_address is None:
-            raise InvalidFieldError("deliveryAddress", "This order is for pickup.")
+            raise InvalidFieldError("deliveryAddress", OwnerText("This order is for pickup."))
         order.delivery_address = request.delivery_address
     order.note = changes.get("note", order.note)
     if changes.get("status", order.status) is order.status:

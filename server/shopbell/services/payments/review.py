@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.errors import ConflictError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.payment import PayableRecord, Payment, PaymentStatus, Receipt, ReceiptStatus
 from shopbell.services.messaging.notices import create_localizer, send_notice
 from shopbell.services.payments.handlers import PAYMENT_HANDLERS, lock_payment_subject
@@ -19,8 +20,10 @@ def review_receipt(receipt: Receipt, status: ReceiptStatus) -> None:
     subject = lock_payment_subject(payment)
     if receipt.status is status:
         return
-    if receipt.status is not ReceiptStatus.PENDING:
-        raise ConflictError("already_reviewed", f"This receipt was already {receipt.status}.")
+    if receipt.status is ReceiptStatus.APPROVED:
+        raise ConflictError("already_reviewed", OwnerText("This receipt was already approved."))
+    if receipt.status is ReceiptStatus.REJECTED:
+        raise ConflictError("already_reviewed", OwnerText("This receipt was already rejected."))
     handler = PAYMENT_HANDLERS[payment.kind]
     if status is ReceiptStatus.APPROVED:
         handler.on_paid(subject)

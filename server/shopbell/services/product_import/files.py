@@ -2,6 +2,7 @@
 
 from shopbell.channels.outbound import MediaContent
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.services.media.errors import MediaError, MediaLimitError, convert_parser_errors
 from shopbell.services.media.file_types import TEXT, XLSX
 from shopbell.services.media.tables import Row, limit_rows, parse_csv
@@ -12,14 +13,18 @@ MAX_CELL_COUNT = 500_000
 def read_sheets(content: MediaContent) -> dict[str, list[Row]]:
     """Return the rows of each visible sheet by its title."""
     if content.mime not in (TEXT, XLSX):
-        raise InvalidFieldError("file", "Choose a .csv or .xlsx file.")
+        raise InvalidFieldError("file", OwnerText("Choose a .csv or .xlsx file."))
     try:
         with convert_parser_errors(limit_error=MediaLimitError):
             return read_xlsx(content.data) if content.mime == XLSX else read_csv(content.data)
     except MediaLimitError as error:
-        raise InvalidFieldError("file", "This file is too big. Split it into several.") from error
+        raise InvalidFieldError(
+            "file", OwnerText("This file is too big. Split it into several.")
+        ) from error
     except MediaError as error:
-        raise InvalidFieldError("file", "This file is damaged. Save it again.") from error
+        raise InvalidFieldError(
+            "file", OwnerText("This file is damaged. Save it again.")
+        ) from error
 
 
 def read_csv(data: bytes) -> dict[str, list[Row]]:

@@ -5,11 +5,13 @@ from collections import Counter, defaultdict
 from dataclasses import dataclass
 from functools import partial
 
+from babel import Locale
 from sqlalchemy import insert, select
 from werkzeug.datastructures import FileStorage
 
 from shopbell.core.database import db
 from shopbell.core.errors import FieldError, InvalidFieldError, InvalidInputError
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.text import sanitize_text
 from shopbell.core.threads import run_in_thread
 from shopbell.models.business import Business
@@ -44,25 +46,32 @@ class ProductChange:
         return ImportAction.UPDATE if is_changed else ImportAction.UNCHANGED
 
 
+@dataclass(frozen=True)
+class RowProblem:
+    row_number: int
+    cell: str
+    message: OwnerText
+
+
 def import_products(
-    business: Business, upload: FileStorage, *, is_dry_run: bool
+    business: Business, upload: FileStorage, locale: Locale, *, is_dry_run: bool
 ) -> ProductImportResponse:
     """Save every row or none. Call with no transaction open."""
     table = run_in_thread(partial(read_product_table, read_upload(upload)))
     # Keeps two concurrent imports from both creating a product.
     lock_business(business)
     changes, problems = plan_changes(business, table)
-    response = build_response(table, changes, problems)
+    response = build_response(table, changes, problems, locale)
     check_product_limit(business, response.created_count)
     if not is_dry_run:
-        check_no_problems(response.errors)
+        check_no_problems(problems[:MAX_REPORTED_ROWS])
         save_changes(business, changes)
     return response
 
 
 def plan_changes(
     business: Business, table: ProductTable
-) -> tuple[list[ProductChange], list[ProductImportProblem]]:
+) -> tuple[list[ProductChange], list[RowProblem]]:
     parser = RowParser(table, business.currency)
     keys = {
         number: build_name_key(table.get_value(row, "name")) for number, row in table.rows.items()
@@ -73,9 +82,12 @@ def plan_changes(
     for row_number, key in keys.items():
         try:
             if key and first_row_numbers.setdefault(key, row_number) != row_number:
-                raise InvalidFieldError("name", f"Row {first_row_numbers[key]} has the same name.")
+                message = OwnerText("Row {row} has the same name.", row=str(first_row_numbers[key]))
+                raise InvalidFieldError("name", message)
             if len(products_by_key[key]) > 1:
-                raise InvalidFieldError("name", "Several of your products have this name.")
+                raise InvalidFieldError(
+                    "name", OwnerText("Several of your products have this name.")
+                )
             product = next(iter(products_by_key[key]), None)
             request = parser.parse_row(table.rows[row_number], product)
             changes.append(ProductChange(row_number, request, product))
@@ -83,7 +95,7 @@ def plan_changes(
             cell = (
                 f"{format_column(table.column_indexes.get(error.details[0].field, 0))}{row_number}"
             )
-            problems.append(ProductImportProblem(row=row_number, cell=cell, message=error.message))
+            problems.append(RowProblem(row_number, cell, error.message))
     return changes, problems
 
 
@@ -101,7 +113,7 @@ def lock_named_products(business: Business, keys: set[str]) -> dict[str, list[Pr
 
 
 def build_response(
-    table: ProductTable, changes: list[ProductChange], problems: list[ProductImportProblem]
+    table: ProductTable, changes: list[ProductChange], problems: list[RowProblem], locale: Locale
 ) -> ProductImportResponse:
     action_counts = Counter(change.action for change in changes)
     return ProductImportResponse(
@@ -113,15 +125,26 @@ def build_response(
             ProductImportRow(row=change.row_number, action=change.action, **dict(change.request))
             for change in changes[:MAX_REPORTED_ROWS]
         ],
-        errors=problems[:MAX_REPORTED_ROWS],
+        errors=[
+            ProductImportProblem(
+                row=problem.row_number,
+                cell=problem.cell,
+                message=problem.message.render_text(locale),
+            )
+            for problem in problems[:MAX_REPORTED_ROWS]
+        ],
         ignored_columns=table.ignored_columns,
     )
 
 
-def check_no_problems(problems: list[ProductImportProblem]) -> None:
+def check_no_problems(problems: list[RowProblem]) -> None:
     if problems:
         raise InvalidInputError(
-            f"Nothing was imported. Cell {problems[0].cell}: {problems[0].message}",
+            OwnerText(
+                "Nothing was imported. Cell {cell}: {problem}",
+                cell=problems[0].cell,
+                problem=problems[0].message,
+            ),
             [FieldError(problem.cell, problem.message) for problem in problems],
         )
 

@@ -6,6 +6,7 @@ from babel.numbers import get_currency_precision
 from pydantic import ValidationError
 
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.product import Product
 from shopbell.schemas.products import ProductRequest
 from shopbell.services.media.tables import Row
@@ -14,6 +15,17 @@ from shopbell.services.product_import import values
 from shopbell.services.product_import.table import ProductTable
 from shopbell.services.product_import.vocabulary import find_meaning
 from shopbell.services.products import check_stock_covers_reserved
+
+MISSING_VALUE_MESSAGE = OwnerText("The {field} is missing.")
+LONG_VALUE_MESSAGE = OwnerText("The {field} is too long.")
+# The fields that ProductRequest can still refuse after parsing.
+FIELD_NAMES = {
+    "name": OwnerText("name"),
+    "description": OwnerText("description"),
+    "price": OwnerText("price"),
+    "currency": OwnerText("currency"),
+    "stock": OwnerText("stock"),
+}
 
 
 class RowParser:
@@ -31,7 +43,9 @@ class RowParser:
     def parse_row(self, row: Row, product: Product | None) -> ProductRequest:
         """`product` is the existing one with the row's name. Raises InvalidFieldError."""
         if any(cell.strip() for cell in row[len(self.table.header) :]):
-            raise InvalidFieldError("name", "This row has more values than the header has columns.")
+            raise InvalidFieldError(
+                "name", OwnerText("This row has more values than the header has columns.")
+            )
         cells = {
             field: cell
             for field in self.table.column_indexes
@@ -56,9 +70,12 @@ class RowParser:
         column_currency = values.parse_currency(column_sign, default_currency, "currency")
         currency = values.parse_currency(sign, column_currency, "price")
         if column_sign and currency != column_currency:
-            raise InvalidFieldError(
-                "price", f"This price is in {currency}, but the row says {column_currency}."
+            message = OwnerText(
+                "This price is in {currency}, but the row says {row_currency}.",
+                currency=currency,
+                row_currency=column_currency,
             )
+            raise InvalidFieldError("price", message)
         if not number:
             return {"currency": currency}
         readings = values.list_readings(number)
@@ -75,7 +92,7 @@ class RowParser:
             return {"unlimited": True}
         stock = values.parse_number(cells["stock"], self.decimal_separator, "stock")
         if stock != int(stock):
-            raise InvalidFieldError("stock", "Stock must be a whole number.")
+            raise InvalidFieldError("stock", OwnerText("Stock must be a whole number."))
         return {"stock": int(stock), "unlimited": False}
 
 
@@ -84,8 +101,9 @@ def validate_fields(fields: dict[str, Any]) -> ProductRequest:
         request = ProductRequest.model_validate(fields)
     except ValidationError as error:
         detail = error.errors()[0]
+        is_missing = detail["type"] in ("missing", "string_too_short")
+        message = MISSING_VALUE_MESSAGE if is_missing else LONG_VALUE_MESSAGE
         field = str(detail["loc"][0])
-        problem = "missing" if detail["type"] in ("missing", "string_too_short") else "too long"
-        raise InvalidFieldError(field, f"The {field} is {problem}.") from error
+        raise InvalidFieldError(field, message.bind_values(field=FIELD_NAMES[field])) from error
     request.price = normalize_amount(request.price, fields["currency"], "price")
     return request

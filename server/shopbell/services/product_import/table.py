@@ -8,6 +8,7 @@ from babel.numbers import is_currency
 
 from shopbell.channels.outbound import MediaContent
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.services.media.tables import SAMPLE_ROW_COUNT, Row, get_cell
 from shopbell.services.product_import.files import read_sheets
 from shopbell.services.product_import.vocabulary import MAX_PHRASE_LENGTH, find_meaning
@@ -43,15 +44,19 @@ def read_product_table(content: MediaContent) -> ProductTable:
     tables = {title: table for title, rows in sheets.items() if (table := find_table(rows))}
     if not tables:
         raise InvalidFieldError(
-            "file", "We found no products under a header row with the columns Name and Price."
+            "file",
+            OwnerText("We found no products under a header row with the columns Name and Price."),
         )
     if len(tables) > 1:
-        raise InvalidFieldError(
-            "file", f"Several sheets have products ({', '.join(tables)}). Put them on one sheet."
+        message = OwnerText(
+            "Several sheets have products ({titles}). Put them on one sheet.", titles=list(tables)
         )
+        raise InvalidFieldError("file", message)
     [table] = tables.values()
     if len(table.rows) > MAX_PRODUCT_COUNT:
-        raise InvalidFieldError("file", f"Import up to {MAX_PRODUCT_COUNT:,} products at a time.")
+        raise InvalidFieldError(
+            "file", OwnerText("Import up to {count} products at a time.", count=MAX_PRODUCT_COUNT)
+        )
     return table
 
 
@@ -76,8 +81,12 @@ def match_columns(header: Row) -> dict[str, int]:
         return {}
     for index, field in enumerate(fields):
         if field and (first_index := fields.index(field)) != index:
-            columns = f"{format_column(first_index)} and {format_column(index)}"
-            raise InvalidFieldError("file", f"Columns {columns} both give the {field}. Remove one.")
+            message = OwnerText(
+                "Columns {columns} both mean “{heading}”. Remove one.",
+                columns=[format_column(first_index), format_column(index)],
+                heading=header[first_index].strip(),
+            )
+            raise InvalidFieldError("file", message)
     return {field: index for index, field in enumerate(fields) if field}
 
 

@@ -11,6 +11,7 @@ from babel import Locale, UnknownLocaleError
 from babel.numbers import get_currency_symbol, list_currencies
 
 from shopbell.core.errors import InvalidFieldError
+from shopbell.core.owner_text import OwnerText
 from shopbell.services.media.tables import NumericCell
 from shopbell.services.product_import.vocabulary import find_meaning
 
@@ -70,18 +71,24 @@ def parse_number(cell: str, decimal_separator: str | None, field: str) -> Decima
         return readings[decimal_separator]
     text = normalize_value(cell)
     if not values:
-        raise InvalidFieldError(field, f"“{text}” isn't a number of zero or more.")
-    raise InvalidFieldError(
-        field,
-        f"“{text}” is ambiguous: it could be {values[1]:.0f} or {values[0].normalize():f}. "
+        raise InvalidFieldError(
+            field, OwnerText("“{text}” isn't a number of zero or more.", text=text)
+        )
+    message = OwnerText(
+        "“{text}” is ambiguous: it could be {integer} or {decimal}. "
         "Write it without a thousands separator.",
+        text=text,
+        integer=f"{values[1]:.0f}",
+        decimal=values[0],
     )
+    raise InvalidFieldError(field, message)
 
 
 def parse_flag(cell: str, field: str) -> bool:
     meaning = find_meaning("values", cell)
     if meaning not in ("affirmative", "negative"):
-        raise InvalidFieldError(field, f"Write yes or no instead of “{normalize_value(cell)}”.")
+        message = OwnerText("Write yes or no instead of “{text}”.", text=normalize_value(cell))
+        raise InvalidFieldError(field, message)
     return meaning == "affirmative"
 
 
@@ -91,9 +98,10 @@ def parse_currency(cell: str, expected_currency: str, field: str) -> str:
         return expected_currency
     if currency := sign if sign in get_currency_codes() else index_unique_signs().get(sign):
         return currency
-    raise InvalidFieldError(
-        field, f"We can't tell which currency “{normalize_value(cell)}” is. Use a code like USD."
+    message = OwnerText(
+        "We can't tell which currency “{text}” is. Use a code like USD.", text=normalize_value(cell)
     )
+    raise InvalidFieldError(field, message)
 
 
 def normalize_sign(sign: str) -> str:

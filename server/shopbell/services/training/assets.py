@@ -8,6 +8,7 @@ from sqlalchemy.orm import defer
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError
 from shopbell.core.events import emit_to_owner
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.asset import Asset
 from shopbell.models.business import Business
 from shopbell.models.extraction_job import ExtractionJob
@@ -72,5 +73,8 @@ def check_asset_limit(business: Business) -> None:
     lock_business(business)
     if count_rows(Asset, business) >= MAX_ASSETS:
         raise ConflictError(
-            "limit_reached", f"Your bot holds up to {MAX_ASSETS} files. Delete one to add another."
+            "limit_reached",
+            OwnerText(
+                "Your bot holds up to {count} files. Delete one to add another.", count=MAX_ASSETS
+            ),
         )

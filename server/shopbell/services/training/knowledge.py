@@ -5,6 +5,7 @@ from sqlalchemy import func
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.business import Business
 from shopbell.models.knowledge_item import KnowledgeItem, KnowledgeSource
 from shopbell.models.website_crawl import CrawlLimit
@@ -41,7 +42,10 @@ def create_item(business: Business, request: KnowledgeItemRequest) -> KnowledgeI
     if get_page_capacity(business.id) == 0:
         raise ConflictError(
             "limit_reached",
-            f"Your bot holds up to {MAX_KNOWLEDGE_ITEMS:,} entries. Delete one to add another.",
+            OwnerText(
+                "Your bot holds up to {count} entries. Delete one to add another.",
+                count=MAX_KNOWLEDGE_ITEMS,
+            ),
         )
     item = KnowledgeItem(business_id=business.id, **dict(request))
     db.session.add(item)

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from babel import Locale
 
 from shopbell.channels.errors import ChannelAccessError, PermanentProviderError
 from shopbell.channels.meta import graph
@@ -17,7 +18,7 @@ def whatsapp(simulator):
 
 def authorize_accounts(service, account_names):
     adapter = get_adapter(service.name)
-    request = build_connection_request(adapter, {})
+    request = build_connection_request(adapter, {}, Locale("en"))
     url = post_consent(service, adapter.build_authorization_url(request), account_names)
     return request, parse_query(url)
 

@@ -25,6 +25,7 @@ from shopbell.channels.public_http import PrivateAddressError, PublicHttpClient
 from shopbell.channels.response_checks import check_availability, mark_repeatable
 from shopbell.channels.timestamped_signatures import build_signature, verify_signature
 from shopbell.channels.webhook_registration import build_webhook_url
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 from shopbell.core.security import compare_secrets
 from shopbell.core.settings import Settings
@@ -39,9 +40,9 @@ FAILURE_REASONS_BY_STATUS = {
     410: FailureReason.RECIPIENT_UNAVAILABLE,
     422: FailureReason.CONTENT_REJECTED,
 }
-INVALID_ADDRESS_MESSAGE = "Enter a public address that starts with https://."
-NO_CONNECTOR_MESSAGE = "No connector answered at this address. Check it and try again."
-MISMATCH_MESSAGE = "The connector uses a different secret."
+INVALID_ADDRESS_MESSAGE = OwnerText("Enter a public address that starts with https://.")
+NO_CONNECTOR_MESSAGE = OwnerText("No connector answered at this address. Check it and try again.")
+MISMATCH_MESSAGE = OwnerText("The connector uses a different secret.")
 
 
 class VerificationResponse(Schema):

@@ -9,6 +9,7 @@ from pydantic import AwareDatetime, ConfigDict, Field, model_validator
 from shopbell.channels import events
 from shopbell.channels.marketplaces.listings import MAX_DESCRIPTION_LENGTH
 from shopbell.core.clock import get_current_time
+from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 from shopbell.models.listing import Listing
 from shopbell.models.message import FailureReason
@@ -38,7 +39,7 @@ class QuestionListing(ConnectorSchema):
     @model_validator(mode="after")
     def require_currency(self) -> Self:
         if self.price is not None and self.currency is None:
-            raise ValueError("A price needs a currency.")
+            raise ValueError(OwnerText("A price needs a currency."))
         return self
 
     def build_listing(self) -> Listing:
