@@ -1,10 +1,10 @@
 export { useBackHandler } from './useBackHandler';
-export { useBusinessClock, useFormatClockTime, useTimeZoneLabel } from './useBusinessClock';
+export { useBusinessClock } from './useBusinessClock';
 export { useBusinessUpdate } from './useBusinessUpdate';
 export { useBusinessWithOptions } from './useBusinessWithOptions';
 export { useCopyText } from './useCopyText';
 export { useCurrentTime } from './useCurrentTime';
-export { useDateFormatter } from './useDateFormatter';
+export { useDateFormatter, useFormatClockTime } from './useDateFormatter';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDiscardPrompt } from './useDiscardPrompt';
 export { MAX_FILE_BYTES, useFilePicker } from './useFilePicker';
@@ -23,4 +23,5 @@ export { useSearchText } from './useSearchText';
 export { useSettingsPrompt } from './useSettingsPrompt';
 export { useSheet } from './useSheet';
 export { useSignOut } from './useSignOut';
+export { useTimeZoneLabel } from './useTimeZoneLabel';
 export { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';

@@ -1,60 +1,36 @@
-import { useCalendars } from 'expo-localization';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetBusinessQuery } from '../api/generated/endpoints';
-import { createDateFormatter } from '../utils/dates';
-import { convertToDay, formatDate, getRelativeDayKey } from '../utils/days';
+import { formatDate, getRelativeDayKey } from '../utils/days';
 import { useCurrentTime } from './useCurrentTime';
 import { useDateFormatter } from './useDateFormatter';
 
-/** Extends useDateFormatter with the current time and with days in the business's time zone. */
+/** Extends useDateFormatter with the current time and day, and the formats that depend on them. */
 export function useBusinessClock() {
-  const { t } = useTranslation('agenda');
+  const { t } = useTranslation('formats');
   const dateFormatter = useDateFormatter();
   const currentTime = useCurrentTime();
 
   return useMemo(() => {
-    const getDay = (timestamp) => convertToDay(dateFormatter.getCalendarDay(timestamp));
+    const { getDay, formatTime } = dateFormatter;
     const today = getDay(currentTime);
 
     /** "today at 9:44", "on Fri, Jan 8 at 9:44". */
     function formatDayAndTime(timestamp) {
       const day = getDay(timestamp);
+      const time = formatTime(timestamp);
       return t(`dayAndTime.${getRelativeDayKey(day, today) ?? 'date'}`, {
         date: formatDate(day, today),
-        time: dateFormatter.formatTime(timestamp),
+        // The Spanish article agrees with the displayed hour: "a la 1:30", "a las 13:30".
+        atTime: t('atTime', { time, count: Number.parseInt(time, 10) }),
       });
     }
 
     /** "Fri, Jan 8, 9:44". */
     function formatSlot(timestamp) {
-      const date = formatDate(getDay(timestamp), today);
-      return t('slot', { date, time: dateFormatter.formatTime(timestamp) });
+      return t('slot', { date: formatDate(getDay(timestamp), today), time: formatTime(timestamp) });
     }
 
-    return { ...dateFormatter, currentTime, today, getDay, formatDayAndTime, formatSlot };
+    return { ...dateFormatter, currentTime, today, formatDayAndTime, formatSlot };
   }, [currentTime, dateFormatter, t]);
-}
-
-/** Returns a function that formats "HH:mm" as the phone's clock setting requires. */
-export function useFormatClockTime() {
-  const [{ uses24hourClock }] = useCalendars();
-
-  return useMemo(() => {
-    const formatter = createDateFormatter({ timeZone: 'UTC', uses24HourClock: uses24hourClock });
-    return (clockTime) => formatter.formatTime(`2001-01-01T${clockTime}:00Z`);
-  }, [uses24hourClock]);
-}
-
-/** Returns a label such as "New York time", or null if the phone is in the business's zone. */
-export function useTimeZoneLabel() {
-  const { t } = useTranslation('agenda');
-  const { data: business } = useGetBusinessQuery();
-  const [{ timeZone: phoneTimeZone }] = useCalendars();
-
-  if (!business || business.timeZone === phoneTimeZone) {
-    return null;
-  }
-  return t('timeZone', { city: business.timeZone.split('/').at(-1).replaceAll('_', ' ') });
 }

@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { DEFAULT_LANGUAGE, resources } from './locales';
+import { dateFnsLocales, DEFAULT_LANGUAGE, resources } from './locales';
 
 /** `i18n.language` is the locale, such as "es-MX", and `i18n.resolvedLanguage` its language. */
 export const i18n = createInstance();
@@ -17,3 +17,7 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would only corrupt names.
   interpolation: { escapeValue: false },
 });
+
+export function getDateFnsLocale() {
+  return dateFnsLocales[i18n.resolvedLanguage];
+}

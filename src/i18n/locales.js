@@ -1,3 +1,6 @@
+import { enUS as englishDateFnsLocale } from 'date-fns/locale/en-US';
+import { es as spanishDateFnsLocale } from 'date-fns/locale/es';
+
 import * as en from './en';
 import * as es from './es';
 
@@ -5,6 +8,9 @@ export const DEFAULT_LANGUAGE = 'en';
 
 /** The translations, by language code and namespace. */
 export const resources = { en, es };
+
+/** Hermes has neither Intl.RelativeTimeFormat nor Intl.DurationFormat, so date-fns words those. */
+export const dateFnsLocales = { en: englishDateFnsLocale, es: spanishDateFnsLocale };
 
 /**
  * Returns the app's locale, such as "es-MX": the first of `phoneLocales` that has translations, or

@@ -1,19 +1,21 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
-import { isSameYear } from 'date-fns/isSameYear';
 
-import { i18n } from '../i18n';
-
-const DAYS_PER_WEEK = 7;
+import { getDateFnsLocale, i18n } from '../i18n';
+import { convertToDay, countDaysBetween, DAY_FORMATS, formatDate, formatDay } from './days';
+import { capitalizeText } from './text';
 
 /** "just now", "2 minutes ago", "3 days ago". */
 export function formatRelativeTime(timestamp) {
   if (Math.abs(differenceInMinutes(Date.now(), timestamp)) < 1) {
-    return i18n.t('dates.justNow');
+    return i18n.t('formats:justNow');
   }
-  return formatDistanceToNowStrict(timestamp, { addSuffix: true, roundingMethod: 'floor' });
+  return formatDistanceToNowStrict(timestamp, {
+    addSuffix: true,
+    roundingMethod: 'floor',
+    locale: getDateFnsLocale(),
+  });
 }
 
 /** An old phone's time zone database can lack a zone that the server has. */
@@ -26,57 +28,64 @@ function isTimeZoneSupported(timeZone) {
   }
 }
 
-/** Creates functions that format an ISO 8601 timestamp in `timeZone`, or else the phone's. */
-export function createDateFormatter({ timeZone, uses24HourClock }) {
+/**
+ * Creates functions that format an ISO 8601 timestamp in `timeZone`, or else the phone's.
+ *
+ * @param {object} options
+ * @param {boolean | null} options.uses24HourClock With null, `locale` decides.
+ */
+export function createDateFormatter({ locale, timeZone, uses24HourClock }) {
   const supportedTimeZone = isTimeZoneSupported(timeZone) ? timeZone : undefined;
-  const dayFormat = new Intl.DateTimeFormat('en-US', {
+  // The locale is fixed because getDay parses the output, which is never displayed.
+  const numericDateFormat = new Intl.DateTimeFormat('en-US', {
     timeZone: supportedTimeZone,
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',
   });
-  const timeFormat = new Intl.DateTimeFormat(i18n.language, {
+  const timeFormat = new Intl.DateTimeFormat(locale, {
     timeZone: supportedTimeZone,
     hour: 'numeric',
     minute: '2-digit',
-    hourCycle: uses24HourClock ? 'h23' : 'h12',
+    ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
   });
 
-  /** Returns the date in `timeZone` as a local Date, which is what date-fns operates on. */
-  function getCalendarDay(timestamp) {
-    const [month, day, year] = dayFormat.format(new Date(timestamp)).split('/').map(Number);
-    return new Date(year, month - 1, day);
+  function getDay(timestamp) {
+    const [month, day, year] = numericDateFormat.format(new Date(timestamp)).split('/').map(Number);
+    return convertToDay(new Date(year, month - 1, day));
   }
 
-  function formatDay(timestamp, weekdayPattern) {
-    const today = getCalendarDay(Date.now());
-    const day = getCalendarDay(timestamp);
-    const ageInDays = differenceInCalendarDays(today, day);
+  function formatRecentDay(timestamp, weekdayFormat) {
+    const today = getDay(Date.now());
+    const day = getDay(timestamp);
+    const ageInDays = countDaysBetween(day, today);
     if (ageInDays === 0) {
-      return i18n.t('dates.today');
+      return i18n.t('formats:days.today');
     }
     if (ageInDays === 1) {
-      return i18n.t('dates.yesterday');
+      return i18n.t('formats:days.yesterday');
     }
-    if (ageInDays > 1 && ageInDays < DAYS_PER_WEEK) {
-      return format(day, weekdayPattern);
+    if (ageInDays > 1 && ageInDays < daysInWeek) {
+      return capitalizeText(formatDay(day, weekdayFormat));
     }
-    return format(day, isSameYear(day, today) ? 'MMM d' : 'MMM d, yyyy');
+    return formatDate(day, today, DAY_FORMATS.monthAndDay);
   }
 
-  const isSameDay = (first, second) =>
-    getCalendarDay(first).getTime() === getCalendarDay(second).getTime();
+  const isSameDay = (first, second) => getDay(first) === getDay(second);
   const formatTime = (timestamp) => timeFormat.format(new Date(timestamp));
 
   return {
-    getCalendarDay,
+    /** "2027-01-08". */
+    getDay,
     isSameDay,
     /** "9:41 AM" or "09:41", following the phone's clock setting. */
     formatTime,
     /** "Today", "Yesterday", "Tuesday", "Jan 3". */
-    formatDayLabel: (timestamp) => formatDay(timestamp, 'EEEE'),
+    formatDayLabel: (timestamp) => formatRecentDay(timestamp, DAY_FORMATS.weekday),
     /** "9:41 AM", "Yesterday", "Tue", "Jan 3". */
     formatListTime: (timestamp) =>
-      isSameDay(timestamp, Date.now()) ? formatTime(timestamp) : formatDay(timestamp, 'EEE'),
+      isSameDay(timestamp, Date.now())
+        ? formatTime(timestamp)
+        : formatRecentDay(timestamp, DAY_FORMATS.shortWeekday),
   };
 }

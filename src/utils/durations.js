@@ -1,13 +1,16 @@
 import { minutesInDay, minutesInHour, secondsInMinute } from 'date-fns/constants';
 import { formatDuration } from 'date-fns/formatDuration';
 
+import { getDateFnsLocale } from '../i18n';
+
 /** "30 minutes", "1 hour", "1 day 2 hours". */
 export function formatMinutes(totalMinutes) {
-  return formatDuration({
+  const duration = {
     days: Math.floor(totalMinutes / minutesInDay),
     hours: Math.floor((totalMinutes % minutesInDay) / minutesInHour),
     minutes: totalMinutes % minutesInHour,
-  });
+  };
+  return formatDuration(duration, { locale: getDateFnsLocale() });
 }
 
 /** "0:07", "12:30". */

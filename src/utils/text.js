@@ -3,6 +3,11 @@ export function countCharacters(text) {
   return [...text].length;
 }
 
+/** Spanish writes weekday and month names in lower case, except at the start of a label. */
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Removes case and accents, so that "sao" matches "São". */
 export function normalizeSearchText(text) {
   return text

@@ -1,6 +1,5 @@
-import { i18n } from '../../i18n';
 import { formatMoney } from '../../utils/money';
-import { formatNumber } from '../../utils/numbers';
+import { formatNumber, formatPercent } from '../../utils/numbers';
 
 // Below this count a percentage exaggerates: from 1 order to 3 is "+2", not "+200%".
 const MIN_COUNT_FOR_PERCENTAGE = 20;
@@ -10,7 +9,7 @@ export function formatShare(share) {
   const isPartial = share > 0 && share < 1;
   const roundedPercent = Math.round(share * 100);
   const percent = isPartial ? Math.min(Math.max(roundedPercent, 1), 99) : roundedPercent;
-  return i18n.t('report:percent', { percent });
+  return formatPercent(percent / 100);
 }
 
 function buildChange(value, previousValue, { allowsPercentage, formatValue }) {
@@ -21,7 +20,7 @@ function buildChange(value, previousValue, { allowsPercentage, formatValue }) {
   const percent = allowsPercentage ? Math.round((difference / previousValue) * 100) : 0;
   return {
     direction: value > previousValue ? 'up' : 'down',
-    size: percent > 0 ? i18n.t('report:percent', { percent }) : formatValue(difference),
+    size: percent > 0 ? formatPercent(percent / 100) : formatValue(difference),
   };
 }
 

@@ -1,10 +1,9 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, MeterRow, Pill, Skeleton, SkeletonGroup, Text } from '../../../components';
 import { colors, spacing } from '../../../theme';
+import { DAY_FORMATS, formatDay } from '../../../utils/days';
 import { formatNumber } from '../../../utils/numbers';
 
 const TONES_BY_STATUS = {
@@ -34,7 +33,7 @@ function LimitRow({ name, count, limit }) {
 
 export function PlanCard({ plan, usage }) {
   const { t } = useTranslation('account');
-  const month = format(parseISO(usage.periodStart), 'MMM');
+  const month = formatDay(usage.periodStart, DAY_FORMATS.shortMonth);
   const endKey = plan.status === 'expired' ? 'plan.endedOn' : 'plan.endsOn';
 
   return (
@@ -49,7 +48,9 @@ export function PlanCard({ plan, usage }) {
           </Text>
           {plan.endsOn && (
             <Text variant="secondary" color="textBody">
-              {t(endKey, { date: format(parseISO(plan.endsOn), 'MMM d, yyyy') })}
+              {t(endKey, {
+                date: formatDay(plan.endsOn, DAY_FORMATS.monthAndDay, { hasYear: true }),
+              })}
             </Text>
           )}
         </View>

@@ -12,7 +12,7 @@ const RETRY_DELAY_MS = 60_000;
 
 /** Keeps the server's copy of this phone's push token current. It is null without permission. */
 export function usePushRegistration() {
-  const { language } = useTranslation().i18n;
+  const { resolvedLanguage: language } = useTranslation().i18n;
   const { notifications } = useServices();
   const { permission } = useNotificationPermission();
   const isOffline = useIsOffline();

@@ -1,10 +1,9 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
 import { chartTheme, spacing } from '../../../theme';
+import { DAY_FORMATS, formatDay } from '../../../utils/days';
 import { formatNumber } from '../../../utils/numbers';
 import { ReportCard } from './ReportCard';
 
@@ -14,14 +13,12 @@ const MIN_AXIS_MAXIMUM = 4;
 // Leaves room above the tallest bar for its value.
 const VALUE_LABEL_FACTOR = 1.25;
 
-const formatDate = (date, pattern) => format(parseISO(date), pattern);
-
 /** A week labels every bar and highlights today. The bleeds cancel the library's own padding. */
 function buildWeekLayout(dailyCounts, maxCount) {
   return {
     leftBleed: 36,
     rightBleed: 19,
-    datePattern: 'EEE',
+    dayFormat: DAY_FORMATS.shortWeekday,
     chartProps: {
       height: 146,
       barRadius: 7,
@@ -40,7 +37,7 @@ function buildLongLayout(maxCount) {
   return {
     leftBleed: 10,
     rightBleed: 12,
-    datePattern: 'MMM d',
+    dayFormat: DAY_FORMATS.monthAndDay,
     chartProps: {
       height: 176,
       barRadius: 3,
@@ -57,7 +54,7 @@ export function DailyChart({ dailyCounts }) {
   const contentWidth = useWindowDimensions().width - 2 * (spacing.gutter + spacing.lg);
   const maxCount = Math.max(...dailyCounts.map((day) => day.chatCount));
   const busiestDay = dailyCounts.findLast((day) => day.chatCount === maxCount);
-  const { leftBleed, rightBleed, datePattern, chartProps } =
+  const { leftBleed, rightBleed, dayFormat, chartProps } =
     dailyCounts.length <= MAX_LABELLED_BAR_COUNT
       ? buildWeekLayout(dailyCounts, maxCount)
       : buildLongLayout(maxCount);
@@ -66,8 +63,8 @@ export function DailyChart({ dailyCounts }) {
     <ReportCard
       title={t('figures.daily.label')}
       caption={t('chart.range', {
-        start: formatDate(dailyCounts[0].date, 'MMM d'),
-        end: formatDate(dailyCounts.at(-1).date, 'MMM d'),
+        start: formatDay(dailyCounts[0].date, DAY_FORMATS.monthAndDay),
+        end: formatDay(dailyCounts.at(-1).date, DAY_FORMATS.monthAndDay),
       })}
       style={styles.card}
     >
@@ -80,12 +77,12 @@ export function DailyChart({ dailyCounts }) {
           theme={chartTheme}
           barWidthRatio={0.82}
           selectionAnimation={false}
-          formatXLabel={(_date, index) => formatDate(dailyCounts[index].date, datePattern)}
+          formatXLabel={(_date, index) => formatDay(dailyCounts[index].date, dayFormat)}
           formatYLabel={formatNumber}
           accessibilityLabel={t('chart.description', {
             todayCount: dailyCounts.at(-1).chatCount,
             maxCount,
-            date: formatDate(busiestDay.date, 'EEEE, MMMM d'),
+            date: formatDay(busiestDay.date, DAY_FORMATS.long),
           })}
           {...chartProps}
         />

@@ -1,11 +1,12 @@
-import { format } from 'date-fns/format';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { buildRequestHeaders } from '../../../api/headers';
 import { useSnackbar } from '../../../components';
 import { selectToken } from '../../../redux/sessionSlice';
 import { useServices } from '../../../services/ServicesContext';
+import { convertToDay } from '../../../utils/days';
 
 const EXPORT_PATH = '/api/v1/contacts/export';
 const WORKBOOK_TYPE = {
@@ -51,8 +52,8 @@ export function useContactExport() {
     try {
       const uri = await fileSharing.downloadFile({
         url: `${apiUrl}${EXPORT_PATH}`,
-        headers: { Authorization: `Bearer ${token}` },
-        fileName: `contacts-${format(new Date(), 'yyyy-MM-dd')}.xlsx`,
+        headers: buildRequestHeaders(token),
+        fileName: t('export.fileName', { day: convertToDay(new Date()) }),
         signal,
         onProgress: (progress) => setDownload((current) => current && { progress }),
       });
