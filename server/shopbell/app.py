@@ -7,6 +7,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from shopbell.api.support.error_handlers import register_error_handlers
 from shopbell.api.support.json_provider import SanitizingJsonProvider
+from shopbell.api.support.locales import configure_page_translation
 from shopbell.api.support.rate_limits import configure_rate_limits
 from shopbell.api.support.request_logging import configure_request_logging
 from shopbell.api.support.socket_server import AsyncMode, configure_socket_server, socketio
@@ -36,6 +37,7 @@ def create_app(
     configure_database(app, settings)
     configure_request_logging(app)
     register_error_handlers(app)
+    configure_page_translation(app)
     configure_rate_limits(app, settings)
     register_blueprints(app)
     if settings.cors_origins:

@@ -67,7 +67,7 @@ def load_shop_record(shop: Shop) -> ShopRecord:
     return ShopRecord(
         name=f"business {shop.business_id}",
         initial_stock=INITIAL_STOCK,
-        sheet_keys=[row[KEY_HEADING] for row in shop.google_account.rows],
+        sheet_keys=[row[str(KEY_HEADING)] for row in shop.google_account.rows],
         calendar_event_ids=[event["id"] for event in shop.google_account.active_events],
         product=product,
         orders=list_rows(Order, business_id=shop.business_id),

@@ -3,6 +3,7 @@ from flask import Blueprint
 from shopbell.api.channels import deactivate_channel
 from shopbell.api.google import deactivate_feature
 from shopbell.api.support.authentication import get_current_session
+from shopbell.api.support.locales import get_request_locale
 from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import get_business_key, limiter
 from shopbell.core.database import db
@@ -28,7 +29,7 @@ def get_account() -> AccountResponse:
         id=user.id,
         email=user.email,
         has_password=bool(user.password_hash),
-        plan=plans.get_plan(user.business),
+        plan=plans.get_plan(user.business, get_request_locale()),
         usage=plans.compute_usage(user.business),
     )
     db.session.commit()

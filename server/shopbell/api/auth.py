@@ -1,6 +1,7 @@
 from flask import Blueprint
 
 from shopbell.api.support.authentication import get_current_session
+from shopbell.api.support.locales import get_request_locale
 from shopbell.api.support.operations import define_operation
 from shopbell.api.support.rate_limits import limiter
 from shopbell.core.database import db
@@ -68,7 +69,7 @@ def log_out_user() -> None:
 def request_reset_code(json: ResetCodeRequest) -> None:
     """Mail a six-digit code, if the email has an account."""
     with limiter.limit("3/10 minutes; 10/day", key_func=lambda: compute_keyed_hash(json.email)):
-        password_resets.request_reset_code(json.email)
+        password_resets.request_reset_code(json.email, get_request_locale())
     db.session.commit()
 
 

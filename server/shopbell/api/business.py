@@ -1,6 +1,7 @@
 from flask import Blueprint
 
 from shopbell.api.support.authentication import get_current_business
+from shopbell.api.support.locales import get_request_locale
 from shopbell.api.support.operations import define_operation
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
@@ -35,4 +36,4 @@ def update_business(json: BusinessUpdateRequest) -> BusinessResponse:
 @define_operation(tags=["LocaleOptions"])
 def get_locale_options() -> LocaleOptionsResponse:
     """List the languages, time zones and currencies that a business can choose."""
-    return build_locale_options(get_current_time().date())
+    return build_locale_options(get_current_time().date(), get_request_locale().language)

@@ -141,7 +141,9 @@ def connect_feature(attempt: GoogleAttempt, grant: GoogleGrant, feature: GoogleF
     previous = connections.find_connection(business.id, feature)
     db.session.commit()
     try:
-        resource = connections.prepare_resource(business, grant, feature, previous)
+        resource = connections.prepare_resource(
+            business, grant, feature, previous, get_request_locale()
+        )
     except ProviderError as error:
         logger.warning("activation_failed", provider="google", error=repr(error))
         raise connection_requests.convert_provider_error(error) from None

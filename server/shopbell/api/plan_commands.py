@@ -4,6 +4,7 @@ import click
 from flask import Blueprint
 
 from shopbell.core.database import db
+from shopbell.core.owner_text import SOURCE_LOCALE
 from shopbell.models.plan import PlanStatus
 from shopbell.services.accounts import plans
 from shopbell.services.accounts.users import find_user
@@ -26,4 +27,4 @@ def set_plan(email: str, name: str, status: str, ends_on: datetime | None) -> No
     last_date = ends_on.date() if ends_on else None
     plans.set_plan(user.business, name.strip(), PlanStatus(status), last_date)
     db.session.commit()
-    click.echo(plans.get_plan(user.business).model_dump_json())
+    click.echo(plans.get_plan(user.business, SOURCE_LOCALE).model_dump_json())

@@ -48,6 +48,8 @@ class GoogleConnection(BusinessRecord):
     # The spreadsheet or calendar. Kept after a disconnection, so that reconnecting reuses it.
     resource_id: Mapped[str]
     resource_url: Mapped[str | None]
+    # The language of what is written there. A spreadsheet keeps that of its headings.
+    language: Mapped[str] = mapped_column(server_default="en")
     # When the calendar was last checked for changes, and when its events were last listed.
     busy_checked_at: Mapped[datetime | None]
     busy_listed_at: Mapped[datetime | None]

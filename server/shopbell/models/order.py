@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shopbell.core.clock import get_current_time
@@ -97,6 +97,8 @@ class Order(SyncedRecord):
     # Set while the confirmation waits for the first attempt to write the spreadsheet row.
     confirmation_due_at: Mapped[datetime | None]
     sheet_synced: Mapped[bool] = mapped_column(default=False)
+    # The attributes that the owner edited since the row was last written.
+    sheet_stale_fields: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
 
     items: Mapped[list[OrderItem]] = relationship(
         order_by=OrderItem.position, lazy="selectin", passive_deletes="all"

@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="en">
+<html lang="{{ get_request_locale().language }}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -16,7 +16,7 @@
     </style>
   </head>
   <body>
-    <h1>This link has expired</h1>
-    <p>Open Shopbell and tap Connect again.</p>
+    <h1>{{ gettext("This link has expired") }}</h1>
+    <p>{{ gettext("Open Shopbell and tap Connect again.") }}</p>
   </body>
 </html>

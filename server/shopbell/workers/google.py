@@ -20,7 +20,7 @@ from shopbell.models.order import Order
 from shopbell.services.appointments.announcements import publish_appointment
 from shopbell.services.google import busy_periods, connections, sync_jobs
 from shopbell.services.google.calendar_events import build_event
-from shopbell.services.google.sheet_rows import KEY_HEADING, STATUS_HEADING, build_row
+from shopbell.services.google.sheet_rows import KEY_HEADING, build_row, list_updated_headings
 from shopbell.services.orders.transitions import publish_order
 from shopbell.services.records import lock_record
 
@@ -41,17 +41,22 @@ def sync_sheet_row(order_id: UUID) -> None:
     order = sync_jobs.claim_sync(Order, order_id)
     if order is None:
         return
-    row = build_row(order)
+    locale = connections.get_connection_locale(order.business_id, GoogleFeature.SPREADSHEET)
+    row = build_row(order, locale)
+    key_heading = KEY_HEADING.render_text(locale)
+    updated_headings = list_updated_headings(order, locale)
 
     def save_row(session: GoogleSession, spreadsheet_id: str) -> None:
         SheetsClient(session).save_row(
-            spreadsheet_id, row, key_heading=KEY_HEADING, updated_heading=STATUS_HEADING
+            spreadsheet_id, row, key_heading=key_heading, updated_headings=updated_headings
         )
 
     error = call_google(order.business_id, GoogleFeature.SPREADSHEET, save_row)
     if lock_record(Order, order_id):
         sync_jobs.finish_sync(order, error)
         order.sheet_synced = order.sync_due_at is None
+        if order.sheet_synced:
+            order.sheet_stale_fields = []
         publish_order(order)
     db.session.commit()
 
@@ -61,8 +66,9 @@ def sync_calendar_event(appointment_id: UUID) -> None:
     appointment = sync_jobs.claim_sync(Appointment, appointment_id)
     if appointment is None:
         return
+    locale = connections.get_connection_locale(appointment.business_id, GoogleFeature.CALENDAR)
     # An id that the server chooses makes a repeated insert harmless.
-    event_id, event = appointment_id.hex, build_event(appointment)
+    event_id, event = appointment_id.hex, build_event(appointment, locale)
 
     def save_event(session: GoogleSession, calendar_id: str) -> None:
         client = CalendarClient(session, calendar_id, appointment.business_id)

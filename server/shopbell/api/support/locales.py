@@ -3,6 +3,7 @@
 from functools import cache
 
 from babel import Locale, localedata, negotiate_locale
+from babel.dates import format_datetime
 from flask import Flask, request
 
 from shopbell.core.owner_text import OWNER_LANGUAGES, SOURCE_LOCALE, OwnerText
@@ -27,4 +28,5 @@ def translate_page_text(template: str, /, **values: object) -> str:
 
 def configure_page_translation(app: Flask) -> None:
     app.add_template_global(get_request_locale)
+    app.add_template_global(format_datetime)
     app.add_template_global(translate_page_text, "gettext")

@@ -58,9 +58,9 @@ class SheetsClient:
         return None
 
     def save_row(
-        self, spreadsheet_id: str, row: Row, *, key_heading: str, updated_heading: str
+        self, spreadsheet_id: str, row: Row, *, key_heading: str, updated_headings: Sequence[str]
     ) -> None:
-        """Append `row` or, if a row has its key, write only the cell under `updated_heading`."""
+        """Append `row` or, if a row has its key, write only the cells under `updated_headings`."""
         spreadsheet = self.find_spreadsheet(spreadsheet_id)
         if spreadsheet is None:
             raise GoogleAccessError(GoogleErrorReason.SPREADSHEET_MISSING)
@@ -69,9 +69,11 @@ class SheetsClient:
         keys = self.read_cells(spreadsheet, f"{letters[key_heading]}:{letters[key_heading]}")
         if [row[key_heading]] not in keys:
             self.append_row(spreadsheet, [row.get(name, "") for name in headings])
-        elif updated_heading in letters:
-            cell_range = f"{letters[updated_heading]}{keys.index([row[key_heading]]) + 1}"
-            self.write_cells(spreadsheet, cell_range, [row[updated_heading]])
+            return
+        row_number = keys.index([row[key_heading]]) + 1
+        for heading in updated_headings:
+            if heading in letters:
+                self.write_cells(spreadsheet, f"{letters[heading]}{row_number}", [row[heading]])
 
     def prepare_headings(
         self, spreadsheet: Spreadsheet, default_headings: list[str], key_heading: str

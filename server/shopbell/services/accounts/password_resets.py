@@ -1,6 +1,7 @@
 import secrets
 from datetime import timedelta
 
+from babel import Locale
 from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 
@@ -20,14 +21,14 @@ CODE_LIFETIME_MINUTES = 15
 MAX_CODE_ATTEMPTS = 5
 
 
-def request_reset_code(email: str) -> None:
+def request_reset_code(email: str, locale: Locale) -> None:
     """Mail a code from a worker, so that the response is the same for an unknown `email`."""
     if not get_integrations().mailer.is_configured:
         raise UnavailableError(
             "not_configured", OwnerText("Password reset isn't set up on this server.")
         )
     if user := find_user(email):
-        enqueue_task("send_reset_code", user.id)
+        enqueue_task("send_reset_code", user.id, locale.language)
 
 
 def create_reset_code(user: User) -> str:
@@ -46,15 +47,17 @@ def create_reset_code(user: User) -> str:
     return code
 
 
-def mail_reset_code(user: User, code: str) -> None:
+def mail_reset_code(user: User, code: str, locale: Locale) -> None:
+    subject = OwnerText("Your Shopbell password reset code")
+    body = OwnerText(
+        "Your code is {code}.\n\n"
+        "Enter it in Shopbell within {minutes} minutes to choose a new password. "
+        "If you didn't ask for it, you can ignore this email.",
+        code=code,
+        minutes=CODE_LIFETIME_MINUTES,
+    )
     get_integrations().mailer.send_mail(
-        recipient=user.email,
-        subject="Your Shopbell password reset code",
-        body=(
-            f"Your code is {code}.\n\n"
-            f"Enter it in Shopbell within {CODE_LIFETIME_MINUTES} minutes to choose a new "
-            "password. If you didn't ask for it, you can ignore this email."
-        ),
+        recipient=user.email, subject=subject.render_text(locale), body=body.render_text(locale)
     )
 
 

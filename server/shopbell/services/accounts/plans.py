@@ -2,7 +2,10 @@
 
 from datetime import date
 
+from babel import Locale
+
 from shopbell.core.database import db
+from shopbell.core.owner_text import OwnerText
 from shopbell.models.asset import Asset
 from shopbell.models.business import Business
 from shopbell.models.channel import Channel, ChannelStatus
@@ -17,7 +20,7 @@ from shopbell.services.reports.periods import build_period, get_local_date
 from shopbell.services.training.assets import MAX_ASSETS
 from shopbell.services.training.knowledge_limits import MAX_KNOWLEDGE_ITEMS
 
-DEFAULT_PLAN = PlanResponse(name="Free", status=PlanStatus.ACTIVE, ends_on=None)
+DEFAULT_PLAN_NAME = OwnerText("Free")
 
 
 def set_plan(business: Business, name: str, status: PlanStatus, ends_on: date | None) -> None:
@@ -26,10 +29,11 @@ def set_plan(business: Business, name: str, status: PlanStatus, ends_on: date | 
     db.session.add(plan)
 
 
-def get_plan(business: Business) -> PlanResponse:
+def get_plan(business: Business, locale: Locale) -> PlanResponse:
     plan = db.session.scalar(select_owned(Plan, business))
     if plan is None:
-        return DEFAULT_PLAN
+        name = DEFAULT_PLAN_NAME.render_text(locale)
+        return PlanResponse(name=name, status=PlanStatus.ACTIVE, ends_on=None)
     has_ended = plan.ends_on is not None and plan.ends_on < get_local_date(business)
     status = PlanStatus.EXPIRED if has_ended else plan.status
     return PlanResponse(name=plan.name, status=status, ends_on=plan.ends_on)

@@ -4,12 +4,14 @@ from typing import NamedTuple
 from uuid import UUID
 
 import structlog
+from babel import Locale
 from sqlalchemy import exists, func, select
 
 from shopbell.channels.errors import ProviderError
 from shopbell.channels.response_checks import convert_malformed_response
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
+from shopbell.core.owner_text import SOURCE_LOCALE, OwnerText
 from shopbell.integrations.container import get_integrations
 from shopbell.integrations.google.calendar import PRIMARY_CALENDAR_ID
 from shopbell.integrations.google.oauth import GoogleGrant, GoogleSession
@@ -32,11 +34,17 @@ logger = structlog.get_logger()
 class Resource(NamedTuple):
     id: str
     url: str | None = None
+    language: str = SOURCE_LOCALE.language
 
 
 def find_connection(business_id: UUID, feature: GoogleFeature) -> GoogleConnection | None:
     statement = select(GoogleConnection).filter_by(business_id=business_id, feature=feature)
     return db.session.scalar(statement.execution_options(populate_existing=True))
+
+
+def get_connection_locale(business_id: UUID, feature: GoogleFeature) -> Locale:
+    connection = find_connection(business_id, feature)
+    return Locale(connection.language) if connection else SOURCE_LOCALE
 
 
 def serialize_status(business: Business) -> GoogleStatusResponse:
@@ -59,18 +67,21 @@ def prepare_resource(
     grant: GoogleGrant,
     feature: GoogleFeature,
     previous: GoogleConnection | None,
+    locale: Locale,
 ) -> Resource:
     """Reuse the same account's spreadsheet, or create one. Call with no transaction open."""
     if feature is GoogleFeature.CALENDAR:
-        return Resource(PRIMARY_CALENDAR_ID)
+        return Resource(PRIMARY_CALENDAR_ID, language=locale.language)
     client = SheetsClient(GoogleSession(get_integrations().google_oauth_client, grant.credentials))
-    spreadsheet = None
     if previous is not None and previous.account_id == grant.account_id:
         spreadsheet = client.find_spreadsheet(previous.resource_id)
-    spreadsheet = spreadsheet or client.create_spreadsheet(
-        f"{business.name or 'Shopbell'} orders", sheet_rows.TAB_TITLE, business.time_zone
+        if spreadsheet is not None:
+            return Resource(spreadsheet.id, spreadsheet.url, previous.language)
+    title = OwnerText("{business} orders", business=business.name or "Shopbell")
+    spreadsheet = client.create_spreadsheet(
+        title.render_text(locale), sheet_rows.TAB_TITLE.render_text(locale), business.time_zone
     )
-    return Resource(spreadsheet.id, spreadsheet.url)
+    return Resource(spreadsheet.id, spreadsheet.url, locale.language)
 
 
 def connect_feature(
@@ -92,7 +103,7 @@ def connect_feature(
     connection.connected_at = get_current_time()
     connection.account_id, connection.account_email = grant.account_id, grant.account_email
     connection.credentials = grant.credentials
-    connection.resource_id, connection.resource_url = resource
+    connection.resource_id, connection.resource_url, connection.language = resource
     connection.busy_checked_at = connection.busy_listed_at = None
     db.session.add(connection)
 

@@ -3,39 +3,58 @@
 from datetime import timedelta
 from zoneinfo import ZoneInfo
 
+from babel import Locale
 from sqlalchemy import func, select, update
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
+from shopbell.core.owner_text import OwnerText
 from shopbell.integrations.google.sheets import Row
 from shopbell.models.business import Business
 from shopbell.models.order import Order
+from shopbell.services.display_names import ORDER_STATUS_NAMES, PROVIDER_NAMES
 from shopbell.services.google.sync_jobs import request_sync
 from shopbell.services.orders.texts import format_items
 
-TAB_TITLE = "Orders"
-KEY_HEADING = "Order"
-STATUS_HEADING = "Status"
+TAB_TITLE = OwnerText("Orders")
+KEY_HEADING = OwnerText("Order")
+STATUS_HEADING = OwnerText("Status")
+# By the attribute of Order.
+EDITABLE_HEADINGS = {"delivery_address": OwnerText("Delivery address"), "note": OwnerText("Note")}
 # A row takes three reads, and Google allows 60 a minute. Half of them stay free for new orders.
 BACKFILL_INTERVAL = timedelta(seconds=6)
 
 
-def build_row(order: Order) -> Row:
+def build_row(order: Order, locale: Locale) -> Row:
     paid_at = (order.paid_at or order.created_at).astimezone(ZoneInfo(order.business.time_zone))
-    return {
+    channel = PROVIDER_NAMES[order.channel.provider].render_text(locale) if order.channel else ""
+    cells: dict[OwnerText, str | float] = {
         KEY_HEADING: f"#{order.number}",
-        "Paid at": f"{paid_at:%Y-%m-%d %H:%M}",
-        STATUS_HEADING: order.status.capitalize(),
-        "Customer": order.customer_name,
-        "Phone": (order.contact.phone if order.contact else None) or "",
-        "Channel": order.channel.provider if order.channel else "",
-        "Items": format_items(order),
-        "Delivery fee": float(order.delivery_fee),
-        "Total": float(order.total),
-        "Currency": order.currency,
-        "Delivery address": order.delivery_address or "",
-        "Note": order.note,
+        OwnerText("Paid at"): f"{paid_at:%Y-%m-%d %H:%M}",
+        STATUS_HEADING: ORDER_STATUS_NAMES[order.status].render_text(locale),
+        OwnerText("Customer"): order.customer_name,
+        OwnerText("Phone"): (order.contact.phone if order.contact else None) or "",
+        OwnerText("Channel"): channel,
+        OwnerText("Items"): format_items(order),
+        OwnerText("Delivery fee"): float(order.delivery_fee),
+        OwnerText("Total"): float(order.total),
+        OwnerText("Currency"): order.currency,
+        EDITABLE_HEADINGS["delivery_address"]: order.delivery_address or "",
+        EDITABLE_HEADINGS["note"]: order.note,
     }
+    return {heading.render_text(locale): value for heading, value in cells.items()}
+
+
+def list_updated_headings(order: Order, locale: Locale) -> list[str]:
+    """Return the columns to overwrite in an existing row. The others keep what the owner typed."""
+    headings = [STATUS_HEADING, *(EDITABLE_HEADINGS[field] for field in order.sheet_stale_fields)]
+    return [heading.render_text(locale) for heading in headings]
+
+
+def request_cell_update(order: Order, field: str) -> None:
+    """Call after an edit of `field`, a key of EDITABLE_HEADINGS."""
+    order.sheet_stale_fields = sorted({*order.sheet_stale_fields, field})
+    request_row_update(order)
 
 
 def request_row_update(order: Order) -> None:

@@ -7,6 +7,7 @@ from shopbell.core.owner_text import OwnerText
 from shopbell.models.conversation import Conversation
 from shopbell.models.order import UNPAID_STATUSES, Order, OrderCancelReason, OrderStatus
 from shopbell.schemas.orders import OrderUpdateRequest
+from shopbell.services.google.sheet_rows import request_cell_update
 from shopbell.services.orders import transitions
 from shopbell.services.orders.errors import OrderRefusal, OrderRefusedError
 from shopbell.services.payments.locks import lock_subject
@@ -17,11 +18,12 @@ def update_order(order: Order, request: OrderUpdateRequest) -> None:
     """Requesting the current status changes nothing, so a repeated request is harmless."""
     lock_subject(order)
     changes = request.get_changes()
-    if "delivery_address" in changes:
-        if order.delivery_address is None:
-            raise InvalidFieldError("deliveryAddress", OwnerText("This order is for pickup."))
-        order.delivery_address = request.delivery_address
-    order.note = changes.get("note", order.note)
+    if "delivery_address" in changes and order.delivery_address is None:
+        raise InvalidFieldError("deliveryAddress", OwnerText("This order is for pickup."))
+    for field in ("delivery_address", "note"):
+        if field in changes and changes[field] != getattr(order, field):
+            setattr(order, field, changes[field])
+            request_cell_update(order, field)
     if changes.get("status", order.status) is order.status:
         transitions.publish_order(order)
         return

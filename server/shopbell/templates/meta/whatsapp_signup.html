@@ -1,17 +1,19 @@
-{% extends "meta/page.html" %} {% block title %}Connect WhatsApp{% endblock %} {% block content %}
-<h1>Connect WhatsApp</h1>
-<p>Your number keeps working in the WhatsApp Business app.</p>
+{% extends "meta/page.html" %} {% block title %}{{ gettext("Connect WhatsApp") }}{% endblock %} {%
+block content %}
+<h1>{{ gettext("Connect WhatsApp") }}</h1>
+<p>{{ gettext("Your number keeps working in the WhatsApp Business app.") }}</p>
 <ol class="card">
-  <li>Sign in with Facebook.</li>
-  <li>Choose your business and its number.</li>
-  <li>Confirm the number, then come back here.</li>
+  <li>{{ gettext("Sign in with Facebook.") }}</li>
+  <li>{{ gettext("Choose your business and its number.") }}</li>
+  <li>{{ gettext("Confirm the number, then come back here.") }}</li>
 </ol>
 <p id="load-error" role="alert" hidden>
-  Facebook didn't load. Check your connection, turn off any content blocker and try again.
+  {{ gettext("Facebook didn't load. Check your connection, turn off any content blocker and try
+  again.") }}
 </p>
-<button id="continue" disabled>Continue with Facebook</button>
-<button id="retry" hidden>Try again</button>
-<button id="cancel" class="secondary">Cancel</button>
+<button id="continue" disabled>{{ gettext("Continue with Facebook") }}</button>
+<button id="retry" hidden>{{ gettext("Try again") }}</button>
+<button id="cancel" class="secondary">{{ gettext("Cancel") }}</button>
 <script id="options" type="application/json">
   {{ options | tojson }}
 </script>

@@ -44,7 +44,7 @@ def test_status_page_reports_completion_only_after_the_deletion(client, messenge
     worker.run_queued_tasks()
     page_after = client.get(receipt["url"]).text
 
-    assert "We're deleting your data" in page_before
+    assert "deleting your data" in page_before
     assert "Your data has been deleted" in page_after
     assert receipt["confirmation_code"] in page_after
 
