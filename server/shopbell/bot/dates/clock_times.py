@@ -21,7 +21,12 @@ MINUTES_PER_DAY = 24 * 60
 MIDDLE_OF_WORKDAY_MINUTES = 13 * 60 + 30
 DAY_PERIODS = {
     "morning": TimeWindow(end=time(11, 59)),
+    "early_morning": TimeWindow(end=time(10)),
+    "late_morning": TimeWindow(time(10), time(11, 59)),
     "lunchtime": TimeWindow(NOON, time(14)),
+    "after_lunch": TimeWindow(time(14), time(20)),
+    "early_afternoon": TimeWindow(time(13), time(16)),
+    "late_afternoon": TimeWindow(time(16), time(18)),
     "afternoon": TimeWindow(NOON, time(17, 59)),
     # Spanish and Portuguese "tarde" lasts until dark.
     "afternoon_or_evening": TimeWindow(NOON, time(20)),
@@ -47,7 +52,7 @@ MINUTES_AFTER_HOUR = (
 CLOCK_TIME = (
     r"(?:(?P<relation>after|before|between|from) )?(?P<at>at )*(?:(?:a|one) (?=quarter))?"
     rf"(?:(?:{MINUTES_BEFORE_HOUR}){HOUR}|{HOUR}(?:{MINUTES_AFTER_HOUR})?)"
-    r"(?: (?P<unit>oclock|hour))?(?: (?P<meridiem>am|pm))?"
+    r"(?: (?P<unit>oclock|hour))?(?: (?P<meridiem>am|pm))?(?: (?P<onwards>onwards))?"
 )
 
 

@@ -1,5 +1,6 @@
 """The patterns of terms that name days. Each reader returns every day that its match can mean."""
 
+from calendar import SATURDAY, monthrange
 from collections.abc import Callable
 from datetime import date, datetime, time, timedelta
 from functools import lru_cache
@@ -11,7 +12,6 @@ from regex import Match
 
 from shopbell.bot.dates.terms import MONTHS, WEEKDAYS
 from shopbell.services.appointments.local_times import ONE_DAY, list_days
-from shopbell.services.appointments.schedule import BOOKING_HORIZON
 from shopbell.services.localization import load_topic
 
 DayReader = Callable[[Match[str], date, str], list[date]]
@@ -27,7 +27,13 @@ DAY = r"(?P<day>\d{1,2})"
 DAY_PREFIX = f"(?:(?:this |next )?{WEEKDAY} (?:, )?)?(?:the )?(?:day )?"
 YEAR = r"(?: (?:, |of )?(?P<year>20\d\d))?"
 WEEK = "(?P<week>this|next) week"
-NOT_AN_HOUR = r"(?! (?:am|pm|oclock|hour|past|minus|dash|\d\d|and half)\b)"
+IN_WEEKS = r"in (?P<count>\d\d?) week"
+NOT_AN_HOUR = r"(?! (?:am|pm|oclock|hour|past|minus|dash|\d\d|and half|to at)\b)"
+PART = "(?P<part>start|middle|end) (?:of |the ){0,2}"
+# Indexes of the days of a week, and of a month.
+WEEK_PARTS = {"start": slice(0, 3), "middle": slice(1, 4), "end": slice(3, 6)}
+MONTH_PARTS = {"start": slice(0, 10), "middle": slice(10, 20), "end": slice(-8, None)}
+ALL_DAYS = slice(None)
 # dateparser keeps its settings in shared objects.
 parser_lock = Lock()
 
@@ -107,15 +113,33 @@ def read_weekday(match: Match[str], today: date, language: str) -> list[date]:
     return parse_days(match["weekday"], today - ONE_DAY if match["week"] else today)
 
 
+def read_weekday_with_offset(match: Match[str], today: date, language: str) -> list[date]:
+    """Read "a week on Friday" and "Friday in 2 weeks"."""
+    if not match["count"]:
+        return parse_days(match["weekday"], today + ONE_WEEK)
+    week_days = list_week_days(today + int(match["count"]) * ONE_WEEK, None)
+    return [week_days[WEEKDAYS.index(match["weekday"])]]
+
+
+def read_workdays(match: Match[str], today: date, language: str) -> list[date]:
+    return [day for day in list_days(today, today + 2 * ONE_WEEK) if day.weekday() < SATURDAY]
+
+
 def read_week(match: Match[str], today: date, language: str) -> list[date]:
-    days = list_week_days(today, match["week"])
-    return [day for day in (days[-2:] if match["weekend"] else days) if day >= today]
+    """A part of this week that has passed means that of the next week."""
+    part = slice(5, 7) if match["weekend"] else WEEK_PARTS.get(match["part"], ALL_DAYS)
+    days = [day for day in list_week_days(today, match["week"])[part] if day >= today]
+    return days or list_week_days(today, "next")[part]
 
 
 def read_month(match: Match[str], today: date, language: str) -> list[date]:
-    month = MONTHS.index(match["month"]) + 1 if match["month"] else today.month % 12 + 1
-    days = [day for day in list_days(today, today + BOOKING_HORIZON) if day.month == month]
-    return [day for day in days if day.year == days[0].year]
+    relative_month = today.month % 12 + 1 if match["next"] else today.month
+    month = MONTHS.index(match["month"]) + 1 if match["month"] else relative_month
+    year = today.year + (month < today.month)
+    _, day_count = monthrange(year, month)
+    days = list_days(date(year, month, 1), date(year, month, day_count))
+    days = days[MONTH_PARTS.get(match["part"], ALL_DAYS)]
+    return [day for day in days if day >= today] or days
 
 
 # In order of precedence.
@@ -127,16 +151,20 @@ DAY_PATTERNS: dict[str, DayReader] = {
     rf"{DAY_PREFIX}(?<!at ){DAY}(?: n?th)?(?: of)? {MONTH}(?! \d\d? th){YEAR}": read_calendar_date,
     rf"{DAY_PREFIX}{MONTH} (?:the )?{DAY}(?: n?th|(?! (?:am|pm|oclock))){YEAR}": read_calendar_date,
     rf"{DAY_PREFIX}(?:{DAY} th(?! one| option)|(?<=(?:the|\bday) ){DAY}{NOT_AN_HOUR}(?! _| n?th)"
-    rf"|{DAY}(?: nth)?(?= of (?:the )?(?:this|next) month))"
+    rf"|(?<=\bday ){DAY} nth|{DAY}(?: nth)?(?= of (?:the )?(?:this|next) month))"
     r"(?: (?:of )?(?:the )?(?:this|(?P<next>next)) month)?"
     rf"|{WEEKDAY} (?:{DAY}(?= (?:, )?at )|(?P<day>1[3-9]|[23]\d){NOT_AN_HOUR})": read_day_of_month,
+    rf"plus_week {WEEKDAY}|{WEEKDAY} (?:of |the )?{IN_WEEKS}|{IN_WEEKS} (?:[~,] |the )?{WEEKDAY}": (
+        read_weekday_with_offset
+    ),
     rf"{WEEK} (?:[~,] |the )?{WEEKDAY}|(?:next |this )?{WEEKDAY} (?:[~,] |of |the ){{0,2}}{WEEK}"
     rf"|(?:(?P<week>this|next|today) (?:, )?)?{WEEKDAY}": read_weekday,
     r"day after tomorrow|tomorrow|today|yesterday|in (?:\d{1,3}|one|a) (?:day|week|month)": (
         read_relative_day
     ),
-    rf"{WEEK}|(?:(?P<week>this|next) )?(?P<weekend>weekend)": read_week,
-    rf"in {MONTH}|next month": read_month,
+    rf"(?:{PART})?{WEEK}|{PART}week|(?:(?P<week>this|next) )?(?P<weekend>weekend)": read_week,
+    rf"(?:in |{PART}){MONTH}|(?:{PART})?(?P<next>next) month|{PART}(?:this )?month": read_month,
+    "workdays": read_workdays,
 }
 # Their days are a range, not several readings.
-RANGE_READERS = (read_week, read_month)
+RANGE_READERS = (read_week, read_month, read_workdays)

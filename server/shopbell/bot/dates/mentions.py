@@ -21,6 +21,9 @@ from shopbell.services.appointments.local_times import list_days
 # Overwrites the terms of a mention, so that no later pattern matches them.
 MASK = "#"
 DURATION = r"(?:half (?:a )?hour|(?P<count>\d{1,3}|one|a) (?P<unit>minute|hour|oclock))"
+# Directly after a day, as in "Friday pm", a meridiem is a part of that day.
+MERIDIEM_PERIODS = {"am": "morning", "pm": "afternoon_or_evening"}
+DAY_PERIOD = "|".join([*DAY_PERIODS, f"(?<={MASK} )[ap]m"])
 COUNTED_NOUN = regex.compile(r" (?:_|n?th|of|minute|day|week|month)(?!\S)")
 
 
@@ -99,8 +102,9 @@ class MentionScanner:
                 yield Mention(MentionKind.DAY, *match.span(), days=days, is_ambiguous=is_ambiguous)
 
     def scan_periods(self) -> Iterator[Mention]:
-        for match in self.match_terms("|".join(DAY_PERIODS)):
-            yield Mention(MentionKind.PERIOD, *match.span(), window=DAY_PERIODS[match[0]])
+        for match in self.match_terms(DAY_PERIOD):
+            window = DAY_PERIODS[MERIDIEM_PERIODS.get(match[0], match[0])]
+            yield Mention(MentionKind.PERIOD, *match.span(), window=window)
 
     def scan_times(self) -> Iterator[Mention]:
         for match in self.match_terms(CLOCK_TIME):
@@ -112,7 +116,7 @@ class MentionScanner:
                     MentionKind.TIME,
                     *match.span(),
                     times=times,
-                    relation=match["relation"],
+                    relation="after" if match["onwards"] else match["relation"],
                     is_bare_number=is_bare_number,
                 )
 
@@ -127,6 +131,8 @@ class MentionScanner:
 
     def can_be_hour(self, match: regex.Match[str]) -> bool:
         preceding_text = self.text[: match.start()]
+        if DAY_PERIODS.keys() & self.text[match.end() :].split()[:1]:
+            return match["hour"] != "one" or match["unit"] is not None
         if match["unit"] or COUNTED_NOUN.match(self.unread_text, match.end()):
             return False
         if match["hour"] == "one":

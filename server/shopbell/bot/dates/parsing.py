@@ -7,12 +7,13 @@ from datetime import date, datetime, time, timedelta
 import regex
 
 from shopbell.bot.dates.clock_times import NOON, TimeWindow, select_daytime
+from shopbell.bot.dates.day_ranges import list_requested_days, list_spanned_days
 from shopbell.bot.dates.mentions import Mention, MentionKind, MentionScanner
 from shopbell.bot.dates.terms import WEEKDAYS
 
 CLAUSE = regex.compile("[^,]+")
 NEGATION = regex.compile(r"\bnot\b|\bno ?\Z")
-ALTERNATIVE_GAP = regex.compile(r" (?:, )?(?:or|and) (?:~ |the )*")
+ALTERNATIVE_GAP = regex.compile(r" (?:, )?(?:or|and) (?:~ |the |through )*")
 RANGE_GAP = regex.compile(r" (?:(?:and|to|one|dash) )?")
 
 
@@ -20,6 +21,8 @@ RANGE_GAP = regex.compile(r" (?:(?:and|to|one|dash) )?")
 class TimeRequest:
     # Several values are alternatives, or the readings of an ambiguous expression.
     days: list[date]
+    # Every day of "Wednesday to Friday", which can also be the origin and destination of a move.
+    spanned_days: list[date]
     times: list[time]
     window: TimeWindow | None
     # "Tuesday" in "not Tuesday", and in "move Tuesday's to Friday".
@@ -52,7 +55,8 @@ def parse_time_request(tokens: Sequence[str], language: str, now: datetime) -> T
     readings = [filter_by_period(item.times, period) for item in times]
     window = build_window(times, readings, scanner.text) if times and all(readings) else None
     return TimeRequest(
-        days=sorted({day for item in days for day in item.days}),
+        days=list_requested_days(days, scanner.text, now.date()),
+        spanned_days=list_spanned_days(mentions, scanner.text, now.date()),
         times=[] if window else sorted({value for values in readings for value in values}),
         window=window or (None if times else period),
         rejected_days=[day for item in rejected_mentions for day in item.days],
@@ -99,7 +103,7 @@ def find_negated_mentions(mentions: list[Mention], text: str) -> list[Mention]:
 def is_range(first: Mention, second: Mention, text: str) -> bool:
     gap = text[first.end : second.start]
     has_opening = first.relation in ("between", "from") or second.relation == "before"
-    is_connected = gap == " dash " or (has_opening and RANGE_GAP.fullmatch(gap))
+    is_connected = gap in (" dash ", " through ") or (has_opening and RANGE_GAP.fullmatch(gap))
     if not (is_connected and first.times and second.times):
         return False
     return select_daytime(first.times) < select_daytime(second.times)

@@ -17,10 +17,15 @@ MONTHS = ("jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", 
 CLAUSE_BOUNDARY = ","
 STOP_WORD = "~"
 CONTENT_WORD = "_"
-PUNCTUATION_TERMS = {"-": "dash", "@": "at"} | dict.fromkeys(",;?!\n", CLAUSE_BOUNDARY)
+PUNCTUATION_TERMS = {
+    "-": "dash",
+    "@": "at",
+    **dict.fromkeys("&+", "and"),
+    **dict.fromkeys(",;?!\n", CLAUSE_BOUNDARY),
+}
 # A numeric date, a clock time, the dash of a range, or other punctuation.
 LITERAL = regex.compile(
-    r"(\d+-\d+-\d+|\d+(?:[:./]\d+)+|(?<=\d ?(?:[ap]m|h)? ?)-(?= ?\d)|[,;?!\n@])", regex.ASCII
+    r"(\d+-\d+-\d+|\d+(?:[:./]\d+)+|(?<=\d ?(?:[ap]m|h)? ?)-(?= ?\d)|[,;?!\n@&+])", regex.ASCII
 )
 
 

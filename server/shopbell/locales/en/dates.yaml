@@ -4,8 +4,10 @@ date_orders: [MDY, DMY]
 # meaning of its own, "_" is any other word, and "," starts a clause.
 # The full names of weekdays and the names of months come from CLDR.
 terms:
-  today: today, todays, 2day
-  tomorrow: tomorrow, tomorrows, tomorow, tommorow, tommorrow, tomoro, tmrw, tmr, tmw, 2moro
+  today: today, todays, 2day, tdy
+  tomorrow: >-
+    tomorrow, tomorrows, tomorow, tommorow, tommorrow, tomoro, tmrw, tmr, tmw, 2moro, tmrrw, tomoz,
+    tomo, tomm, 2morrow, tomz
   day after tomorrow: day after tomorrow, after tomorrow
   yesterday: yesterday
   today morning: this morning
@@ -19,10 +21,18 @@ terms:
   saturday: sat, saturdays, saterday
   sunday: sun, sundays
   sep: sept
-  morning: morning, mornings, in the morning
-  lunchtime: lunchtime, lunch time, lunch break
-  afternoon: afternoon, afternoons, in the afternoon, after lunch, after school, arvo
-  evening: evening, evenings, in the evening, at night, in the night, night, after work
+  morning: morning, mornings, in the morning, before lunch
+  early_morning: early morning, early in the morning, before work, before school, early doors
+  late_morning: late morning, mid morning
+  lunchtime: lunchtime, lunch time, lunch break, lunch, lunch hour
+  after_lunch: after lunch
+  afternoon: afternoon, afternoons, in the afternoon, arvo, aft
+  early_afternoon: early afternoon, mid afternoon
+  late_afternoon: late afternoon, after school
+  evening: >-
+    evening, evenings, in the evening, at night, in the night, night, after work, eve, end of the
+    day, end of day
+  through: through, thru
   12 pm: noon, midday, 12 noon
   12 am: midnight
   am: am, a m
@@ -34,24 +44,36 @@ terms:
   past: past
   quarter past: quarter after
   to: to, till, til
-  after: after, later than, not before, no earlier than
-  before: before, by, until, earlier than, no later than
+  after: after, later than
+  from after: >-
+    not before, no earlier than, not until, not till, starting, anything from, any time from,
+    anytime from
+  onwards: onwards, onward, or later, or after
+  before: before, earlier than
+  to before: by, until, no later than
   between: between
   from: from, my
-  and: and
+  and: and, plus
   or: or
   in: in
-  in 2 week: in a fortnight, in a couple of weeks
+  in 2 week: in a fortnight, in a couple of weeks, week after next
   in 2 day: in a couple of days
   in 2 hour: in a couple of hours
   in 7 day: a week from today, a week from now, a week today
   in 8 day: a week from tomorrow, a week tomorrow
+  plus_week: a week on, a week from
+  start: start, beginning, early
+  middle: middle, mid
+  end: end, late
+  middle week: midweek
+  end this week: later this week, later in the week
   a: a, an
   minute: minute, minutes, min, mins
   hour: hour, hours, hr, hrs
   day: day, days
   week: week, weeks
   weekend: weekend, weekends
+  workdays: weekday, weekdays, during the week
   month: month, months
   this: this, this coming, coming, current
   next: next, following
@@ -98,4 +120,5 @@ terms:
   ',': but, so, how about, what about, can we, can i, can you, could we, could i, could you, make it, if not
   '~': >-
     i am, may i, may we, may be, good morning, good afternoon, good evening, good night, or not, why
-    not, not sure, works, work, suits, sounds, instead, ok, okay, fine, good, thanks, thank, available
+    not, not sure, works, work, suits, sounds, instead, ok, okay, fine, good, thanks, thank,
+    available, am i, be late, running late

@@ -11,7 +11,7 @@ from shopbell.bot.dates.terms import split_tokens
 MONDAY_MORNING = datetime.fromisoformat("2030-03-04T07:00")
 FRAGMENTS = (
     "at to in half past quarter the 31st feb friday next week hour months not between and - , pm "
-    "0 4 13 99 999 2030 9999-12-31 0001-01-01 31/12/99 0/0 25:61 4.30 ٤ one a thousand"
+    "0 4 13 99 999 2030 9999-12-31 0001-01-01 31/12/99 0/0 25:61 4.30 ٤ one a thousand after end"
 )
 
 
@@ -38,13 +38,20 @@ def parse_text(text, language="en"):
         ("en", "move Tuesday at 10am to Thursday", "03-07 10:00"),
         ("en", "4/5", "04-05 05-04"),
         ("en", "Friday the 12th", "03-12 03-15"),
+        ("en", "a week on Friday", "03-15"),
+        ("en", "Wednesday in 2 weeks", "03-20"),
         ("es", "4/5", "05-04"),
+        ("es", "de hoy en ocho", "03-11"),
+        ("es", "el jueves de la semana q viene", "03-14"),
         ("es", "mañana a las 9 de la mañana", "03-05 09:00"),
         ("es", "pasado mañana a las cinco menos cuarto de la tarde", "03-06 16:45"),
         ("es", "buenas tardes, el 2 de abril", "04-02"),
         ("pt", "sexta às 14h30", "03-08 14:30"),
         ("pt", "dia 15 ao meio-dia e meia", "03-15 12:30"),
         ("pt", "terça da semana que vem", "03-12"),
+        ("pt", "sexta quinze pras três da tarde", "03-08 14:45"),
+        ("pt", "duas horas da tarde", "14:00"),
+        ("pt", "dia 1º", "04-01"),
     ],
 )
 def test_days_and_times_are_read(language, text, expected_reading):
@@ -55,16 +62,39 @@ def test_days_and_times_are_read(language, text, expected_reading):
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_window"),
+    ("language", "text", "expected_window"),
     [
-        ("after 3", TimeWindow(start=time(15))),
-        ("between 10 and 12", TimeWindow(time(10), time(12))),
-        ("2-4pm", TimeWindow(time(14), time(16))),
-        ("not in the morning", TimeWindow(start=time(12))),
+        ("en", "after 3", TimeWindow(start=time(15))),
+        ("en", "between 10 and 12", TimeWindow(time(10), time(12))),
+        ("en", "2-4pm", TimeWindow(time(14), time(16))),
+        ("en", "not in the morning", TimeWindow(start=time(12))),
+        ("en", "friday am", TimeWindow(end=time(11, 59))),
+        ("es", "después de las 5", TimeWindow(start=time(17))),
+        ("es", "de las 5 en adelante", TimeWindow(start=time(17))),
+        ("es", "de 4 a 6", TimeWindow(time(16), time(18))),
+        ("pt", "depois do almoço", TimeWindow(time(14), time(20))),
     ],
 )
-def test_range_is_read_as_a_window(text, expected_window):
-    assert parse_text(text).window == expected_window
+def test_range_is_read_as_a_window(language, text, expected_window):
+    assert parse_text(text, language).window == expected_window
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_bounds"),
+    [
+        ("en", "end of next week", "03-14 03-16"),
+        ("en", "between Wednesday and Friday", "03-06 03-08"),
+        ("en", "before Friday", "03-04 03-07"),
+        ("en", "after the 15th", "03-16 03-30"),
+        ("es", "a partir del jueves", "03-07 03-21"),
+        ("es", "a finales de mes", "03-24 03-31"),
+        ("pt", "no começo de abril", "04-01 04-10"),
+    ],
+)
+def test_range_of_days_is_read(language, text, expected_bounds):
+    days = parse_text(text, language).days
+
+    assert f"{days[0]:%m-%d} {days[-1]:%m-%d}" == expected_bounds
 
 
 @pytest.mark.parametrize("text", ["30 February", "April 31st", "31/13", "at 25:00"])
