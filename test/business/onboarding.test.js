@@ -6,7 +6,7 @@ import { business } from '../handlers/business';
 import { createToken, failNextRequest, fillField, pressButton, renderApp } from '../support';
 
 function renderOnboarding() {
-  Object.assign(business, { name: '', onboardingCompleted: false });
+  Object.assign(business, { name: '', language: 'es', onboardingCompleted: false });
   return renderApp({ session: { token: createToken(), isOnboarded: false } });
 }
 
@@ -23,7 +23,7 @@ const findChannelsHeading = () => screen.findByRole('heading', { name: 'Channels
 test("the fields default to the phone's language, time zone and currency", async () => {
   await renderOnboarding();
 
-  expect(await screen.findByLabelText('Language, Spanish')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Language, English')).toBeOnTheScreen();
   expect(screen.getByLabelText('Time zone, Madrid')).toBeOnTheScreen();
   expect(screen.getByLabelText('Currency, Euro')).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ test('Continue saves the details and opens Channels', async () => {
   expect(await findChannelsHeading()).toBeOnTheScreen();
   expect(business).toMatchObject({
     name: 'Panadería Sol',
-    language: 'es',
+    language: 'en',
     onboardingCompleted: true,
   });
 });

@@ -48,8 +48,10 @@ jest.mock('react-native-zoom-toolkit', () => ({
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => {
-  const getLocales = jest.fn(() => [{ languageCode: 'es', currencyCode: 'EUR' }]);
-  const getCalendars = jest.fn(() => [{ timeZone: 'Europe/Madrid', uses24hourClock: true }]);
+  const getLocales = jest.fn(() => [{ languageCode: 'en', currencyCode: 'EUR' }]);
+  const getCalendars = jest.fn(() => [
+    { timeZone: 'Europe/Madrid', uses24hourClock: true, firstWeekday: 2 },
+  ]);
   return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
 });
 jest.mock('expo-web-browser', () => ({

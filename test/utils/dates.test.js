@@ -1,9 +1,15 @@
+import { i18n } from '../../src/i18n';
 import { createDateFormatter, formatRelativeTime } from '../../src/utils/dates';
 
-const formatter = createDateFormatter({ timeZone: 'America/Mexico_City', uses24HourClock: true });
+const formatter = createDateFormatter({
+  locale: 'en-US',
+  timeZone: 'America/Mexico_City',
+  uses24HourClock: true,
+});
 
 // Friday, 09:00 in Mexico City.
 beforeEach(() => jest.setSystemTime(new Date('2027-01-08T15:00:00Z')));
+afterEach(() => i18n.changeLanguage('en-US'));
 
 test.each([
   ['2027-01-08T06:05:00Z', '00:05'],
@@ -23,7 +29,11 @@ test.each([
 });
 
 test('formatTime follows a 12-hour clock setting', () => {
-  const { formatTime } = createDateFormatter({ timeZone: 'UTC', uses24HourClock: false });
+  const { formatTime } = createDateFormatter({
+    locale: 'en-US',
+    timeZone: 'UTC',
+    uses24HourClock: false,
+  });
 
   expect(formatTime('2027-01-08T15:00:00Z')).toMatch(/^3:00\sPM$/);
 });
@@ -37,7 +47,27 @@ test.each([
 });
 
 test("a time zone that the phone lacks falls back to the phone's own", () => {
-  const { formatTime } = createDateFormatter({ timeZone: 'Mars/Olympus', uses24HourClock: true });
+  const { formatTime } = createDateFormatter({
+    locale: 'en-US',
+    timeZone: 'Mars/Olympus',
+    uses24HourClock: true,
+  });
 
   expect(formatTime(new Date(2027, 0, 8, 14, 30).toISOString())).toBe('14:30');
+});
+
+test('formatRelativeTime uses the language of the app', () => {
+  i18n.changeLanguage('es-AR');
+
+  expect(formatRelativeTime('2027-01-08T14:57:10Z')).toBe('hace 2 minutos');
+});
+
+test.each([
+  ['en-US', /^3:00\sPM$/],
+  ['en-GB', /^15:00$/],
+  ['es-ES', /^15:00$/],
+])('without a clock setting, formatTime follows %s', (locale, expected) => {
+  const { formatTime } = createDateFormatter({ locale, timeZone: 'UTC', uses24HourClock: null });
+
+  expect(formatTime('2027-01-08T15:00:00Z')).toMatch(expected);
 });
