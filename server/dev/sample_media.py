@@ -1,6 +1,6 @@
 """Real media files, generated for the tests, the demo data and the simulator's console."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from io import BytesIO
 from typing import Any
 
@@ -24,6 +24,7 @@ VOICE_NOTE_TEXT = "How much is the lemon tart?"
 MENU_TEXT = (
     "Catering menu\nThe breakfast box serves ten people.\nPlease order catering three days ahead."
 )
+RECEIPT_DETAILS = {"To": "Lemon Tree Bakery", "Memo": "Order 1042"}
 PRICE_ROWS = (("Product", "Price"), ("Lemon tart", 28), ("Sourdough loaf", 7.5))
 # By file extension: the container format, the codec and the MIME type.
 AUDIO_FORMATS = {
@@ -60,9 +61,9 @@ def create_photo(
 
 
 def create_receipt(
-    amount: str = "$56.00", payee: str = "Lemon Tree Bakery", reference: str = "Order 1042"
+    amount: str = "$56.00", details: Mapping[str, str] = RECEIPT_DETAILS
 ) -> MediaContent:
-    return encode_image(draw_receipt(amount, payee, reference), "receipt.png")
+    return encode_image(draw_receipt(amount, details), "receipt.png")
 
 
 def create_video(

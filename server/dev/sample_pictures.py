@@ -1,6 +1,8 @@
 """Drawings for the sample photos and videos."""
 
 import math
+import unicodedata
+from collections.abc import Mapping
 
 from PIL import Image, ImageDraw, ImageFilter, ImageFont
 
@@ -30,23 +32,38 @@ def draw_tart(size: tuple[int, int]) -> Image.Image:
     return image.resize(size)
 
 
-def draw_receipt(amount: str, payee: str, reference: str) -> Image.Image:
-    """A banking app's confirmation of a transfer."""
-    image = Image.new("RGB", (1440, 1920), "#eef2f6")
+def draw_receipt(amount: str, details: Mapping[str, str]) -> Image.Image:
+    """A fictitious bank's confirmation of a transfer, with one row for each of `details`."""
+    height = 510 + 64 * len(details)
+    image = Image.new("RGB", (720, height), "#eef2f6")
     draw = ImageDraw.Draw(image)
-    draw.rounded_rectangle((90, 110, 1350, 1810), 64, "white")
-    draw.circle((720, 400), 130, "#16a34a")
-    draw.line([(655, 402), (704, 452), (790, 352)], "white", width=26, joint="curve")
-    draw.text((720, 660), "Transfer sent", "#475569", ImageFont.load_default(76), anchor="mm")
-    draw.text((720, 840), amount, "#0f172a", ImageFont.load_default(180), anchor="mm")
-    rows = {"To": payee, "Reference": reference, "Status": "Completed"}
-    font = ImageFont.load_default(60)
-    for index, (label, value) in enumerate(rows.items()):
-        top = 1080 + 220 * index
-        draw.line([(190, top), (1250, top)], "#e2e8f0", width=4)
-        draw.text((190, top + 110), label, "#64748b", font, anchor="lm")
-        draw.text((1250, top + 110), value, "#0f172a", font, anchor="rm")
-    return image.reduce(2)
+
+    def draw_text(position: tuple[int, int], text: str, color: str, size: int, anchor: str) -> None:
+        # The default font has no accented letters.
+        ascii_text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
+        draw.text(
+            position,
+            ascii_text,
+            color,
+            ImageFont.load_default(size),
+            anchor,
+            stroke_width=size / 70,
+        )
+
+    draw.rectangle((0, 0, 720, 210), "#14386b")
+    draw_text((40, 58), "Harborline Bank", "white", 36, "lm")
+    draw_text((680, 60), "Transfer receipt", "#c3d4ee", 24, "rm")
+    draw.rounded_rectangle((32, 116, 688, height - 32), 28, "white")
+    draw.circle((360, 200), 46, "#16a34a")
+    draw.line([(338, 201), (354, 218), (384, 184)], "white", width=9, joint="curve")
+    draw_text((360, 316), amount, "#0f172a", 84, "mm")
+    draw_text((360, 390), "Transfer completed", "#15803d", 28, "mm")
+    for index, (label, value) in enumerate(details.items()):
+        top = 450 + 64 * index
+        draw.line([(72, top), (648, top)], "#e2e8f0", width=2)
+        draw_text((72, top + 34), label, "#64748b", 26, "lm")
+        draw_text((648, top + 34), value, "#0f172a", 27, "rm")
+    return image
 
 
 def list_circle_points(

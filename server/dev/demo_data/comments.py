@@ -1,10 +1,7 @@
 from datetime import timedelta
-from pathlib import Path
-from typing import Any
-
-import yaml
 
 from dev.demo_data.providers import DemoProviders
+from dev.demo_data.scripts import Script, load_scripts
 from dev.simulator.channel import SAMPLE_POSTS
 from dev.simulator.state import SimulatedComment, SimulatedCustomer
 from shopbell.core.clock import get_current_time
@@ -15,15 +12,13 @@ from shopbell.models.message import MessageAuthor
 from shopbell.services.commenting.comment_ingestion import find_comment, receive_comment
 from shopbell.services.commenting.comments import finish_step, flag_comment
 
-SCRIPTS_PATH = Path(__file__).with_name("comments.yaml")
-
 
 def seed_comments(channels: dict[Provider, Channel], providers: DemoProviders) -> None:
-    for script in yaml.safe_load(SCRIPTS_PATH.read_text(encoding="utf-8")):
+    for script in load_scripts("comments.yaml"):
         seed_comment(channels[script["provider"]], script, providers)
 
 
-def seed_comment(channel: Channel, script: dict[str, Any], providers: DemoProviders) -> None:
+def seed_comment(channel: Channel, script: Script, providers: DemoProviders) -> None:
     service = providers.get_service(channel.provider)
     [account] = service.list_accounts()
     post_id = list(SAMPLE_POSTS)[script["post"]]

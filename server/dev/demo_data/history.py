@@ -1,63 +1,63 @@
-"""Earlier chats that give the Report something to show. All are older than today's."""
+"""Chats before today, inserted directly because they are many. They fill the Report."""
 
 from datetime import date, datetime, timedelta
-from itertools import product
-from pathlib import Path
+from itertools import cycle
 from random import Random
-from typing import Any
 from uuid import uuid4
 
-import yaml
-
-from dev.demo_data.conversations import BOT_DELAY, HUMAN_DELAY, index_sources
+from dev.demo_data.chat import BOT_DELAY, HUMAN_DELAY, build_trace
+from dev.demo_data.names import generate_names
+from dev.demo_data.scripts import Script, load_scripts
+from dev.demo_data.shop import DemoShop
 from dev.simulator.state import generate_numeric_id
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
-from shopbell.models.business import Business
 from shopbell.models.channel import Channel, Provider
 from shopbell.models.contact import Contact
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message, MessageAuthor, MessageStatus
-from shopbell.models.message_details import EngineName, ReplySource, ReplyTrace
+from shopbell.models.message_details import ReplySource
 from shopbell.services.reports.periods import Period, build_period
 
-SCRIPTS_PATH = Path(__file__).with_name("history.yaml")
-DAY_COUNT = 60
+# Twice the Report's longest period, which it compares with the one before.
+DAY_COUNT = 180
 # From Monday, when the shop is closed.
-NEW_CUSTOMER_COUNTS = [1, 2, 2, 3, 4, 5, 3]
+NEW_CUSTOMER_COUNTS = [2, 3, 4, 4, 6, 8, 4]
+# The share of those counts on the first day. It grows steadily to 1.
+INITIAL_SHARE = 0.3
 PROVIDER_WEIGHTS = {"whatsapp": 8, "instagram": 5, "messenger": 3, "website": 2, "telegram": 1}
-FIRST_NAMES = "Olivia Noah Sofia Liam Chloe Mateo Aisha Ethan Yuki Grace Omar Nina Felix Zara Leo"
-LAST_NAMES = (
-    "Bennett Costa Nguyen Walsh Haddad Kowalski Reyes Fischer Adeyemi Park Rossi Dubois Shah"
-)
 
 
-def seed_history(business: Business, channels: dict[Provider, Channel]) -> None:
+def seed_history(shop: DemoShop) -> None:
     random = Random(0)
-    scripts = yaml.safe_load(SCRIPTS_PATH.read_text(encoding="utf-8"))
-    sources = index_sources(business)
-    names = [" ".join(parts) for parts in product(FIRST_NAMES.split(), LAST_NAMES.split())]
-    random.shuffle(names)
-    period = build_period(business, DAY_COUNT)
+    scripts = load_scripts("history.yaml")
+    names = cycle(generate_names(random))
+    period = build_period(shop.business, DAY_COUNT)
     conversations, messages = [], []
     for day in period.list_dates()[:-1]:
-        for _ in range(max(1, NEW_CUSTOMER_COUNTS[day.weekday()] + random.randint(-1, 1))):
+        for _ in range(choose_customer_count(random, period, day)):
             visits = choose_visits(random, scripts, period, day)
-            channel = channels[choose_provider(random, max(visits))]
-            name = names[len(conversations) % len(names)]
-            conversation = build_conversation(channel, name, visits)
+            channel = shop.channels[choose_provider(random, max(visits))]
+            conversation = build_conversation(channel, next(names), visits)
             conversations.append(conversation)
             for sent_at, script in sorted(visits.items()):
                 text = random.choice(script["wordings"])
-                messages += build_messages(conversation, text, sent_at, script, sources)
-    for rows in (conversations, messages):
+                messages += build_messages(conversation, text, sent_at, script, shop.sources)
+    # Consecutive rows with the same columns share one INSERT, and only the bot's have a trace.
+    for rows in (conversations, sorted(messages, key=lambda message: message.author)):
         db.session.add_all(rows)
         db.session.flush()
 
 
+def choose_customer_count(random: Random, period: Period, day: date) -> int:
+    progress = (day - period.first_date).days / period.day_count
+    share = INITIAL_SHARE + (1 - INITIAL_SHARE) * progress
+    return round(NEW_CUSTOMER_COUNTS[day.weekday()] * share * random.uniform(0.8, 1.2))
+
+
 def choose_visits(
-    random: Random, scripts: list[dict[str, Any]], period: Period, first_date: date
-) -> dict[datetime, dict[str, Any]]:
+    random: Random, scripts: list[Script], period: Period, first_date: date
+) -> dict[datetime, Script]:
     """Return a different script for each of up to three consecutive days."""
     weights = [script["weight"] for script in scripts]
     visit_count = min(random.randint(1, 3), (period.last_date - first_date).days)
@@ -76,7 +76,7 @@ def choose_provider(random: Random, last_visit_at: datetime) -> Provider:
     return Provider(*random.choices(list(PROVIDER_WEIGHTS), PROVIDER_WEIGHTS.values()))
 
 
-def build_conversation(channel: Channel, name: str, visits: dict[datetime, Any]) -> Conversation:
+def build_conversation(channel: Channel, name: str, visits: dict[datetime, Script]) -> Conversation:
     user_id = generate_numeric_id()
     contact = Contact(
         business_id=channel.business_id,
@@ -104,15 +104,10 @@ def build_messages(
     conversation: Conversation,
     text: str,
     sent_at: datetime,
-    script: dict[str, Any],
+    script: Script,
     sources: dict[str, ReplySource],
 ) -> list[Message]:
-    trace = ReplyTrace(
-        engine=EngineName.BUILT_IN,
-        sources=[sources[script["source"]]] if "source" in script else [],
-        tool_calls=[],
-        latency_ms=BOT_DELAY // timedelta(milliseconds=1),
-    )
+    trace = build_trace([sources[script["source"]]] if "source" in script else [])
     bot_time, owner_time = sent_at + BOT_DELAY, sent_at + HUMAN_DELAY
     messages = [
         Message(author=MessageAuthor.CUSTOMER, text=text, sent_at=sent_at),
