@@ -1,5 +1,6 @@
 """Text for the owner. The English template is the key of locales/<language>/owner.po."""
 
+import re
 from datetime import datetime
 from decimal import Decimal
 from functools import cache
@@ -15,6 +16,7 @@ SOURCE_LOCALE = Locale("en")
 LOCALES_DIRECTORY = Path(__file__).parent.parent / "locales"
 CATALOG_PATHS = {path.parent.name: path for path in LOCALES_DIRECTORY.glob("*/owner.po")}
 OWNER_LANGUAGES = {SOURCE_LOCALE.language, *CATALOG_PATHS}
+PLACEHOLDER = re.compile(r"\{(\w+)\}")
 
 
 class OwnerText:
@@ -35,8 +37,7 @@ class OwnerText:
 
     def render_text(self, locale: Locale) -> str:
         template = load_translations(locale.language).get(self.template) or self.template
-        values = {name: format_value(value, locale) for name, value in self.values.items()}
-        return template.format_map(values)
+        return PLACEHOLDER.sub(lambda match: format_value(self.values[match[1]], locale), template)
 
 
 @cache

@@ -5,6 +5,7 @@ import pytest
 
 from shopbell.core.database import db
 from shopbell.models.order import Order
+from tests.support.api_client import set_language
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import ConversationFactory, ProductFactory
 from tests.support.google import complete_connection, connect_google, run_syncs_after
@@ -137,5 +138,50 @@ def test_deleted_spreadsheet_is_replaced_on_reconnection(
 
     complete_connection(owner_client)
     run_syncs_after(worker, timedelta(minutes=1))
+
+    assert list_statuses(google_account) == [("#1001", "Paid"), ("#1002", "Paid")]
+
+
+def test_edited_note_is_written_to_the_row(owner_client, google_account, create_paid_order, worker):
+    order = create_paid_order()
+
+    patch_order(owner_client, order, note="No nuts")
+    worker.run_queued_tasks()
+
+    assert [row["Note"] for row in google_account.rows] == ["No nuts"]
+
+
+def test_status_change_keeps_a_note_typed_in_the_spreadsheet(
+    owner_client, google_account, create_paid_order, worker
+):
+    order = create_paid_order()
+    patch_order(owner_client, order, note="No nuts")
+    worker.run_queued_tasks()
+    [spreadsheet] = google_account.spreadsheets.values()
+    spreadsheet["rows"][1][-1] = "No nuts, no dairy"
+
+    patch_order(owner_client, order, status="fulfilled")
+    worker.run_queued_tasks()
+
+    [row] = google_account.rows
+    assert (row["Status"], row["Note"]) == ("Fulfilled", "No nuts, no dairy")
+
+
+def test_new_spreadsheet_has_the_request_language(owner_client, google_account, create_paid_order):
+    google_account.spreadsheets.clear()
+    set_language(owner_client, "es-MX")
+    complete_connection(owner_client)
+
+    create_paid_order()
+
+    assert [(row["Pedido"], row["Estado"]) for row in google_account.rows] == [("#1001", "Pagado")]
+
+
+def test_reused_spreadsheet_keeps_its_language(owner_client, google_account, create_paid_order):
+    create_paid_order()
+    set_language(owner_client, "es-MX")
+    complete_connection(owner_client)
+
+    create_paid_order()
 
     assert list_statuses(google_account) == [("#1001", "Paid"), ("#1002", "Paid")]

@@ -33,5 +33,9 @@ def create_owner_client(business):
     return create_bearer_client(create_owner_token(business))
 
 
+def set_language(client, accept_language):
+    client.environ_base["HTTP_ACCEPT_LANGUAGE"] = accept_language
+
+
 def get_error_fields(response):
     return [detail["field"] for detail in response.json["error"]["details"]]

@@ -1,7 +1,5 @@
-"""The owner's feed of notifications, and the text that it shares with pushes."""
+"""The owner's feed of notifications."""
 
-from datetime import datetime
-from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import func, select, update
@@ -21,16 +19,10 @@ from shopbell.schemas.notifications import (
     AlertTargetType,
     NotificationResponse,
 )
-from shopbell.services.appointments.texts import format_starts
-from shopbell.services.localization import Localizer, load_topic
-from shopbell.services.messaging.snippets import build_snippet
+from shopbell.services.alerting.alert_texts import render_alert_texts
 from shopbell.services.pagination import fetch_page
 from shopbell.services.records import select_owned
 
-TOPIC = "alerts"
-# At 4 bytes per character, both fit the 4,096 bytes of a push.
-MAX_TITLE_LENGTH = 150
-MAX_BODY_LENGTH = 300
 # The first of these parameters that a notification has decides its target.
 TARGET_TYPES = {
     "orderId": AlertTargetType.ORDER,
@@ -67,15 +59,14 @@ def mark_alerts_seen(business: Business, request: AlertsSeenRequest) -> AlertSum
 
 
 def serialize_alert(notification: Notification, language: str) -> AlertResponse:
-    localizer = Localizer(Localizer(language).resolve_language(TOPIC))
-    values = build_text_values(notification, localizer)
+    title, body = render_alert_texts(notification, language)
     return AlertResponse(
         **dict(NotificationResponse.model_validate(notification)),
         category=CATEGORIES[notification.type],
-        keyword_id=values.get("keywordId"),
+        keyword_id=notification.parameters.get("keywordId"),
         target=build_target(notification),
-        title=render_part(localizer, f"{notification.type}.title", values)[:MAX_TITLE_LENGTH],
-        body=render_part(localizer, f"{notification.type}.body", values)[:MAX_BODY_LENGTH],
+        title=title,
+        body=body,
     )
 
 
@@ -90,26 +81,3 @@ def build_target(notification: Notification) -> AlertTarget:
         id=notification.conversation_id,
         message_id=notification.message_id,
     )
-
-
-def render_part(localizer: Localizer, name: str, values: dict[str, str]) -> str:
-    """Prefer the template for the notification's `reason` or `status` parameter."""
-    variant_name = f"{name}.{values.get('reason') or values.get('status')}"
-    has_variant = variant_name in load_topic(localizer.language, TOPIC)
-    return localizer.render_text(f"{TOPIC}.{variant_name if has_variant else name}", **values)
-
-
-def build_text_values(notification: Notification, localizer: Localizer) -> dict[str, str]:
-    values = dict(notification.parameters)
-    values["contactName"] = values.get("contactName") or localizer.render_text("alerts.customer")
-    if provider := values.get("provider"):
-        values["provider"] = localizer.render_text(f"alerts.provider.{provider}")
-    if amount := values.get("amount"):
-        values["amount"] = localizer.format_money(Decimal(amount), values["currency"])
-    if start := values.get("start"):
-        time_zone = notification.business.time_zone
-        values["start"] = format_starts(localizer, [datetime.fromisoformat(start)], time_zone)
-    if message := notification.message:
-        snippet = build_snippet(message, values.get("word", ""))
-        values["excerpt"] = "".join(segment.text for segment in snippet)
-    return values

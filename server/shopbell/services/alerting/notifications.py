@@ -21,7 +21,7 @@ def notify_owner(
 ) -> None:
     """Record and announce an event, once per `notification_type` and `deduplication_key`.
 
-    `parameters` fill the type's texts in locales/*/alerts.yaml and name the screen to open.
+    `parameters` fill the type's texts in alert_texts.py and name the screen to open.
     """
     notification = db.session.scalar(
         insert(Notification)

@@ -9,10 +9,8 @@ block content %}
   </p>
   {% elif status.is_complete %}
   <h1>{{ gettext("Your data has been deleted") }}</h1>
-  <p>
-    {{ gettext("Shopbell no longer holds the accounts you connected, or their chats, contacts and
-    comments.") }}
-  </p>
+  <!-- prettier-ignore -->
+  <p>{{ gettext("Shopbell no longer holds the accounts you connected, or their chats, contacts and comments.") }}</p>
   {% else %}
   <h1>{{ gettext("We're deleting your data") }}</h1>
   <p>{{ gettext("This usually takes less than a minute. Reload this page to check.") }}</p>

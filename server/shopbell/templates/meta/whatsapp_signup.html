@@ -7,10 +7,8 @@ block content %}
   <li>{{ gettext("Choose your business and its number.") }}</li>
   <li>{{ gettext("Confirm the number, then come back here.") }}</li>
 </ol>
-<p id="load-error" role="alert" hidden>
-  {{ gettext("Facebook didn't load. Check your connection, turn off any content blocker and try
-  again.") }}
-</p>
+<!-- prettier-ignore -->
+<p id="load-error" role="alert" hidden>{{ gettext("Facebook didn't load. Check your connection, turn off any content blocker and try again.") }}</p>
 <button id="continue" disabled>{{ gettext("Continue with Facebook") }}</button>
 <button id="retry" hidden>{{ gettext("Try again") }}</button>
 <button id="cancel" class="secondary">{{ gettext("Cancel") }}</button>

@@ -155,6 +155,7 @@ class SimulatedTelegram(SimulatedChannel):
             if account.id == str(parameters["chat_id"]) and account.details.get("has_started_bot"):
                 if link := re.search(r"\w+://\S+", parameters["text"]):
                     account.details["confirmation_url"] = link[0]
+                    account.details["confirmation_text"] = parameters["text"]
                 return objects.build_bot_chat_message(account, objects.BOT_USER, parameters["text"])
         raise_error(403, "Forbidden: bot can't initiate conversation with a user")
 
