@@ -117,7 +117,11 @@ def test_import_past_a_limit_is_refused(owner_client, monkeypatch, limit_name):
 @pytest.mark.parametrize(
     ("limit_name", "create_content", "read_content"),
     [
-        ("excel.MAX_SHEET_CELLS", create_spreadsheet, lambda content: read_document(content, 1000)),
+        (
+            "excel.MAX_SHEET_CELLS",
+            create_spreadsheet,
+            lambda content: read_document(content, 1000, "en"),
+        ),
         ("video.MAX_VIDEO_FRAME_PIXELS", create_video, decode_media),
     ],
 )

@@ -32,8 +32,8 @@ ODS_CONTENT = """<document-content xmlns:s="urn:oasis:names:tc:opendocument:xmln
 </document-content>"""
 
 
-def read_lines(data, file_name=""):
-    return read_document(identify_content(data, file_name), 100_000).splitlines()
+def read_lines(data, file_name="", language="en"):
+    return read_document(identify_content(data, file_name), 100_000, language).splitlines()
 
 
 def save_bytes(save):
@@ -75,6 +75,18 @@ def test_csv_variants_give_the_same_lines(data):
 )
 def test_short_text_is_decoded_in_its_own_encoding(text, encoding):
     assert read_lines(text.encode(encoding), "prices.txt") == [text]
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "encoding"),
+    [
+        ("tr", "Poğaça 15", "cp1254"),
+        ("pl", "Żurek z kiełbasą 9", "cp1250"),
+        ("zh", "蛋糕 3", "gbk"),
+    ],
+)
+def test_language_decides_between_encodings(language, text, encoding):
+    assert read_lines(text.encode(encoding), "prices.txt", language) == [text]
 
 
 def test_title_above_the_header_is_its_own_line():

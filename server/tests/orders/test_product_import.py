@@ -4,11 +4,12 @@ import pytest
 
 from dev.sample_media import create_pdf, create_spreadsheet
 from shopbell.models.product import Product
-from tests.support.api_client import get_error_fields
+from tests.support.api_client import get_error_fields, set_language
 from tests.support.database import list_rows, update_row
 
 CLEAN_FILE = "name,price,stock\nCafé,3.50,12\nWedding cake,1250.00,2\n"
 CLEAN_PRODUCTS = [("Café", "3.50", "USD", 12), ("Wedding cake", "1250.00", "USD", 2)]
+TURKISH_FILE = "name,price\nFıstıklı poğaça,15\n".encode("cp1254")
 FILE_VARIANTS = {
     "clean": CLEAN_FILE,
     "decimal_commas": "name;price;stock\r\nCafé;3,50;12\r\nWedding cake;1.250;2\r\n",
@@ -39,6 +40,29 @@ def test_file_gives_the_clean_result(owner_client, variant):
     post_file(owner_client, FILE_VARIANTS[variant])
 
     assert list_products() == CLEAN_PRODUCTS
+
+
+def test_turkish_business_imports_windows_1254(business, owner_client):
+    update_row(business, language="tr")
+
+    post_file(owner_client, TURKISH_FILE)
+
+    assert [product.name for product in list_rows(Product)] == ["Fıstıklı poğaça"]
+
+
+def test_windows_1254_is_refused_for_another_language(owner_client):
+    response = post_file(owner_client, TURKISH_FILE)
+
+    assert (response.status_code, list_products()) == (422, [])
+    assert "text encoding" in response.json["error"]["message"]
+
+
+def test_row_error_follows_the_request_language(owner_client):
+    set_language(owner_client, "es-MX")
+
+    preview = post_file(owner_client, "name,price\nPan,", dryRun="true").json
+
+    assert preview["errors"] == [{"row": 2, "cell": "B2", "message": "Falta el precio."}]
 
 
 def test_dry_run_previews_and_saves_nothing(owner_client):

@@ -18,6 +18,10 @@ class UnreadableMediaError(MediaError):
     status = MediaStatus.UNSUPPORTED
 
 
+class AmbiguousEncodingError(UnreadableMediaError):
+    pass
+
+
 class MediaLimitError(UnreadableMediaError):
     status = MediaStatus.TOO_LARGE
 

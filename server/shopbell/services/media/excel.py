@@ -11,7 +11,7 @@ import openpyxl
 import regex
 import xlrd
 
-from shopbell.services.media.archives import check_decompressed_size
+from shopbell.services.media.archives import check_archive_limits
 from shopbell.services.media.limits import MAX_SHEET_CELLS
 from shopbell.services.media.tables import NumericCell, Row, format_table, limit_rows
 
@@ -31,7 +31,7 @@ def read_xlsx_lines(data: bytes) -> Iterator[str]:
 @contextmanager
 def open_xlsx_sheets(data: bytes) -> Iterator[dict[str, Iterable[Row]]]:
     """Yield the lazily read rows of each visible sheet by its title."""
-    check_decompressed_size(data)
+    check_archive_limits(data)
     with closing(openpyxl.load_workbook(BytesIO(data), read_only=True, data_only=True)) as workbook:
         sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
         yield {sheet.title: limit_rows(read_xlsx_rows(sheet), MAX_SHEET_CELLS) for sheet in sheets}

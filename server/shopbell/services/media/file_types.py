@@ -11,6 +11,7 @@ import regex
 
 from shopbell.channels.outbound import MediaContent
 from shopbell.models.message import MessageType
+from shopbell.services.media.archives import count_members
 from shopbell.services.media.limits import MAX_ARCHIVE_MEMBERS
 
 JPEG = "image/jpeg"
@@ -48,7 +49,6 @@ LEGACY_OFFICE_TYPES_BY_STREAM = {
 }
 
 HEADER_BYTES = 8192
-ZIP_INDEX_ENTRY_SIGNATURE = b"PK\x01\x02"
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 # The "binary data bytes" of the WHATWG MIME Sniffing standard.
 BINARY_BYTES = re.compile(rb"[\x00-\x08\x0b\x0e-\x1a\x1c-\x1f]")
@@ -81,7 +81,7 @@ def detect_mime(data: bytes) -> str:
 
 def detect_office_mime(data: bytes) -> str | None:
     """Read the archive's index, since each office suite orders the members differently."""
-    if not data.startswith(b"PK") or data.count(ZIP_INDEX_ENTRY_SIGNATURE) > MAX_ARCHIVE_MEMBERS:
+    if not data.startswith(b"PK") or count_members(data) > MAX_ARCHIVE_MEMBERS:
         return None
     try:
         with ZipFile(BytesIO(data)) as archive:

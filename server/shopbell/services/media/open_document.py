@@ -4,7 +4,7 @@ from io import BytesIO
 from xml.etree.ElementTree import Element, fromstring
 from zipfile import ZipFile
 
-from shopbell.services.media.archives import check_decompressed_size
+from shopbell.services.media.archives import check_archive_limits
 from shopbell.services.media.errors import UnreadableMediaError
 from shopbell.services.media.tables import Row, format_table
 
@@ -20,7 +20,7 @@ MAX_REPEAT_COUNT = 50
 
 
 def read_open_document_lines(data: bytes) -> list[str]:
-    check_decompressed_size(data)
+    check_archive_limits(data)
     with ZipFile(BytesIO(data)) as archive:
         xml = archive.read("content.xml").decode()
     if "<!DOCTYPE" in xml:

@@ -8,7 +8,7 @@ import docx
 from docx.opc.constants import RELATIONSHIP_TYPE
 from docx.oxml.ns import qn
 
-from shopbell.services.media.archives import check_decompressed_size
+from shopbell.services.media.archives import check_archive_limits
 from shopbell.services.media.tables import format_table
 
 # A copy of each text box for old versions of Word, and text that a tracked change removed.
@@ -21,7 +21,7 @@ MARGIN_PART_TYPES = (RELATIONSHIP_TYPE.HEADER, RELATIONSHIP_TYPE.FOOTER)
 
 
 def read_word_lines(data: bytes) -> Iterator[str]:
-    check_decompressed_size(data)
+    check_archive_limits(data)
     document = docx.Document(BytesIO(data))
     yield from read_word_text(document.element).splitlines()
     for relationship in document.part.rels.values():

@@ -57,7 +57,7 @@ def import_products(
     business: Business, upload: FileStorage, locale: Locale, *, is_dry_run: bool
 ) -> ProductImportResponse:
     """Save every row or none. Call with no transaction open."""
-    table = run_in_thread(partial(read_product_table, read_upload(upload)))
+    table = run_in_thread(partial(read_product_table, read_upload(upload), business.language))
     # Keeps two concurrent imports from both creating a product.
     lock_business(business)
     changes, problems = plan_changes(business, table)

@@ -78,7 +78,7 @@ def parse_number(cell: str, decimal_separator: str | None, field: str) -> Decima
         "“{text}” is ambiguous: it could be {integer} or {decimal}. "
         "Write it without a thousands separator.",
         text=text,
-        integer=f"{values[1]:.0f}",
+        integer=str(int(values[1])),
         decimal=values[0],
     )
     raise InvalidFieldError(field, message)
