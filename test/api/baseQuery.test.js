@@ -12,12 +12,15 @@ import {
   server,
 } from '../support/api';
 import { createFakeServices } from '../support/fakes/services';
+import { createToken } from '../support/token';
 
+const FIRST_TOKEN = createToken({ subject: 'user-1' });
+const SECOND_TOKEN = createToken({ subject: 'user-2' });
 const { getAccount } = api.endpoints;
 
 function createSignedInStore() {
   const store = createStore(createFakeServices());
-  store.dispatch(sessionStarted({ token: 'first-token' }));
+  store.dispatch(sessionStarted({ token: FIRST_TOKEN }));
   return store;
 }
 
@@ -30,7 +33,7 @@ test('a request carries the bearer token', async () => {
 
   await createSignedInStore().dispatch(getAccount.initiate());
 
-  expect(requests[0].authorization).toBe('Bearer first-token');
+  expect(requests[0].authorization).toBe(`Bearer ${FIRST_TOKEN}`);
 });
 
 test("a refusal keeps the server's code, message and field errors", async () => {
@@ -74,19 +77,19 @@ test('a 401 for a wrong password keeps the session', async () => {
 
   await store.dispatch(getAccount.initiate());
 
-  expect(selectToken(store.getState())).toBe('first-token');
+  expect(selectToken(store.getState())).toBe(FIRST_TOKEN);
 });
 
 test('a late 401 for an earlier token keeps the current session', async () => {
   const store = createSignedInStore();
   server.use(
     http.get(buildApiUrl('/account'), () => {
-      store.dispatch(sessionStarted({ token: 'second-token' }));
+      store.dispatch(sessionStarted({ token: SECOND_TOKEN }));
       return createErrorResponse(401, 'unauthorized', 'Refused.');
     }),
   );
 
   await store.dispatch(getAccount.initiate());
 
-  expect(selectToken(store.getState())).toBe('second-token');
+  expect(selectToken(store.getState())).toBe(SECOND_TOKEN);
 });

@@ -18,7 +18,7 @@ export function AlertFeed({ header, onAddKeyword }) {
   const { t, i18n } = useTranslation('alerts');
   const navigation = useNavigation();
   const { formatListTime } = useDateFormatter();
-  const queryArguments = { language: i18n.language };
+  const queryArguments = { language: i18n.resolvedLanguage };
   const list = usePagedList(alertPages, queryArguments);
   const unseenCount = useUnseenAlertCount();
   const [markAlertsSeen] = useMarkAlertsSeenMutation();
