@@ -3,7 +3,9 @@ import regex
 from shopbell.bot.context import ReplyContext
 from shopbell.bot.indexes import ReplyIndexes
 from shopbell.bot.language.detection import MAX_SAMPLE_LENGTH, detect_language
+from shopbell.bot.language.dialog_phrases import is_dialog_word
 from shopbell.bot.language.lexicon import load_lexicon
+from shopbell.bot.language.quotations import QUOTATION
 from shopbell.bot.tools import BotTools
 from shopbell.services.words import split_words
 
@@ -19,7 +21,7 @@ def detect_reply_language(context: ReplyContext, indexes: ReplyIndexes | None = 
     tools = BotTools(context, indexes)
     language = context.language
     for message in context.unanswered[-MAX_MESSAGE_COUNT:]:
-        text = message.customer_text[:MAX_SAMPLE_LENGTH]
+        text = QUOTATION.sub(" ", message.customer_text[:MAX_SAMPLE_LENGTH])
         language = detect_message_language(remove_product_names(text, tools), language, tools)
     return language
 
@@ -30,7 +32,10 @@ def detect_message_language(text: str, prior: str, tools: BotTools) -> str:
         return prior
     # A trade term ("balayage") belongs to the language of the documents that use it.
     vocabulary = tools.indexes.documents[0].words_by_language.get(prior, set())
-    return detect_language(text, prior, prior_words=vocabulary)
+    prior_words = {
+        word for word in split_words(text) if word in vocabulary or is_dialog_word(word, prior)
+    }
+    return detect_language(text, prior, prior_words=prior_words)
 
 
 def is_dialog_answer(text: str, language: str, prior: str, tools: BotTools) -> bool:
@@ -38,12 +43,18 @@ def is_dialog_answer(text: str, language: str, prior: str, tools: BotTools) -> b
     question = tools.pending_question
     if question is None or NON_LATIN_LETTER.search(text):
         return False
-    lexicon, prior_lexicon = load_lexicon(language), load_lexicon(prior)
-    margin = sum(
-        lexicon.contains_word(word) - prior_lexicon.contains_word(word)
-        for word in split_words(text)
+    words = list(filter(str.isalpha, split_words(text)))
+    margin = sum(is_known_word(word, language) - is_known_word(word, prior) for word in words)
+    is_foreign_phrase = margin == len(words) > 1 and any(
+        is_dialog_word(word, language) for word in words
     )
-    return question.expects_free_text or margin < MIN_DIALOG_SWITCH_WORDS
+    return question.expects_free_text or not (
+        is_foreign_phrase or margin >= MIN_DIALOG_SWITCH_WORDS
+    )
+
+
+def is_known_word(word: str, language: str) -> bool:
+    return load_lexicon(language).contains_word(word) or is_dialog_word(word, language)
 
 
 def remove_product_names(text: str, tools: BotTools) -> str:

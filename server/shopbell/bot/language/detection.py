@@ -59,7 +59,12 @@ def detect_language(
     known_word_counts[prior] += sum(
         not load_lexicon(prior).contains_word(word) for word in words & prior_words
     )
-    is_unknown_word = len(words) == 1 and letters.isascii() and not known_word_counts.total()
+    long_words = [word for word in words if len(word) > 1]
+    is_unknown_word = (
+        len(long_words) == 1
+        and letters.isascii()
+        and not any(load_lexicon(code).contains_word(long_words[0]) for code in list_languages())
+    )
     is_single_letter = len(letters) == 1 and letters.isascii()
     if is_unknown_word or is_single_letter or known_word_counts[prior] == len(words):
         return prior

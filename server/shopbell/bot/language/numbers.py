@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
 from shopbell.services.localization import load_topic
+from shopbell.services.words import split_words
 
 MAX_DIGIT_COUNT = 9
 MULTIPLIERS = (12, 100, 1000)
@@ -32,6 +33,12 @@ def find_numbers(words: Sequence[str], language: str) -> list[NumberMatch]:
         if word.isdecimal() and len(word) <= MAX_DIGIT_COUNT
     ]
     return apply_multipliers(sorted(numbers, key=lambda number: number.indexes.start), words)
+
+
+def list_number_spellings(digits: str, language: str) -> list[str]:
+    """Return the single words for `digits`: "tres" for "3"."""
+    phrases = load_topic(language, "numbers").get("cardinals", {}).get(digits, "").split(",")
+    return [words[0] for words in map(split_words, phrases) if len(words) == 1]
 
 
 def add_units(

@@ -8,6 +8,7 @@ from uuid import UUID
 from pydantic import BaseModel, Field
 
 from shopbell.core.clock import get_current_time
+from shopbell.models.order import Order
 from shopbell.schemas.orders import OrderContent, OrderItemRequest
 
 ORDER_DIALOG = "order"
@@ -46,6 +47,9 @@ class Cart(BaseModel):
     fulfilment: Fulfilment = Fulfilment.UNDECIDED
     address: str = ""
     notes: list[CartNote] = []
+    # When the customer wants the order, in their words. Both end the note.
+    day: str = ""
+    time: str = ""
 
     @property
     def product_ids(self) -> list[str]:
@@ -53,7 +57,13 @@ class Cart(BaseModel):
 
     @property
     def note(self) -> str:
-        return "; ".join(dict.fromkeys(note.text for note in self.notes))
+        texts = [*(note.text for note in self.notes), f"{self.day} {self.time}".strip()]
+        return "; ".join(filter(None, dict.fromkeys(texts)))
+
+    def set_note(self, text: str) -> None:
+        """Replace all notes, the day and the time."""
+        self.notes = [CartNote(text=text)] if text else []
+        self.day = self.time = ""
 
     def get_quantity(self, product_id: str) -> int:
         return sum(line.qty for line in self.lines if line.product_id == product_id)
@@ -89,6 +99,17 @@ class Cart(BaseModel):
             "note": self.note,
         }
         return {"items": items} | {name: value for name, value in details.items() if value}
+
+
+def build_cart(order: Order) -> Cart:
+    """Return the items and the address of `order`. A deleted product gets an empty id."""
+    return Cart(
+        lines=[
+            CartLine(product_id=str(item.product_id or ""), qty=item.qty) for item in order.items
+        ],
+        fulfilment=Fulfilment.DELIVERY if order.delivery_address else Fulfilment.PICKUP,
+        address=order.delivery_address or "",
+    )
 
 
 class OrderState(BaseModel):

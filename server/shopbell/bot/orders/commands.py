@@ -3,8 +3,9 @@ from decimal import Decimal
 from uuid import UUID
 
 from shopbell.bot.commands import Command, CommandResult
+from shopbell.bot.draft import join_paragraphs
 from shopbell.bot.orders.cart import ORDER_DIALOG, Cart, OrderQuestion, OrderState
-from shopbell.bot.questions import PendingQuestion
+from shopbell.bot.questions import QUESTION_KEY, PendingQuestion
 from shopbell.models.conversation import Conversation
 from shopbell.models.order import Order
 from shopbell.services.localization import Localizer
@@ -50,11 +51,18 @@ class SubmitOrder(Command):
 @dataclass(frozen=True, kw_only=True)
 class CancelOrder(Command):
     order_id: UUID
+    # The next question of the draft order that replaces this one, if there is one.
+    replacement_text: str = ""
 
     def execute_command(self, conversation: Conversation, localizer: Localizer) -> CommandResult:
         try:
             order = cancel_customer_order(conversation, self.order_id)
         except OrderRefusedError as error:
-            text = render_refusal(localizer, error)
-            return CommandResult(text, is_refusal=True, needs_attention=True)
-        return CommandResult(render_order_text(localizer, order, "cancelled"))
+            return CommandResult(
+                render_refusal(localizer, error),
+                is_refusal=True,
+                needs_attention=True,
+                dialog_state={ORDER_DIALOG: {}, QUESTION_KEY: {}} if self.replacement_text else {},
+            )
+        text = render_order_text(localizer, order, "cancelled")
+        return CommandResult(join_paragraphs(text, self.replacement_text))

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from shopbell.bot.commands import CommandResult
+from shopbell.bot.draft import join_paragraphs
 from shopbell.bot.orders.cart import Cart
 from shopbell.bot.orders.commands import CancelOrder
 from shopbell.bot.tools import BotTools, ToolError
@@ -54,7 +55,7 @@ def get_order_status(tools: BotTools, number: int | None = None) -> str:
     return "\n".join(render_order_status(localizer, order) for order in load_orders(tools, number))
 
 
-def cancel_order(tools: BotTools, number: int) -> str:
+def cancel_order(tools: BotTools, number: int, replacement_text: str = "") -> str:
     """Stage the cancellation and return "", or return why there is none."""
     tools.record_call("cancel_order", number=number)
     [order] = load_orders(tools, number)
@@ -66,9 +67,10 @@ def cancel_order(tools: BotTools, number: int) -> str:
     except OrderRefusedError as error:
         tools.request_handoff(AttentionReason.UNSURE)
         return render_refusal(localizer, error)
-    result = CommandResult(
-        render_order_text(localizer, order, "cancelled"), dialog_state={PREVIEW_ORDER_KEY: None}
+    text = join_paragraphs(render_order_text(localizer, order, "cancelled"), replacement_text)
+    result = CommandResult(text, dialog_state={PREVIEW_ORDER_KEY: None})
+    tools.stage_action(
+        CancelOrder(order_id=order.id, replacement_text=replacement_text, expected_result=result)
     )
-    tools.stage_action(CancelOrder(order_id=order.id, expected_result=result))
     tools.has_progress = True
     return ""

@@ -21,6 +21,9 @@ ask_which_product: 'Which would you like: {options}?'
 ask_which_line: 'Which one do you mean: {options}?'
 ask_from_list: "Which would you like?\n{options}"
 ask_quantity: '{options}: how many would you like?'
+ask_pack_count: 'We sell that as {options}. How many of those would you like?'
+ask_for_remainder: 'And for the other {count}: {options}?'
+detail_noted: 'Noted.'
 suggest_product: 'The closest we have is {options}. Would you like that?'
 suggest_quantity: 'Would you like {count} × {product}?'
 unknown_items: "I couldn't find {items} on our list."
@@ -32,7 +35,12 @@ ask_for_change:
   formal: 'Of course. What would you like to change? You may also say “cancel”.'
 ask_to_place_again: 'Shall I place your order of {items} for {total}?'
 postponed: 'Take your time[, {name}]. Nothing is reserved yet, so just say “place my order” when you are ready.'
-ask_for_receipt: 'Thank you[, {name}]. Please send a photo or PDF of the receipt here, so that we can check your payment for order #{number}.'
+ask_fulfilment_again: 'Is that for pickup or delivery?'
+ask_without_history: "I can't find an earlier order in this chat. What would you like?"
+ask_for_receipt: "I can't confirm a payment for order #{number} yet. Please send a photo or PDF of the receipt here, and we'll check it."
+payment_awaited: "Thank you. Send the receipt here once you've paid. We hold an order for 24 hours after it's placed."
+ask_to_replace: 'To make that change, I need to cancel order {orders} and start a new one. Shall I?'
+amendment_forwarded: "I've passed that on to the team for order #{number}. They'll confirm it here."
 ask_to_cancel: 'Shall I cancel order {orders}?'
 ask_which_order: 'Which order shall I cancel: {orders}?'
 ask_to_reorder: "I can't change order {orders} now that it's in. Shall I cancel it, so that you can order again?"
@@ -40,7 +48,24 @@ order_kept: "All right, I haven't cancelled anything."
 
 # The singular ending of each plural ending, without accents.
 plural_endings: { s: '', es: '', ies: 'y', ves: f }
-abbreviations: { 'n': and, nd: and, wld: would, tmrw: tomorrow, tmr: tomorrow, tmw: tomorrow }
+diminutive_endings: ''
+# Words that are read as another word.
+abbreviations:
+  '1/2': half
+  ½: half
+  bigger: large
+  doz: dozen
+  dz: dozen
+  larger: large
+  lg: large
+  'n': and
+  nd: and
+  sm: small
+  smaller: small
+  tmr: tomorrow
+  tmrw: tomorrow
+  tmw: tomorrow
+  wld: would
 # bot/built_in/ordering/cues.py lists the labels. A phrase inside a longer one is ignored.
 phrases:
   want: >-
@@ -62,22 +87,25 @@ phrases:
     don't need, do not need, no longer want, don't add, didn't order, didn't ask for
   less: less, fewer, minus, off
   negation: no, not, don't, never, wrong, didn't, haven't
-  swap: change, swap, switch, replace, update, increase, reduce
+  swap: change, swap, switch, replace, update, increase, reduce, double that, double it
   correction: >-
     make it, make that, make them, make those, make the, instead, rather, prefer, i meant, i mean, i
     said, should be
   only: only, just
   article: a, an, another
-  link: of, the, x, your, those, these, pcs, pieces, units, orders of, order of, cup of, cups of
+  link: >-
+    of, the, x, your, those, these, pcs, pieces, units, orders of, order of, cup of, cups of, the
+    rest, rest, ill
   pronoun: it, that, this, them, those, these, one, ones, i'll take it, first, second
   other: another, the other, the other one
   each: each, both, all of them
   option: >-
     invoice, receipt, small, medium, large, big, regular, normal, plain, hot, warm, cold, iced,
-    decaf*, double, single, extra, sliced, fresh, wrapped, gift wrap*, spicy, mild
+    decaf*, double, single, extra, sliced, fresh, wrapped, gift wrap*, spicy, mild, half a, gate
+    code, door code, buzzer, my number, my phone, candle, candles
   measure: >-
     oz, ounce, ounces, ml, litre*, liter*, kg, kilo*, g, gram*, lb, lbs, inch, inches, cm, percent,
-    shot, shots, pump, pumps, sugars, people, persons, guests, years, year, candles, pm, o'clock, th
+    shot, shots, pump, pumps, sugars, people, persons, guests, years, year, candles, th
   with: with, w
   restriction: without, free, non
   polite_question: >-
@@ -90,11 +118,13 @@ phrases:
     ordered, had, was, were, yesterday, recommend, suggest, should i, difference, what about,
     ingredients
   filler: >-
-    actually, oh, ah, um, uh, well, sorry, wait, oops, yo, then, anymore, after all, for me, for
-    now, myself, if possible, changed my mind, on second thought*, as usual, is fine, will do
+    oh, ah, um, uh, well, yo, then, anymore, after all, for me, for now, myself, if possible,
+    changed my mind, on second thought*, as usual, is fine, will do, lol, on top, too much, too many
   pickup: >-
     pickup, pick up, pick it up, pick them up, picking up, picking it up, collect*, takeaway, take
-    away, takeout, to go, come by, stop by, come get, come and get, come for it, in store, in person
+    away, takeout, to go, come by, stop by, come get, come and get, come for it, in store, in
+    person, swing by, drop by, pop in, pop by, come in, i'll come, for here, be there, on my way,
+    i'll get it myself
   delivery: deliver*, ship, shipped, shipping, send it, send them, bring it, bring them
   delivery_question: >-
     do you deliver, do you do delivery, how much is delivery, how much is the delivery, how much for
@@ -107,14 +137,13 @@ phrases:
     street, st, road, rd, avenue, ave, lane, ln, drive, dr, boulevard, blvd, way, court, square,
     terrace, crescent, highway
   time: >-
-    today, tonight, tomorrow, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
-    weekend, next week, noon, this morning, the morning, tomorrow morning, this afternoon, the
-    afternoon, tomorrow afternoon, this evening, the evening, asap, pm, o'clock
-  hour_prefix: at, by, around, before, after, until
+    noon, this morning, this afternoon, this evening, asap, morning, afternoon, evening, midday,
+    lunchtime, right now, an hour, half an hour
+  hour_prefix: at, by, around, before, after, until, between, till
   note: >-
-    note, write, written, saying, that says, should say, message, name is, under the name, it's for,
-    is for, it's a gift, ring, knock, leave it, leave at, leave them, call when, make sure, make
-    one, make both, wrap, put
+    note, message, name is, under the name, it's for, is for, it's a gift, ring, knock, leave it,
+    leave at, leave them, call when, make sure, make one, make both, wrap, put, gate code, door
+    code, buzzer, my number, my phone, ask for
   clear_note: no note, remove the note, delete the note, forget the note, drop the note
   summary: >-
     total, what's the total, what is the total, what's my total, so far, what do i have so far,
@@ -128,7 +157,8 @@ phrases:
     on, hang on, one moment, one sec, one second, a moment, a minute, a sec, get back to you
   abandon: >-
     never mind, nevermind, nvm, forget it, forget about it, start over, start again, remove
-    everything, don't want it, don't want anything, don't need it, not interested
+    everything, don't want it, don't want anything, don't need it, not interested, nah i'm good, no
+    i'm good, not anymore, forget the whole thing
   cancel: cancel
   own_order: >-
     my order, the order, this order, that order, my orders, my last order, my purchase, my package
@@ -139,7 +169,33 @@ phrases:
   paid: >-
     paid, payed, transferred, sent the money, sent the payment, sent payment, payment sent, payment
     done, payment made, made the payment, made the transfer, transfer done, my payment, the receipt,
-    my receipt
+    my receipt, just sent it, i sent it, already sent, money sent, got the money, get the money, my
+    transfer
   how_to_pay: >-
     how do i pay, how can i pay, how to pay, where do i pay, how should i pay, payment details,
     payment instructions, bank details, account number, do i owe
+  day: >-
+    today, tonight, tomorrow, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
+    weekend, next week, day after tomorrow, tue, tues, wed, thu, thurs, fri, sat
+  day_prefix: for, on, in, this, next, the
+  hour_suffix: am, pm, a m, p m, o'clock, ish, min, mins, minutes, hours
+  inscription: >-
+    write, written, saying, that says, should say, it say, to say, inscription, with the words, with
+    the message, with the text, can it say
+  dedication: happy birthday, happy bday, happy anniversary, congrats, congratulations
+  retraction: actually, sorry, wait, oops
+  half: half
+  assortment: mixed, assorted, a mix, mix, mix them, half and half, some of each
+  pack: box, boxes, pack, packs, packet, packets, bag, bags, tray, trays
+  count_unit: dozen, pcs, ct, count
+  repeat: >-
+    same as last time, same as last week, same as before, same as always, same as usual, same again,
+    same order, same thing, the usual, my usual, reorder, repeat my order, repeat my last order,
+    like last time
+  same_address: >-
+    same address, same address as last time, same address as before, usual address, the usual
+    address, same place
+  will_pay: >-
+    will pay, i'll pay, gonna pay, going to pay, paying now, pay later, i'll transfer, will
+    transfer, sending it now, sending now
+  cash: cash, card

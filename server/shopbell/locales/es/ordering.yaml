@@ -32,6 +32,9 @@ ask_from_list:
 ask_quantity:
   friendly: '{options}: ¿qué cantidad quieres?'
   formal: '{options}: ¿qué cantidad desea?'
+ask_pack_count: 'Lo vendemos como {options}. ¿Cuántos de esos anoto?'
+ask_for_remainder: '¿Y para el resto ({count}): {options}?'
+detail_noted: 'Anotado.'
 suggest_product: 'Lo más parecido que tenemos es {options}. ¿Lo anoto?'
 suggest_quantity: '¿Anoto {count} × {product}?'
 unknown_items: 'No encontré {items} en nuestra lista.'
@@ -45,16 +48,22 @@ ask_to_place_again: '¿Hago el pedido de {items} por {total}?'
 postponed:
   friendly: 'Sin prisa[, {name}]. Aún no hay nada apartado; escribe “finalizar pedido” cuando quieras.'
   formal: 'Sin prisa[, {name}]. Aún no hay nada apartado; escriba “finalizar pedido” cuando guste.'
+ask_fulfilment_again: '¿Para recoger o a domicilio?'
+ask_without_history: 'No encuentro un pedido anterior en este chat. ¿Qué anoto?'
 ask_for_receipt:
-  friendly: 'Gracias[, {name}]. Envía aquí una foto o un PDF del comprobante para que revisemos el pago del pedido #{number}.'
-  formal: 'Gracias[, {name}]. Envíe aquí una foto o un PDF del comprobante para que revisemos el pago del pedido #{number}.'
+  friendly: 'Aún no puedo confirmar el pago del pedido #{number}. Envía aquí una foto o un PDF del comprobante y lo revisamos.'
+  formal: 'Aún no puedo confirmar el pago del pedido #{number}. Envíe aquí una foto o un PDF del comprobante y lo revisaremos.'
+payment_awaited: 'Gracias, esperamos el comprobante por aquí. El pedido queda apartado 24 horas desde que se hizo.'
+ask_to_replace: 'Para ese cambio tengo que cancelar el pedido {orders} y hacer uno nuevo. ¿Lo hago?'
+amendment_forwarded: 'Ya se lo pasé al equipo para el pedido #{number}. Lo confirmarán por aquí.'
 ask_to_cancel: '¿Cancelo el pedido {orders}?'
 ask_which_order: '¿Qué pedido cancelo: {orders}?'
 ask_to_reorder: 'El pedido {orders} ya está hecho y no puedo cambiarlo. ¿Lo cancelo para hacer uno nuevo?'
 order_kept: 'De acuerdo, no cancelé nada.'
 
 plural_endings: { s: '', es: '', ces: z }
-abbreviations: { q: que, pa: para, dir: direccion }
+diminutive_endings: ito ita cito cita ecito
+abbreviations: { q: que, pa: para, dir: direccion, mnn: manana, '1/2': media, ½: media }
 phrases:
   want: >-
     cómo pido, cómo hago un pedido, cómo puedo pedir, quiero, kiero, qiero, quiere, queremos,
@@ -80,7 +89,9 @@ phrases:
     bájalo a, hazlo de
   only: solo, solamente, únicamente, nomás
   article: otro, otra
-  link: de, del, el, la, los, las, x, sus, tus, esos, esas, unidad, unidades, pieza, piezas, pzas
+  link: >-
+    de, del, el, la, los, las, x, sus, tus, esos, esas, unidad, unidades, pieza, piezas, pzas, el
+    resto, los demás, las demás
   pronoun: >-
     ese, esa, eso, esos, esas, lo quiero, la quiero, los quiero, las quiero, me lo llevo, me la
     llevo, comprarlo, comprarla, quítalo, quítala, agrégalo, agrégala
@@ -88,10 +99,9 @@ phrases:
   each: cada, cada uno, cada una, ambos, ambas
   option: >-
     factura, pequeñ*, chico, chica, median*, grande, grandes, normal, caliente*, frío, fría, fríos,
-    descafeinado*, doble, extra, rebanad*, picante, para regalo
-  measure: >-
-    oz, onzas, ml, litro*, kg, kilo*, g, gramos, libra*, cm, personas, porciones, años, velas, pm,
-    am, h, hs, hrs, horas
+    descafeinado*, doble, extra, rebanad*, picante, para regalo, mi número, mi teléfono, mi cel,
+    timbre, portón, vela, velas, velita*
+  measure: oz, onzas, ml, litro*, kg, kilo*, g, gramos, libra*, cm, personas, porciones, años, velas
   with: con
   restriction: sin, libre
   polite_question: puedo, puede, puedes, pueden, podría*, se puede, es posible
@@ -100,11 +110,12 @@ phrases:
     si pido, si compro, tal vez, quizás, saber, preguntar, ver, compré, pedí, estaba*, estuvo, ayer,
     recomienda*, diferencia, ingredientes
   filler: >-
-    ah, ay, eh, tb, tmb, pues, bueno, perdón, espera, oye, entonces, en realidad, al final,
-    pensándolo bien, para mí, por ahora, cambié de opinión, cambié de idea
+    ah, ay, eh, tb, tmb, pues, bueno, oye, entonces, en realidad, al final, pensándolo bien, para
+    mí, por ahora, cambié de opinión, cambié de idea, me equivoqué
   pickup: >-
-    recog*, recoj*, retir*, para llevar, paso por, paso a, paso yo, yo paso, voy por, buscarlo,
-    buscarla, a buscar, lo busco, en tienda, en la tienda, en el local, pickup
+    recog*, recoj*, retir*, para llevar, paso por, paso yo, yo paso, voy por, buscarlo, buscarla, a
+    buscar, lo busco, en tienda, en la tienda, en el local, pickup, paso, pasaré, voy a pasar, voy
+    para allá, voy yo, para aquí, para comer aquí
   delivery: >-
     domicilio, envío, entreg*, delivery, reparto, enviar*, envíen*, envíalo, envíamelo, mandar*,
     manden*, mándalo, mándamelo, traigan, traer*
@@ -117,12 +128,13 @@ phrases:
   street_prefix: >-
     calle, avenida, av, avda, carrera, cra, paseo, calzada, plaza, camino, pasaje, jirón, bulevar
   time: >-
-    hoy, mañana, pasado mañana, lunes, martes, miércoles, jueves, viernes, sábado, domingo, fin de
-    semana, mediodía, la tarde, esta tarde, la noche, esta noche, pm, am
-  hour_prefix: a las, a la, para las, antes de las, después de las, sobre las
+    mediodía, la tarde, esta tarde, la noche, esta noche, la mañana, temprano, al rato, en un rato,
+    media hora
+  hour_prefix: >-
+    a las, a la, para las, antes de las, después de las, sobre las, entre las, como a las, tipo
   note: >-
-    nota, escrib*, que diga, que ponga, mensaje, dedicatoria, a nombre de, es para, son para, tocar,
-    toque*, dejar en, dejarlo en, envolver*
+    nota, mensaje, a nombre de, es para, son para, tocar, toque*, dejar en, dejarlo en, envolver*,
+    mi número, mi teléfono, mi cel, preguntar por, timbre, portón
   clear_note: sin nota, quita* la nota, borra* la nota, elimina* la nota
   summary: total, cuál es el total, qué llevo, cuánto llevo, qué pedí, resumen, mi carrito
   done: >-
@@ -134,7 +146,8 @@ phrases:
     aún no, ahora no, un momento, un segundo, te aviso, le aviso
   abandon: >-
     olvídalo, olvídelo, déjalo, ya no, ya no quiero, ya no lo quiero, no quiero nada, ya no quiero
-    nada, siempre no, mejor nada, empezar de nuevo, borra todo, quita todo
+    nada, siempre no, mejor nada, empezar de nuevo, borra todo, quita todo, ya no lo voy a querer,
+    ya no la voy a querer, no gracias ya no
   cancel: >-
     cancela, cancelar, cancele, cancelen, cancelo, cancélalo, cancelarlo, cancélame, anula, anular,
     anule, anúlalo
@@ -143,10 +156,35 @@ phrases:
     encargo
   status: estado, estatus, cómo va, novedad*, confirmado, recibieron, les llegó
   arrival: >-
-    dónde está mi pedido, está listo, estará listo, llega, llegará, en camino, seguimiento, rastre*
+    dónde está mi pedido, está listo, estará listo, llega, llegará, en camino, seguimiento, rastre*,
+    a qué hora paso, cuánto tarda*, cuánto falta
   paid: >-
     pagué, pagado, transferí, deposité, hice el pago, hice la transferencia, hice el depósito, pago
-    hecho, pago realizado, envié el pago, mi pago, comprobante
+    hecho, pago realizado, envié el pago, mi pago, comprobante, ya quedó, mi transferencia, mi
+    depósito
   how_to_pay: >-
     cómo pago, cómo te pago, cómo le pago, cómo puedo pagar, dónde pago, datos de pago, datos
     bancarios, número de cuenta, cuánto debo, cuánto te debo
+  day: >-
+    hoy, mañana, pasado mañana, lunes, martes, miércoles, jueves, viernes, sábado, domingo, fin de
+    semana
+  day_prefix: para, el, este, próximo, por, en, de
+  hour_suffix: am, pm, h, hs, hrs, hora, horas, y media, y cuarto, min, minutos
+  inscription: >-
+    escrib*, que diga, que ponga, debe decir, dedicatoria, leyenda, con el texto, con el mensaje,
+    con la frase
+  dedication: feliz cumple*, feliz aniversario, felicidades, felices
+  retraction: perdón, espera
+  half: mitad
+  assortment: surtid*, variad*, mixt*, revuelt*, mitad y mitad
+  pack: caja, cajas, cajita*, paquete, paquetes, bolsa, bolsas, charola*, bandeja*
+  count_unit: docena, piezas, pzas, unidades
+  repeat: >-
+    lo mismo, lo mismo de la otra vez, lo mismo de la vez pasada, lo mismo que la vez pasada, lo
+    mismo de ayer, lo mismo de siempre, lo de siempre, la de siempre, la misma, el mismo pedido,
+    repetir mi pedido, repetir el pedido, igual que la vez pasada
+  same_address: misma dirección, dirección de siempre, donde siempre
+  will_pay: >-
+    te deposito, le deposito, te transfiero, le transfiero, te pago, le pago, voy a pagar, voy a
+    transferir, ahorita pago, luego pago, pago al, pago cuando
+  cash: efectivo, tarjeta

@@ -1,8 +1,9 @@
 phrases:
   agreement: >-
-    sim, s, yes, ok, okay, claro, com certeza, certo, certinho, correto, exato, isso, isso mesmo, isso
-    aí, perfeito, ótimo, beleza, blz, fechado, combinado, confirm*, pode, pode ser, pode fechar, pode
-    mandar, pode fazer, pode marcar, pode seguir, tá bom, está bom, está bem, bora, show, sem problema*
+    sim, s, yes, ok, okay, claro, com certeza, certo, certinho, correto, exato, isso, isso mesmo,
+    isso aí, perfeito, ótimo, beleza, blz, fechado, combinado, confirm*, pode, pode ser, pode
+    fechar, pode mandar, pode fazer, pode marcar, pode seguir, tá bom, está bom, está bem, bora,
+    show, sem problema*, ss, fechou, aham, uhum, manda ver, si
   refusal: >-
     não, n, nunca, errado, ainda não, agora não, melhor não, não está certo, não pode, não sei,
     espera, peraí, calma

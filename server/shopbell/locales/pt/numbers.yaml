@@ -23,7 +23,7 @@ cardinals:
   '20': vinte
   '30': trinta
   '40': quarenta
-  '50': cinquenta
+  '50': cinquenta, meio cento
   '60': sessenta
   '70': setenta
   '80': oitenta

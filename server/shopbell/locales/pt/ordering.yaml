@@ -20,6 +20,9 @@ ask_which_product: 'Qual você prefere: {options}?'
 ask_which_line: 'De qual: {options}?'
 ask_from_list: "Qual você prefere?\n{options}"
 ask_quantity: '{options}: quantas unidades?'
+ask_pack_count: 'Vendemos como {options}. Quantos desses posso anotar?'
+ask_for_remainder: 'E para o restante ({count}): {options}?'
+detail_noted: 'Anotado.'
 suggest_product: 'O mais parecido que temos é {options}. Pode ser?'
 suggest_quantity: 'Posso anotar {count} × {product}?'
 unknown_items: 'Não encontrei {items} na nossa lista.'
@@ -29,14 +32,29 @@ ask_for_full_address: 'Pode enviar o endereço completo, com rua e número?'
 ask_for_change: 'Sem problema. O que gostaria de mudar? Você também pode dizer “cancelar”.'
 ask_to_place_again: 'Posso fazer o pedido de {items} por {total}?'
 postponed: 'Sem pressa[, {name}]. Ainda não há nada reservado; escreva “finalizar pedido” quando quiser.'
-ask_for_receipt: 'Agradecemos[, {name}]. Envie aqui uma foto ou um PDF do comprovante para conferirmos o pagamento do pedido #{number}.'
+ask_fulfilment_again: 'Retirada ou entrega?'
+ask_without_history: 'Não encontrei um pedido anterior nesta conversa. O que gostaria de pedir?'
+ask_for_receipt: 'Ainda não consigo confirmar o pagamento do pedido #{number}. Envie aqui uma foto ou um PDF do comprovante para conferirmos.'
+payment_awaited: 'Certo, aguardamos o comprovante por aqui. O pedido fica guardado por 24 horas desde que foi feito.'
+ask_to_replace: 'Para essa mudança, preciso cancelar o pedido {orders} e fazer um novo. Pode ser?'
+amendment_forwarded: 'Passei isso para a equipe, sobre o pedido #{number}. Vão confirmar por aqui.'
 ask_to_cancel: 'Posso cancelar o pedido {orders}?'
 ask_which_order: 'Qual pedido devo cancelar: {orders}?'
 ask_to_reorder: 'O pedido {orders} já foi feito e não consigo alterá-lo. Posso cancelar para você fazer outro?'
 order_kept: 'Tudo bem, não cancelei nada.'
 
 plural_endings: { s: '', es: '', aes: ao, oes: ao, is: l, ns: m }
-abbreviations: { q: que, hj: hoje, amn: amanha }
+diminutive_endings: inho inha zinho zinha
+abbreviations:
+  '1/2': meia
+  ½: meia
+  amn: amanha
+  dz: duzia
+  hj: hoje
+  maior: grande
+  menor: pequeno
+  q: que
+  qto: quanto
 phrases:
   want: >-
     como peço, como faço um pedido, como faço para pedir, quero, qro, kero, quer, queria, queremos,
@@ -58,14 +76,17 @@ phrases:
   correction: melhor, prefiro, quis dizer, eu disse, falei, aliás, eram, deixa só
   only: só, somente, apenas
   article: outro, outra
-  link: de, do, da, dos, das, o, a, os, as, x, desse*, dessa*, unidade, unidades, un, und
+  link: >-
+    de, do, da, dos, das, o, a, os, as, x, desse*, dessa*, unidade, unidades, un, und, o resto, o
+    restante
   pronoun: esse, essa, esses, essas, este, ele, ela, vou levar
   other: outro, outra, o outro, a outra
   each: cada, cada um, cada uma, ambos, ambas
   option: >-
     nota fiscal, pequen*, médio, média, grande, grandes, normal, quente*, gelad*, descafeinado*,
-    duplo, extra, fatiad*, para presente, pra presente
-  measure: ml, litro*, kg, quilo*, g, gramas, cm, pessoas, anos, velas, h, hs, hrs, horas
+    duplo, extra, fatiad*, para presente, pra presente, meu número, meu telefone, interfone,
+    portaria, vela, velas, velinha*
+  measure: ml, litro*, kg, quilo*, g, gramas, cm, pessoas, anos, velas
   with: com
   restriction: sem, zero, livre
   polite_question: posso, pode, podem, poderia*, consegue*, dá para, dá pra, tem como, é possível
@@ -74,29 +95,30 @@ phrases:
     se eu pedir, se eu comprar, talvez, saber, perguntar, ver, comprei, pedi, estava*, ontem,
     recomenda*, diferença, ingredientes
   filler: >-
-    ah, opa, tb, tbm, então, desculpa, pera, peraí, na verdade, pensando bem, pensando melhor, para
-    mim, pra mim, por enquanto, mudei de ideia, mesmo, pode ser
+    ah, opa, tb, tbm, então, pensando bem, pensando melhor, para mim, pra mim, por enquanto, mudei
+    de ideia, mesmo, pode ser, me enganei, errei
   pickup: >-
     retirada, retirar, retiro, buscar, busco, pegar, pego, passo aí, na loja, no local, no balcão,
-    para viagem, pra viagem
+    para viagem, pra viagem, vou aí, vou passar, passo para, passo pra
   delivery: entreg*, delivery, envio, enviar, mandar, motoboy, em casa
   delivery_question: >-
     vocês entregam, vcs entregam, faz* entrega, tem entrega, quanto é o frete, quanto é a entrega,
     quanto fica o frete, valor do frete, taxa de entrega
   address: >-
     entreg* na, entreg* no, entreg* em, envi* para, envi* pra, mand* para, mand* pra, mand* na,
-    endereço é, endereço para, moro na, moro no, moro em
+    endereço é, endereço para, moro na, moro no, moro em, tô na, estou na, fica na
   street_prefix: rua, avenida, av, travessa, alameda, estrada, rodovia, praça, quadra
   time: >-
-    hoje, amanhã, segunda feira, na segunda, para segunda, pra segunda, terça, quarta, quinta,
-    sexta, feira, sábado, domingo, fim de semana, meio dia, de manhã, à tarde, de tarde, à noite, h,
-    hs, horas
-  hour_prefix: às, pelas, antes das, depois das
+    meio dia, de manhã, à tarde, de tarde, à noite, cedo, da manhã, da tarde, da noite, daqui a
+    pouco, meia hora
+  hour_prefix: às, pelas, antes das, depois das, por volta das
   note: >-
-    obs, observação, escrev*, escrito, mensagem, em nome de, no nome de, é para, é pra, tocar,
-    toque, deixar na, deixa na, embrulh*
+    obs, observação, mensagem, em nome de, no nome de, é para, é pra, tocar, toque, deixar na, deixa
+    na, embrulh*, meu número, meu telefone, interfone, portaria
   clear_note: sem observação, tira* a observação, apaga* a observação
-  summary: total, qual o total, qual é o total, o que eu pedi, o que pedi, resumo, meu carrinho
+  summary: >-
+    total, qual o total, qual é o total, o que eu pedi, o que pedi, resumo, meu carrinho, quanto
+    fica, quanto deu, quanto ficou
   done: >-
     só isso, é só, nada, mais nada, nada mais, finalizar, finalizar pedido, continuar, não cancel*
   keep: não cancel*, não quero cancelar, deixa assim, mant*
@@ -116,7 +138,27 @@ phrases:
     rastre*
   paid: >-
     paguei, está pago, tá pago, transferi, depositei, fiz o pix, mandei o pix, enviei o pix, pix
-    feito, fiz o pagamento, fiz a transferência, pagamento feito, meu pagamento, comprovante
+    feito, fiz o pagamento, fiz a transferência, pagamento feito, meu pagamento, comprovante, caiu,
+    meu pix, pix enviado
   how_to_pay: >-
     como pago, como eu pago, como posso pagar, como faço para pagar, como faço pra pagar, onde pago,
-    chave pix, qual o pix, qual a chave, dados bancários, quanto devo
+    chave pix, qual o pix, qual a chave, dados bancários, quanto devo, manda o pix, passa o pix, me
+    manda o pix, manda a chave
+  day: >-
+    hoje, amanhã, segunda feira, na segunda, para segunda, pra segunda, terça, quarta, quinta,
+    sexta, feira, sábado, domingo, fim de semana, depois de amanhã
+  day_prefix: para, pra, pro, no, na, em, neste, nesse, próximo, ao
+  hour_suffix: h, hs, hrs, hora, horas, e meia, min, minutos
+  inscription: escrev*, escrito, com a frase, com o texto, com a mensagem, dizendo
+  dedication: parabéns, feliz aniversário
+  retraction: desculpa, pera, peraí, na verdade
+  half: metade
+  assortment: sortid*, variad*, misturad*, meio a meio, metade de cada
+  pack: caixa, caixas, caixinha*, pacote, pacotes, saco, sacos, bandeja*
+  count_unit: dúzia, cento, unidades, un, und
+  repeat: >-
+    o de sempre, o mesmo, o mesmo de sempre, o mesmo da última vez, o mesmo de ontem, o mesmo
+    pedido, igual da última vez, repetir o pedido, repetir meu pedido, repete o pedido
+  same_address: mesmo endereço, o mesmo endereço, endereço de sempre
+  will_pay: vou pagar, vou fazer o pix, já faço o pix, já pago, pago depois, pago na, vou transferir
+  cash: dinheiro, cartão

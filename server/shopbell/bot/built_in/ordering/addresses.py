@@ -17,7 +17,16 @@ from shopbell.core.sentences import has_question_mark
 MAX_STREET_NAME_LENGTH = 4
 MIN_UNNUMBERED_WORD_COUNT = 2
 STREET_CUES = (Cue.STREET_PREFIX, Cue.STREET_SUFFIX)
-OTHER_ANSWER_CUES = (*EDIT_CUES, Cue.WANT, Cue.PICKUP, Cue.CANCEL, Cue.ABANDON, Cue.POSTPONE)
+OTHER_ANSWER_CUES = (
+    *EDIT_CUES,
+    Cue.WANT,
+    Cue.PICKUP,
+    Cue.CANCEL,
+    Cue.ABANDON,
+    Cue.POSTPONE,
+    Cue.REPEAT,
+    Cue.SAME_ADDRESS,
+)
 
 
 def find_address(tokens: Sequence[Token], is_expected: bool) -> range | None:
@@ -51,7 +60,7 @@ def find_bare_start(tokens: Sequence[Token]) -> int | None:
     if not start or tokens[start].follows_punctuation:
         return start
     previous = tokens[start - 1]
-    is_plain = previous.cues <= {Cue.LINK} and not previous.is_courtesy
+    is_plain = previous.cues <= {Cue.LINK, Cue.DAY_PREFIX} and not previous.is_courtesy
     is_name = all(quote_tokens([token]).istitle() for token in (previous, tokens[start]))
     return start - 1 if is_plain and is_name else start
 
@@ -100,8 +109,9 @@ def find_end(tokens: Sequence[Token], start: int) -> int:
     """The address ends before a time, a courtesy or a further request."""
     for index in range(start + 1, len(tokens)):
         token, previous = tokens[index], tokens[index - 1]
-        # In "Santo Domingo", the weekday continues a name.
-        is_time = token.has_cue(Cue.TIME) and (token.follows_punctuation or not previous.is_unknown)
+        # In "Santo Domingo" and "Rua Domingos", the weekday continues a name.
+        is_in_name = previous.is_unknown or previous.has_cue(Cue.STREET_PREFIX)
+        is_time = token.has_cue(Cue.TIME) and (token.follows_punctuation or not is_in_name)
         is_request = token.has_cue(Cue.WANT, Cue.ADD, Cue.PLEASE, Cue.POLITE_QUESTION) or (
             token.is_conjunction and any(map(is_full_name, tokens[index:]))
         )

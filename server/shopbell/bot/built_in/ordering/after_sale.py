@@ -2,36 +2,31 @@
 
 from collections.abc import Sequence
 
-from shopbell.bot.built_in.ordering.cues import Cue
+from shopbell.bot.built_in.ordering.cancellations import answer_cancellation, ask_to_cancel
+from shopbell.bot.built_in.ordering.cues import FULFILMENT_CUES, Cue
 from shopbell.bot.built_in.ordering.session import OrderSession
 from shopbell.bot.built_in.ordering.tokens import (
     Token,
     collect_topics,
     has_cue,
-    has_intent,
     has_name,
     has_unknown_word,
 )
-from shopbell.bot.language.answers import find_position, parse_yes_no, select_by_position
-from shopbell.bot.language.labels import Intent
-from shopbell.bot.orders.cart import OrderQuestion
-from shopbell.bot.orders.placed_orders import cancel_order, get_order_status, select_orders
-from shopbell.core.sentences import has_question_mark
+from shopbell.bot.orders.placed_orders import get_order_status, select_orders
 from shopbell.models.order import UNPAID_STATUSES, Order, OrderStatus
-from shopbell.services.orders.texts import format_items
 from shopbell.services.payments.lifecycle import render_payment_request
 from shopbell.services.words import split_words
 
 CHANGE_CUES = (Cue.REMOVE, Cue.LESS, Cue.SWAP, Cue.CORRECTION)
 STATUS_CUES = (Cue.STATUS, Cue.ARRIVAL, Cue.SUMMARY)
+PAYMENT_CUES = (Cue.PAID, Cue.WILL_PAY, Cue.HOW_TO_PAY)
 AFTER_SALE_CUES = (
     *CHANGE_CUES,
     *STATUS_CUES,
     Cue.CANCEL,
     Cue.ABANDON,
     Cue.OWN_ORDER,
-    Cue.PAID,
-    Cue.HOW_TO_PAY,
+    *PAYMENT_CUES,
 )
 
 
@@ -45,7 +40,7 @@ def answer_after_sale(tokens: Sequence[Token], session: OrderSession) -> str | N
     is_named = number is not None or has_cue(tokens, Cue.OWN_ORDER)
     is_bare = not has_unknown_word(tokens)
     is_unpaid = orders[0].status in UNPAID_STATUSES
-    if has_cue(tokens, Cue.PAID, Cue.HOW_TO_PAY) and not has_cue(tokens, Cue.NEGATION, Cue.CANCEL):
+    if has_cue(tokens, *PAYMENT_CUES) and not has_cue(tokens, Cue.NEGATION, Cue.CANCEL):
         return answer_payment(tokens, orders[0], session)
     # Without a number, "my order" is the one being taken.
     if (
@@ -55,9 +50,11 @@ def answer_after_sale(tokens: Sequence[Token], session: OrderSession) -> str | N
         and not has_cue(tokens, Cue.STATUS)
     ):
         return None
-    if has_cue(tokens, Cue.CANCEL, Cue.ABANDON) and (is_named or (is_bare and is_unpaid)):
+    # "Cancel the coffee" removes one line of several.
+    is_whole_order = is_bare and not (has_name(tokens) and len(orders[0].items) > 1)
+    if has_cue(tokens, Cue.CANCEL, Cue.ABANDON) and (is_named or (is_whole_order and is_unpaid)):
         return answer_cancellation(tokens, orders, is_named, session)
-    if is_unpaid and not session.has_draft and is_item_change(tokens, is_named):
+    if is_unpaid and is_named and not session.has_draft and is_unspecified_change(tokens, number):
         return ask_to_cancel(orders[:1], "ask_to_reorder", session)
     if (has_cue(tokens, *STATUS_CUES) and (is_named or is_bare)) or is_bare_reference(tokens):
         return answer_status(tokens, orders[0], number, session)
@@ -72,14 +69,17 @@ def find_order_number(text: str, orders: Sequence[Order]) -> int | None:
 def is_bare_reference(tokens: Sequence[Token]) -> bool:
     """True for "what about my order?"."""
     has_other_subject = any(token.is_detail or token.name for token in tokens)
-    has_request = has_cue(tokens, Cue.PICKUP, Cue.DELIVERY, *CHANGE_CUES)
+    has_request = has_cue(tokens, Cue.ADD, *FULFILMENT_CUES, *CHANGE_CUES)
     return has_cue(tokens, Cue.OWN_ORDER) and not (has_other_subject or has_request)
 
 
-def is_item_change(tokens: Sequence[Token], is_named: bool) -> bool:
-    has_item = is_named or has_name(tokens) or any(token.number for token in tokens)
-    has_other_subject = any(token.is_detail or token.has_cue(Cue.ADDRESS) for token in tokens)
-    return has_cue(tokens, *CHANGE_CUES) and has_item and not has_other_subject
+def is_unspecified_change(tokens: Sequence[Token], order_number: int | None) -> bool:
+    """True for "can I change my order?"."""
+    has_subject = any(
+        token.is_detail or token.name or token.number not in (None, order_number)
+        for token in tokens
+    )
+    return has_cue(tokens, *CHANGE_CUES) and not (has_subject or has_cue(tokens, *FULFILMENT_CUES))
 
 
 def answer_status(
@@ -92,6 +92,13 @@ def answer_status(
     return status
 
 
+def ask_for_receipt(order: Order, session: OrderSession) -> str:
+    """A customer who insists may have no receipt, so the owner then checks the payment."""
+    text = session.render_text("ask_for_receipt", number=order.number)
+    is_repeated = any(text in (message.text or "") for message in session.turn.context.history[-1:])
+    return session.turn.forward_to_owner().text if is_repeated else text
+
+
 def answer_payment(tokens: Sequence[Token], order: Order, session: OrderSession) -> str | None:
     is_due = order.status is OrderStatus.AWAITING_PAYMENT and not order.has_receipt_to_check
     instructions = session.turn.context.business.payment_instructions
@@ -99,60 +106,15 @@ def answer_payment(tokens: Sequence[Token], order: Order, session: OrderSession)
         if order.status not in (*UNPAID_STATUSES, OrderStatus.PAID):
             return None
         status = get_order_status(session.tools, order.number)
-        return session.render_text("ask_for_receipt", number=order.number) if is_due else status
+        return ask_for_receipt(order, session) if is_due else status
     if not (is_due and instructions) or session.has_draft:
         return None
+    if not has_cue(tokens, Cue.HOW_TO_PAY):
+        # Only the owner can agree to a payment at pickup or on delivery.
+        is_deferred = has_cue(tokens, Cue.CASH, *FULFILMENT_CUES)
+        return (
+            session.turn.forward_to_owner().text
+            if is_deferred
+            else session.render_text("payment_awaited")
+        )
     return render_payment_request(session.turn.localizer, order.total, order.currency, instructions)
-
-
-def answer_cancellation(
-    tokens: Sequence[Token], orders: list[Order], is_named: bool, session: OrderSession
-) -> str | None:
-    if has_intent(tokens, Intent.CONDITION):
-        return None
-    is_certain = (
-        is_named
-        and has_cue(tokens, Cue.CANCEL)
-        and not (has_name(tokens) or has_cue(tokens, Cue.NEGATION, Cue.POSTPONE, Cue.INQUIRY))
-        and not (has_question_mark(tokens[0].sentence) or has_intent(tokens, Intent.QUESTION))
-        and not any(token.is_unknown and token.words[0].isalpha() for token in tokens)
-    )
-    if len(orders) == 1 and (is_certain or orders[0].status not in UNPAID_STATUSES):
-        return cancel_order(session.tools, orders[0].number)
-    return ask_to_cancel(
-        orders, "ask_to_cancel" if len(orders) == 1 else "ask_which_order", session
-    )
-
-
-def ask_to_cancel(orders: list[Order], template: str, session: OrderSession) -> str:
-    orders = sorted(orders, key=lambda order: order.number)
-    session.state.cancellable_numbers = [order.number for order in orders]
-    names = [f"#{order.number} ({format_items(order)})" for order in orders]
-    options = session.turn.localizer.format_list(names, "or")
-    return session.ask_question(OrderQuestion.CANCELLATION, template, orders=options)
-
-
-def answer_cancellation_choice(
-    text: str, tokens: Sequence[Token], session: OrderSession
-) -> str | None:
-    """Read the answer to "shall I cancel it?" or "which one?"."""
-    numbers = session.state.cancellable_numbers
-    answer = parse_yes_no(text, session.language)
-    if answer is False or has_cue(tokens, Cue.KEEP):
-        session.tools.clear_question()
-        return session.render_text("order_kept")
-    if has_question_mark(text) or has_cue(tokens, Cue.NEGATION, Cue.PAID):
-        return None
-    words = split_words(text)
-    chosen_numbers = [number for number in numbers if str(number) in words]
-    position = find_position(words, session.language)
-    is_agreed = answer or (has_cue(tokens, Cue.CANCEL) and not collect_topics(tokens) & {"booking"})
-    if has_cue(tokens, Cue.EACH) or (is_agreed and len(numbers) == 1):
-        chosen_numbers = numbers
-    elif position:
-        chosen_numbers = select_by_position(numbers, position) or chosen_numbers
-    if not chosen_numbers:
-        return None
-    session.tools.clear_question()
-    refusals = [cancel_order(session.tools, number) for number in chosen_numbers]
-    return " ".join(filter(None, dict.fromkeys(refusals)))

@@ -19,7 +19,16 @@ from shopbell.core.sentences import has_question_mark
 
 LOOKAHEAD_LENGTH = 5
 REQUEST_CUES = (Cue.WANT, *EDIT_CUES)
-CLAUSE_START_CUES = (Cue.WANT, Cue.ADD, Cue.REMOVE, Cue.NEGATION, Cue.ONLY, Cue.POLITE_QUESTION)
+CLAUSE_START_CUES = (
+    Cue.WANT,
+    Cue.ADD,
+    Cue.REMOVE,
+    Cue.NEGATION,
+    Cue.ONLY,
+    Cue.POLITE_QUESTION,
+    Cue.CORRECTION,
+    Cue.RETRACTION,
+)
 INQUIRY_INTENTS = (
     *COMPARISON_INTENTS,
     *LIST_INTENTS,
@@ -52,7 +61,7 @@ def split_clauses(tokens: Sequence[Token]) -> list[list[Token]]:
 def ends_clause(clause: Sequence[Token], next_tokens: Sequence[Token]) -> bool:
     if all(token.is_conjunction for token in clause):
         return False
-    # A dedication has commas of its own.
+    # A note has commas of its own.
     is_in_note = has_cue(clause, Cue.NOTE) and not (
         has_cue(next_tokens, *CLAUSE_START_CUES, *FULFILMENT_CUES)
         or has_intent(next_tokens, Intent.QUESTION, Intent.PRICE)
@@ -106,7 +115,7 @@ def is_inquiry(clause: Sequence[Token]) -> bool:
         return True
     if collect_topics(token for token in scope if not token.cues) & UNRELATED_TOPICS:
         return True
-    action_cues = (*REQUEST_CUES, *FULFILMENT_CUES, Cue.NOTE, Cue.CANCEL)
+    action_cues = (*REQUEST_CUES, *FULFILMENT_CUES, Cue.NOTE, Cue.CANCEL, Cue.REPEAT)
     return has_cue(head, Cue.POLITE_QUESTION) and not has_cue(clause, *action_cues)
 
 
@@ -123,7 +132,7 @@ def is_item_list(clause: Sequence[Token], is_ordering: bool) -> bool:
     head = select_head(clause)
     if has_unknown_word(head):
         return is_ordering and is_counted and len(head) == 1
-    return is_ordering or is_counted or has_cue(clause, *FULFILMENT_CUES)
+    return is_ordering or is_counted or has_cue(clause, Cue.DAY, *FULFILMENT_CUES)
 
 
 def is_pronoun(token: Token, clause: Sequence[Token]) -> bool:

@@ -15,6 +15,7 @@ class Cue(StrEnum):
     NEGATION = auto()
     SWAP = auto()
     CORRECTION = auto()
+    RETRACTION = auto()
     ONLY = auto()
     # The words around a product's name.
     ARTICLE = auto()
@@ -22,6 +23,10 @@ class Cue(StrEnum):
     PRONOUN = auto()
     OTHER = auto()
     EACH = auto()
+    ASSORTMENT = auto()
+    HALF = auto()
+    PACK = auto()
+    COUNT_UNIT = auto()
     OPTION = auto()
     MEASURE = auto()
     WITH = auto()
@@ -39,11 +44,20 @@ class Cue(StrEnum):
     STREET_PREFIX = auto()
     STREET_SUFFIX = auto()
     TIME = auto()
+    DAY = auto()
+    DAY_PREFIX = auto()
     HOUR_PREFIX = auto()
+    HOUR_SUFFIX = auto()
+    INSCRIPTION = auto()
+    DEDICATION = auto()
+    # Has no phrases: the tokenizer assigns it to text in quotation marks.
+    QUOTATION = auto()
     NOTE = auto()
     CLEAR_NOTE = auto()
     # The order as a whole.
     START = auto()
+    REPEAT = auto()
+    SAME_ADDRESS = auto()
     KEEP = auto()
     SUMMARY = auto()
     DONE = auto()
@@ -54,10 +68,30 @@ class Cue(StrEnum):
     STATUS = auto()
     ARRIVAL = auto()
     PAID = auto()
+    WILL_PAY = auto()
+    CASH = auto()
     HOW_TO_PAY = auto()
 
 
 EDIT_CUES = (Cue.ADD, Cue.REMOVE, Cue.LESS, Cue.SWAP, Cue.CORRECTION)
 FULFILMENT_CUES = (Cue.PICKUP, Cue.DELIVERY, Cue.ADDRESS)
 # A word with one of these cues still tells the owner something.
-DETAIL_CUES = (Cue.OPTION, Cue.MEASURE, Cue.TIME, Cue.STREET_PREFIX, Cue.STREET_SUFFIX)
+DETAIL_CUES = (
+    Cue.OPTION,
+    Cue.MEASURE,
+    Cue.HALF,
+    Cue.TIME,
+    Cue.DAY,
+    Cue.DEDICATION,
+    Cue.QUOTATION,
+    Cue.STREET_PREFIX,
+    Cue.STREET_SUFFIX,
+)
+# These cues matter only beside a number, a day or a payment. Their words keep any other meaning.
+CONTEXT_CUES = (Cue.DAY_PREFIX, Cue.HOUR_SUFFIX, Cue.COUNT_UNIT, Cue.CASH)
+IMPLIED_CUES: dict[str, Cue] = {
+    Cue.DAY: Cue.TIME,
+    Cue.DEDICATION: Cue.INSCRIPTION,
+    Cue.QUOTATION: Cue.INSCRIPTION,
+    Cue.RETRACTION: Cue.FILLER,
+}

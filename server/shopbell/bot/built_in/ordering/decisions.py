@@ -19,6 +19,11 @@ from shopbell.bot.orders.cart import Fulfilment, OrderQuestion
 from shopbell.core.sentences import has_question_mark
 from shopbell.services.words import split_words
 
+# The answer to a question on these topics does not change what the customer agrees to.
+VISIT_TOPICS = {"hours", "address", "parking"}
+# In digits.
+MAX_USUAL_QUANTITY_LENGTH = 2
+
 
 def start_order(message: OrderMessage, tokens: list[Token], session: OrderSession) -> str | None:
     has_referent = bool(session.turn.previous_products) and not session.is_other_dialog_asking
@@ -53,13 +58,15 @@ def continue_order(
         farewell = steps.abandon_order(session)
         return (start_order(message, [], session) if message.items else None) or farewell
     if is_confirmation(text, message, tokens, session):
-        message.questions = []
+        if has_cue(tokens, Cue.HOW_TO_PAY):
+            message.questions = []
         return steps.answer_yes_no(True, session)
     if not message.address and is_address_rejected(tokens, session):
         cart = session.checkout.cart.model_copy(update={"address": ""})
         return session.checkout.revise_cart(cart)
     if message.has_changes:
         select_option_by_number(text, message, tokens, session)
+        assign_quantities(message, tokens, session)
         return steps.apply_changes(message, session)
     return answer_without_changes(message, tokens, session)
 
@@ -73,7 +80,13 @@ def is_confirmation(
     )
     # The payment request answers a question about how to pay.
     is_payment_question = has_cue(tokens, Cue.HOW_TO_PAY) and len(message.questions) <= 1
-    has_question = (message.questions or has_question_mark(text)) and not is_payment_question
+    topics = collect_topics(tokens)
+    is_visit_question = (
+        has_intent(tokens[:1], Intent.AFFIRMATION) and topics and topics <= VISIT_TOPICS
+    )
+    has_question = (message.questions or has_question_mark(text)) and not (
+        is_payment_question or is_visit_question
+    )
     has_objection = message.cues - {Cue.DONE} or has_cue(tokens, Cue.NEGATION, *EDIT_CUES)
     return (
         session.question == OrderQuestion.CONFIRMATION
@@ -101,16 +114,37 @@ def select_option_by_number(
         message.items, message.position = [], number
 
 
+def assign_quantities(message: OrderMessage, tokens: list[Token], session: OrderSession) -> None:
+    """Read "3 and 3" as one quantity for each option of the pending question."""
+    quantities = [token.number for token in tokens if token.number is not None]
+    product_ids = next((request.product_ids for request in session.state.open_requests), [])
+    is_bare = not (has_name(tokens) or has_detail(tokens) or message.is_correction)
+    if is_bare and len(quantities) == len(product_ids) > 1:
+        message.items = [
+            ItemRequest(product_ids=[product_id], qty=qty)
+            for product_id, qty in zip(product_ids, quantities, strict=True)
+        ]
+
+
 def is_address_rejected(tokens: list[Token], session: OrderSession) -> bool:
     """True for "the address is wrong", and for "23, not 21" if 21 is the house number."""
     cart = session.checkout.cart
     is_objection = has_intent(tokens, Intent.COMPLAINT) or has_cue(tokens, Cue.SWAP, Cue.NEGATION)
     numbers = {token.number for token in tokens} - {line.qty for line in cart.lines}
-    has_house_number = any(str(number) in split_words(cart.address) for number in numbers)
+    address_numbers = list(filter(str.isdecimal, split_words(cart.address)))
+    has_house_number = any(str(number) in address_numbers for number in numbers)
     is_about_address = "address" in collect_topics(tokens) or (
         has_house_number and not has_name(tokens) and has_cue(tokens[1:], Cue.NEGATION)
     )
-    return cart.fulfilment is Fulfilment.DELIVERY and is_objection and is_about_address
+    # A number with the digit count of a house number, and more digits than any quantity.
+    max_length = max((len(str(line.qty)) for line in cart.lines), default=0)
+    is_house_number = not (has_name(tokens) or has_detail(tokens)) and any(
+        len(str(number)) == len(word) > max(max_length, MAX_USUAL_QUANTITY_LENGTH)
+        for number in filter(None, numbers)
+        for word in address_numbers
+    )
+    is_rejected = is_house_number or (is_objection and is_about_address)
+    return cart.fulfilment is Fulfilment.DELIVERY and is_rejected
 
 
 def answer_without_changes(

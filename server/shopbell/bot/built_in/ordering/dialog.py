@@ -4,17 +4,16 @@ from dataclasses import replace
 from itertools import chain
 
 from shopbell.bot.built_in.ordering import steps
-from shopbell.bot.built_in.ordering.after_sale import (
-    AFTER_SALE_CUES,
-    answer_after_sale,
-    answer_cancellation_choice,
-)
+from shopbell.bot.built_in.ordering.after_sale import AFTER_SALE_CUES, answer_after_sale
+from shopbell.bot.built_in.ordering.amendments import amend_order
 from shopbell.bot.built_in.ordering.attachments import apply_attachments, list_order_attachments
+from shopbell.bot.built_in.ordering.cancellations import answer_cancellation_choice
 from shopbell.bot.built_in.ordering.cues import LOCALE_TOPIC, Cue
 from shopbell.bot.built_in.ordering.decisions import continue_order, start_order
 from shopbell.bot.built_in.ordering.message import OrderMessage
 from shopbell.bot.built_in.ordering.parser import MessageParser
-from shopbell.bot.built_in.ordering.session import OrderSession
+from shopbell.bot.built_in.ordering.repeats import copy_earlier_address, repeat_order
+from shopbell.bot.built_in.ordering.session import OrderSession, SessionState
 from shopbell.bot.built_in.ordering.tokenizer import tokenize_text
 from shopbell.bot.built_in.ordering.tokens import (
     Token,
@@ -77,20 +76,25 @@ def answer_text(text: str, session: OrderSession) -> DialogReply | None:
     if session.question == OrderQuestion.CANCELLATION:
         if (answer := answer_cancellation_choice(text, tokens, session)) is not None:
             return build_reply(answer)
-        session.question = None
+        session.question, session.state = None, SessionState()
     if reply := answer_closed_question(text, tokens, session) or answer_placed_order(
         sentences, session
     ):
         return reply
     parser = MessageParser(session.language, session.question, session.has_draft)
     message = parser.parse_sentences(sentences)
+    copy_earlier_address(message, session)
     if session.has_draft:
         answer = continue_order(text, message, tokens, session)
     else:
-        answer = start_order(message, tokens, session)
+        answer = (
+            repeat_order(message, tokens, session)
+            or amend_order(message, tokens, session)
+            or start_order(message, tokens, session)
+        )
     if answer is not None:
         return build_reply(answer, "\n".join(message.questions))
-    return remind_of_order(text, message, session)
+    return None if has_intent(tokens, Intent.COMPLAINT) else remind_of_order(text, message, session)
 
 
 def answer_closed_question(

@@ -2,21 +2,55 @@
 
 from shopbell.bot.built_in.ordering.cues import Cue
 from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
-from shopbell.bot.built_in.ordering.message import TIME_SUBJECT, OrderMessage
+from shopbell.bot.built_in.ordering.message import OrderMessage
+from shopbell.bot.built_in.ordering.packs import find_pack_size
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.language.answers import select_by_position
 from shopbell.bot.orders.cart import Cart, CartNote
 from shopbell.services.words import split_words
+
+INSCRIPTION_SUBJECT = "inscription"
 
 
 def intersect_ids(product_ids: list[str], other_ids: list[str]) -> list[str]:
     return [product_id for product_id in product_ids if product_id in other_ids]
 
 
+def is_selection(request: ItemRequest, open_request: ItemRequest) -> bool:
+    """False if `request` removes or adds a candidate, which leaves `open_request` unanswered."""
+    is_addition = request.operation is Operation.ADD and request.qty and not request.is_partial_name
+    return request.operation is not Operation.REMOVE and (
+        open_request.is_remainder or not is_addition
+    )
+
+
+def split_quantity(request: ItemRequest, open_request: ItemRequest) -> list[ItemRequest]:
+    """Give `request` its part of the open quantity, and return a request for any remainder."""
+    total = open_request.qty or 0
+    if request.applies_to_each and request.qty is None and total > 1:
+        request.applies_to_each, request.is_assortment = False, True
+    if request.is_half and total > 1:
+        request.qty, request.note = total if open_request.is_remainder else total // 2, ""
+    other_ids = [key for key in open_request.product_ids if key not in request.product_ids]
+    remaining_quantity = total - (request.qty or total)
+    if remaining_quantity <= 0 or not other_ids or request.operation is not Operation.SET:
+        return []
+    return [
+        ItemRequest(
+            product_ids=other_ids,
+            qty=remaining_quantity,
+            operation=open_request.operation,
+            is_suggestion=True,
+            is_remainder=True,
+        )
+    ]
+
+
 class CartEditor:
     def __init__(self, cart: Cart, open_requests: list[ItemRequest], turn: DialogTurn) -> None:
         self.cart = cart
         self.products = turn.tools.product_index.products_by_id
+        self.name_language = turn.context.business.language
         self.stop_words = turn.lexicon.stop_words
         self.open_requests = list(open_requests)
         self.referent_ids = [product.id for product in turn.previous_products]
@@ -35,7 +69,10 @@ class CartEditor:
             self.select_position(message.position)
         # Removals come first, so that "mochas instead of the lattes" keeps the quantity.
         for request in sorted(message.items, key=lambda item: not self.removes_line(item)):
-            self.apply_request(request.model_copy())
+            request = request.model_copy()
+            if len(message.items) == 1 and self.is_variant_correction(request):
+                request.operation = Operation.REPLACE
+            self.apply_request(request)
         if message.items:
             self.open_requests = [item for item in self.open_requests if item not in suggestions]
         keeps_only = any(
@@ -50,10 +87,23 @@ class CartEditor:
         self.cart.fulfilment = message.fulfilment or self.cart.fulfilment
         self.cart.address = message.address or self.cart.address
         if Cue.CLEAR_NOTE in message.cues:
-            self.cart.notes = []
-        if message.is_correction and any(note.subject == TIME_SUBJECT for note in message.notes):
-            self.cart.remove_notes(TIME_SUBJECT)
-        self.cart.notes += [note for note in message.notes if note not in self.cart.notes]
+            self.cart.set_note("")
+        self.cart.day = ", ".join(message.days) or self.cart.day
+        self.cart.time = ", ".join(message.times) or self.cart.time
+        notes = list(message.notes)
+        if message.inscription:
+            if message.is_correction or sum(line.qty for line in self.cart.lines) == 1:
+                self.cart.remove_notes(INSCRIPTION_SUBJECT)
+            notes.insert(0, CartNote(text=message.inscription, subject=INSCRIPTION_SUBJECT))
+        self.cart.notes += [note for note in notes if note not in self.cart.notes]
+
+    def is_variant_correction(self, request: ItemRequest) -> bool:
+        """True for "no the small one" if the cart has only the large one."""
+        cart_ids = self.cart.product_ids
+        has_variant = any(self.find_variants(key, cart_ids) for key in request.product_ids)
+        return (
+            request.is_negated and has_variant and not intersect_ids(request.product_ids, cart_ids)
+        )
 
     def removes_line(self, request: ItemRequest) -> bool:
         is_in_cart = bool(intersect_ids(request.product_ids, self.cart.product_ids))
@@ -73,22 +123,45 @@ class CartEditor:
             return
         if not self.merge_open_request(request):
             request.product_ids = self.select_candidates(request)
+        if len(request.product_ids) == 1:
+            self.convert_to_packs(request)
         if request.applies_to_each:
             for product_id in request.product_ids:
                 self.edit_line(product_id, request)
+        elif request.is_assortment and request.qty and request.product_ids:
+            self.distribute_quantity(request.qty, request.product_ids)
         elif self.is_unclear(request):
             self.open_requests.append(request)
         elif request.product_ids:
             self.edit_line(request.product_ids[0], request)
 
+    def convert_to_packs(self, request: ItemRequest) -> None:
+        """Read "12 cupcakes" as two boxes of six. Without a whole count, `qty` becomes unknown."""
+        size = find_pack_size(self.products[request.product_ids[0]].name, self.name_language)
+        if request.qty is None or request.counts_packs or size == 1:
+            return
+        request.counts_packs = True
+        if request.qty % size == 0:
+            request.qty //= size
+        elif request.is_named and request.qty > 1 and request.operation is not Operation.REMOVE:
+            request.qty, request.is_plural = None, True
+
+    def distribute_quantity(self, qty: int, product_ids: list[str]) -> None:
+        share, remainder = divmod(qty, len(product_ids))
+        for index, product_id in enumerate(product_ids[:qty]):
+            self.edit_line(product_id, ItemRequest(qty=share + (index < remainder)))
+
     def merge_open_request(self, request: ItemRequest) -> bool:
         """Complete `request` with the open request that it answers, if there is one."""
         for open_request in self.open_requests:
             candidates = open_request.product_ids
-            if shared_ids := intersect_ids(candidates, request.product_ids or candidates):
+            shared_ids = intersect_ids(candidates, request.product_ids or candidates)
+            if shared_ids and (shared_ids == candidates or is_selection(request, open_request)):
                 self.open_requests.remove(open_request)
                 request.product_ids = shared_ids
-                request.qty = open_request.qty if request.qty is None else request.qty
+                self.open_requests += split_quantity(request, open_request)
+                if request.qty is None:
+                    request.qty, request.counts_packs = open_request.qty, open_request.counts_packs
                 request.note = request.note or open_request.note
                 request.is_plural = open_request.is_plural
                 request.is_suggestion = request.is_partial_name = False

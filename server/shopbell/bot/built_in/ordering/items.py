@@ -6,7 +6,7 @@ from enum import StrEnum, auto
 
 from pydantic import BaseModel
 
-from shopbell.bot.built_in.ordering.cues import Cue
+from shopbell.bot.built_in.ordering.cues import LOCALE_TOPIC, Cue
 from shopbell.bot.built_in.ordering.names import NameMatch, list_singulars
 from shopbell.bot.built_in.ordering.tokens import (
     Token,
@@ -16,6 +16,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_unknown_word,
     quote_tokens,
 )
+from shopbell.bot.language.dialog_phrases import load_dialog_phrases
 from shopbell.bot.language.labels import Intent
 from shopbell.services.words import split_words
 
@@ -41,6 +42,16 @@ class ItemRequest(BaseModel):
     # True if the customer has to agree to the candidate or the quantity first.
     is_suggestion: bool = False
     applies_to_each: bool = False
+    # True if `qty` is to be divided among the candidates: "a dozen bagels, mixed".
+    is_assortment: bool = False
+    # True for "no the small one", which can also lack a comma after "no".
+    is_negated: bool = False
+    # True if `qty` counts packs, and not the units in them.
+    counts_packs: bool = False
+    # True for "half plain", which takes half of an open request's quantity.
+    is_half: bool = False
+    # True for the units of an open request that an answer left unassigned.
+    is_remainder: bool = False
 
 
 def demote_modifiers(clause: Sequence[Token]) -> list[Token]:
@@ -52,7 +63,7 @@ def demote_modifiers(clause: Sequence[Token]) -> list[Token]:
             continue
         head = None if head_index is None else tokens[head_index].name
         between = tokens[0 if head_index is None else head_index + 1 : index]
-        is_counted = any(item.is_quantity for item in between)
+        is_counted = any(item.is_quantity or item.has_cue(Cue.HALF) for item in between)
         if has_cue(between, Cue.WITH) and (head or is_counted or between[0].has_cue(Cue.WITH)):
             is_item = token.name.is_full_name and between[-1].is_quantity
         else:
@@ -79,7 +90,9 @@ def is_modifier(token: Token) -> bool:
     if token.is_quantity or token.has_cue(Cue.TIME, Cue.REMOVE):
         return False
     is_adjective = token.is_detail or has_intent([token], Intent.PRAISE, Intent.ACKNOWLEDGEMENT)
-    return is_adjective or token.has_cue(Cue.LINK, Cue.MORE, Cue.LESS, Cue.RESTRICTION)
+    return is_adjective or token.has_cue(
+        Cue.LINK, Cue.PACK, Cue.ASSORTMENT, Cue.MORE, Cue.LESS, Cue.RESTRICTION
+    )
 
 
 def parse_items(tokens: Sequence[Token], language: str) -> list[ItemRequest]:
@@ -108,7 +121,12 @@ def parse_items(tokens: Sequence[Token], language: str) -> list[ItemRequest]:
             is_partial_name=not name.is_full_name,
             is_plural=is_plural(tokens[index], name, language),
             is_suggestion=not name.is_full_name and has_unknown_word(neighbors),
-            applies_to_each=has_cue(tokens[:index], Cue.EACH),
+            applies_to_each=has_cue(tokens, Cue.EACH),
+            is_assortment=has_cue(tokens[start:stop], Cue.ASSORTMENT),
+            is_negated=has_cue(tokens[:start], Cue.NEGATION),
+            counts_packs=has_cue(tokens[start:stop], Cue.PACK)
+            or has_pack_word(tokens[index], language),
+            is_half=has_cue(tokens[start:index], Cue.HALF),
         )
         requests.append(request)
     if has_cue(tokens, Cue.SWAP) and len(requests) > 1:
@@ -143,6 +161,11 @@ def is_plural(token: Token, name: NameMatch, language: str) -> bool:
     return any(list_singulars(word, language) and word not in name_words for word in token.words)
 
 
+def has_pack_word(token: Token, language: str) -> bool:
+    matches = load_dialog_phrases(language, LOCALE_TOPIC).find_matches(token.words)
+    return any(match.label == Cue.PACK for match in matches)
+
+
 def select_operation(tokens: Sequence[Token], name_index: int, has_number: bool) -> Operation:
     verb_cues = (Cue.WANT, Cue.ADD, Cue.REMOVE, Cue.NEGATION, Cue.CORRECTION, Cue.SWAP, Cue.ONLY)
     verbs = [token for token in tokens[:name_index] if token.has_cue(*verb_cues)][-1:]
@@ -153,6 +176,8 @@ def select_operation(tokens: Sequence[Token], name_index: int, has_number: bool)
             tokens[name_index:]
         )
         return Operation.SET if has_other_object else Operation.REMOVE
+    if has_cue(verbs, Cue.CORRECTION) and not has_cue(tokens[tokens.index(verbs[0]) :], Cue.MORE):
+        return Operation.REPLACE
     if has_cue(tokens[:name_index], Cue.ADD, Cue.MORE) or (
         has_cue(tokens, Cue.MORE) and not has_detail(tokens[name_index:])
     ):

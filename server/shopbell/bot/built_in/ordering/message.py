@@ -5,10 +5,9 @@ from dataclasses import dataclass, field
 
 from shopbell.bot.built_in.ordering.cues import Cue
 from shopbell.bot.built_in.ordering.items import ItemRequest
-from shopbell.bot.built_in.ordering.tokens import Token, has_cue, has_unknown_word, quote_remark
+from shopbell.bot.built_in.ordering.schedule import is_schedule, split_schedule
+from shopbell.bot.built_in.ordering.tokens import Token, quote_remark
 from shopbell.bot.orders.cart import CartNote, Fulfilment
-
-TIME_SUBJECT = "time"
 
 
 @dataclass
@@ -23,6 +22,9 @@ class OrderMessage:
     fulfilment: Fulfilment | None = None
     address: str = ""
     notes: list[CartNote] = field(default_factory=list)
+    inscription: str = ""
+    days: list[str] = field(default_factory=list)
+    times: list[str] = field(default_factory=list)
     has_dietary_need: bool = False
     is_correction: bool = False
     # Those of ORDER_CUES that the message has.
@@ -34,10 +36,14 @@ class OrderMessage:
 
     @property
     def has_changes(self) -> bool:
-        has_details = self.fulfilment or self.notes or Cue.CLEAR_NOTE in self.cues
+        has_note = self.notes or self.inscription or self.days or self.times
+        has_details = self.fulfilment or has_note or Cue.CLEAR_NOTE in self.cues
         return bool(self.items or self.position or has_details)
 
     def add_note(self, tokens: Sequence[Token]) -> None:
-        if text := quote_remark(tokens):
-            is_time = has_cue(tokens, Cue.TIME) and not has_unknown_word(tokens)
-            self.notes.append(CartNote(text=text, subject=TIME_SUBJECT if is_time else ""))
+        if is_schedule(tokens):
+            days, times = split_schedule(tokens)
+            self.days += days
+            self.times += times
+        elif text := quote_remark(tokens):
+            self.notes.append(CartNote(text=text))

@@ -8,14 +8,16 @@ from rapidfuzz.distance import OSA
 
 from shopbell.bot.built_in.ordering.cues import LOCALE_TOPIC
 from shopbell.bot.language.lexicon import Lexicon
+from shopbell.bot.language.numbers import list_number_spellings
 from shopbell.bot.retrieval.products import ProductIndex, ProductInfo
 from shopbell.services.localization import load_topic
-from shopbell.services.words import is_inflection
+from shopbell.services.words import MIN_STEM_LENGTH, is_inflection
 
 # Looser than for a question, because the customer sees the order before it is placed.
 MIN_TYPO_SIMILARITY = 0.75
 MAX_GAP_LENGTH = 2
 MIN_PLURAL_LENGTH = 4
+MIN_ABBREVIATION_LENGTH = 4
 
 
 @dataclass(frozen=True)
@@ -36,6 +38,17 @@ def list_singulars(word: str, language: str) -> list[str]:
     ]
 
 
+def list_stems(word: str, language: str) -> list[str]:
+    """Return `word` without each diminutive ending that it has: "cafe" for "cafecitos"."""
+    endings = load_topic(language, LOCALE_TOPIC)["diminutive_endings"].split()
+    return [
+        form.removesuffix(ending)
+        for form in (word, *list_singulars(word, language))
+        for ending in endings
+        if form.endswith(ending) and len(form) - len(ending) >= MIN_STEM_LENGTH
+    ]
+
+
 class NameFinder:
     def __init__(
         self, words: Sequence[str], known_indexes: Set[int], index: ProductIndex, lexicon: Lexicon
@@ -51,15 +64,34 @@ class NameFinder:
 
     def find_spellings(self, word: str, is_known: bool) -> set[str]:
         if word in self.lexicon.stop_words or not word.isalpha():
-            return {word} & self.index.postings.keys()
+            return {
+                word,
+                *list_number_spellings(word, self.lexicon.language),
+            } & self.index.postings.keys()
         forms = {word, *list_singulars(word, self.lexicon.language)}
         spellings = self.index.find_spellings(word)
         inflections = {spelling for spelling in spellings if is_inflection(word, spelling)}
         inflections |= forms & self.index.postings.keys()
         if is_known or inflections:
             return inflections or self.index.find_aliases(word)
-        return set(spellings) or {
-            spelling for form in forms for spelling in self.find_similar_words(form)
+        return (
+            set(spellings)
+            or self.find_full_forms(word)
+            or {spelling for form in forms for spelling in self.find_similar_words(form)}
+        )
+
+    def find_full_forms(self, word: str) -> set[str]:
+        """Return the name words for an abbreviation ("choc") or a diminutive ("conchita")."""
+        language = self.lexicon.language
+        stems = list_stems(word, language)
+        # A plural can keep its stem: "pães" gives "pãezinhos".
+        stems += [form for stem in stems for form in list_singulars(f"{stem}s", language)]
+        return {
+            spelling
+            for spelling in self.index.spellings
+            if (len(word) >= MIN_ABBREVIATION_LENGTH and spelling.startswith(word))
+            or spelling in stems
+            or spelling[:-1] in stems
         }
 
     def find_similar_words(self, word: str) -> list[str]:

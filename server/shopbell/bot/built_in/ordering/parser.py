@@ -6,6 +6,7 @@ from itertools import chain, takewhile
 from shopbell.bot.built_in.ordering import clauses
 from shopbell.bot.built_in.ordering.addresses import find_address
 from shopbell.bot.built_in.ordering.cues import FULFILMENT_CUES, Cue
+from shopbell.bot.built_in.ordering.inscriptions import find_inscription
 from shopbell.bot.built_in.ordering.items import (
     ItemRequest,
     Operation,
@@ -15,7 +16,11 @@ from shopbell.bot.built_in.ordering.items import (
     split_tail,
 )
 from shopbell.bot.built_in.ordering.message import OrderMessage
-from shopbell.bot.built_in.ordering.remarks import parse_remark, resolve_breakdown
+from shopbell.bot.built_in.ordering.remarks import (
+    mark_separate_items,
+    parse_remark,
+    resolve_breakdown,
+)
 from shopbell.bot.built_in.ordering.tokens import (
     Token,
     collect_topics,
@@ -33,6 +38,8 @@ from shopbell.core.sentences import has_question_mark
 
 ORDER_CUES = (Cue.SUMMARY, Cue.DONE, Cue.POSTPONE, Cue.ABANDON, Cue.CANCEL, Cue.CLEAR_NOTE)
 CORRECTION_CUES = (Cue.CORRECTION, Cue.SWAP, Cue.NEGATION, Cue.FILLER)
+GROUP_CUES = (Cue.EACH, Cue.ASSORTMENT)
+HEAD_END_CUES = (*CORRECTION_CUES, *FULFILMENT_CUES)
 
 
 class MessageParser:
@@ -44,6 +51,8 @@ class MessageParser:
         self.message = OrderMessage()
         # True while the current sentence has a "please", which makes all of it a request.
         self.is_polite = False
+        # True after a "no" that follows an item of this message, until the next item.
+        self.is_retracted = False
 
     @property
     def is_ordering(self) -> bool:
@@ -53,19 +62,40 @@ class MessageParser:
     def parse_sentences(self, sentences: list[list[Token]]) -> OrderMessage:
         for tokens in sentences:
             self.is_polite = has_cue(tokens, Cue.PLEASE)
-            is_expected = self.question == OrderQuestion.ADDRESS or (
-                self.question == OrderQuestion.FULFILMENT and has_cue(tokens, Cue.DELIVERY)
-            )
-            if indexes := find_address(tokens, is_expected):
-                self.parse_clauses(tokens[: indexes.start])
-                address = quote_tokens(tokens[indexes.start : indexes.stop])
-                self.message.address = ", ".join(filter(None, [self.message.address, address]))
-                self.message.fulfilment = Fulfilment.DELIVERY
-                self.parse_clauses(tokens[indexes.stop :])
-            else:
-                self.parse_clauses(tokens)
+            self.parse_inscription(tokens)
         resolve_breakdown(self.message)
+        mark_separate_items(self.message)
         return self.message
+
+    def parse_inscription(self, tokens: Sequence[Token]) -> None:
+        """Read an inscription, if there is one, and then the tokens around it."""
+        if not (indexes := find_inscription(tokens)):
+            self.parse_address(tokens)
+            return
+        self.is_polite = True
+        self.message.inscription = quote_tokens(tokens[indexes.start : indexes.stop])
+        head = tokens[: indexes.start]
+        # The "can you" or "put" before an inscription is no request of its own.
+        while head and not (
+            head[-1].is_detail or head[-1].name or head[-1].has_cue(*HEAD_END_CUES)
+        ):
+            head = head[:-1]
+        self.parse_address(head)
+        self.parse_address(tokens[indexes.stop :])
+
+    def parse_address(self, tokens: Sequence[Token]) -> None:
+        """Read an address, if there is one, and then the tokens around it."""
+        is_expected = self.question == OrderQuestion.ADDRESS or (
+            self.question == OrderQuestion.FULFILMENT and has_cue(tokens, Cue.DELIVERY)
+        )
+        if not (tokens and (indexes := find_address(tokens, is_expected))):
+            self.parse_clauses(tokens)
+            return
+        self.parse_clauses(tokens[: indexes.start])
+        address = quote_tokens(tokens[indexes.start : indexes.stop])
+        self.message.address = ", ".join(filter(None, [self.message.address, address]))
+        self.message.fulfilment = Fulfilment.DELIVERY
+        self.parse_clauses(tokens[indexes.stop :])
 
     def parse_clauses(self, tokens: Sequence[Token]) -> None:
         """A clause without a verb of its own continues the question or request before it."""
@@ -110,13 +140,15 @@ class MessageParser:
             cues.add(Cue.SUMMARY)
         if cues and not has_name(clause) and not has_unknown_word(clause):
             self.message.cues |= cues
-            return not any(token.number for token in clause)
+            return not any(token.number or token.has_cue(Cue.PICKUP) for token in clause)
         if (answer := parse_yes_no(quote_tokens(clause), self.language)) is not None:
             self.message.answers.add(answer)
+            self.is_retracted = bool(self.message.items) and has_cue(clause, Cue.NEGATION)
         return answer is not None and not has_cue(clause, Cue.WANT)
 
     def parse_statement(self, clause: Sequence[Token]) -> None:
         self.parse_fulfilment(clause)
+        self.message.cues |= {cue for cue in (Cue.REPEAT, Cue.SAME_ADDRESS) if has_cue(clause, cue)}
         self.message.has_dietary_need |= clauses.has_dietary_need(clause)
         if has_cue(clauses.select_head(clause), Cue.NOTE) and not clauses.is_request(clause):
             self.message.add_note(clause)
@@ -140,9 +172,9 @@ class MessageParser:
             parse_remark(clause, self.message)
             return
         items = parse_items(clause, self.language)
-        is_addition = clause[0].is_conjunction and not self.message.items
-        if is_addition and items[0].operation is Operation.SET and items[0].qty:
-            items[0].operation = Operation.ADD
+        if items[0].operation is Operation.SET:
+            items[0].operation = self.infer_operation(items[0], clause)
+        self.is_retracted = False
         # The verb of "remove the tart and the coffee" applies to both.
         follows_removal = any(
             item.operation is Operation.REMOVE for item in self.message.items[-1:]
@@ -155,6 +187,19 @@ class MessageParser:
         self.message.items += items
         last_name_index = max(index for index, token in enumerate(clause) if token.name)
         self.message.add_note(split_tail(clause[last_name_index + 1 :])[1])
+
+    def infer_operation(self, item: ItemRequest, clause: Sequence[Token]) -> Operation:
+        """Return the operation of an `item` without a verb, from the clauses before it."""
+        if clause[0].is_conjunction:
+            return Operation.ADD if item.qty and not self.message.items else Operation.SET
+        is_restated = has_cue(clause, Cue.RETRACTION, Cue.NEGATION) and any(
+            other.product_ids == item.product_ids for other in self.message.items
+        )
+        return (
+            Operation.REPLACE
+            if self.is_retracted or (is_restated and not item.note)
+            else Operation.SET
+        )
 
     def parse_position(self, clause: Sequence[Token]) -> bool:
         words = [word for token in clause for word in token.words]
@@ -172,10 +217,10 @@ class MessageParser:
         quantities = [
             token for token in head if token.is_quantity and not clauses.is_pronoun(token, head)
         ]
-        pronouns = [token for token in head if token.has_cue(Cue.PRONOUN, Cue.EACH)]
+        pronouns = [token for token in head if token.has_cue(Cue.PRONOUN, *GROUP_CUES)]
         has_pronoun_request = (
             pronouns
-            and has_cue(head, Cue.EACH, Cue.WANT, Cue.ADD, Cue.MORE, Cue.REMOVE)
+            and has_cue(head, *GROUP_CUES, Cue.WANT, Cue.ADD, Cue.MORE, Cue.REMOVE)
             and not has_cue(clause, *FULFILMENT_CUES, Cue.WITH)
         )
         if has_detail(head) or not (quantities or has_pronoun_request):
@@ -186,6 +231,8 @@ class MessageParser:
             qty=read_quantity(quantities[-1]) if quantities else None,
             operation=select_operation(head, len(head), bool(quantities)),
             applies_to_each=has_cue(head, Cue.EACH),
+            is_assortment=has_cue(head, Cue.ASSORTMENT),
+            counts_packs=has_cue(head, Cue.PACK),
         )
         self.message.items.append(request)
         self.message.add_note(clause[clause.index((quantities or pronouns)[-1]) + 1 :])
@@ -196,11 +243,15 @@ class MessageParser:
         if not self.message.items:
             # "One with oat milk" describes a unit that the order already has.
             is_description = has_cue(clause, Cue.WITH)
-            return has_verb or (not is_description and (self.is_ordering or len(clause) == 1))
+            is_bare = all(
+                token.is_quantity or token.is_courtesy or Intent.ACKNOWLEDGEMENT in token.intents
+                for token in clause
+            )
+            return has_verb or (not is_description and (self.is_ordering or is_bare))
         # In "three, not two", the negated number changes nothing.
         if has_cue(head, Cue.NEGATION, Cue.REMOVE) and not has_cue(
             head, Cue.CORRECTION, Cue.FILLER
         ):
             return False
-        is_edit = self.message.is_correction or has_cue(head, Cue.MORE, Cue.EACH)
+        is_edit = self.message.is_correction or has_cue(head, Cue.MORE, *GROUP_CUES)
         return self.message.items[-1].qty is None or (is_edit and not has_cue(clause, Cue.WITH))

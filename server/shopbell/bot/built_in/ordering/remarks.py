@@ -5,6 +5,7 @@ from itertools import dropwhile
 
 from shopbell.bot.built_in.ordering.clauses import has_dietary_need
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, Cue
+from shopbell.bot.built_in.ordering.items import Operation
 from shopbell.bot.built_in.ordering.message import OrderMessage
 from shopbell.bot.built_in.ordering.tokens import (
     Token,
@@ -55,6 +56,20 @@ def find_unknown_item(clause: Sequence[Token]) -> list[Token]:
     is_item = len(phrase) > 1 and phrase[0].is_quantity and phrase[1].is_unknown
     is_wish = has_cue(clause[: -len(phrase)], *WISH_CUES, Cue.PRONOUN)
     return phrase if is_item and not is_wish else []
+
+
+def mark_separate_items(message: OrderMessage) -> None:
+    """In "ten rolls and four cheese rolls", the four are no part of the ten."""
+    for index, item in enumerate(message.items):
+        parts = [
+            part
+            for part in message.items[index + 1 :]
+            if part.is_named and {*part.product_ids} < {*item.product_ids}
+        ]
+        if item.qty and sum(part.qty or 0 for part in parts) != item.qty:
+            for part in parts:
+                if part.qty and part.operation is Operation.SET and not part.is_partial_name:
+                    part.operation = Operation.ADD
 
 
 def resolve_breakdown(message: OrderMessage) -> None:

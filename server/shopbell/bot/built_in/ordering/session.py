@@ -8,7 +8,7 @@ from werkzeug.utils import cached_property
 from shopbell.bot.built_in.ordering.cues import LOCALE_TOPIC
 from shopbell.bot.built_in.ordering.items import ItemRequest
 from shopbell.bot.built_in.turn import DialogTurn
-from shopbell.bot.orders.cart import ORDER_DIALOG, OrderQuestion
+from shopbell.bot.orders.cart import Cart, OrderQuestion
 from shopbell.bot.orders.checkout import Checkout
 from shopbell.bot.orders.placed_orders import list_orders
 from shopbell.models.order import Order
@@ -21,6 +21,9 @@ class SessionState(BaseModel):
     open_requests: list[ItemRequest] = []
     # The orders that the pending question offers to cancel.
     cancellable_numbers: list[int] = []
+    # The cart that follows the cancellation, and the requests that it leaves open.
+    replacement: Cart | None = None
+    replacement_requests: list[ItemRequest] = []
     reminder_count: int = 0
 
 

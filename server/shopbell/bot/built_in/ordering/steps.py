@@ -11,7 +11,7 @@ from shopbell.bot.built_in.product_text import (
     offer_alternatives,
 )
 from shopbell.bot.draft import join_paragraphs
-from shopbell.bot.orders.cart import Cart, OrderQuestion
+from shopbell.bot.orders.cart import Cart, Fulfilment, OrderQuestion
 from shopbell.bot.orders.checkout import get_max_quantity
 from shopbell.models.conversation import AttentionReason
 from shopbell.services.orders.errors import OrderRefusedError
@@ -20,11 +20,12 @@ MAX_INLINE_OPTIONS = 3
 MAX_QUOTE_LENGTH = 60
 
 
-def apply_changes(message: OrderMessage, session: OrderSession) -> str:
+def apply_changes(message: OrderMessage, session: OrderSession, cart: Cart | None = None) -> str:
+    """Apply `message` to `cart`, which defaults to the draft order's."""
     checkout, turn = session.checkout, session.turn
     previous_state = checkout.state
     previous_lines = previous_state.cart.lines
-    editor = CartEditor(checkout.cart, session.state.open_requests, turn)
+    editor = CartEditor(cart or checkout.cart, session.state.open_requests, turn)
     editor.apply_message(message)
     session.state = SessionState(open_requests=editor.open_requests)
     remarks = []
@@ -53,6 +54,11 @@ def apply_changes(message: OrderMessage, session: OrderSession) -> str:
         return join_sentences(session.render_text("changed") if is_revision else "", question)
     if cart.lines and cart.lines != previous_lines:
         remarks.insert(0, session.render_text("noted", items=format_cart(cart, session)))
+    elif not message.items and (
+        cart.note != previous_state.cart.note
+        or (session.state.open_requests and message.fulfilment)
+    ):
+        remarks.insert(0, session.render_text("detail_noted"))
     return join_sentences(*remarks, question)
 
 
@@ -91,7 +97,12 @@ def offer_substitutes(requested_cart: Cart, session: OrderSession) -> str:
         if product is not None and not product.is_available:
             alternatives += find_similar_products(product, session.turn)
         elif session.checkout.state.cart.get_quantity(line.product_id) < max_quantity < line.qty:
-            offer = ItemRequest(product_ids=[line.product_id], qty=max_quantity, is_suggestion=True)
+            offer = ItemRequest(
+                product_ids=[line.product_id],
+                qty=max_quantity,
+                is_suggestion=True,
+                counts_packs=True,
+            )
             session.state.open_requests.insert(0, offer)
     alternatives = [item for item in alternatives if item.id not in requested_cart.product_ids]
     return offer_alternatives(alternatives, session.turn).text
@@ -100,9 +111,16 @@ def offer_substitutes(requested_cart: Cart, session: OrderSession) -> str:
 def ask_next_question(session: OrderSession) -> str:
     if session.state.open_requests:
         return ask_for_clarification(session.state.open_requests[0], session)
-    if session.has_draft:
-        return session.checkout.ask_next_question()
-    return session.ask_question(OrderQuestion.ITEMS, "ask_for_items")
+    if not session.has_draft:
+        return session.ask_question(OrderQuestion.ITEMS, "ask_for_items")
+    cart = session.checkout.cart
+    # The customer has just read the long form of these questions.
+    if session.question == OrderQuestion.FULFILMENT and cart.fulfilment is Fulfilment.UNDECIDED:
+        return session.ask_question(OrderQuestion.FULFILMENT, "ask_fulfilment_again")
+    is_address_missing = cart.fulfilment is Fulfilment.DELIVERY and not cart.address
+    if session.question == OrderQuestion.ADDRESS and is_address_missing:
+        return session.ask_question(OrderQuestion.ADDRESS, "ask_for_full_address")
+    return session.checkout.ask_next_question()
 
 
 def ask_for_clarification(request: ItemRequest, session: OrderSession) -> str:
@@ -128,12 +146,14 @@ def ask_for_clarification(request: ItemRequest, session: OrderSession) -> str:
 
 def select_clarification_template(request: ItemRequest, cart: Cart) -> str:
     if len(request.product_ids) > 1:
+        if request.is_remainder:
+            return "ask_for_remainder"
         is_edit = request.operation is Operation.REMOVE or {*request.product_ids} <= {
             *cart.product_ids
         }
         return "ask_which_line" if is_edit else "ask_which_product"
     if not request.is_suggestion:
-        return "ask_quantity"
+        return "ask_pack_count" if request.counts_packs else "ask_quantity"
     return "suggest_product" if request.is_partial_name else "suggest_quantity"
 
 
@@ -193,15 +213,14 @@ def repeat_question(session: OrderSession) -> str:
         return session.ask_question(
             OrderQuestion.CONFIRMATION, "ask_to_place_again", items=items, total=total
         )
-    return question.text
+    return (
+        ask_next_question(session) if question.name == OrderQuestion.FULFILMENT else question.text
+    )
 
 
 def offer_delivery(session: OrderSession) -> str:
     offer = session.render_text("delivery_offer", fee=session.checkout.format_delivery_fee())
-    if session.question != OrderQuestion.FULFILMENT:
-        return join_sentences(offer, repeat_question(session))
-    question = session.checkout.render_text("ask_fulfilment", fee="")
-    return join_sentences(offer, session.checkout.ask_question(OrderQuestion.FULFILMENT, question))
+    return join_sentences(offer, repeat_question(session))
 
 
 def abandon_order(session: OrderSession) -> str:

@@ -4,29 +4,39 @@ import regex
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from shopbell.bot.built_in.ordering.cues import DETAIL_CUES, LOCALE_TOPIC, Cue
+from shopbell.bot.built_in.ordering.cues import (
+    CONTEXT_CUES,
+    DETAIL_CUES,
+    IMPLIED_CUES,
+    LOCALE_TOPIC,
+    Cue,
+)
 from shopbell.bot.built_in.ordering.names import NameFinder, NameMatch
+from shopbell.bot.built_in.ordering.numerals import NumeralClassifier
 from shopbell.bot.built_in.ordering.tokens import Token
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
 from shopbell.bot.language.labels import CURRENCY_TOPIC
 from shopbell.bot.language.lexicon import PhraseMatch, collect_phrase_indexes
 from shopbell.bot.language.numbers import find_numbers
-from shopbell.core.sentences import split_prose
+from shopbell.bot.language.quotations import QUOTATION, split_outside_quotations
 from shopbell.services.localization import load_topic
 from shopbell.services.words import is_misspelling, split_words
 
 # A time, a date, a fraction, a percentage, an amount or a negative number.
-NON_QUANTITY = r"\d+(?:[.,:/]\d+)+|\d+ ?%|(?:\p{Sc}|#|(?<!\S)-)\d+"
+NON_QUANTITY = r"½|\d+(?:[.,:/]\d+)+|\d+ ?%|(?:\p{Sc}|#|(?<!\S)-)\d+"
 CHUNK = regex.compile(rf"({NON_QUANTITY})|[\p{{L}}\p{{M}}\p{{N}}'’]+")
+# The one word that stands for a whole quotation.
+QUOTATION_PLACEHOLDER = '""'
 PUNCTUATION = regex.compile(r"[,;.!+&(—–]| - ")
-MIN_IDENTIFIER_LENGTH = 5
 NAME_PUNCTUATION = regex.compile(r"[^\w\s]")
 
 
 def tokenize_text(text: str, turn: DialogTurn) -> list[list[Token]]:
     """Return the tokens of each sentence that has any."""
-    sentences = (Tokenizer(sentence, turn).list_tokens() for sentence in split_prose(text))
+    sentences = (
+        Tokenizer(sentence, turn).list_tokens() for sentence in split_outside_quotations(text)
+    )
     return list(filter(None, sentences))
 
 
@@ -40,34 +50,73 @@ class Tokenizer:
         self.lexicon = turn.lexicon
         self.product_index = turn.tools.product_index
         self.phrases = load_dialog_phrases(self.lexicon.language, LOCALE_TOPIC)
-        chunks = [
-            (word, chunk.span())
-            for chunk in CHUNK.finditer(sentence)
-            for word in ([chunk[1]] if chunk[1] else split_words(chunk[0]))
-        ]
+        self.cardinals = load_dialog_phrases(self.lexicon.language, "numbers", "cardinals")
+        chunks = self.split_chunks()
         self.words = [self.correct_spelling(word) for word, _ in chunks]
         self.spans = [span for _, span in chunks]
         clause_starts = set(filter(self.follows_punctuation, range(len(self.words))))
         self.cues = self.phrases.find_matches(self.words, clause_starts)
+        self.cues += [
+            PhraseMatch(Cue.QUOTATION, range(index, index + 1))
+            for index, word in enumerate(self.words)
+            if word == QUOTATION_PLACEHOLDER
+        ]
         self.intents = self.lexicon.intents.find_matches(self.words)
         self.topics = self.lexicon.topics.find_matches(self.words)
         self.numbers = find_numbers(self.words, self.lexicon.language)
         self.number_indexes = {index for number in self.numbers for index in number.indexes}
         self.instruction_indexes = self.number_indexes | collect_phrase_indexes(
-            match for match in self.cues if match.label not in (*DETAIL_CUES, Cue.LINK)
+            match
+            for match in self.cues
+            if match.label not in (*DETAIL_CUES, *CONTEXT_CUES, Cue.LINK)
         )
         self.service_matches = turn.tools.service_index.find_matches(
             self.words, self.lexicon.stop_words
         )
         known_indexes = self.number_indexes | collect_phrase_indexes(self.cues)
         self.names = NameFinder(self.words, known_indexes, self.product_index, self.lexicon)
+        self.non_quantities = self.find_non_quantities()
+
+    def split_chunks(self) -> list[tuple[str, tuple[int, int]]]:
+        """Return each word with its offsets. A quotation that names no product is one word."""
+        quotations = [
+            match.span()
+            for match in QUOTATION.finditer(self.sentence)
+            if not self.product_index.find_full_matches(
+                split_words(match[0]), self.lexicon.stop_words
+            )
+        ]
+        chunks = [
+            (word, chunk.span())
+            for chunk in CHUNK.finditer(self.sentence)
+            if not any(start <= chunk.start() < end for start, end in quotations)
+            for word in ([chunk[1]] if chunk[1] else split_words(chunk[0]))
+        ]
+        chunks += [(QUOTATION_PLACEHOLDER, span) for span in quotations]
+        return sorted(chunks, key=lambda chunk: chunk[1])
+
+    def find_non_quantities(self) -> list[PhraseMatch]:
+        numerals = [number.indexes for number in self.numbers] + [
+            range(index, index + 1)
+            for index, word in enumerate(self.words)
+            if word[0].isdecimal() and index not in self.number_indexes
+        ]
+        currency_indexes = collect_phrase_indexes(
+            match for match in self.topics if match.label == CURRENCY_TOPIC
+        )
+        classifier = NumeralClassifier(self.words, self.phrases, currency_indexes, self.find_name)
+        return classifier.classify_numerals(sorted(numerals, key=lambda indexes: indexes.start))
 
     def correct_spelling(self, word: str) -> str:
         abbreviations = load_topic(self.lexicon.language, LOCALE_TOPIC)["abbreviations"]
         if word in abbreviations and word not in self.product_index.postings:
             return str(abbreviations[word])
         is_known = self.phrases.find_patterns(word) or self.lexicon.contains_word(word)
-        if is_known or self.product_index.find_spellings(word):
+        if (
+            is_known
+            or self.cardinals.find_patterns(word)
+            or self.product_index.find_spellings(word)
+        ):
             return word
         candidates = process.extract(
             word, sorted(self.phrases.words), scorer=OSA.distance, score_cutoff=1
@@ -84,7 +133,7 @@ class Tokenizer:
         start = 0
         while start < len(self.words):
             name = self.find_name(start)
-            ranges = [match.indexes for match in self.cues] + [
+            ranges = [match.indexes for match in self.cues + self.non_quantities] + [
                 number.indexes for number in self.numbers
             ]
             stops = [indexes.stop for indexes in ranges if indexes.start == start]
@@ -96,9 +145,12 @@ class Tokenizer:
     def find_name(self, start: int) -> NameMatch | None:
         if start >= len(self.words) or not self.names.spellings[start]:
             return None
-        stop_indexes = self.instruction_indexes | {
-            index for index, word in enumerate(self.words) if word in self.lexicon.conjunctions
-        }
+        stop_indexes = self.instruction_indexes.union(
+            (index for index, word in enumerate(self.words) if word in self.lexicon.conjunctions),
+            collect_phrase_indexes(
+                match for match in self.cues if match.label in (Cue.HALF, Cue.DAY)
+            ),
+        )
         matches = self.names.list_matches(start, stop_indexes)
         return next(filter(self.is_plausible_name, reversed(matches)), None)
 
@@ -131,10 +183,10 @@ class Tokenizer:
         cues = {match.label for match in self.cues if match.indexes == indexes and not name}
         values = [number.value for number in self.numbers if number.indexes == indexes]
         number = values[0] if values and not name else None
-        is_numeral = number is not None or (word.isdecimal() and not name)
-        if is_numeral and (number_cue := self.classify_number(indexes)):
-            number, cues = None, {number_cue}
-        is_plain = not (name or cues or values)
+        if not name and (number_cues := select_labels(self.non_quantities, indexes)):
+            number, cues = None, set(number_cues)
+        cues |= {IMPLIED_CUES[cue] for cue in cues & IMPLIED_CUES.keys()}
+        is_plain = not (name or cues.difference(CONTEXT_CUES) or values)
         intents = select_labels(self.intents, indexes) if not name else frozenset()
         is_content = is_plain and not intents and word not in self.lexicon.stop_words
         return Token(
@@ -151,18 +203,3 @@ class Tokenizer:
             is_conjunction=len(indexes) == 1 and word in self.lexicon.conjunctions,
             follows_punctuation=self.follows_punctuation(indexes.start),
         )
-
-    def classify_number(self, indexes: range) -> Cue | None:
-        """Return the cue of a number that counts no products: "at 5", "12 oz", a phone number."""
-        word = self.words[indexes.start]
-        is_identifier = word.isdecimal() and len(word) >= MIN_IDENTIFIER_LENGTH
-        if is_identifier and not self.find_name(indexes.stop):
-            return Cue.MEASURE
-        if CURRENCY_TOPIC in select_labels(self.topics, range(indexes.stop, len(self.words))):
-            return None if self.find_name(indexes.stop) else Cue.MEASURE
-        for match in self.cues:
-            if match.label == Cue.HOUR_PREFIX and match.indexes.stop == indexes.start:
-                return Cue.TIME
-            if match.label == Cue.MEASURE and match.indexes.start == indexes.stop:
-                return None if self.find_name(indexes.stop) else Cue.MEASURE
-        return None

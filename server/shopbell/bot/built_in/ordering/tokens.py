@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
-from shopbell.bot.built_in.ordering.cues import Cue
+from shopbell.bot.built_in.ordering.cues import CONTEXT_CUES, Cue
 from shopbell.bot.built_in.ordering.names import NameMatch
 from shopbell.bot.language.labels import Intent
 
@@ -36,7 +36,7 @@ class Token:
 
     @property
     def is_unknown(self) -> bool:
-        return self.is_detail and not self.cues
+        return self.is_detail and self.cues.issubset(CONTEXT_CUES)
 
     @property
     def is_courtesy(self) -> bool:

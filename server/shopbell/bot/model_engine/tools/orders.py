@@ -9,7 +9,7 @@ from shopbell.bot.model_engine.business_data import BusinessData
 from shopbell.bot.model_engine.encoding import TokenBudget
 from shopbell.bot.model_engine.prompt import join_message_texts
 from shopbell.bot.model_engine.tool import ModelTool
-from shopbell.bot.orders.cart import ORDER_DIALOG, Cart, CartLine, CartNote, Fulfilment
+from shopbell.bot.orders.cart import ORDER_DIALOG, Cart, CartLine, Fulfilment
 from shopbell.bot.orders.checkout import Checkout, can_take_orders
 from shopbell.bot.orders.commands import SubmitOrder
 from shopbell.bot.orders.placed_orders import cancel_order, get_order_status
@@ -71,7 +71,7 @@ class UpdateDraftOrderTool(OrderTool):
         if self.fulfilment is not Fulfilment.UNDECIDED:
             cart.fulfilment = self.fulfilment
         if "note" in self.model_fields_set and self.note != cart.note:
-            cart.notes = [CartNote(text=self.note)] if self.note else []
+            cart.set_note(self.note)
 
 
 def check_quotation(text: str, cart: Cart, context: ReplyContext) -> None:
