@@ -15,6 +15,9 @@ from shopbell.schemas.payments import PayableResponse, ReceiptDetailResponse
 MAX_RANGE_DAYS = 92
 
 AppointmentNote = Annotated[str, Field(max_length=500), CLEAN_TEXT]
+IgnoreHours = Annotated[
+    bool, Field(description="Accept a start outside the hours, in time off or earlier today.")
+]
 
 
 class DayRangeQuery(Schema):
@@ -64,6 +67,7 @@ class AppointmentRequest(Schema):
     )
     service_id: UUID
     start: BusinessTime
+    ignore_hours: IgnoreHours = False
     contact_id: UUID | None = None
     customer_name: Annotated[str, Field(max_length=100), CLEAN_TEXT] = Field(
         default="", description="A walk-in customer's name. Required without contactId."
@@ -75,6 +79,7 @@ class AppointmentRequest(Schema):
 class AppointmentUpdateRequest(UpdateRequest):
     status: Literal["confirmed", "cancelled"] = UNSET
     start: BusinessTime = UNSET
+    ignore_hours: IgnoreHours = False
     note: AppointmentNote = UNSET
 
 

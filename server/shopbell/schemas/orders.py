@@ -52,6 +52,9 @@ class OrderUpdateRequest(UpdateRequest):
 
 
 class OrderQuery(PageQuery):
+    search: Annotated[str, Field(max_length=100), CLEAN_TEXT] = Field(
+        default="", description="An order number, or words of the customer's name or handle."
+    )
     status: OrderStatus | None = None
     to_check: bool = Field(default=False, description="Only orders with a receipt to check.")
     contact_id: UUID | None = None

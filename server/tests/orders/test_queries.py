@@ -1,6 +1,7 @@
 from datetime import UTC, datetime
 from decimal import Decimal
 
+import pytest
 from sqlalchemy import delete
 
 from shopbell.core.database import db
@@ -30,6 +31,23 @@ def test_orders_are_filtered(owner_client, order, product):
     assert list_numbers(owner_client, status="awaiting_payment") == [1002, 1001]
     assert list_numbers(owner_client, toCheck="true") == [1001]
     assert list_numbers(owner_client, contactId=order.contact_id) == [1001]
+
+
+@pytest.mark.parametrize(
+    ("search", "expected_numbers"),
+    [
+        ("#1002", [1002]),
+        ("1001", [1001]),
+        ("sin may", [1001]),
+        ("NUNEZ jose", [1002]),
+        ("%", []),
+        ("9" * 30, []),
+    ],
+)
+def test_orders_are_found_by_number_or_name(owner_client, order, product, search, expected_numbers):
+    post_order(owner_client, product, customerName="José Núñez")
+
+    assert list_numbers(owner_client, search=search) == expected_numbers
 
 
 def test_summary_keeps_currencies_apart(owner_client, business, order):

@@ -23,6 +23,7 @@ def build_appointment(
     start: datetime,
     *,
     by_owner: bool = False,
+    ignore_hours: bool = False,
 ) -> Appointment:
     """Return an unsaved appointment in a free slot. Only reads."""
     business = session.get_one(Business, business_id)
@@ -30,7 +31,10 @@ def build_appointment(
     if service is None:
         raise BookingRefusedError(BookingRefusal.SERVICE_UNAVAILABLE)
     search = SlotSearch(
-        business_id=business_id, duration_min=service.duration_min, by_owner=by_owner
+        business_id=business_id,
+        duration_min=service.duration_min,
+        by_owner=by_owner,
+        ignore_hours=ignore_hours,
     )
     return Appointment(
         business=business,

@@ -31,8 +31,14 @@ def create_manual_appointment(business: Business, request: AppointmentRequest) -
         return existing_appointment
 
     appointment = build_appointment(
-        db.session(), business.id, request.service_id, request.start, by_owner=True
+        db.session(),
+        business.id,
+        request.service_id,
+        request.start,
+        by_owner=True,
+        ignore_hours=request.ignore_hours,
     )
+    check_payable_before_start(appointment)
     appointment.client_id, appointment.note = request.client_id, request.note
     if customer is None:
         appointment.walk_in_name = request.customer_name
@@ -56,15 +62,28 @@ def update_appointment(appointment: Appointment, request: AppointmentUpdateReque
     if "note" in changes:
         set_note(appointment, request.note)
     has_moved = "start" in changes and transitions.move_appointment(
-        appointment, request.start, by_owner=True
+        appointment, request.start, by_owner=True, ignore_hours=request.ignore_hours
     )
     if status is appointment.status:
         if has_moved:
+            check_payable_before_start(appointment)
             announcements.send_rescheduling(appointment)
     elif status is AppointmentStatus.CONFIRMED:
         transitions.confirm_appointment(appointment)
     else:
         transitions.cancel_appointment(appointment, AppointmentCancelReason.OWNER)
+
+
+def check_payable_before_start(appointment: Appointment) -> None:
+    """An unpaid appointment expires at its start, so one in the past would be cancelled at once."""
+    is_unpaid = appointment.status is AppointmentStatus.PENDING_PAYMENT
+    if is_unpaid and appointment.start < get_current_time():
+        raise ConflictError(
+            BookingRefusal.SLOT_PAST,
+            OwnerText(
+                "That time has passed. Mark the appointment as paid, or choose a later time."
+            ),
+        )
 
 
 def set_note(appointment: Appointment, note: str) -> None:

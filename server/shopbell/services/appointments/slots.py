@@ -1,6 +1,6 @@
 """Free slots. These functions only read, on the session that the caller passes."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import UTC, date, datetime, timedelta
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -23,6 +23,7 @@ from shopbell.services.appointments.local_times import (
 )
 from shopbell.services.appointments.schedule import (
     BOOKING_HORIZON,
+    OpenPeriod,
     Period,
     PeriodSet,
     Schedule,
@@ -45,6 +46,8 @@ class SlotSearch:
     excluded_appointment_id: UUID | None = None
     # The minimum notice does not apply to the owner.
     by_owner: bool = False
+    # Lets resolve_slot accept any time from the start of today that overlaps nothing.
+    ignore_hours: bool = False
 
 
 class Slot(NamedTuple):
@@ -53,12 +56,15 @@ class Slot(NamedTuple):
     blocked_until: datetime
 
 
-def build_move_search(appointment: Appointment, *, by_owner: bool = False) -> SlotSearch:
+def build_move_search(
+    appointment: Appointment, *, by_owner: bool = False, ignore_hours: bool = False
+) -> SlotSearch:
     return SlotSearch(
         business_id=appointment.business_id,
         duration_min=appointment.duration_min,
         excluded_appointment_id=appointment.id,
         by_owner=by_owner,
+        ignore_hours=ignore_hours,
     )
 
 
@@ -82,6 +88,8 @@ def resolve_slot(session: Session, search: SlotSearch, requested_start: datetime
     start = convert_to_utc(requested_start, time_zone)
     day = start.astimezone(time_zone).date()
     schedule = load_schedule(session, search, day, day)
+    if search.ignore_hours and schedule.get_refusal_reason(start, schedule.find_open_period(start)):
+        schedule = open_whole_day(schedule, day)
     period = schedule.find_open_period(start)
     reason = schedule.get_refusal_reason(start, period)
     if is_nonexistent(requested_start, time_zone):
@@ -91,6 +99,18 @@ def resolve_slot(session: Session, search: SlotSearch, requested_start: datetime
         raise SlotUnavailableError(reason or BookingRefusal.SLOT_CLOSED, alternatives, time_zone)
     end = start + schedule.duration
     return Slot(start, end, end + period.buffer)
+
+
+def open_whole_day(schedule: Schedule, day: date) -> Schedule:
+    """Drop the hours, the buffer and time off, and count all of today as upcoming."""
+    time_zone = schedule.time_zone
+    start, end = combine_to_utc(day, time_zone), combine_to_utc(day + ONE_DAY, time_zone)
+    return replace(
+        schedule,
+        now=combine_to_utc(schedule.now.astimezone(time_zone).date(), time_zone),
+        open_periods=[OpenPeriod(start, end, buffer=timedelta(0))],
+        time_off=PeriodSet([]),
+    )
 
 
 def list_nearest_slots(session: Session, search: SlotSearch, target: datetime) -> list[datetime]:

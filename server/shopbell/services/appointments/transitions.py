@@ -41,10 +41,12 @@ def check_transition(appointment: Appointment, status: AppointmentStatus) -> Non
         raise ConflictError("invalid_transition", message)
 
 
-def claim_slot(appointment: Appointment, start: datetime, *, by_owner: bool) -> None:
+def claim_slot(
+    appointment: Appointment, start: datetime, *, by_owner: bool, ignore_hours: bool = False
+) -> None:
     # The lock gives a concurrent booking a refusal with alternatives, not a constraint violation.
     lock_business(appointment.business)
-    search = build_move_search(appointment, by_owner=by_owner)
+    search = build_move_search(appointment, by_owner=by_owner, ignore_hours=ignore_hours)
     slot = resolve_slot(db.session(), search, start)
     appointment.start, appointment.end, appointment.blocked_until = slot
 
@@ -62,11 +64,13 @@ def confirm_appointment(appointment: Appointment) -> None:
     announcements.publish_appointment(appointment)
 
 
-def move_appointment(appointment: Appointment, start: datetime, *, by_owner: bool) -> bool:
+def move_appointment(
+    appointment: Appointment, start: datetime, *, by_owner: bool, ignore_hours: bool = False
+) -> bool:
     """Return False if `start` is the current start. The caller tells the customer."""
     if convert_to_utc(start, ZoneInfo(appointment.business.time_zone)) == appointment.start:
         return False
-    claim_slot(appointment, start, by_owner=by_owner)
+    claim_slot(appointment, start, by_owner=by_owner, ignore_hours=ignore_hours)
     appointment.scheduled_at, appointment.reminder_sent_at = get_current_time(), None
     if appointment.status is AppointmentStatus.CONFIRMED:
         request_event_update(appointment)

@@ -1,8 +1,9 @@
+import re
 from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, and_, func, literal, select, true
 from sqlalchemy.orm import Session, joinedload
 
 from shopbell.core.database import db
@@ -10,6 +11,7 @@ from shopbell.models.business import Business
 from shopbell.models.contact import Contact
 from shopbell.models.order import PAID_STATUSES, UNPAID_STATUSES, Order, OrderStatus
 from shopbell.models.payment import Receipt, ReceiptStatus
+from shopbell.models.product import build_search_key
 from shopbell.schemas.orders import (
     CurrencyTotal,
     OrderDetailResponse,
@@ -18,6 +20,7 @@ from shopbell.schemas.orders import (
     OrderSummaryResponse,
 )
 from shopbell.schemas.payments import ReceiptDetailResponse
+from shopbell.services.messaging.search import build_word_condition, parse_terms
 from shopbell.services.money import quantize_amount
 from shopbell.services.orders.transitions import list_next_statuses
 from shopbell.services.pagination import RowPage, fetch_page
@@ -25,6 +28,8 @@ from shopbell.services.records import select_owned
 from shopbell.services.reports.periods import build_period, get_local_date
 
 CUSTOMER_ORDER_COUNT = 10
+# Nine digits fit the integer column.
+ORDER_NUMBER = re.compile(r"#?\s*(\d{1,9})")
 
 
 def list_orders(business: Business, query: OrderQuery) -> RowPage[Order]:
@@ -37,7 +42,23 @@ def list_orders(business: Business, query: OrderQuery) -> RowPage[Order]:
         statement = statement.where(build_to_check_condition(business))
     if query.contact_id is not None:
         statement = statement.where(Order.contact_id == query.contact_id)
+    if query.search:
+        statement = statement.where(build_search_condition(business, query.search))
     return fetch_page(statement, query, [Order.number])
+
+
+def build_search_condition(business: Business, search: str) -> ColumnElement[bool]:
+    if number_match := ORDER_NUMBER.fullmatch(search):
+        return Order.number == int(number_match[1])
+    contact_ids = select(Contact.id).where(
+        Contact.business_id == business.id,
+        build_word_condition(Contact, words=[], prefixes=parse_terms(search)),
+    )
+    walk_in_key = build_search_key(Order.walk_in_name.expression)
+    has_words = [
+        func.strpos(walk_in_key, build_search_key(literal(word))) > 0 for word in search.split()
+    ]
+    return Order.contact_id.in_(contact_ids) | and_(true(), *has_words)
 
 
 def list_customer_orders(contact_id: UUID) -> Sequence[Order]:
