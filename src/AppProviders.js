@@ -12,24 +12,23 @@ import { subscribeToRefetchTriggers } from './api/refetchTriggers';
 import { ConfirmProvider } from './components/overlays/ConfirmProvider';
 import { OverlayBackground, OverlayProvider } from './components/overlays/OverlayProvider';
 import { SnackbarProvider } from './components/overlays/SnackbarProvider';
-import './i18n';
+import { useLocaleSync } from './hooks/useLocaleSync';
 import { ServicesContext } from './services/ServicesContext';
 import { colors, navigationTheme, paperTheme } from './theme';
 
 function OverlayLayers({ children }) {
   return (
-    <OverlayProvider>
-      <ConfirmProvider>
-        <BottomSheetModalProvider>
-          <OverlayBackground>{children}</OverlayBackground>
-        </BottomSheetModalProvider>
-      </ConfirmProvider>
-    </OverlayProvider>
+    <ConfirmProvider>
+      <BottomSheetModalProvider>
+        <OverlayBackground>{children}</OverlayBackground>
+      </BottomSheetModalProvider>
+    </ConfirmProvider>
   );
 }
 
 /** Every context that a screen can use. Further props go to the NavigationContainer. */
 export function AppProviders({ services, store, children, ...navigationProps }) {
+  useLocaleSync(store.dispatch);
   useEffect(() => subscribeToRefetchTriggers(store.dispatch), [store]);
 
   return (
@@ -39,11 +38,13 @@ export function AppProviders({ services, store, children, ...navigationProps }) 
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <PaperProvider theme={paperTheme}>
-                <SnackbarProvider>
-                  <NavigationContainer theme={navigationTheme} {...navigationProps}>
-                    <OverlayLayers>{children}</OverlayLayers>
-                  </NavigationContainer>
-                </SnackbarProvider>
+                <OverlayProvider>
+                  <SnackbarProvider>
+                    <NavigationContainer theme={navigationTheme} {...navigationProps}>
+                      <OverlayLayers>{children}</OverlayLayers>
+                    </NavigationContainer>
+                  </SnackbarProvider>
+                </OverlayProvider>
               </PaperProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -1,12 +1,14 @@
 import { DarkTheme } from '@react-navigation/native';
-import { MD3DarkTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 
 import { colors } from './colors';
 
+// Paper's Babel plugin cannot rewrite an import of MD3DarkTheme, which would bundle all of Paper.
 export const paperTheme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
     background: colors.page,
@@ -22,6 +24,7 @@ export const paperTheme = {
     inverseOnSurface: colors.textPrimary,
     inversePrimary: colors.accent,
     backdrop: colors.backdrop,
+    elevation: { ...DefaultTheme.colors.elevation, level2: colors.raised, level3: colors.bar },
   },
 };
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Snackbar } from 'react-native-paper';
 
-import { Button, useSnackbar } from '../../src/components';
+import { Button, Sheet, useSnackbar } from '../../src/components';
 import { advanceTime, pressButton, renderComponent } from '../support';
 
 function SnackbarTrigger({ onPress }) {
@@ -33,6 +34,18 @@ test('a message shown by Undo outlives the one it replaces', async () => {
   await advanceTime(1000);
 
   expect(screen.getByText('Restored')).toBeOnTheScreen();
+});
+
+test('while a sheet is open, a message is at the top of the screen', async () => {
+  const { user } = await renderComponent(
+    <Sheet isOpen title="Menu" onClose={jest.fn()}>
+      <SnackbarTrigger onPress={({ showSnackbar }) => showSnackbar('Saved')} />
+    </Sheet>,
+  );
+
+  await pressButton(user, 'Show');
+
+  expect(screen.UNSAFE_getByType(Snackbar).props.wrapperStyle).toEqual({ top: expect.any(Number) });
 });
 
 test("an exception's message is not shown to the owner", async () => {

@@ -16,9 +16,13 @@ export function OverlayProvider({ children }) {
   );
 }
 
+export function useIsOverlayOpen() {
+  return useContext(OverlayCountContext) > 0;
+}
+
 /** Hides `children` from screen readers while an overlay is open. Android ignores `aria-modal`. */
 export function OverlayBackground({ children }) {
-  const isHidden = useContext(OverlayCountContext) > 0;
+  const isHidden = useIsOverlayOpen();
 
   return (
     <View

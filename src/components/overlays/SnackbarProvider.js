@@ -2,12 +2,14 @@ import { createContext, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '../../api/errors';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { radii, spacing } from '../../theme';
 import { Text } from '../display/Text';
+import { useIsOverlayOpen } from './OverlayProvider';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
@@ -27,9 +29,17 @@ export function useSnackbar() {
   return useContext(SnackbarContext);
 }
 
+/** At the bottom, a snackbar would cover the rows of an open sheet. */
+function usePositionStyle() {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+
+  return useIsOverlayOpen() ? { top: insets.top } : { bottom: keyboardHeight + BOTTOM_OFFSET };
+}
+
 export function SnackbarProvider({ children }) {
   const { t } = useTranslation();
-  const keyboardHeight = useKeyboardHeight();
+  const positionStyle = usePositionStyle();
   const [snackbar, setSnackbar] = useState({ id: 0, isVisible: false });
 
   const contextValue = useMemo(() => {
@@ -69,7 +79,7 @@ export function SnackbarProvider({ children }) {
               current.id === snackbar.id ? { ...current, isVisible: false } : current,
             )
           }
-          wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
+          wrapperStyle={positionStyle}
           style={styles.snackbar}
         >
           <Text variant="preview">{snackbar.message}</Text>
