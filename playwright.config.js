@@ -42,7 +42,13 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testIgnore: 'screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      // One test captures up to a dozen states.
+      timeout: 240_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
   webServer: [
     {

@@ -1,27 +1,44 @@
 import demoAccount from '../../dev/demo-account.json';
-import { signIn } from '../support/app';
+import { setOffline, signIn } from '../support/app';
 import { reloadWithoutCache } from '../support/offline';
 import { logInOwner } from '../support/owner';
+
+export const LONG_NAME = 'Maximiliana Featherstonehaugh de la Cruz';
 
 // Sheets and lists animate in JavaScript, which Playwright cannot fast-forward.
 const ANIMATION_DURATION_MS = 700;
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
+// The specs locate elements by their English texts, so another locale applies only to a capture.
+const SPEC_LOCALE = 'en-US';
+const CAPTURE_LOCALE = process.env.SCREENSHOT_LOCALE;
+const OUTPUT_DIRECTORY = CAPTURE_LOCALE ? `screenshots/${CAPTURE_LOCALE}` : 'screenshots';
 
 async function emulatePhone(page, session, { width, height, insets }) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
 }
 
-/** Writes screenshots/<name>-390x844.png and screenshots/<name>-320x568.png. */
+function emulateLocale(page, locale) {
+  return page.evaluate((languageTag) => {
+    const descriptor = { value: [languageTag], configurable: true };
+    Object.defineProperty(globalThis.navigator, 'languages', descriptor);
+    globalThis.dispatchEvent(new Event('languagechange'));
+  }, locale);
+}
+
+/** Writes <name>-390x844.png and <name>-320x568.png to OUTPUT_DIRECTORY. */
 export async function captureState(page, name) {
   const session = await page.context().newCDPSession(page);
+  await emulateLocale(page, CAPTURE_LOCALE ?? SPEC_LOCALE);
   for (const phone of [LARGE_PHONE, SMALL_PHONE]) {
     await emulatePhone(page, session, phone);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({ path: `screenshots/${name}-${phone.width}x${phone.height}.png` });
+    const path = `${OUTPUT_DIRECTORY}/${name}-${phone.width}x${phone.height}.png`;
+    await page.screenshot({ path });
   }
   await emulatePhone(page, session, LARGE_PHONE);
+  await emulateLocale(page, SPEC_LOCALE);
 }
 
 /** Reloads the page twice, to capture `<name>-loading` and `<name>-error` for one request. */
@@ -36,6 +53,13 @@ export async function captureLoadingAndError(page, name, urlPattern) {
   await page.getByRole('button', { name: 'Retry' }).last().waitFor();
   await captureState(page, `${name}-error`);
   await page.unroute(urlPattern);
+}
+
+/** Captures the current screen as `<name>-offline`. */
+export async function captureOffline(page, name) {
+  await setOffline(page, true);
+  await captureState(page, `${name}-offline`);
+  await setOffline(page, false);
 }
 
 export async function signInAsDemoOwner(page, path) {
