@@ -68,15 +68,22 @@ describe('keywords', () => {
     await pressButton(user, 'Add keyword');
   }
 
-  test('adding one lists it and asks for the notification permission', async () => {
-    const notifications = createFakeNotifications({ permission: 'askable' });
-    const { user } = await renderKeywords({ notifications });
+  test('an added one moves from the field to the list', async () => {
+    const { user } = await renderKeywords();
 
     await addKeyword(user, 'c++');
 
     expect(await screen.findByRole('button', { name: 'Remove c++' })).toBeOnTheScreen();
     expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('');
-    expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('adding one asks for the notification permission', async () => {
+    const notifications = createFakeNotifications({ permission: 'askable' });
+    const { user } = await renderKeywords({ notifications });
+
+    await addKeyword(user, 'refund');
+
+    await waitFor(() => expect(notifications.requestPermission).toHaveBeenCalledTimes(1));
   });
 
   test('a refusal is shown and keeps the text', async () => {

@@ -55,6 +55,11 @@ export function ChipRow({ children, style }) {
   );
 }
 
+/** Chips that wrap onto further lines. */
+export function ChipGroup({ children, style }) {
+  return <View style={[styles.group, style]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   touchTarget: { justifyContent: 'center', maxWidth: '100%', minHeight: sizes.touchTarget },
   chip: {
@@ -72,6 +77,7 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   label: { flexShrink: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

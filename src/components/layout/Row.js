@@ -14,7 +14,7 @@ import { Card } from './Card';
  *
  * @param {object} props
  * @param {Function} [props.icon] Drawn on a tile of `tone`. For anything else, use `leading`.
- * @param {'success' | 'warning' | 'danger'} [props.subtitleTone] Emphasizes the subtitle.
+ * @param {'accent' | 'success' | 'warning' | 'danger'} [props.subtitleTone] Emphasizes the subtitle.
  * @param {number} [props.subtitleLineLimit] At the default text size. 0 is unlimited.
  * @param {string} [props.value] The current setting, shown at the end of the row.
  * @param {import('react').ReactNode} [props.trailing] Replaces the chevron.

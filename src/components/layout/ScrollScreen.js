@@ -17,13 +17,7 @@ const MIN_FOOTER_HEIGHT = 80;
  *
  * @param {{ onRefresh?: () => Promise<unknown> }} props `onRefresh` enables pull to refresh.
  */
-export function ScrollScreen({
-  onRefresh,
-
-  contentStyle,
-  children,
-  ...screenProps
-}) {
+export function ScrollScreen({ onRefresh, contentStyle, children, ...screenProps }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   // The footer rises with the keyboard, and grows with an error or large text.

@@ -12,6 +12,7 @@ import {
   ScreenHeader,
   ScrollScreen,
   Section,
+  SkeletonRows,
 } from '../../components';
 import {
   ConciergeBellIcon,
@@ -21,7 +22,8 @@ import {
   TrashIcon,
 } from '../../components/icons';
 import { GoogleSection } from './components/GoogleSection';
-import { LimitsCard, PlanCard, PlanCardSkeleton } from './components/PlanCard';
+import { LimitsCard } from './components/LimitsCard';
+import { PlanCard, PlanCardSkeleton } from './components/PlanCard';
 import { SignOutButton } from './components/SignOutButton';
 
 export function AccountScreen({ navigation }) {
@@ -30,13 +32,15 @@ export function AccountScreen({ navigation }) {
   const googleQuery = useGetGoogleStatusQuery(undefined, { refetchOnMountOrArgChange: true });
   const { error, refetch } = combineQueries([accountQuery, googleQuery]);
   const account = accountQuery.data;
+  const isAccountLoading = !account && !accountQuery.error;
 
   return (
     <ScrollScreen header={<ScreenHeader title={t('title')} />} onRefresh={refetch}>
       {error && <ErrorBanner error={error} onRetry={refetch} />}
       {account && <PlanCard plan={account.plan} usage={account.usage} />}
       {account && <LimitsCard usage={account.usage} />}
-      {!account && !accountQuery.error && <PlanCardSkeleton />}
+      {isAccountLoading && <PlanCardSkeleton />}
+      {isAccountLoading && <SkeletonRows />}
       {(googleQuery.data || !googleQuery.error) && <GoogleSection status={googleQuery.data} />}
       <Section title={t('details')}>
         <RowGroup>

@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useGetAccountQuery } from '../../api/generated/endpoints';
 import {
   Banner,
-  ErrorState,
-  FormFooter,
+  EditorScreen,
   GoogleIcon,
+  RecordLoader,
   Row,
   RowGroup,
-  ScreenHeader,
-  ScrollScreen,
   SkeletonRows,
 } from '../../components';
 import { BotOffIcon, ShareIcon, SheetIcon, TrashIcon } from '../../components/icons';
@@ -21,7 +19,7 @@ import { useDeleteAccount } from './hooks/useDeleteAccount';
 
 const ICONS_BY_CONSEQUENCE = { bot: BotOffIcon, data: TrashIcon, google: SheetIcon };
 
-function DeleteAccountForm({ header, account }) {
+function DeleteAccountForm({ account }) {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const form = useForm({ defaultValues: account.hasPassword ? { password: '' } : {} });
@@ -29,17 +27,13 @@ function DeleteAccountForm({ header, account }) {
   const submitForm = useFormSubmit(form, deleteAccount);
 
   return (
-    <ScrollScreen
-      header={header}
-      footer={
-        <FormFooter
-          control={form.control}
-          variant="dangerFilled"
-          label={t(isDeleting ? 'deletion.deleting' : 'deletion.submit')}
-          isLoading={isDeleting}
-          onSubmit={submitForm}
-        />
-      }
+    <EditorScreen
+      title={t('deletion.title')}
+      form={form}
+      variant="dangerFilled"
+      label={t(isDeleting ? 'deletion.deleting' : 'deletion.submit')}
+      isLoading={isDeleting}
+      onSubmit={submitForm}
     >
       <Banner tone="danger" message={t('deletion.warning')} />
       <RowGroup>
@@ -72,21 +66,21 @@ function DeleteAccountForm({ header, account }) {
           message={t('deletion.googleHint', { email: account.email })}
         />
       )}
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
-  const { data: account, error, refetch } = useGetAccountQuery();
-  const header = <ScreenHeader title={t('deletion.title')} />;
+  const query = useGetAccountQuery();
 
-  if (account) {
-    return <DeleteAccountForm header={header} account={account} />;
-  }
   return (
-    <ScrollScreen header={header}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows rowCount={4} />}
-    </ScrollScreen>
+    <RecordLoader
+      title={t('deletion.title')}
+      query={query}
+      skeleton={<SkeletonRows rowCount={4} />}
+    >
+      {(account) => <DeleteAccountForm account={account} />}
+    </RecordLoader>
   );
 }

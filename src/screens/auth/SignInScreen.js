@@ -1,30 +1,23 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { getFieldRules } from '../../api/fieldRules';
 import { useLogInWithPasswordMutation } from '../../api/generated/endpoints';
-import { Banner, Button, FormFooter, Hero, PasswordField, ScrollScreen } from '../../components';
-import { useFormSubmit } from '../../hooks';
-import { selectSession, sessionStarted } from '../../redux/sessionSlice';
+import { Banner, Button, Hero, PasswordField, ScrollScreen } from '../../components';
+import { selectSession } from '../../redux/sessionSlice';
 import { spacing } from '../../theme';
+import { AuthActions } from './components/AuthActions';
 import { EmailField } from './components/EmailField';
-import { GoogleButton } from './components/GoogleButton';
 import { PromptLink } from './components/PromptLink';
+import { useCredentialsForm } from './hooks/useCredentialsForm';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
-  const dispatch = useDispatch();
   const { hasExpired } = useSelector(selectSession);
   const [logInWithPassword] = useLogInWithPasswordMutation();
-  const form = useForm({ defaultValues: { email: '', password: '' } });
-  const { isSubmitting, isSubmitted } = form.formState;
-
-  const submitForm = useFormSubmit(form, async ({ email, password }) => {
-    const session = await logInWithPassword({ body: { email: email.trim(), password } }).unwrap();
-    dispatch(sessionStarted(session));
-  });
+  const { form, submitForm } = useCredentialsForm(logInWithPassword);
+  const { isSubmitted } = form.formState;
 
   function openWithEmail(routeName) {
     navigation.navigate(routeName, { email: form.getValues('email') });
@@ -59,20 +52,13 @@ export function SignInScreen({ navigation }) {
           onPress={() => openWithEmail('ForgotPassword')}
           style={styles.forgotPassword}
         />
-        <View style={styles.actions}>
-          <FormFooter
-            hasGlow
-            control={form.control}
-            label={t('signIn.submit')}
-            onSubmit={submitForm}
-          />
-          <GoogleButton disabled={isSubmitting} />
+        <AuthActions control={form.control} label={t('signIn.submit')} onSubmit={submitForm}>
           <PromptLink
             prompt={t('signIn.registerPrompt')}
             label={t('signIn.register')}
             onPress={() => openWithEmail('Register')}
           />
-        </View>
+        </AuthActions>
       </View>
     </ScrollScreen>
   );
@@ -81,5 +67,4 @@ export function SignInScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xxl, paddingHorizontal: spacing.xl },
   forgotPassword: { alignSelf: 'flex-end' },
-  actions: { gap: spacing.md },
 });

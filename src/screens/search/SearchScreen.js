@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState, Screen, ScreenHeader, SearchField } from '../../components';
 import { SearchIcon } from '../../components/icons';
@@ -17,12 +17,9 @@ export function SearchScreen() {
       {search ? (
         <SearchResults key={search} search={search} />
       ) : (
-        <EmptyState
-          icon={SearchIcon}
-          title={t('introTitle')}
-          message={t('introMessage')}
-          style={styles.intro}
-        />
+        <ScrollView keyboardDismissMode="on-drag">
+          <EmptyState icon={SearchIcon} title={t('introTitle')} message={t('introMessage')} />
+        </ScrollView>
       )}
     </Screen>
   );
@@ -30,6 +27,4 @@ export function SearchScreen() {
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: spacing.gutter, marginBottom: spacing.xs },
-  // Centred, it would be behind the keyboard.
-  intro: { flexGrow: 0 },
 });

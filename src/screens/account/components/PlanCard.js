@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, MeterRow, Pill, Skeleton, SkeletonGroup, Text } from '../../../components';
+import { Card, Pill, Skeleton, SkeletonGroup, Text } from '../../../components';
 import { colors, spacing } from '../../../theme';
 import { DAY_FORMATS, formatDay } from '../../../utils/days';
 import { formatNumber } from '../../../utils/numbers';
@@ -14,22 +14,6 @@ const TONES_BY_STATUS = {
   expired: 'danger',
 };
 const COUNT_NAMES = ['chatCount', 'botReplyCount', 'contactCount'];
-const LIMIT_NAMES = ['channels', 'knowledgeItems', 'files'];
-const WARNING_SHARE = 0.9;
-
-function LimitRow({ name, count, limit }) {
-  const { t } = useTranslation('account');
-  const share = count / limit;
-
-  return (
-    <MeterRow
-      title={t(`usage.${name}`)}
-      value={t('usage.ofLimit', { used: count, limit })}
-      share={share}
-      color={share >= WARNING_SHARE ? 'warning' : 'accent'}
-    />
-  );
-}
 
 export function PlanCard({ plan, usage }) {
   const { t } = useTranslation('account');
@@ -70,16 +54,6 @@ export function PlanCard({ plan, usage }) {
   );
 }
 
-export function LimitsCard({ usage }) {
-  return (
-    <Card style={styles.limits}>
-      {LIMIT_NAMES.map((name) => (
-        <LimitRow key={name} name={name} {...usage[name]} />
-      ))}
-    </Card>
-  );
-}
-
 export function PlanCardSkeleton() {
   return (
     <SkeletonGroup>
@@ -90,9 +64,6 @@ export function PlanCardSkeleton() {
             <Skeleton key={name} width="28%" height={44} />
           ))}
         </View>
-        {LIMIT_NAMES.map((name) => (
-          <Skeleton key={name} height={24} />
-        ))}
       </Card>
     </SkeletonGroup>
   );
@@ -111,6 +82,5 @@ const styles = StyleSheet.create({
     borderTopColor: colors.accentBorder,
   },
   count: { flexGrow: 1 },
-  limits: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   skeleton: { gap: spacing.xxl },
 });

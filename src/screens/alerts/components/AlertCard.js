@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconTile, Text } from '../../../components';
+import { Card, IconTile, Text, TimeLabel, UnreadDot } from '../../../components';
 import { BellIcon } from '../../../components/icons';
-import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { CATEGORY_TILES } from '../categories';
 
 export function AlertCard({ alert: { category, title, body, seen }, timeLabel, onPress }) {
@@ -19,20 +19,13 @@ export function AlertCard({ alert: { category, title, body, seen }, timeLabel, o
           <Text variant="row" color={seen ? 'textBody' : 'textPrimary'} {...textProps}>
             {title}
           </Text>
-          <Text
-            variant={seen ? 'caption' : 'pill'}
-            color={seen ? 'textSecondary' : 'accent'}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            style={styles.time}
-          >
-            {timeLabel}
-          </Text>
+          <TimeLabel text={timeLabel} isUnread={!seen} style={styles.time} />
         </View>
         <View style={styles.line}>
           <Text variant="secondary" color="textSecondary" {...textProps}>
             {body}
           </Text>
-          {!seen && <View style={styles.unseenDot} />}
+          {!seen && <UnreadDot style={styles.unseenDot} />}
         </View>
       </View>
     </Card>
@@ -45,11 +38,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
   time: { marginTop: 2 },
-  unseenDot: {
-    width: 10,
-    height: 10,
-    marginTop: spacing.xs,
-    borderRadius: radii.round,
-    backgroundColor: colors.accent,
-  },
+  unseenDot: { marginTop: spacing.xs },
 });

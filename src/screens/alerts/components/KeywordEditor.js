@@ -1,35 +1,32 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getFieldRules } from '../../../api/fieldRules';
 import {
-  Card,
   Chip,
+  ChipGroup,
   ErrorBanner,
   FormError,
-  IconButton,
   Row,
   RowGroup,
   ScrollScreen,
   Section,
   SkeletonRows,
+  TagEditor,
   Text,
-  TextField,
   useSnackbar,
 } from '../../../components';
-import { HashIcon, PlusIcon, XIcon } from '../../../components/icons';
+import { HashIcon, PlusIcon } from '../../../components/icons';
 import { useDiscardPrompt, useFormSubmit } from '../../../hooks';
-import { spacing } from '../../../theme';
 import { normalizeSearchText } from '../../../utils/text';
 import { useKeywords } from '../hooks/useKeywords';
 
 const MAX_KEYWORD_COUNT = 200;
 
-function KeywordChips({ keywords, onRemove }) {
+function KeywordUsage({ count }) {
   const { t } = useTranslation('alerts', { keyPrefix: 'keywords' });
 
-  if (keywords.length === 0) {
+  if (count === 0) {
     return (
       <RowGroup>
         <Row icon={HashIcon} title={t('emptyTitle')} subtitle={t('emptyMessage')} />
@@ -37,32 +34,25 @@ function KeywordChips({ keywords, onRemove }) {
     );
   }
   return (
-    <Card style={[styles.chips, styles.card]}>
-      {keywords.map((keyword) => (
-        <Chip
-          key={keyword.id}
-          isSelected
-          label={keyword.word}
-          aria-label={t('remove', { word: keyword.word })}
-          trailingIcon={XIcon}
-          onPress={() => onRemove(keyword)}
-        />
-      ))}
-    </Card>
+    <Text variant="secondary" color="textSecondary">
+      {t('usage', { count, limit: MAX_KEYWORD_COUNT })}
+    </Text>
   );
 }
 
 function KeywordSuggestions({ keywords, onAdd }) {
   const { t } = useTranslation('alerts', { keyPrefix: 'keywords' });
   const usedWords = new Set(keywords.map(({ word }) => normalizeSearchText(word)));
-  const words = t('suggestions', { returnObjects: true }).filter((word) => !usedWords.has(word));
+  const words = t('suggestions', { returnObjects: true }).filter(
+    (word) => !usedWords.has(normalizeSearchText(word)),
+  );
 
   if (words.length === 0 || keywords.length >= MAX_KEYWORD_COUNT) {
     return null;
   }
   return (
     <Section title={t('suggestionsTitle')}>
-      <View style={styles.chips}>
+      <ChipGroup>
         {words.map((word) => (
           <Chip
             key={word}
@@ -72,7 +62,7 @@ function KeywordSuggestions({ keywords, onAdd }) {
             onPress={() => onAdd(word)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </Section>
   );
 }
@@ -82,8 +72,7 @@ export function KeywordEditor({ header }) {
   const { showError } = useSnackbar();
   const { keywords, error, refetch, addKeyword, removeKeyword } = useKeywords();
   const form = useForm({ defaultValues: { word: '' } });
-  const { isDirty, isSubmitting } = form.formState;
-  useDiscardPrompt(isDirty);
+  useDiscardPrompt(form.formState.isDirty);
 
   const submitForm = useFormSubmit(form, async ({ word }) => {
     await addKeyword(word);
@@ -95,7 +84,8 @@ export function KeywordEditor({ header }) {
 
   return (
     <ScrollScreen header={header} onRefresh={refetch}>
-      <TextField
+      <FormError control={form.control} onRetry={submitForm} />
+      <TagEditor
         control={form.control}
         name="word"
         rules={getFieldRules('createAlertKeyword', 'word', { required: t('required') })}
@@ -103,36 +93,13 @@ export function KeywordEditor({ header }) {
         hint={t('hint')}
         placeholder={t('placeholder')}
         icon={HashIcon}
-        autoCapitalize="none"
-        returnKeyType="done"
-        submitBehavior="submit"
-        onSubmitEditing={submitForm}
-        trailing={
-          <IconButton
-            variant="plain"
-            icon={PlusIcon}
-            color="accent"
-            label={t('add')}
-            disabled={isSubmitting}
-            onPress={submitForm}
-          />
-        }
+        tags={keywords?.map(({ word }) => word) ?? []}
+        onAdd={submitForm}
+        onRemove={removeKeyword}
       />
-      <FormError control={form.control} onRetry={submitForm} />
-      <Section
-        title={t('listTitle')}
-        action={
-          keywords?.length > 0 && (
-            <Text variant="secondary" color="textSecondary">
-              {t('usage', { count: keywords.length, limit: MAX_KEYWORD_COUNT })}
-            </Text>
-          )
-        }
-      >
-        {keywords && <KeywordChips keywords={keywords} onRemove={removeKeyword} />}
-        {!keywords && error && <ErrorBanner error={error} onRetry={refetch} />}
-        {!keywords && !error && <SkeletonRows rowCount={1} />}
-      </Section>
+      {!keywords && error && <ErrorBanner error={error} onRetry={refetch} />}
+      {!keywords && !error && <SkeletonRows rowCount={1} />}
+      {keywords && <KeywordUsage count={keywords.length} />}
       {keywords && (
         <KeywordSuggestions
           keywords={keywords}
@@ -142,8 +109,3 @@ export function KeywordEditor({ header }) {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  card: { paddingVertical: spacing.md },
-});

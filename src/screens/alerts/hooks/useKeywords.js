@@ -34,7 +34,8 @@ export function useKeywords() {
     }
   }
 
-  function removeKeyword({ id, word }) {
+  function removeKeyword(word) {
+    const { id } = keywords.find((keyword) => keyword.word === word);
     deleteKeyword(
       { keywordId: id },
       {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Text, Touchable } from '../../../components';
+import { Avatar, Text, TimeLabel, Touchable } from '../../../components';
 import { ArrowUpRightIcon } from '../../../components/icons';
 import { isOpenableUrl, useOpenLink } from '../../../hooks';
 import { colors, sizes, spacing } from '../../../theme';
@@ -34,9 +34,7 @@ export function CommentContent({ comment, timeLabel }) {
             <Text variant="row" align="left" numberOfLines={1} style={styles.fill}>
               {getAuthorName(comment)}
             </Text>
-            <Text variant="caption" color="textSecondary">
-              {timeLabel}
-            </Text>
+            <TimeLabel text={timeLabel} />
           </View>
           <View style={styles.line}>
             <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.post}>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ContactAvatar, Pill, Text, Touchable } from '../../../components';
+import { ContactAvatar, Pill, Text, TimeLabel, Touchable } from '../../../components';
 import { BanIcon } from '../../../components/icons';
-import { colors, COMPACT_FONT_SCALE_LIMIT, spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { getChannelName, getContactName } from '../../../utils/labels';
 import { ConversationRowsSkeleton } from '../../inbox/components/ConversationRow';
 
@@ -23,14 +23,7 @@ export function ContactRow({ contact, channel, timeLabel, onPress, children }) {
             {name}
           </Text>
           {contact.blocked && <Pill label={t('page.blocked')} icon={BanIcon} tone="danger" />}
-          <Text
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            style={styles.time}
-          >
-            {timeLabel}
-          </Text>
+          <TimeLabel text={timeLabel} />
         </View>
         {children ?? (
           <Text variant="preview" color="textSecondary" numberOfLines={1}>
@@ -59,7 +52,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 3 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
-  time: { flexShrink: 0, marginLeft: 'auto' },
   divider: { height: 1, backgroundColor: colors.divider },
   // The list and the skeleton each add a gutter.
   skeleton: { marginHorizontal: -spacing.gutter },

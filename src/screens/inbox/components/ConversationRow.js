@@ -2,11 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { ContactAvatar, Pill, Skeleton, SkeletonGroup, Text, Touchable } from '../../../components';
+import {
+  ContactAvatar,
+  Pill,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  TimeLabel,
+  Touchable,
+  UnreadDot,
+} from '../../../components';
 import { BanIcon, BotIcon, UserIcon } from '../../../components/icons';
 import { selectDraft } from '../../../redux/chatSlice';
 import { selectConversationOutbox } from '../../../redux/outboxSlice';
-import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { getChannelName, getContactName } from '../../../utils/labels';
 import { buildPreview } from '../conversationPreview';
 
@@ -34,7 +43,7 @@ function PreviewLine({ preview, isUnread }) {
         )}
         {label && text ? ` · ${text}` : text}
       </Text>
-      {isUnread && <View style={styles.unreadDot} />}
+      {isUnread && <UnreadDot style={styles.unreadDot} />}
     </View>
   );
 }
@@ -75,14 +84,7 @@ export function ConversationRow({ conversation, timeLabel, ...touchableProps }) 
             {name}
           </Text>
           <Pill label={t(`modes.${mode}`)} {...MODE_PILLS[mode]} />
-          <Text
-            variant={unread ? 'pill' : 'caption'}
-            color={unread ? 'accent' : 'textSecondary'}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            style={styles.time}
-          >
-            {timeLabel}
-          </Text>
+          <TimeLabel text={timeLabel} isUnread={unread} />
         </View>
         <PreviewLine preview={preview} isUnread={unread} />
       </View>
@@ -119,12 +121,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   fill: { flex: 1 },
   name: { flexShrink: 1 },
-  time: { flexShrink: 0, marginLeft: 'auto' },
-  unreadDot: {
-    width: 10,
-    height: 10,
-    marginLeft: spacing.xs,
-    borderRadius: radii.round,
-    backgroundColor: colors.accent,
-  },
+  unreadDot: { marginLeft: spacing.xs },
 });

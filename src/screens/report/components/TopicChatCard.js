@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, ContactAvatar, Row, Text } from '../../../components';
+import { Card, ContactAvatar, Row, TimeLabel } from '../../../components';
 import { getChannelName, getContactName } from '../../../utils/labels';
 
 export function TopicChatCard({ chat: { conversation, text }, timeLabel, onPress }) {
@@ -16,11 +16,7 @@ export function TopicChatCard({ chat: { conversation, text }, timeLabel, onPress
         leading={<ContactAvatar conversation={conversation} size={44} />}
         title={name}
         subtitle={text}
-        trailing={
-          <Text variant="caption" color="textSecondary">
-            {timeLabel}
-          </Text>
-        }
+        trailing={<TimeLabel text={timeLabel} />}
       />
     </Card>
   );
