@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { inbox } from '../handlers/inbox';
 import {
   advanceTime,
   failNextRequest,
@@ -10,6 +11,7 @@ import {
   renderScreen,
 } from '../support';
 import { emitEvent, renderChat } from '../support/chat';
+import { buildConversation } from '../support/chatFactories';
 
 const MERCADO_LIBRE = { kind: 'marketplace', provider: 'mercado_libre' };
 
@@ -153,6 +155,15 @@ describe('send rules', () => {
     expect(screen.getByLabelText('Message')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Attach')).toBeNull();
   });
+});
+
+test('a drag in a chat without messages dismisses the keyboard', async () => {
+  inbox.conversations.push(buildConversation());
+
+  await renderScreen('Chat', { params: { conversationId: 'conversation-1' } });
+
+  const placeholder = await screen.findByTestId('chat-placeholder');
+  expect(placeholder).toHaveProp('keyboardDismissMode', 'interactive');
 });
 
 test('a link to a missing chat leads back to the Inbox', async () => {

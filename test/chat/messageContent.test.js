@@ -111,6 +111,18 @@ describe('voice notes', () => {
     expect(screen.getAllByLabelText('Pause voice note')).toHaveLength(1);
   });
 
+  test('an audio session that cannot be activated is reported', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const { user } = await renderChat({ messages: [buildVoiceNote('a.m4a')] });
+    audioPlayers.at(-1).play = () => {
+      throw new Error('Session activation failed');
+    };
+
+    await pressButton(user, 'Play voice note');
+
+    expect(await screen.findByText(/^Couldn’t play this/)).toBeOnTheScreen();
+  });
+
   test('a playback error is reported and the note can be played again', async () => {
     const { user } = await renderChat({ messages: [buildVoiceNote('a.m4a')] });
     await pressButton(user, 'Play voice note');

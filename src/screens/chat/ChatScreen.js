@@ -16,6 +16,7 @@ import { useMarkChatAlertsSeen } from '../alerts/hooks/useMarkChatAlertsSeen';
 import { ChatFooter } from './components/ChatFooter';
 import { ChatHeader } from './components/ChatHeader';
 import { ChatNotices } from './components/ChatNotices';
+import { ChatPlaceholder } from './components/ChatPlaceholder';
 import { MessageList, MessageListSkeleton } from './components/MessageList';
 import { useConversation } from './hooks/useConversation';
 import { useMarkRead } from './hooks/useMarkRead';
@@ -61,18 +62,24 @@ export function ChatScreen({ navigation, route }) {
   function renderMessages() {
     if (loadError && !(canQueueOffline && rows.length > 0)) {
       const refetchChat = () => Promise.all([refetch(), history.refetch()]);
-      return <ErrorState error={loadError} onRetry={refetchChat} />;
+      return (
+        <ChatPlaceholder>
+          <ErrorState error={loadError} onRetry={refetchChat} />
+        </ChatPlaceholder>
+      );
     }
     if (history.isLoading || !conversation) {
       return <MessageListSkeleton />;
     }
     if (rows.length === 0) {
       return (
-        <EmptyState
-          icon={MessageCircleIcon}
-          title={t('list.emptyTitle')}
-          message={t('list.emptyMessage')}
-        />
+        <ChatPlaceholder>
+          <EmptyState
+            icon={MessageCircleIcon}
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+          />
+        </ChatPlaceholder>
       );
     }
     const channelName = getChannelName(conversation.channel);

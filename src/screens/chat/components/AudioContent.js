@@ -87,7 +87,8 @@ function PlayerControls({ waveform, seconds, progress = 0, isPlaying = false, on
   );
 }
 
-function ActivePlayerControls({ player, mediaFile }) {
+function ActivePlayerControls({ mediaFile }) {
+  const { player, resumePlayback } = useAudioPlayback();
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
   const totalSeconds = mediaFile.durationSeconds ?? duration;
 
@@ -97,19 +98,19 @@ function ActivePlayerControls({ player, mediaFile }) {
       seconds={currentTime}
       progress={totalSeconds ? Math.min(currentTime / totalSeconds, 1) : 0}
       isPlaying={playing}
-      onToggle={() => (playing ? player.pause() : player.play())}
+      onToggle={() => (playing ? player.pause() : resumePlayback())}
       onSeek={(fraction) => player.seekTo(Math.min(Math.max(fraction, 0), 1) * totalSeconds)}
     />
   );
 }
 
 export function AudioContent({ message }) {
-  const { player, activeMessageId, playMessage } = useAudioPlayback();
+  const { activeMessageId, playMessage } = useAudioPlayback();
   const { mediaFile } = message;
 
   // Only the active message subscribes to the player's frequent status updates.
   if (message.id === activeMessageId) {
-    return <ActivePlayerControls player={player} mediaFile={mediaFile} />;
+    return <ActivePlayerControls mediaFile={mediaFile} />;
   }
   return (
     <PlayerControls

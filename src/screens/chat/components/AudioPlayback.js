@@ -36,14 +36,24 @@ export function AudioPlaybackProvider({ children }) {
   useEffect(() => navigation.addListener('blur', () => player.pause()), [navigation, player]);
 
   const contextValue = useMemo(() => {
+    function resumePlayback() {
+      try {
+        player.play();
+      } catch (error) {
+        // iOS refuses the audio session during a phone call.
+        console.warn('Activating the audio session failed.', error);
+        showSnackbar(t('media.playbackFailed'));
+      }
+    }
+
     async function playMessage({ id, mediaFile }) {
       await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
       player.replace({ uri: mediaFile.playbackUrl ?? mediaFile.url });
-      player.play();
+      resumePlayback();
       setActiveMessageId(id);
     }
-    return { player, activeMessageId, playMessage };
-  }, [player, activeMessageId]);
+    return { player, activeMessageId, playMessage, resumePlayback };
+  }, [player, activeMessageId, showSnackbar, t]);
 
   return <AudioPlaybackContext value={contextValue}>{children}</AudioPlaybackContext>;
 }

@@ -1,58 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { getFieldConstraints } from '../../../api/fieldRules';
-import { Button, IconTile, Text, useSnackbar } from '../../../components';
-import { CircleCheckIcon, HourglassIcon, UnplugIcon } from '../../../components/icons';
+import { useSnackbar } from '../../../components';
 import { draftChanged, selectDraft } from '../../../redux/chatSlice';
 import { queueFile, queueText } from '../../../services/outbox';
-import { spacing } from '../../../theme';
 import { getChannelName, getContactName } from '../../../utils/labels';
 import { getSkipReason } from '../replyStatus';
 import { AttachmentButton } from './AttachmentButton';
 import { BotStatusLine, ComposerHint } from './BotStatusLine';
 import { Composer } from './Composer';
+import { RefusalNotice } from './RefusalNotice';
 
 // The server splits a longer text than the channel's limit, unless only one answer is allowed.
 const MAX_TEXT_LENGTH = getFieldConstraints('sendMessage', 'text').maxLength;
-const REFUSAL_TILES = {
-  window_closed: { icon: HourglassIcon, tone: 'warning' },
-  reply_limit_reached: { icon: HourglassIcon, tone: 'warning' },
-  already_answered: { icon: CircleCheckIcon, tone: 'success' },
-  channel_unavailable: { icon: UnplugIcon, tone: 'danger' },
-};
-
-function RefusalNotice({ conversation: { channel, sendRules } }) {
-  const { t } = useTranslation('chat');
-  const navigation = useNavigation();
-  const { refusalReason, acceptsSingleAnswer } = sendRules;
-  const isAnswered = acceptsSingleAnswer && refusalReason === 'reply_limit_reached';
-  const reason = isAnswered ? 'already_answered' : refusalReason;
-  const textValues = { channel: getChannelName(channel) };
-
-  return (
-    <>
-      <View style={styles.notice}>
-        <IconTile {...REFUSAL_TILES[reason]} />
-        <View style={styles.texts}>
-          <Text variant="row">{t(`refusal.${reason}.title`, textValues)}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {t(`refusal.${reason}.message`, textValues)}
-          </Text>
-        </View>
-      </View>
-      {reason === 'channel_unavailable' && (
-        <Button
-          isCompact
-          label={t('status.openChannels')}
-          onPress={() => navigation.navigate('Channels')}
-        />
-      )}
-    </>
-  );
-}
 
 function ConversationComposer({ conversation, onSend }) {
   const { t } = useTranslation('chat');
@@ -115,8 +76,3 @@ export function ChatFooter({ conversation, onSend }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
-});
