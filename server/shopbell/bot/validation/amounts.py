@@ -71,7 +71,8 @@ def compile_amount_pattern() -> regex.Pattern[str]:
         rf"(?=\d)(?<={build_multilingual_pattern('price_words')}:? ?){NUMBER}(?! ?%)",
         rf"{PRICE_FORMAT}{NUMBER}(?! ?%)",
     ]
-    return regex.compile("|".join(alternatives), regex.V1)
+    # Every alternative has a digit among its first five characters, which is quick to rule out.
+    return regex.compile(rf"(?=\D{{0,4}}+\d)(?:{'|'.join(alternatives)})", regex.V1)
 
 
 @cache
