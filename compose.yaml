@@ -61,7 +61,7 @@ services:
 
   scheduler:
     <<: *process
-    command: celery --app shopbell.worker --quiet beat --schedule var/celerybeat-schedule
+    command: celery --app shopbell.scheduler --quiet beat --schedule var/celerybeat-schedule
 
   redis:
     image: redis:7-alpine

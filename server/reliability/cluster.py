@@ -38,7 +38,7 @@ class Cluster:
             for index in range(REPLIES_WORKER_COUNT)
         ]
         self.media_worker = self.define_worker("media", "-Q media,background -c 1")
-        beat_command = "celery --app shopbell.worker beat --scheduler celery.beat:Scheduler"
+        beat_command = "celery --app shopbell.scheduler beat --scheduler celery.beat:Scheduler"
         self.scheduler = self.define_process("scheduler", beat_command, lambda: True)
         self.processes = [*self.apis, *self.workers, self.media_worker, self.scheduler]
 

@@ -1,4 +1,4 @@
-"""The production workers and beat: `celery --app shopbell.worker worker`."""
+"""The production workers: `celery --app shopbell.worker worker`."""
 
 from shopbell.production import create_production_app
 

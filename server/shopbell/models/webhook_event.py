@@ -20,5 +20,3 @@ class WebhookEvent(Record):
     # When recovery requeues the event. None once it is processed or out of attempts.
     retry_at: Mapped[datetime | None]
     processed_at: Mapped[datetime | None]
-    # Postponed, because its channel was flooded.
-    is_deferred: Mapped[bool] = mapped_column(default=False)

@@ -15,8 +15,6 @@ from shopbell.models.channel import Channel, ChannelStatus
 from shopbell.services.connections import account_refresh, connection_attempts
 from shopbell.services.connections.channels import load_account, lock_channel, set_channel_error
 
-PERIODIC_TASKS = {"enqueue_due_refreshes": 60, "delete_expired_connection_attempts": 600}
-
 logger = structlog.get_logger()
 
 

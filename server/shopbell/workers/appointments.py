@@ -11,8 +11,6 @@ from shopbell.services.appointments.transitions import complete_if_ended
 from shopbell.services.payments.locks import lock_subject
 from shopbell.services.recovery import requeue_rows
 
-PERIODIC_TASKS = {"enqueue_due_reminders": 15, "enqueue_ended_appointments": 60}
-
 
 @shared_task(name="enqueue_due_reminders")
 def enqueue_due_reminders() -> None:

@@ -9,8 +9,6 @@ from shopbell.models.user import User
 from shopbell.services.accounts import auth_sessions, password_resets
 from shopbell.services.visitors import visitor_connections
 
-PERIODIC_TASKS = {"revoke_expired_sessions": 60}
-
 
 # smtplib's exceptions are subclasses of OSError.
 @shared_task(name="send_reset_code", autoretry_for=(OSError,), retry_backoff=5, max_retries=3)

@@ -12,20 +12,29 @@ from shopbell.services.commenting import comment_posts, comment_steps
 from shopbell.services.commenting.comment_steps import StepLease
 from shopbell.services.commenting.comments import get_comment_adapter
 from shopbell.workers.accounts import use_account
+from shopbell.workers.concurrency_limits import ConcurrencyLimit
 
-PERIODIC_TASKS = {"requeue_overdue_comments": 5}
+MAX_STEPS_PER_BUSINESS = 10
+
 
 logger = structlog.get_logger()
 
 
 @shared_task(name="process_comment")
-def process_comment(comment_row_id: UUID) -> None:
+def process_comment(comment_row_id: UUID, business_id: UUID) -> None:
+    step_limit.submit_job(business_id, comment_row_id)
+
+
+def run_pending_step(comment_row_id: UUID) -> None:
     if lease := comment_steps.claim_step(comment_row_id):
         if lease.comment.pending_step is CommentStep.DRAFT:
             run_draft_step(lease)
         else:
             run_provider_step(lease)
     db.session.commit()
+
+
+step_limit = ConcurrencyLimit(run_pending_step, MAX_STEPS_PER_BUSINESS)
 
 
 def run_draft_step(lease: StepLease) -> None:

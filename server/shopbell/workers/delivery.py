@@ -13,12 +13,19 @@ from shopbell.services.messaging.delivery import (
 )
 from shopbell.services.metrics import measure_sent_reply
 from shopbell.workers.accounts import use_account
+from shopbell.workers.concurrency_limits import ConcurrencyLimit
+
+MAX_DELIVERIES_PER_BUSINESS = 20
 
 logger = structlog.get_logger()
 
 
 @shared_task(name="deliver_messages")
-def deliver_messages(conversation_id: UUID) -> None:
+def deliver_messages(conversation_id: UUID, business_id: UUID) -> None:
+    delivery_limit.submit_job(business_id, conversation_id)
+
+
+def send_pending_messages(conversation_id: UUID) -> None:
     while delivery := claim_delivery(conversation_id):
         try:
             # use_account commits the claim.
@@ -34,3 +41,6 @@ def deliver_messages(conversation_id: UUID) -> None:
         if delivery.message.sequence == delivery.conversation.last_sequence:
             return
     db.session.commit()
+
+
+delivery_limit = ConcurrencyLimit(send_pending_messages, MAX_DELIVERIES_PER_BUSINESS)

@@ -9,8 +9,6 @@ from shopbell.services.messaging import follow_ups
 from shopbell.services.records import lock_record
 from shopbell.services.translations import translate_text
 
-PERIODIC_TASKS = {"enqueue_due_follow_ups": 30}
-
 
 @shared_task(name="enqueue_due_follow_ups")
 def enqueue_due_follow_ups() -> None:

@@ -24,8 +24,6 @@ from shopbell.services.google.sheet_rows import KEY_HEADING, build_row, list_upd
 from shopbell.services.orders.transitions import publish_order
 from shopbell.services.records import lock_record
 
-PERIODIC_TASKS = {"enqueue_google_syncs": 10}
-
 logger = structlog.get_logger()
 
 

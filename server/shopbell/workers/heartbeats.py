@@ -6,8 +6,6 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.metrics import store_queue_heartbeat
 from shopbell.core.queues import list_queue_names
 
-PERIODIC_TASKS = {"enqueue_heartbeats": 15}
-
 
 @shared_task(name="enqueue_heartbeats")
 def enqueue_heartbeats() -> None:

@@ -12,8 +12,10 @@ from shopbell.channels.events import (
     AccountEvent,
     AccountLinked,
     ChannelEvent,
+    CommentReceived,
     CustomerDeletionRequested,
     MessageEvent,
+    MessageReceived,
     ResourceChanged,
 )
 from shopbell.core.database import db
@@ -24,10 +26,17 @@ from shopbell.services.connections import connection_attempts, webhook_events
 from shopbell.services.connections.channel_events import apply_account_event, list_event_channels
 from shopbell.services.connections.connection_requests import get_failure_reason
 from shopbell.services.connections.data_deletion import delete_customer_data
-from shopbell.services.connections.ingestion_pacing import defer_excess_webhook
 from shopbell.services.customers.contacts import find_contact
 from shopbell.services.messaging.message_edits import MessageNotStoredError
 from shopbell.workers.accounts import use_account
+from shopbell.workers.concurrency_limits import ConcurrencyLimit
+
+# With more, a flood is stored faster than it is answered, and its replies fill the queue.
+MAX_INGESTIONS_PER_ACCOUNT = 1
+# A ResourceChanged mostly waits for the provider.
+MAX_FETCHES_PER_ACCOUNT = 5
+# Statuses, echoes and changes of access cause no reply, and can prevent one.
+LIMITED_EVENT_TYPES = (MessageReceived, CommentReceived, ResourceChanged)
 
 logger = structlog.get_logger()
 
@@ -42,12 +51,35 @@ def ingest_webhook_event(event_id: UUID) -> None:
     if webhook_event is None:
         return
     events = webhook_events.parse_webhook_event(webhook_event)
-    if defer_excess_webhook(webhook_event, events):
-        db.session.commit()
+    if address := get_limited_address(events):
+        limit = fetch_limit if isinstance(events[0], ResourceChanged) else ingestion_limit
+        limit.submit_job((webhook_event.provider, address), event_id)
+    else:
+        apply_webhook_event(event_id)
+
+
+def get_limited_address(events: Sequence[ChannelEvent]) -> str | None:
+    """Return the account of `events`, if all have a limited type and the same account."""
+    addresses = {
+        str(event.state_match or event.external_account_id)
+        if isinstance(event, LIMITED_EVENT_TYPES)
+        else None
+        for event in events
+    }
+    return addresses.pop() if len(addresses) == 1 else None
+
+
+def apply_webhook_event(event_id: UUID) -> None:
+    webhook_event = webhook_events.find_unprocessed_event(event_id)
+    if webhook_event is None:
         return
-    if ingest_events(webhook_event.provider, events):
-        webhook_events.mark_processed(webhook_event)
+    if ingest_events(webhook_event.provider, webhook_events.parse_webhook_event(webhook_event)):
+        webhook_events.mark_processed(event_id)
         db.session.commit()
+
+
+ingestion_limit = ConcurrencyLimit(apply_webhook_event, MAX_INGESTIONS_PER_ACCOUNT)
+fetch_limit = ConcurrencyLimit(apply_webhook_event, MAX_FETCHES_PER_ACCOUNT)
 
 
 def ingest_events(

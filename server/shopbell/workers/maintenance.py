@@ -5,12 +5,6 @@ from shopbell.services import recovery
 from shopbell.services.connections import webhook_events
 from shopbell.services.messaging import takeover
 
-PERIODIC_TASKS = {
-    "requeue_overdue_work": 3,
-    "end_timed_out_takeovers": 30,
-    "delete_old_webhook_events": 600,
-}
-
 
 @shared_task(name="requeue_overdue_work")
 def requeue_overdue_work() -> None:

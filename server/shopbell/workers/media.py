@@ -31,13 +31,10 @@ from shopbell.services.media.files import load_content, store_media
 from shopbell.services.media.limits import MAX_FILE_BYTES
 from shopbell.services.training.assets import record_asset_text
 from shopbell.workers.accounts import use_account
-from shopbell.workers.celery_app import BACKGROUND_QUEUE, MEDIA_QUEUE
 
 if TYPE_CHECKING:
     from shopbell.services.media.decoding import DecodedMedia
 
-PERIODIC_TASKS = {"requeue_extraction_jobs": 10}
-TASK_QUEUES = {"extract_message_media": MEDIA_QUEUE, "extract_asset_text": BACKGROUND_QUEUE}
 
 logger = structlog.get_logger()
 define_extraction_task = partial(

@@ -5,10 +5,6 @@ from shopbell.core.database import db
 from shopbell.core.events import enqueue_task
 from shopbell.integrations.container import get_integrations
 from shopbell.services.media import cleanup
-from shopbell.workers.celery_app import BACKGROUND_QUEUE
-
-PERIODIC_TASKS = {"purge_media_storage": 60, "delete_unreferenced_media": 3600}
-TASK_QUEUES = dict.fromkeys(PERIODIC_TASKS, BACKGROUND_QUEUE)
 
 logger = structlog.get_logger()
 

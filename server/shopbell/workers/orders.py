@@ -11,8 +11,6 @@ from shopbell.services.payments.locks import lock_subject
 from shopbell.services.recovery import requeue_rows
 from shopbell.workers.google import sync_sheet_row
 
-PERIODIC_TASKS = {"enqueue_overdue_confirmations": 10}
-
 
 @shared_task(name="process_paid_order")
 def process_paid_order(order_id: UUID) -> None:

@@ -5,8 +5,6 @@ from celery import shared_task
 from shopbell.core.database import db
 from shopbell.services.payments import expiry
 
-PERIODIC_TASKS = {"enqueue_overdue_payments": 30}
-
 
 @shared_task(name="enqueue_overdue_payments")
 def enqueue_overdue_payments() -> None:

@@ -11,8 +11,6 @@ from shopbell.services.messaging.message_edits import MessageNotStoredError
 from shopbell.workers.accounts import use_account
 from shopbell.workers.ingestion import ingest_events
 
-PERIODIC_TASKS = {"enqueue_due_polls": 2}
-
 logger = structlog.get_logger()
 
 

@@ -9,8 +9,6 @@ from shopbell.core.metrics import count_provider_error
 from shopbell.integrations.container import get_integrations
 from shopbell.services.alerting import pushes
 
-PERIODIC_TASKS = {"requeue_overdue_pushes": 10, "check_push_receipts": 30}
-
 logger = structlog.get_logger()
 
 

@@ -9,10 +9,6 @@ from shopbell.core.events import emit_to_owner
 from shopbell.models.business import Business
 from shopbell.schemas.reports import SnapshotEvent
 from shopbell.services.reports import chat_activity, snapshots
-from shopbell.workers.celery_app import BACKGROUND_QUEUE
-
-PERIODIC_TASKS = {"request_report_snapshots": 600}
-TASK_QUEUES = dict.fromkeys([*PERIODIC_TASKS, "rebuild_report_snapshot"], BACKGROUND_QUEUE)
 
 REBUILD_INTERVAL = timedelta(hours=1)
 

@@ -10,7 +10,7 @@ from shopbell.bot.language.detection import detect_language
 from shopbell.bot.validation.amounts import compile_amount_pattern
 from shopbell.services.localization import DEFAULT_LANGUAGE
 from shopbell.services.messaging.opt_outs import load_phrase_languages
-from shopbell.workers.celery_app import REPLIES_QUEUE
+from shopbell.workers.schedule import REPLIES_QUEUE
 
 # No lexicon has all of these words, so detection loads every lexicon and the trigram models.
 WARM_UP_TEXT = "lorem ipsum dolor sit amet"

@@ -10,10 +10,6 @@ from shopbell.services.crawler.site_crawler import crawl_site
 from shopbell.services.crawler.start_page import CrawlError
 from shopbell.services.training import crawl_attempts
 from shopbell.services.training.crawl_attempts import LEASE_DURATION, CrawlAttempt, LeaseLostError
-from shopbell.workers.celery_app import BACKGROUND_QUEUE
-
-TASK_QUEUES = {"crawl_website": BACKGROUND_QUEUE}
-PERIODIC_TASKS = {"requeue_overdue_crawls": 30}
 
 logger = structlog.get_logger()
 

@@ -4,76 +4,85 @@ import pytest
 
 from dev.simulator.state import SimulatedCustomer
 from shopbell.models.conversation import ConversationMode
-from shopbell.services.connections import ingestion_pacing
+from shopbell.services import recovery
+from shopbell.workers import ingestion, replies
 from tests.support.chats import create_chat
 from tests.support.factories import BusinessFactory
 
-BURST_SIZE = 2
-FLOOD_SIZE = 4
-QUEUE_LAG = timedelta(seconds=1)
+pytestmark = pytest.mark.usefixtures("stopped_clock")
 
 
-@pytest.fixture(autouse=True)
-def configure_pacing(monkeypatch, stopped_clock):
-    monkeypatch.setattr(ingestion_pacing, "BURST_SIZE", BURST_SIZE)
-    monkeypatch.setattr(ingestion_pacing, "SLOT_INTERVAL", timedelta(seconds=20))
-
-
-def post_flood(chat):
-    for index in range(FLOOD_SIZE):
+def post_flood(chat, message_count=3):
+    for index in range(message_count):
         chat.service.send_message(chat.account, SimulatedCustomer(name="Tom"), str(index))
 
 
-def run_lagging_worker(worker):
-    worker.clock.shift(QUEUE_LAG)
-    worker.run_queued_tasks()
+def run_during_ingestion(chat, monkeypatch, callback):
+    """Return the result of `callback`, called while "Hello" holds the account's ingestion slot."""
+    results = []
+
+    def run_delayed_job(event_id):
+        monkeypatch.setattr(ingestion.ingestion_limit, "job", ingestion.apply_webhook_event)
+        results.append(callback())
+        ingestion.apply_webhook_event(event_id)
+
+    monkeypatch.setattr(ingestion.ingestion_limit, "job", run_delayed_job)
+    chat.send_message("Hello")
+    return results[0]
 
 
-def test_flood_is_not_paced_while_workers_keep_up(chat, worker):
-    post_flood(chat)
+def test_other_business_is_answered_before_a_waiting_flood(chat, worker, monkeypatch):
+    other_chat = create_chat(BusinessFactory(), chat.service, worker)
 
-    worker.run_queued_tasks()
+    def send_messages():
+        post_flood(chat)
+        other_chat.send_message("Hi")
+        return chat.replies, other_chat.replies
 
-    assert len(chat.replies) == FLOOD_SIZE
+    assert run_during_ingestion(chat, monkeypatch, send_messages) == ([], ["Re: Hi"])
 
 
-def test_other_business_is_answered_before_the_excess_of_a_flood(chat, worker):
+def test_waiting_messages_are_answered_once_and_in_order(chat, worker, monkeypatch):
+    def send_flood():
+        post_flood(chat)
+        worker.run_queued_tasks()
+
+    run_during_ingestion(chat, monkeypatch, send_flood)
+
+    assert chat.replies == ["Re: Hello", "Re: 0", "Re: 1", "Re: 2"]
+
+
+def test_takeover_does_not_wait_for_customer_messages(chat, monkeypatch):
+    def send_owner_message():
+        chat.send_message("I will answer this myself", author="owner")
+        return chat.conversation.mode
+
+    assert run_during_ingestion(chat, monkeypatch, send_owner_message) is ConversationMode.HUMAN
+
+
+def test_drafts_above_the_business_limit_wait_for_a_running_one(chat, worker, engine, monkeypatch):
+    def send_flood():
+        post_flood(chat, message_count=1)
+        worker.run_queued_tasks()
+
+    monkeypatch.setattr(replies.draft_limit, "max_running_count", 1)
+    engine.callbacks.append(send_flood)
+
+    chat.send_message("Hello")
+
+    assert chat.replies == ["Re: Hello", "Re: 0"]
+
+
+def test_recovery_batch_includes_a_business_behind_an_older_backlog(chat, worker, monkeypatch):
     other_chat = create_chat(BusinessFactory(), chat.service, worker)
     post_flood(chat)
-    other_chat.post_message("Hello")
-
-    run_lagging_worker(worker)
-
-    assert other_chat.replies == ["Re: Hello"]
-    assert len(chat.replies) == BURST_SIZE
-
-
-def test_deferred_messages_are_answered_once_and_in_order(chat, worker):
-    post_flood(chat)
-    run_lagging_worker(worker)
-
-    worker.run_queued_tasks(max_wait=timedelta(minutes=1))
-
-    assert chat.replies == [f"Re: {index}" for index in range(FLOOD_SIZE)]
-
-
-def test_deferred_messages_are_requeued_after_their_tasks_are_lost(chat, worker):
-    post_flood(chat)
-    run_lagging_worker(worker)
+    other_chat.post_message("Hi")
+    worker.run_queued_tasks(max_wait=timedelta())
     worker.queued_tasks.clear()
+    monkeypatch.setattr(recovery, "BATCH_SIZE", 2)
 
     worker.clock.shift(timedelta(minutes=1))
     worker.run_task("requeue_overdue_work")
     worker.run_queued_tasks()
 
-    assert len(chat.replies) == FLOOD_SIZE
-
-
-def test_takeover_is_not_deferred_by_a_flood(chat, worker):
-    for index in range(FLOOD_SIZE):
-        chat.post_message(str(index))
-    chat.post_message("I will answer this myself", author="owner")
-
-    run_lagging_worker(worker)
-
-    assert chat.conversation.mode is ConversationMode.HUMAN
+    assert (chat.replies, other_chat.replies) == (["Re: 0"], ["Re: Hi"])

@@ -3,7 +3,7 @@
 from typing import Annotated, Literal, cast
 
 from flask import current_app
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -70,6 +70,19 @@ class Settings(
     def redis_key_prefix(self) -> str:
         """Separate deployments that share a Redis, whose pub/sub ignores the database number."""
         return f"{make_url(self.database_url).database}:"
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit naming each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [
+            # An error that spans several settings has no location.
+            f"{str(item['loc'][0]).upper()}: {item['msg']}" if item["loc"] else item["msg"]
+            for item in error.errors()
+        ]
+        raise SystemExit("Invalid environment. " + "; ".join(problems)) from None
 
 
 def get_settings() -> Settings:

@@ -31,7 +31,7 @@ from shopbell.services.messaging.delivery import (
     MAX_DELIVERY_ATTEMPTS,
 )
 from shopbell.services.records import lock_record
-from shopbell.services.recovery import GRACE_PERIOD, requeue_rows
+from shopbell.services.recovery import GRACE_PERIOD, requeue_rows, select_round_robin
 from shopbell.services.retries import compute_retry_time
 
 
@@ -138,7 +138,7 @@ def record_failure(lease: StepLease, error: Exception) -> None:
 def schedule_retry(comment: CommentReply, retry_after_seconds: float | None) -> None:
     comment.lease_token = None
     comment.step_due_at = compute_retry_time(comment.step_attempt_count, retry_after_seconds)
-    enqueue_task("process_comment", comment.id, due_at=comment.step_due_at)
+    enqueue_task("process_comment", comment.id, comment.business_id, due_at=comment.step_due_at)
 
 
 def fail_step(comment: CommentReply, reason: FailureReason) -> None:
@@ -153,7 +153,9 @@ def fail_step(comment: CommentReply, reason: FailureReason) -> None:
 
 def requeue_overdue_comments() -> None:
     cutoff = get_current_time() - GRACE_PERIOD
-    comment_ids = select(CommentReply.id).where(CommentReply.step_due_at <= cutoff)
     post_ids = select(CommentPost.id).where(CommentPost.fetch_due_at <= cutoff)
     requeue_rows("fetch_comment_post", post_ids.order_by(CommentPost.fetch_due_at))
-    requeue_rows("process_comment", comment_ids.order_by(CommentReply.step_due_at))
+    comments = select_round_robin(
+        CommentReply.id, CommentReply.business_id, CommentReply.step_due_at
+    )
+    requeue_rows("process_comment", comments.where(CommentReply.step_due_at <= cutoff))

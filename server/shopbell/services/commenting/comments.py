@@ -26,7 +26,7 @@ def schedule_step(comment: CommentReply, step: CommentStep) -> None:
     comment.step_due_at = get_current_time()
     comment.step_attempt_count = 0
     comment.lease_token = comment.failure_reason = None
-    enqueue_task("process_comment", comment.id)
+    enqueue_task("process_comment", comment.id, comment.business_id)
     publish_comment(comment)
 
 

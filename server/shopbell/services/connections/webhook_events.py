@@ -20,9 +20,6 @@ from shopbell.models.webhook_event import WebhookEvent
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_INGEST_ATTEMPTS = 16
 RETENTION_PERIOD = timedelta(days=3)
-SELECT_UNPROCESSED_EVENT = select(WebhookEvent).where(
-    WebhookEvent.id == bindparam("id"), WebhookEvent.processed_at.is_(None)
-)
 UPDATE_EVENT = update(WebhookEvent).where(WebhookEvent.id == bindparam("event_id"))
 
 logger = structlog.get_logger()
@@ -39,7 +36,8 @@ def store_webhook_event(provider: Provider, body: bytes) -> None:
 
 
 def find_unprocessed_event(event_id: UUID) -> WebhookEvent | None:
-    return db.session.scalar(SELECT_UNPROCESSED_EVENT, {"id": event_id})
+    webhook_event = db.session.get(WebhookEvent, event_id)
+    return webhook_event if webhook_event and webhook_event.processed_at is None else None
 
 
 def requeue_unprocessed_events(batch_size: int) -> None:
@@ -68,10 +66,10 @@ def parse_webhook_event(webhook_event: WebhookEvent) -> list[ChannelEvent]:
     )
 
 
-def mark_processed(webhook_event: WebhookEvent) -> None:
+def mark_processed(event_id: UUID) -> None:
     """Drop the body too, so that deleting a message or a business leaves no copy behind."""
     values = {"retry_at": None, "processed_at": get_current_time(), "body": b""}
-    db.session.connection().execute(UPDATE_EVENT, {"event_id": webhook_event.id, **values})
+    db.session.connection().execute(UPDATE_EVENT, {"event_id": event_id, **values})
 
 
 def delete_old_events() -> None:

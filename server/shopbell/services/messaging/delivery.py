@@ -122,7 +122,12 @@ def schedule_retry(message: Message, retry_after_seconds: float | None) -> None:
     message.delivery_due_at = compute_retry_time(
         message.delivery_attempt_count, retry_after_seconds
     )
-    enqueue_task("deliver_messages", message.conversation_id, due_at=message.delivery_due_at)
+    enqueue_task(
+        "deliver_messages",
+        message.conversation_id,
+        message.business_id,
+        due_at=message.delivery_due_at,
+    )
 
 
 def list_pending_messages(conversation: Conversation) -> list[Message]:

@@ -25,7 +25,7 @@ def queue_message(conversation: Conversation, message: Message) -> None:
     message.sent_at = get_current_time()
     reset_delivery(message)
     append_message(conversation, message)
-    enqueue_task("deliver_messages", conversation.id)
+    enqueue_task("deliver_messages", conversation.id, conversation.business_id)
 
 
 def queue_text(
@@ -73,7 +73,7 @@ def retry_message(conversation: Conversation, message: Message) -> None:
         conversation.attention_reason = None
     publish_message_change(message)
     publish_conversation(conversation)
-    enqueue_task("deliver_messages", conversation.id)
+    enqueue_task("deliver_messages", conversation.id, conversation.business_id)
 
 
 def reset_delivery(message: Message) -> None:

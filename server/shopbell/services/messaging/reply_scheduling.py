@@ -24,7 +24,12 @@ def schedule_reply(conversation: Conversation) -> None:
 
 def enqueue_pending_reply(conversation: Conversation) -> None:
     if conversation.reply_due_at is not None:
-        enqueue_task("generate_reply", conversation.id, due_at=conversation.reply_due_at)
+        enqueue_task(
+            "generate_reply",
+            conversation.id,
+            conversation.business_id,
+            due_at=conversation.reply_due_at,
+        )
 
 
 def release_lease(conversation: Conversation) -> None:

@@ -40,7 +40,10 @@ def test_one_of_many_concurrent_customers_gets_the_slot(
     assert list_rows(Appointment) == []
 
     run_concurrently(
-        [partial(worker.run_task, "generate_reply", row.id) for row in list_rows(Conversation)]
+        [
+            partial(worker.run_task, "generate_reply", row.id, row.business_id)
+            for row in list_rows(Conversation)
+        ]
     )
     worker.run_queued_tasks()
 

@@ -1,0 +1,78 @@
+from threading import Event
+
+import pytest
+
+from shopbell.workers import concurrency_limits
+from shopbell.workers.concurrency_limits import ConcurrencyLimit
+
+
+class RecordedJobs:
+    """Jobs with a limit of one per key. The job "first" calls `callback` before it finishes."""
+
+    def __init__(self):
+        self.limit = ConcurrencyLimit(self.run_job, max_running_count=1)
+        self.finished_ids = []
+
+    def run_job(self, row_id):
+        if row_id == "first":
+            self.callback()
+        self.finished_ids.append(row_id)
+
+    def run_first_job(self, submissions, error=None):
+        """Run a job of the key "bakery", during which each (key, row_id) is submitted."""
+
+        def submit_jobs():
+            for key, row_id in submissions:
+                self.limit.submit_job(key, row_id)
+            if error:
+                raise error
+
+        self.callback = submit_jobs
+        self.limit.submit_job("bakery", "first")
+
+
+@pytest.fixture
+def jobs():
+    return RecordedJobs()
+
+
+def test_excess_jobs_run_in_order_after_the_running_one(jobs):
+    jobs.run_first_job([("bakery", "second"), ("bakery", "third")])
+
+    assert jobs.finished_ids == ["first", "second", "third"]
+
+
+def test_job_of_another_key_does_not_wait(jobs):
+    jobs.run_first_job([("salon", "other")])
+
+    assert jobs.finished_ids == ["other", "first"]
+
+
+def test_requeued_waiting_job_runs_once(jobs):
+    jobs.run_first_job([("bakery", "second"), ("bakery", "second")])
+
+    assert jobs.finished_ids == ["first", "second"]
+
+
+def test_failed_job_releases_its_slot(jobs):
+    with pytest.raises(ConnectionError):
+        jobs.run_first_job([], error=ConnectionError())
+
+    jobs.limit.submit_job("bakery", "second")
+
+    assert jobs.finished_ids == ["second"]
+
+
+def test_shutdown_does_not_run_waiting_jobs(jobs, monkeypatch):
+    monkeypatch.setattr(concurrency_limits, "shutdown_requested", Event())
+    concurrency_limits.record_shutdown_request()
+
+    jobs.run_first_job([("bakery", "second")])
+
+    assert jobs.finished_ids == ["first"]
+
+
+def test_idle_key_keeps_no_state(jobs):
+    jobs.run_first_job([("bakery", "second")])
+
+    assert jobs.limit.groups == {}
