@@ -15,6 +15,7 @@ import * as payments from '../screens/payments/routes';
 import * as products from '../screens/products/routes';
 import * as report from '../screens/report/routes';
 import * as search from '../screens/search/routes';
+import * as setup from '../screens/setup/routes';
 import * as training from '../screens/training/routes';
 
 /**
@@ -58,6 +59,7 @@ export const stackRoutes = [
   channels,
   report,
   business,
+  setup,
   account,
   more,
 ].flatMap((area) => area.stackRoutes);

@@ -18,6 +18,7 @@ from shopbell.schemas.bot import (
 from shopbell.schemas.common import PageQuery
 from shopbell.schemas.knowledge import KnowledgeItemResponse
 from shopbell.schemas.unanswered_questions import AnswerRequest, UnansweredGroupPage
+from shopbell.services.accounts.setup import record_preview_answer
 from shopbell.services.training import unanswered_questions
 from shopbell.services.training.bot_previews import build_preview, get_active_preview
 from shopbell.services.training.bot_status import build_bot_status
@@ -42,7 +43,7 @@ def list_bot_characters() -> BotCharacterPage:
 
 
 @blueprint.post("/previews")
-@define_operation(tags=["BotStatus"])
+@define_operation(tags=["BotStatus", "Setup"])
 @limiter.limit("120 per minute; 5000 per day", key_func=get_business_key)
 def preview_bot_reply(json: BotPreviewRequest) -> BotPreviewResponse:
     """Answer `text` as the bot would answer a customer, without sending or changing anything."""
@@ -56,6 +57,8 @@ def preview_bot_reply(json: BotPreviewRequest) -> BotPreviewResponse:
     db.session.commit()
     draft = draft_reply(context)
     save_preview_turn(preview, context, draft)
+    if draft.sources and not draft.needs_attention:
+        record_preview_answer(business)
     response = serialize_preview_turn(business, preview, draft)
     db.session.commit()
     return response

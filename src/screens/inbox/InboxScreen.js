@@ -15,6 +15,7 @@ import { appendCount } from '../../utils/labels';
 import { AlertsButton } from '../alerts/components/AlertsButton';
 import { DismissiblePermissionBanner } from '../alerts/components/PermissionBanner';
 import { CommentsPane } from '../comments/CommentsPane';
+import { SetupCard } from '../setup/components/SetupCard';
 import { ChatsPane } from './ChatsPane';
 
 export function InboxScreen({ navigation, route }) {
@@ -49,6 +50,7 @@ export function InboxScreen({ navigation, route }) {
   return (
     <Screen header={<TabHeader title={t('title')} subtitle={subtitle} actions={actions} />}>
       {hasChats && <DismissiblePermissionBanner style={styles.banner} />}
+      <SetupCard style={styles.banner} />
       <SegmentedControl
         options={segments}
         value={segment}

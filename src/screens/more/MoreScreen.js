@@ -4,6 +4,7 @@ import { useGetAccountQuery } from '../../api/generated/endpoints';
 import { ErrorBanner, Row, RowGroup, ScrollScreen, Section, TabHeader } from '../../components';
 import { ChartColumnIcon, StoreIcon, UserIcon } from '../../components/icons';
 import { useBusinessWithOptions } from '../../hooks';
+import { SetupCard } from '../setup/components/SetupCard';
 import { BusinessCard, BusinessCardSkeleton } from './components/BusinessCard';
 import { CustomerRows } from './components/CustomerRows';
 
@@ -34,6 +35,7 @@ export function MoreScreen({ navigation }) {
       )}
       {error && <ErrorBanner error={error} onRetry={refetchAll} />}
       {!isLoaded && !error && <BusinessCardSkeleton />}
+      <SetupCard ignoresDismissal />
       <RowGroup>
         <Row
           icon={ChartColumnIcon}

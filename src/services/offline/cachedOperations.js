@@ -23,6 +23,7 @@ const CACHED_OPERATION_IDS = new Set([
   'getProduct',
   'getReport',
   'getService',
+  'getSetup',
   'getWebsiteCrawl',
   'listAgendaDays',
   'listAlertKeywords',

@@ -24,20 +24,23 @@ export function OnboardingForm({ business, localeOptions }) {
   const { isSubmitting } = form.formState;
   const isSkipping = isSaving && !isSubmitting;
 
-  async function completeOnboarding(values, routeNames) {
+  async function completeOnboarding(values, routes) {
     const body = { ...values, name: values.name.trim() || undefined, onboardingCompleted: true };
     await updateBusiness({ body }).unwrap();
-    navigation.reset({ routes: routeNames.map((name) => ({ name })) });
+    navigation.reset({ routes });
     dispatch(onboardingCompleted());
   }
 
   const submitForm = useFormSubmit(form, (values) =>
-    completeOnboarding(values, ['Tabs', 'Channels']),
+    completeOnboarding(values, [
+      { name: 'Tabs' },
+      { name: 'Channels', params: { isOnboarding: true } },
+    ]),
   );
 
   function skipOnboarding() {
     // The phone's defaults are still saved: they suit the owner better than the server's.
-    completeOnboarding(form.getValues(), ['Tabs']).catch(showError);
+    completeOnboarding(form.getValues(), [{ name: 'Tabs' }]).catch(showError);
   }
 
   return (

@@ -4,9 +4,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useListChannelsQuery } from '../../../api/generated/endpoints';
 import { BrandMark, ChannelIcon, EmptyPane } from '../../../components';
-import { spacing } from '../../../theme';
+import { useSetupProgress } from '../../setup/hooks/useSetupProgress';
 
-const MIN_WINDOW_HEIGHT_FOR_FULL_SIZE = 780;
+const SETUP_CARD_HEIGHT = 80;
+// The first layout that fits the window keeps both buttons on screen. A scale of 0 has no picture.
+const LAYOUTS = [
+  { minHeight: 780, scale: 1, hasMessage: true },
+  { minHeight: 720, scale: 0.75, hasMessage: true },
+  { minHeight: 560, scale: 0.5, hasMessage: false },
+  { minHeight: -Infinity, scale: 0, hasMessage: false },
+];
 // Offsets from the illustration's top left corner, at full size.
 const CHANNEL_POSITIONS = {
   messenger: { left: 0, top: 150 },
@@ -37,7 +44,9 @@ function ChannelsIllustration({ scale }) {
 export function EmptyInbox({ onRefresh }) {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
-  const isCompact = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_SIZE;
+  const hasSetupCard = useSetupProgress().currentData?.isActive;
+  const height = useWindowDimensions().height - (hasSetupCard ? SETUP_CARD_HEIGHT : 0);
+  const { scale, hasMessage } = LAYOUTS.find(({ minHeight }) => height >= minHeight);
   const { data: channels } = useListChannelsQuery();
   const hasChannel = channels?.items.some((channel) => channel.status === 'connected');
   const connectAction = {
@@ -52,10 +61,9 @@ export function EmptyInbox({ onRefresh }) {
   return (
     <EmptyPane
       onRefresh={onRefresh}
-      illustration={<ChannelsIllustration scale={isCompact ? 0.5 : 1} />}
+      illustration={scale > 0 && <ChannelsIllustration scale={scale} />}
       title={t(hasChannel ? 'empty.connectedTitle' : 'empty.title')}
-      message={!isCompact && t('empty.message')}
-      style={isCompact && styles.compact}
+      message={hasMessage && t('empty.message')}
       action={hasChannel ? previewAction : connectAction}
       secondaryAction={hasChannel ? connectAction : previewAction}
     />
@@ -63,7 +71,6 @@ export function EmptyInbox({ onRefresh }) {
 }
 
 const styles = StyleSheet.create({
-  compact: { gap: spacing.lg, paddingTop: spacing.sm },
   illustration: { alignItems: 'center' },
   channel: { position: 'absolute' },
 });
