@@ -94,7 +94,8 @@ class Message(BusinessRecord):
         ForeignKey("conversations.id", ondelete="CASCADE")
     )
     channel_id: Mapped[UUID] = mapped_column(ForeignKey("channels.id", ondelete="CASCADE"))
-    # Position in the conversation, from 1, assigned under the conversation's row lock.
+    # Position in the conversation, assigned under its row lock. Live messages count up from 1, and
+    # imported history down from 0.
     sequence: Mapped[int]
     author: Mapped[MessageAuthor]
     type: Mapped[MessageType] = mapped_column(default=MessageType.TEXT)

@@ -1,5 +1,6 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
+from operator import attrgetter
 from uuid import UUID
 
 import structlog
@@ -73,13 +74,22 @@ def apply_webhook_event(event_id: UUID) -> None:
     webhook_event = webhook_events.find_unprocessed_event(event_id)
     if webhook_event is None:
         return
-    if ingest_events(webhook_event.provider, webhook_events.parse_webhook_event(webhook_event)):
+    events = sort_events(webhook_events.parse_webhook_event(webhook_event))
+    if ingest_events(webhook_event.provider, events):
         webhook_events.mark_processed(event_id)
         db.session.commit()
 
 
 ingestion_limit = ConcurrencyLimit(apply_webhook_event, MAX_INGESTIONS_PER_ACCOUNT)
 fetch_limit = ConcurrencyLimit(apply_webhook_event, MAX_FETCHES_PER_ACCOUNT)
+
+
+def sort_events(events: Sequence[ChannelEvent]) -> Sequence[ChannelEvent]:
+    """Put a batch of live messages in time order, which providers do not guarantee."""
+    messages = [
+        event for event in events if isinstance(event, MessageEvent) and not event.is_history
+    ]
+    return sorted(messages, key=attrgetter("sent_at")) if len(messages) == len(events) else events
 
 
 def ingest_events(

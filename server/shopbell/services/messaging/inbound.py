@@ -17,6 +17,7 @@ from shopbell.services.messaging.conversations import (
     lock_or_create_conversation,
     publish_conversation,
 )
+from shopbell.services.messaging.history import insert_history_message
 from shopbell.services.messaging.message_context import resolve_context
 from shopbell.services.messaging.message_media import request_extraction
 from shopbell.services.messaging.message_triggers import apply_text_triggers
@@ -77,7 +78,10 @@ def store_event_message(conversation: Conversation, message: Message, event: Mes
     message.media_source = event.media_source
     if event.media_source is not None or message.media_file is not None:
         message.media_status = MediaStatus.PENDING
-    append_message(conversation, message)
+    if event.is_history:
+        insert_history_message(conversation, message)
+    else:
+        append_message(conversation, message)
     if message.media_status is MediaStatus.PENDING:
         request_extraction(message, uses_model=is_answerable(event))
 

@@ -34,16 +34,22 @@ SELECT_RECENT_MESSAGES = (
 def append_message(conversation: Conversation, message: Message) -> None:
     """Store `message` as the newest of `conversation`, whose row lock the caller holds."""
     conversation.last_sequence += 1
-    message.sequence = conversation.last_sequence
+    insert_message(conversation, message, conversation.last_sequence)
+    emit_to_owner(message.business_id, "message.new", MessageResponse.model_validate(message))
+
+
+def insert_message(conversation: Conversation, message: Message, sequence: int) -> None:
+    message.sequence = sequence
     message.conversation_id = conversation.id
     message.channel_id = conversation.channel_id
     message.business_id = conversation.business_id
-    if message.sequence == 1 or message.sent_at > conversation.last_message_at:
+    is_newest = sequence == conversation.last_sequence
+    if is_newest and (sequence <= 1 or message.sent_at > conversation.last_message_at):
         conversation.last_message_at = message.sent_at
     db.session.add(message)
     db.session.flush()
-    set_committed_value(conversation, "last_message", message)
-    emit_to_owner(message.business_id, "message.new", MessageResponse.model_validate(message))
+    if is_newest:
+        set_committed_value(conversation, "last_message", message)
 
 
 def publish_message_change(message: Message) -> None:
@@ -86,7 +92,7 @@ def fetch_message_page(conversation: Conversation, query: MessageQuery) -> Messa
     rows = fetch_page(statement, PageQuery(limit=query.limit), sort_columns)
     page = MessagePage.model_validate(rows)
     # A newer page excludes older rows, but a client that refetches from it must reach them.
-    if rows.items and rows.items[-1].sequence > 1:
+    if rows.items and query.cursor:
         page.next_cursor = encode_cursor(rows.items[-1], sort_columns)
     if max_sequence < conversation.last_sequence:
         page.previous_cursor = NEWER_CURSOR_PREFIX + encode_cursor(rows.items[0], sort_columns)

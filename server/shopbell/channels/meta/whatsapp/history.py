@@ -49,7 +49,8 @@ def parse_thread(account_id: str, thread: Any) -> list[ChannelEvent]:
         username=identity.get("username"),
     )
     events = parse_entries(thread["messages"], partial(parse_message, account_id, customer))
-    return sorted(events, key=attrgetter("sent_at"))
+    # Newest first, so that storing one renumbers no other.
+    return sorted(events, key=attrgetter("sent_at"))[::-1]
 
 
 def parse_message(account_id: str, customer: Customer, message: Any) -> Iterator[ChannelEvent]:
