@@ -72,11 +72,11 @@ def test_appointment_does_not_block_its_own_rescheduling(owner_client, service):
 @pytest.mark.parametrize(
     ("start", "expected_code", "expected_alternative"),
     [
-        ("2029-03-05T10:00", "slot_past", "Mon 4 Mar at 09:00"),
-        (f"{TUESDAY}T16:45", "slot_closed", "Tue 5 Mar at 16:30"),
-        (f"{TUESDAY}T10:15", "slot_taken", "Tue 5 Mar at 10:30"),
-        ("2030-03-31T02:30", "slot_nonexistent", "Sun 31 Mar at 09:00"),
-        ("2032-03-05T10:00", "slot_too_far", "Mon 3 Mar at 16:30"),
+        ("2029-03-05T10:00", "slot_past", "Mon, Mar 4 (9:00\u202fAM)"),
+        (f"{TUESDAY}T16:45", "slot_closed", "Tue, Mar 5 (4:30\u202fPM)"),
+        (f"{TUESDAY}T10:15", "slot_taken", "Tue, Mar 5 (10:30\u202fAM)"),
+        ("2030-03-31T02:30", "slot_nonexistent", "Sun, Mar 31 (9:00\u202fAM)"),
+        ("2032-03-05T10:00", "slot_too_far", "Mon, Mar 3 (4:30\u202fPM)"),
     ],
 )
 def test_refusal_names_its_cause_and_alternatives(
