@@ -95,16 +95,13 @@ test('editing says first that the network will delete and repost', async () => {
   expect(screen.getByText('Delete and repost')).toBeOnTheScreen();
 });
 
-test.each([
-  [true, 'Hide', 'Hidden from the post'],
-  [false, 'Delete', 'Deleted from the post'],
-])('with canHideReply %s, Hide asks to "%s"', async (canHideReply, answer, expectedState) => {
-  const { user } = await renderComments({ replyRules: { canHideReply } });
+test('Hide deletes the reply after a confirmation', async () => {
+  const { user } = await renderComments({});
 
   await pressButton(user, 'Hide');
-  await pressDialogButton(user, answer);
+  await pressDialogButton(user, 'Delete');
 
-  expect(await screen.findByText(expectedState)).toBeOnTheScreen();
+  expect(await screen.findByText('Deleted from the post')).toBeOnTheScreen();
 });
 
 test('a refused Hide restores the reply and shows the reason', async () => {
@@ -113,7 +110,7 @@ test('a refused Hide restores the reply and shows the reason', async () => {
   failNextRequest('post', '/comments/:id/hide', refusal);
 
   await pressButton(user, 'Hide');
-  await pressDialogButton(user, 'Hide');
+  await pressDialogButton(user, 'Delete');
 
   expect(await screen.findByText('Reconnect this channel first.')).toBeOnTheScreen();
   expect(screen.getByText('Bot replied')).toBeOnTheScreen();

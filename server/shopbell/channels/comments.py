@@ -10,7 +10,6 @@ from shopbell.channels.events import Customer
 class CommentCapabilities:
     text_limit: int
     can_edit_reply: bool
-    can_hide_reply: bool
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -48,6 +47,3 @@ class CommentAdapter(ABC):
 
     def edit_reply(self, account: ChannelAccount, reply: CommentReference, text: str) -> None:
         raise PermanentProviderError("comment_capabilities.can_edit_reply is False")
-
-    def hide_reply(self, account: ChannelAccount, reply: CommentReference) -> None:
-        raise PermanentProviderError("comment_capabilities.can_hide_reply is False")

@@ -45,7 +45,6 @@ class PostPage(Page[PostResponse]):
 class CommentReplyRules(Schema):
     text_limit: int
     can_edit_reply: bool = Field(description="If false, an edit deletes the reply and reposts it.")
-    can_hide_reply: bool = Field(description="If false, hiding deletes the reply.")
 
 
 class CommentDetails(Schema):

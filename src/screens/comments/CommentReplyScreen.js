@@ -65,10 +65,11 @@ function CommentReplyForm({ comment }) {
 }
 
 export function CommentReplyScreen({ route }) {
+  const { t } = useTranslation('comments');
   const query = useGetCommentQuery({ commentId: route.params.commentId });
 
   return (
-    <RecordLoader query={query} fieldHeights={[110, 140]}>
+    <RecordLoader title={t('form.replyTitle')} query={query} fieldHeights={[110, 140]}>
       {(comment) => <CommentReplyForm comment={comment} />}
     </RecordLoader>
   );

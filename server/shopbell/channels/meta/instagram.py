@@ -46,9 +46,7 @@ class InstagramAdapter(MessagingAdapter):
             **dict.fromkeys((*AUDIO_TYPES, *VIDEO_TYPES, "application/pdf"), 25 * MEGABYTE),
         },
     )
-    comment_capabilities = CommentCapabilities(
-        text_limit=2200, can_edit_reply=False, can_hide_reply=False
-    )
+    comment_capabilities = CommentCapabilities(text_limit=2200, can_edit_reply=False)
     subscribed_fields = (
         "messages",
         "message_edit",

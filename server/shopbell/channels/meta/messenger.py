@@ -39,9 +39,7 @@ class MessengerAdapter(MessagingAdapter):
         media_limits={"*": 25 * MEGABYTE},
         supports_templates=True,
     )
-    comment_capabilities = CommentCapabilities(
-        text_limit=8000, can_edit_reply=True, can_hide_reply=False
-    )
+    comment_capabilities = CommentCapabilities(text_limit=8000, can_edit_reply=True)
     subscribed_fields = (
         "messages",
         "message_echoes",

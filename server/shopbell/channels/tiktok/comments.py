@@ -17,9 +17,7 @@ from shopbell.channels.tiktok.client import ObjectNotFoundError, TikTokClient
 class TikTokComments(CommentAdapter):
     client: TikTokClient
     # TikTok has no edit endpoint, and does not document hiding the account's own reply.
-    comment_capabilities = CommentCapabilities(
-        text_limit=150, can_edit_reply=False, can_hide_reply=False
-    )
+    comment_capabilities = CommentCapabilities(text_limit=150, can_edit_reply=False)
 
     @convert_malformed_response()
     def fetch_comment(

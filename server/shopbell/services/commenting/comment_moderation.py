@@ -70,9 +70,8 @@ def set_reply_text(comment: CommentReply, text: str) -> None:
 
 
 def hide_reply(comment: CommentReply) -> None:
-    """Take the reply out of public view, or cancel one that is not published yet."""
-    is_hiding = comment.pending_step in (CommentStep.HIDE, CommentStep.DELETE)
-    if is_hiding or comment.status is CommentStatus.HIDDEN:
+    """Delete the reply, which no provider can hide, or cancel one that is not published yet."""
+    if comment.pending_step is CommentStep.DELETE or comment.status is CommentStatus.HIDDEN:
         return
     if comment.status in (CommentStatus.UNANSWERED, CommentStatus.FAILED):
         raise ConflictError("no_reply", OwnerText("This comment has no reply to hide."))
@@ -82,8 +81,6 @@ def hide_reply(comment: CommentReply) -> None:
         comment.attention_reason = None
     if comment.reply_comment_id is None:
         finish_step(comment, CommentStatus.HIDDEN)
-    elif get_comment_adapter(comment.channel).comment_capabilities.can_hide_reply:
-        schedule_step(comment, CommentStep.HIDE)
     else:
         schedule_step(comment, CommentStep.DELETE)
 

@@ -95,10 +95,7 @@ def call_provider(comment: CommentReply, account: ChannelAccount) -> str | None:
     if comment.pending_step is CommentStep.EDIT:
         adapter.edit_reply(account, reply, text)
         return reply.comment_id
-    if comment.pending_step is CommentStep.HIDE:
-        adapter.hide_reply(account, reply)
-    else:
-        adapter.delete_reply(account, reply)
+    adapter.delete_reply(account, reply)
     return None
 
 

@@ -63,7 +63,7 @@ def test_response_states_the_platform_rules(chat, owner_client):
 
     rules = owner_client.get(f"/api/v1/comments/{chat.comment.id}").json["replyRules"]
 
-    assert rules == {"textLimit": 150, "canEditReply": False, "canHideReply": False}
+    assert rules == {"textLimit": 150, "canEditReply": False}
     assert get_error_fields(set_reply(owner_client, chat.comment, "a" * 151)) == ["text"]
 
 

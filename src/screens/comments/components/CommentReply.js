@@ -18,17 +18,16 @@ const REPLY_STATES = {
   drafting: { icon: ClockIcon, color: 'textSecondary' },
   publishing: { icon: ClockIcon, color: 'textSecondary' },
   hiding: { icon: ClockIcon, color: 'textSecondary' },
-  hidden: { icon: EyeOffIcon, color: 'textSecondary' },
   deleted: { icon: EyeOffIcon, color: 'textSecondary' },
   failed: { icon: CircleAlertIcon, color: 'danger' },
 };
 
-function getReplyState({ status, replyAuthor, replyText, unsentText, replyRules }) {
+function getReplyState({ status, replyAuthor, replyText, unsentText }) {
   switch (status) {
     case 'sent':
       return replyAuthor === 'owner' ? 'owner' : 'bot';
     case 'hidden':
-      return replyRules.canHideReply ? 'hidden' : 'deleted';
+      return 'deleted';
     case 'pending':
       return (unsentText && 'publishing') || (replyText && 'hiding') || 'drafting';
     default:

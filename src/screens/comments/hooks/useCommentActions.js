@@ -33,13 +33,12 @@ export function useCommentActions(comment) {
       const changes = { status: 'pending', failureReason: null, needsAttention: false };
       return submitChange(api.endpoints.setCommentReply, { text: comment.unsentText }, changes);
     },
+    /** No network can hide a business's own reply, so hiding deletes it. */
     async hideReply() {
-      const { canHideReply } = comment.replyRules;
-      const textKey = canHideReply ? 'hide' : 'delete';
       const isConfirmed = await confirm({
-        title: t(`${textKey}.title`),
-        message: t(`${textKey}.message`, { network: getNetworkName(comment.channel) }),
-        confirmLabel: t(canHideReply ? 'actions.hide' : 'common:actions.delete'),
+        title: t('delete.title'),
+        message: t('delete.message', { network: getNetworkName(comment.channel) }),
+        confirmLabel: t('common:actions.delete'),
         isDestructive: true,
       });
       if (isConfirmed) {
