@@ -1,19 +1,28 @@
 import { test } from '@playwright/test';
 
-import { locateButton, locateText, sendChatText, signIn } from '../support/app';
+import { closeSheet, locateButton, locateText, sendChatText, signIn } from '../support/app';
 import { registerOwner } from '../support/owner';
-import { captureLoadingAndError, captureState, signInAsDemoOwner } from './capture';
+import { captureLoadingAndError, captureOffline, captureState, signInAsDemoOwner } from './capture';
 
 test('Bot tab', async ({ page }) => {
   await signInAsDemoOwner(page, '/bot');
   await locateButton(page, 'Try your bot').waitFor();
   await captureState(page, 'bot');
-
-  await locateButton(page, /^Bot settings/).click();
-  await captureState(page, 'bot-settings');
-  await locateButton(page, 'Back').click();
-
+  await captureOffline(page, 'bot');
   await captureLoadingAndError(page, 'bot', /\/bot\/status$/);
+});
+
+test('Bot settings', async ({ page }) => {
+  await signInAsDemoOwner(page, '/bot/settings');
+  await page.getByLabel(/^Sample reply/).waitFor();
+  await captureState(page, 'bot-settings');
+
+  await locateButton(page, /^Appointment reminder/).click();
+  await captureState(page, 'bot-settings-reminder');
+  await closeSheet(page);
+  await page.getByRole('radio', { name: 'Playful' }).click();
+  await locateButton(page, 'Back').click();
+  await captureState(page, 'bot-settings-discard');
 });
 
 test('Bot tab of a new business', async ({ page }) => {
@@ -34,9 +43,18 @@ test('Try your bot', async ({ page }) => {
   await captureState(page, 'try-bot-empty');
 
   await locateButton(page, 'Do you deliver?').click();
+  await locateButton(page, 'Why this reply?').waitFor();
   await sendChatText(page, 'Do you rent bicycles?');
   await locateButton(page, 'Teach it').waitFor();
   await captureState(page, 'try-bot');
+
+  await sendChatText(page, 'Can you send your price list?');
+  await locateButton(page, /^Price list/).waitFor();
+  const preview = new Promise((resolve) => page.route(/\/bot\/preview/, resolve));
+  await sendChatText(page, 'Thanks!');
+  await captureState(page, 'try-bot-typing');
+  await (await preview).abort();
+  await captureState(page, 'try-bot-error');
 });
 
 test('Unanswered questions', async ({ page }) => {
@@ -46,4 +64,7 @@ test('Unanswered questions', async ({ page }) => {
 
   await locateButton(page, /^Answer:/).click();
   await captureState(page, 'question-answer');
+  await locateButton(page, 'Back').click();
+  await locateButton(page, /^Answer:/).waitFor();
+  await captureLoadingAndError(page, 'questions', /\/v1\/.*unanswered/);
 });

@@ -15,6 +15,13 @@ test('Connected channels', async ({ page }) => {
   await captureState(page, 'channel-bubble');
   await locateButton(page, 'Back').click();
 
+  await locateButton(page, /^WhatsApp/).click();
+  await captureState(page, 'channel');
+  await locateButton(page, 'Disconnect').click();
+  await captureState(page, 'channel-disconnect');
+  await locateButton(page, 'Cancel').click();
+  await locateButton(page, 'Back').click();
+
   await captureLoadingAndError(page, 'channels', /\/providers$/);
 });
 
@@ -28,6 +35,10 @@ test('Connection forms', async ({ page }) => {
     await captureState(page, `connect-${name.toLowerCase()}`);
     await locateButton(page, 'Back').click();
   }
+
+  await locateButton(page, /^Other marketplace/).click();
+  await locateButton(page, 'Check and connect').click();
+  await captureState(page, 'connect-errors');
 });
 
 test('Authorization results', async ({ page }) => {

@@ -116,3 +116,49 @@ test('a walk-in is booked on the next free day', async () => {
     { customerName: 'Noor', serviceId: 'service-1', start: '2027-01-12T14:00:00Z' },
   ]);
 });
+
+async function openCustomTimePicker() {
+  agenda.services.push(buildService());
+  const { user } = await renderScreen('NewAppointment');
+  await fillField(user, 'Customer', 'Noor');
+  await pressText(user, 'Another time');
+  return user;
+}
+
+test('the picker of a custom time opens at the current time of the business', async () => {
+  await openCustomTimePicker();
+
+  expect(screen.getByLabelText('Start time')).toHaveDisplayValue('08:00');
+});
+
+test('a custom time is booked regardless of the weekly hours', async () => {
+  const user = await openCustomTimePicker();
+
+  await pickDateTime('Start time', '18:10');
+  await pressText(user, 'Book Fri, Jan 8, 18:10');
+
+  await screen.findByText('Booked for Fri, Jan 8, 18:10');
+  expect(agenda.appointments).toMatchObject([{ start: '2027-01-08T18:10', ignoreHours: true }]);
+});
+
+test('a custom time is deselected when the day changes', async () => {
+  const user = await openCustomTimePicker();
+  await pickDateTime('Start time', '18:10');
+
+  await user.press(screen.getByLabelText('Go to a date'));
+  await pickDateTime('Date', '2027-01-09');
+
+  expect(await screen.findByLabelText('Choose a time')).toBeDisabled();
+});
+
+test('the agenda shows only the time off of the selected day', async () => {
+  agenda.timeOff.push(
+    { id: 'period-1', start: '2027-01-08T17:00:00Z', end: '2027-01-08T19:00:00Z', note: 'Dentist' },
+    { id: 'period-2', start: '2027-01-09T05:00:00Z', end: '2027-01-10T05:00:00Z', note: 'Holiday' },
+  );
+
+  await renderScreen('Agenda');
+
+  expect(await screen.findByText('Dentist')).toBeOnTheScreen();
+  expect(screen.queryByText('Holiday')).not.toBeOnTheScreen();
+});

@@ -2,8 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { findRangeError, suggestNextRange } from '../../src/screens/agenda/weeklyHours';
 import { agenda } from '../handlers/agenda';
-import { business } from '../handlers/business';
-import { fillField, pickOption, pressButton, renderScreen } from '../support';
+import { fillField, pressButton, renderScreen } from '../support';
 import { buildAppointment } from '../support/commerceFactories';
 import { pickDateTime } from '../support/fakes/DateTimePicker';
 
@@ -57,15 +56,6 @@ test('hours that close before they open are not saved', async () => {
   expect(agenda.availability.items).toEqual([MONDAY_MORNING]);
 });
 
-test('a chosen buffer is saved at once', async () => {
-  const { user } = await renderAvailability();
-
-  await user.press(await screen.findByText('Buffer'));
-  await pickOption(user, 'Buffer', '30 minutes');
-
-  await waitFor(() => expect(agenda.availability.items[0].bufferMin).toBe(30));
-});
-
 test('time off includes its last day and warns about appointments', async () => {
   agenda.appointments.push(buildAppointment());
   const { user } = await renderScreen('TimeOff');
@@ -100,15 +90,4 @@ test('a prepaid service is created', async () => {
 
   await screen.findByText('Saved');
   expect(agenda.services).toMatchObject([{ durationMin: 120, price: '59.90', prepaid: true }]);
-});
-
-test('Bot settings saves the reminder lead time', async () => {
-  const { user } = await renderScreen('BotSettings');
-
-  await user.press(await screen.findByText('Reminder before an appointment'));
-  await pickOption(user, 'Reminder before an appointment', '3 hours');
-  await pressButton(user, 'Save');
-
-  await screen.findByText('Saved');
-  expect(business.reminderLeadMinutes).toBe(180);
 });

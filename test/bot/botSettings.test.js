@@ -61,3 +61,14 @@ test('instructions above the limit are refused without being truncated', async (
   expect(await screen.findByText('Use at most 2,000 characters.')).toBeOnTheScreen();
   expect(screen.getByText('2,001 / 2,000')).toBeOnTheScreen();
 });
+
+test('the reminder lead time is saved', async () => {
+  const { user } = await renderScreen('BotSettings');
+
+  await user.press(await screen.findByText('Appointment reminder'));
+  await pickOption(user, 'Appointment reminder', '3 hours before');
+  await pressButton(user, 'Save');
+
+  await screen.findByText('Saved');
+  expect(business.reminderLeadMinutes).toBe(180);
+});

@@ -75,6 +75,28 @@ test('closing the browser enables Connect again', async () => {
   await waitFor(() => expect(screen.getByLabelText('Connect Instagram')).toBeEnabled());
 });
 
+test('an abandoned authorization is cancelled only when the owner leaves the screen', async () => {
+  const { user } = await renderApp({ url: 'shopbell://channels' });
+  await user.press(await screen.findByLabelText('Connect Instagram'));
+  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+  await waitFor(() => expect(screen.getByLabelText('Connect Instagram')).toBeEnabled());
+  expect(connection.failureReason).toBeNull();
+
+  await pressButton(user, 'Back');
+
+  await waitFor(() => expect(connection.failureReason).toBe('cancelled'));
+});
+
+test('leaving without choosing an account cancels the attempt', async () => {
+  connection.accounts.push(buildAccount('Lime Tree'));
+  const { user } = await renderApp({ url: REDIRECT_URL });
+  await screen.findByText('Choose an account');
+
+  await pressButton(user, 'Back');
+
+  await waitFor(() => expect(connection.failureReason).toBe('cancelled'));
+});
+
 test("a refused start shows the server's message", async () => {
   const message = 'You can connect up to 30 channels.';
   failNextRequest(
@@ -97,6 +119,7 @@ test('the chosen account is connected', async () => {
   await pressButton(user, 'Connect');
 
   expect(await screen.findByText('Connected · Lime Tree')).toBeOnTheScreen();
+  expect(connection.failureReason).toBeNull();
 });
 
 test('an account that is already connected is marked in the list of accounts', async () => {

@@ -162,6 +162,10 @@ export function createHandlers() {
     ),
     http.post(buildApiUrl('/connections'), startConnection),
     http.get(buildApiUrl('/connections/:connectionId'), getConnection),
+    http.delete(buildApiUrl('/connections/:connectionId'), () => {
+      Object.assign(connection, { status: 'failed', failureReason: 'cancelled' });
+      return new HttpResponse(null, { status: 204 });
+    }),
     http.post(buildApiUrl('/connections/:connectionId/complete'), completeConnection),
   ];
 }

@@ -32,9 +32,13 @@ export function createHandlers() {
         paidThisWeek: [{ amount: '412.00', currency: 'USD' }],
       }),
     ),
-    http.get(buildApiUrl('/orders'), ({ request }) =>
-      createPageResponse(request, filterOrders(new URL(request.url).searchParams.get('status'))),
-    ),
+    http.get(buildApiUrl('/orders'), ({ request }) => {
+      const { status, search } = Object.fromEntries(new URL(request.url).searchParams);
+      const matches = filterOrders(status).filter(
+        ({ number }) => !search || search === String(number),
+      );
+      return createPageResponse(request, matches);
+    }),
     http.get(buildApiUrl('/products'), ({ request }) => {
       const search = new URL(request.url).searchParams.get('search') ?? '';
       const matches = shop.products.filter(({ name }) => name.includes(search));

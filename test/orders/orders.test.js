@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { business } from '../handlers/business';
 import { shop } from '../handlers/orders';
 import {
+  advanceTime,
   createErrorResponse,
   failNextRequest,
   fillField,
@@ -33,6 +34,17 @@ test('a filter shows only the orders of its status', async () => {
   const { user } = await renderScreen('Orders');
 
   await user.press(await screen.findByLabelText('Paid'));
+
+  expect(await screen.findByText(/#1043/)).toBeOnTheScreen();
+  expect(screen.queryByText(/#1042/)).not.toBeOnTheScreen();
+});
+
+test('a search shows only the matching orders', async () => {
+  shop.orders.push(buildOrder(), buildOrder({ id: 'order-2', number: 1043 }));
+  const { user } = await renderScreen('OrderSearch');
+
+  await fillField(user, 'Customer or order number', '1043');
+  await advanceTime(500);
 
   expect(await screen.findByText(/#1043/)).toBeOnTheScreen();
   expect(screen.queryByText(/#1042/)).not.toBeOnTheScreen();

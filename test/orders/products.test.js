@@ -3,6 +3,7 @@ import { http, HttpResponse } from 'msw';
 
 import { shop } from '../handlers/orders';
 import {
+  advanceTime,
   buildApiUrl,
   failNextRequest,
   fillField,
@@ -48,6 +49,20 @@ test('a stock adjustment shows at once and is rolled back on failure', async () 
 
   resumeRequests();
   expect(await screen.findByLabelText('Lemon tart: 5')).toBeOnTheScreen();
+});
+
+test('consecutive stock adjustments reload the list once', async () => {
+  shop.products.push(buildProduct());
+  const { user } = await renderScreen('Orders', { params: { segment: 'products' } });
+  await screen.findByText('Lemon tart');
+  const requests = recordRequests('get', '/products');
+
+  await pressButton(user, 'One more Lemon tart');
+  await advanceTime(500);
+  await pressButton(user, 'One more Lemon tart');
+  await advanceTime(3000);
+
+  expect(requests).toHaveLength(1);
 });
 
 test('reserved units cannot be removed from stock', async () => {

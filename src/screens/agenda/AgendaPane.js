@@ -6,13 +6,14 @@ import { StyleSheet } from 'react-native';
 
 import { useListAgendaDaysQuery } from '../../api/generated/endpoints';
 import { injectPagedEndpoint } from '../../api/pagination';
-import { Card, EmptyState, PagedList, Text } from '../../components';
+import { EmptyState, PagedList } from '../../components';
 import { CalendarDaysIcon } from '../../components/icons';
 import { usePagedList } from '../../hooks';
 import { spacing } from '../../theme';
 import { getWeekStart, shiftDay } from '../../utils/days';
 import { AgendaToolbar, DayHeading } from './components/AgendaToolbar';
 import { AppointmentCard, AppointmentCardsSkeleton } from './components/AppointmentCard';
+import { DayNotices } from './components/DayNotices';
 import { SetupPrompt } from './components/SetupPrompt';
 import { WeekStrip } from './components/WeekStrip';
 import { useMissingSetupStep } from './hooks/useBookingSetup';
@@ -79,13 +80,7 @@ export function AgendaPane({ day, clock, onSelectDay }) {
         excludeCancelled={excludeCancelled}
         onChangeFilter={setExcludeCancelled}
       />
-      {listedDays[0] > day && (
-        <Card>
-          <Text variant="preview" color="textSecondary" align="center">
-            {t('list.freeDay')}
-          </Text>
-        </Card>
-      )}
+      <DayNotices day={day} clock={clock} isFree={listedDays[0] > day} />
     </>
   );
 

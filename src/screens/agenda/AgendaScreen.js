@@ -6,7 +6,7 @@ import { IconButton, Screen, SegmentedControl, TabHeader } from '../../component
 import { PlusIcon } from '../../components/icons';
 import { useBusinessClock, useTimeZoneLabel } from '../../hooks';
 import { spacing } from '../../theme';
-import { formatDay } from '../../utils/days';
+import { formatMonthHeading } from '../../utils/days';
 import { AgendaPane } from './AgendaPane';
 import { AvailabilityPane } from './AvailabilityPane';
 import { ServicesPane } from './ServicesPane';
@@ -23,7 +23,7 @@ export function AgendaScreen({ navigation, route }) {
   const segment = SEGMENTS.find((name) => name === route.params?.segment) ?? 'agenda';
   const { subtitleParts, addRoute } = {
     agenda: {
-      subtitleParts: [formatDay(day, 'MMMM yyyy'), timeZoneLabel],
+      subtitleParts: [formatMonthHeading(day), timeZoneLabel],
       addRoute: ['NewAppointment', { day }],
     },
     services: { subtitleParts: [t('services.subtitle')], addRoute: ['NewService'] },

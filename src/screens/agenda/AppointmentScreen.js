@@ -6,7 +6,8 @@ import { useGetAppointmentQuery } from '../../api/generated/endpoints';
 import { Pill, RecordLoader, Row, RowGroup } from '../../components';
 import { BellIcon, BriefcaseIcon, CalendarDaysIcon, CheckIcon } from '../../components/icons';
 import { useBusinessClock, useTimeZoneLabel } from '../../hooks';
-import { formatDate } from '../../utils/days';
+import { DAY_FORMATS, formatDate } from '../../utils/days';
+import { capitalizeText } from '../../utils/text';
 import { CustomerCard } from '../payments/components/CustomerCard';
 import { NoteCard, PaymentDueRow, SyncRow } from '../payments/components/DetailRows';
 import { DetailScreen, DetailSkeleton, DetailSummary } from '../payments/components/DetailScreen';
@@ -22,7 +23,7 @@ function AppointmentSummary({ appointment, clock }) {
   const pill = getAppointmentPill(appointment);
   const label =
     cancelReason && !hasReceiptToCheck ? t(`cancelReasons.${cancelReason}`) : pill.label;
-  const date = formatDate(clock.getDay(start), clock.today, 'EEEE, MMM d');
+  const date = capitalizeText(formatDate(clock.getDay(start), clock.today, DAY_FORMATS.medium));
 
   return (
     <DetailSummary

@@ -16,7 +16,7 @@ import {
 import { ChevronRightIcon } from '../../components/icons';
 import { useFormatClockTime, useRefreshControl } from '../../hooks';
 import { colors, sizes, spacing } from '../../theme';
-import { formatWeekday, WEEKDAYS } from '../../utils/days';
+import { formatWeekday, listWeekdays, WEEKDAYS } from '../../utils/days';
 import { BookingRules } from './components/BookingRules';
 import { TimeOffSection } from './components/TimeOffSection';
 import { formatRange } from './labels';
@@ -59,7 +59,7 @@ function AvailabilitySections({ availability, periods }) {
       {items.length === 0 && <Banner tone="warning" message={t('availability.noHours')} />}
       <Section title={t('availability.weeklyHours')}>
         <RowGroup>
-          {WEEKDAYS.map((weekday) => (
+          {listWeekdays().map((weekday) => (
             <WeekdayRow key={weekday} weekday={weekday} ranges={listDayRanges(items, weekday)} />
           ))}
         </RowGroup>

@@ -1,17 +1,23 @@
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   useGetAvailabilityQuery,
   useReplaceAvailabilityMutation,
 } from '../../api/generated/endpoints';
-import { Chip, EditorScreen, FormField, RecordLoader, RowGroup, SwitchRow } from '../../components';
+import {
+  Chip,
+  ChipGroup,
+  EditorScreen,
+  FormField,
+  RecordLoader,
+  RowGroup,
+  SwitchRow,
+} from '../../components';
 import { useSaveAndClose } from '../../hooks';
-import { spacing } from '../../theme';
-import { formatWeekday, WEEKDAYS } from '../../utils/days';
+import { DAY_FORMATS, formatWeekday, listWeekdays } from '../../utils/days';
 import { RangesField } from './components/RangesField';
-import { DEFAULT_RANGE, listDayRanges, replaceDayRanges } from './weeklyHours';
+import { listDayRanges, replaceDayRanges, suggestFirstRange } from './weeklyHours';
 
 function CopyTargetsField({ control, sourceWeekday, hint }) {
   const { t } = useTranslation('agenda');
@@ -26,17 +32,19 @@ function CopyTargetsField({ control, sourceWeekday, hint }) {
 
   return (
     <FormField label={t('hours.copy')} hint={hint}>
-      <View style={styles.chips}>
-        {WEEKDAYS.filter((weekday) => weekday !== sourceWeekday).map((weekday) => (
-          <Chip
-            key={weekday}
-            label={formatWeekday(weekday, 'EEE')}
-            aria-label={t('hours.copyTo', { weekday: formatWeekday(weekday) })}
-            isSelected={targets.includes(weekday)}
-            onPress={() => toggleTarget(weekday)}
-          />
-        ))}
-      </View>
+      <ChipGroup>
+        {listWeekdays()
+          .filter((weekday) => weekday !== sourceWeekday)
+          .map((weekday) => (
+            <Chip
+              key={weekday}
+              label={formatWeekday(weekday, DAY_FORMATS.shortWeekday)}
+              aria-label={t('hours.copyTo', { weekday: formatWeekday(weekday) })}
+              isSelected={targets.includes(weekday)}
+              onPress={() => toggleTarget(weekday)}
+            />
+          ))}
+      </ChipGroup>
     </FormField>
   );
 }
@@ -49,7 +57,7 @@ function DayHoursForm({ weekday, items }) {
   const form = useForm({
     defaultValues: {
       isOpen: savedRanges.length > 0 || isFirstSetup,
-      ranges: savedRanges.length > 0 ? savedRanges : [DEFAULT_RANGE],
+      ranges: savedRanges.length > 0 ? savedRanges : [suggestFirstRange(items)],
       copyTargets: [],
     },
   });
@@ -99,7 +107,3 @@ export function DayHoursScreen({ route }) {
     </RecordLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

@@ -29,10 +29,18 @@ import { SetupPrompt } from './components/SetupPrompt';
 import { SlotField } from './components/SlotField';
 import { useAllServicesQuery } from './hooks/useBookingSetup';
 import { useSlotSearch } from './hooks/useSlotSearch';
+import { useStartLabel } from './hooks/useStartLabel';
 import { describeService } from './labels';
+import { buildStartBody } from './startTime';
 
 function buildAppointmentBody({ serviceId, start, note, isPaid, ...customerValues }) {
-  return { ...buildCustomerBody(customerValues), serviceId, start, note, isPaid };
+  return {
+    ...buildCustomerBody(customerValues),
+    ...buildStartBody(start),
+    serviceId,
+    note,
+    isPaid,
+  };
 }
 
 function NewAppointmentForm({ services, preferredDay }) {
@@ -56,7 +64,7 @@ function NewAppointmentForm({ services, preferredDay }) {
   const service = services.find(({ id }) => id === serviceId);
   const search = useSlotSearch(preferredDay);
   const slotsQuery = useListServiceSlotsQuery({ serviceId, ...search.range });
-  const slot = start && search.clock.formatSlot(start);
+  const slot = useStartLabel(start);
   const { submitForm } = useSaveAndClose(
     form,
     (values) => createAppointment({ body: { clientId, ...buildAppointmentBody(values) } }),

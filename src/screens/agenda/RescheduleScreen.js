@@ -12,6 +12,8 @@ import { CustomerAvatar } from '../payments/components/CustomerCard';
 import { getCustomerName } from '../payments/labels';
 import { SlotField } from './components/SlotField';
 import { useSlotSearch } from './hooks/useSlotSearch';
+import { useStartLabel } from './hooks/useStartLabel';
+import { buildStartBody } from './startTime';
 
 function RescheduleForm({ appointment }) {
   const { t } = useTranslation('agenda');
@@ -21,19 +23,17 @@ function RescheduleForm({ appointment }) {
   const search = useSlotSearch(clock.getDay(appointment.start));
   const slotsQuery = useListAppointmentSlotsQuery({ appointmentId, ...search.range });
   const form = useForm({ defaultValues: { start: null } });
-  const selectedStart = useWatch({ control: form.control, name: 'start' });
+  const slot = useStartLabel(useWatch({ control: form.control, name: 'start' }));
   // Moving a cancelled appointment accepts the receipt that arrived after its cancellation.
   const isReinstated = appointment.status === 'cancelled' && appointment.canConfirm;
   const status = isReinstated ? 'confirmed' : undefined;
   const { submitForm } = useSaveAndClose(
     form,
-    ({ start }) => updateAppointment({ appointmentId, body: { start, status } }),
+    ({ start }) => updateAppointment({ appointmentId, body: { ...buildStartBody(start), status } }),
     t('reschedule.done'),
   );
-  const submitLabel = selectedStart
-    ? t(isReinstated ? 'reschedule.reinstate' : 'reschedule.submit', {
-        slot: clock.formatSlot(selectedStart),
-      })
+  const submitLabel = slot
+    ? t(isReinstated ? 'reschedule.reinstate' : 'reschedule.submit', { slot })
     : t('slots.choose');
 
   return (
@@ -41,7 +41,7 @@ function RescheduleForm({ appointment }) {
       title={t('reschedule.title')}
       form={form}
       label={submitLabel}
-      disabled={!selectedStart}
+      disabled={!slot}
       onSubmit={submitForm}
     >
       <RowGroup>

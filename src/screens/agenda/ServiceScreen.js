@@ -18,6 +18,7 @@ import {
   TextField,
 } from '../../components';
 import { useRecordForm, useSaveAndClose } from '../../hooks';
+import { formatDecimal } from '../../utils/numbers';
 import { getCountRules, parseAmount, parseCount } from '../payments/amounts';
 import { PriceFields } from '../payments/components/AmountField';
 import { InstructionsBanner } from '../payments/components/InstructionsBanner';
@@ -36,7 +37,7 @@ function ServiceForm({ title, service: { id: serviceId, ...service } }) {
     name,
     description,
     durationMin: String(durationMin),
-    price,
+    price: formatDecimal(price),
     currency,
     prepaid,
   });

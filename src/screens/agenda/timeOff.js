@@ -8,12 +8,19 @@ export function buildTimeOffPeriod({ isAllDay, firstDay, lastDay, startTime, end
     : { start: `${firstDay}T${startTime}`, end: `${lastDay}T${endTime}` };
 }
 
+function getDayJustBefore(timestamp, clock) {
+  return clock.getDay(Date.parse(timestamp) - 1);
+}
+
+export function includesDay({ start, end }, day, clock) {
+  return clock.getDay(start) <= day && day <= getDayJustBefore(end, clock);
+}
+
 /** "Mon, Mar 1 – Fri, Mar 5" for whole days, otherwise with times. */
 export function describeTimeOff({ start, end }, clock) {
-  const getDayJustBefore = (timestamp) => clock.getDay(Date.parse(timestamp) - 1);
-  const isMidnight = (timestamp) => getDayJustBefore(timestamp) !== clock.getDay(timestamp);
+  const isMidnight = (timestamp) => getDayJustBefore(timestamp, clock) !== clock.getDay(timestamp);
   const firstDate = formatDate(clock.getDay(start), clock.today);
-  const lastDate = formatDate(getDayJustBefore(end), clock.today);
+  const lastDate = formatDate(getDayJustBefore(end, clock), clock.today);
   const isOneDay = firstDate === lastDate;
 
   if (isMidnight(start) && isMidnight(end)) {

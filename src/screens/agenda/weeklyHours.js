@@ -1,8 +1,11 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
-/** @typedef {{ start: string, end: string }} HoursRange "HH:mm". An `end` of "00:00" is midnight. */
+/**
+ * @typedef {{ start: string, end: string, bufferMin: number }} HoursRange The times are "HH:mm". An
+ *   `end` of "00:00" is midnight.
+ */
 
-export const DEFAULT_RANGE = { start: '09:00', end: '17:00' };
+const DEFAULT_TIMES = { start: '09:00', end: '17:00' };
 const ADDED_RANGE_MINUTES = 3 * minutesInHour;
 
 function parseMinutes(clockTime) {
@@ -24,21 +27,26 @@ const getEndMinutes = (range) => parseMinutes(range.end) || minutesInDay;
 export function listDayRanges(items, weekday) {
   return items
     .filter((item) => item.weekday === weekday)
-    .map(({ start, end }) => ({ start, end }))
+    .map(({ start, end, bufferMin }) => ({ start, end, bufferMin }))
     .sort((first, second) => getStartMinutes(first) - getStartMinutes(second));
 }
 
-/** The app keeps one buffer for the whole week. */
-export function getBufferMinutes(items) {
-  return Math.max(0, ...items.map((item) => item.bufferMin));
+/** Returns the buffer that all of `ranges` have, or null if they differ or there are none. */
+export function findCommonBuffer(ranges) {
+  const buffers = new Set(ranges.map((range) => range.bufferMin));
+  return buffers.size === 1 ? ranges[0].bufferMin : null;
+}
+
+/** Returns the first range of a day that was closed, with the longest buffer of the week's `items`. */
+export function suggestFirstRange(items) {
+  return { ...DEFAULT_TIMES, bufferMin: Math.max(0, ...items.map((item) => item.bufferMin)) };
 }
 
 /** Returns the week's `items` with `ranges` as the hours of each of `weekdays`. */
 export function replaceDayRanges(items, weekdays, ranges) {
-  const bufferMin = getBufferMinutes(items);
   return [
     ...items.filter((item) => !weekdays.includes(item.weekday)),
-    ...weekdays.flatMap((weekday) => ranges.map((range) => ({ ...range, weekday, bufferMin }))),
+    ...weekdays.flatMap((weekday) => ranges.map((range) => ({ ...range, weekday }))),
   ];
 }
 
@@ -49,7 +57,11 @@ export function suggestNextRange(ranges) {
     return null;
   }
   const endMinutes = Math.min(startMinutes + ADDED_RANGE_MINUTES, minutesInDay);
-  return { start: formatClockTime(startMinutes), end: formatClockTime(endMinutes) };
+  return {
+    ...ranges.at(-1),
+    start: formatClockTime(startMinutes),
+    end: formatClockTime(endMinutes),
+  };
 }
 
 /** @returns {'reversed' | 'overlap' | null} The error of the range at `index`. */

@@ -11,6 +11,7 @@ import {
 import { Banner, ErrorBanner, ScrollScreen, TabHeader, Text } from '../../components';
 import { StoreIcon } from '../../components/icons';
 import { spacing } from '../../theme';
+import { SetupCard } from '../setup/components/SetupCard';
 import { BotRows } from './components/BotRows';
 import { StatusCard, StatusCardSkeleton } from './components/StatusCard';
 
@@ -47,6 +48,7 @@ export function BotScreen({ navigation }) {
       )}
       {status?.isModelFailing && <Banner tone="warning" message={t('notices.modelFailing')} />}
       {error && <ErrorBanner error={error} onRetry={refetch} />}
+      <SetupCard />
       {status && business ? (
         <StatusCard status={status} isPaused={business.botPaused} />
       ) : (

@@ -15,9 +15,10 @@ import {
   TextField,
 } from '../../components';
 import { useRecordForm, useSaveAndClose } from '../../hooks';
+import { formatMinutes } from '../../utils/durations';
 import { SavedContactsSettings } from '../contacts/components/SavedContactsSettings';
 import { CharacterPicker } from './components/CharacterPicker';
-import { DurationRow } from './components/DurationRow';
+import { DurationField } from './components/DurationRow';
 import { FollowUpDelayRow, FollowUpMessageField } from './components/FollowUpSettings';
 
 const FIELD_NAMES = [
@@ -56,18 +57,23 @@ function BotSettingsForm({ business }) {
       <Section title={t('settings.timing')}>
         <RowGroup>
           <FollowUpDelayRow control={form.control} />
-          <DurationRow
+          <DurationField
             control={form.control}
             name="takeoverMinutes"
             title={t('settings.takeover')}
-            presetMinutes={TAKEOVER_PRESET_MINUTES}
-            offOption={{ value: 0, label: t('settings.takeoverManual') }}
+            choices={[
+              ...TAKEOVER_PRESET_MINUTES,
+              { value: 0, label: t('settings.takeoverManual') },
+            ]}
           />
-          <DurationRow
+          <DurationField
             control={form.control}
             name="reminderLeadMinutes"
-            title={t('agenda:reminderLead')}
-            presetMinutes={REMINDER_PRESET_MINUTES}
+            title={t('settings.reminder')}
+            choices={REMINDER_PRESET_MINUTES.map((value) => ({
+              value,
+              label: t('settings.reminderLead', { duration: formatMinutes(value) }),
+            }))}
           />
         </RowGroup>
       </Section>

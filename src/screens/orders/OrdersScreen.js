@@ -3,14 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { useGetOrderSummaryQuery } from '../../api/generated/endpoints';
 import { IconButton, Screen, SegmentedControl, TabHeader } from '../../components';
-import { FileUpIcon, PlusIcon } from '../../components/icons';
+import { FileUpIcon, PlusIcon, SearchIcon } from '../../components/icons';
 import { spacing } from '../../theme';
 import { formatMoney } from '../../utils/money';
 import { ProductsPane } from '../products/ProductsPane';
 import { OrdersPane } from './OrdersPane';
 
 const HEADER_ACTIONS = {
-  orders: [{ icon: PlusIcon, labelKey: 'orders:form.title', routeName: 'NewOrder' }],
+  orders: [
+    { icon: SearchIcon, labelKey: 'orders:search.title', routeName: 'OrderSearch' },
+    { icon: PlusIcon, labelKey: 'orders:form.title', routeName: 'NewOrder' },
+  ],
   products: [
     { icon: FileUpIcon, labelKey: 'products:import.title', routeName: 'ProductImport' },
     { icon: PlusIcon, labelKey: 'products:form.newTitle', routeName: 'NewProduct' },

@@ -11,6 +11,11 @@ export const stackRoutes = [
     path: 'orders/new',
   },
   {
+    name: 'OrderSearch',
+    getComponent: () => require('./OrderSearchScreen').OrderSearchScreen,
+    path: 'orders/search',
+  },
+  {
     name: 'Order',
     getComponent: () => require('./OrderScreen').OrderScreen,
     path: 'orders/:orderId',

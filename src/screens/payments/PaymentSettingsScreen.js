@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { ShieldCheckIcon, TruckIcon } from '../../components/icons';
 import { useRecordForm, useSaveAndClose } from '../../hooks';
+import { formatDecimal } from '../../utils/numbers';
 import { parseAmount } from './amounts';
 import { AmountField } from './components/AmountField';
 
@@ -20,7 +21,11 @@ function PaymentSettingsForm({ business }) {
   const { t } = useTranslation('payments');
   const [updateBusiness] = useUpdateBusinessMutation();
   const { paymentInstructions, deliveryEnabled, deliveryFee, currency } = business;
-  const form = useRecordForm({ paymentInstructions, deliveryEnabled, deliveryFee });
+  const form = useRecordForm({
+    paymentInstructions,
+    deliveryEnabled,
+    deliveryFee: formatDecimal(deliveryFee),
+  });
   const { control } = form;
   const isDeliveryEnabled = useWatch({ control, name: 'deliveryEnabled' });
   const { submitForm } = useSaveAndClose(form, (values) => {

@@ -1,5 +1,6 @@
 import { getFieldConstraints } from '../../api/fieldRules';
 import { i18n } from '../../i18n';
+import { formatDecimal } from '../../utils/numbers';
 
 const AMOUNT_PATTERN = new RegExp(getFieldConstraints('createProduct', 'price').pattern);
 const DIGIT_GROUP_LENGTH = 3;
@@ -32,13 +33,14 @@ function getCurrencyPrecision(currency) {
 /** A react-hook-form validator. It refuses "1,200", which would otherwise be saved as 1.20. */
 export function validateAmount(text, currency) {
   const amount = parseAmount(text);
+  const example = formatDecimal('12.50');
   if (amount === null) {
-    return i18n.t('payments:amount.invalid');
+    return i18n.t('payments:amount.invalid', { example });
   }
   const [, fraction = ''] = amount.split('.');
   const isAmbiguous =
     fraction.length === DIGIT_GROUP_LENGTH && getCurrencyPrecision(currency) < DIGIT_GROUP_LENGTH;
-  return !isAmbiguous || i18n.t('payments:amount.ambiguous');
+  return !isAmbiguous || i18n.t('payments:amount.ambiguous', { example });
 }
 
 /** Builds react-hook-form rules for an integer field from the server's range. */

@@ -16,6 +16,7 @@ import {
   TextField,
 } from '../../components';
 import { useRecordForm, useSaveAndClose } from '../../hooks';
+import { formatDecimal } from '../../utils/numbers';
 import { getCountRules } from '../payments/amounts';
 import { PriceFields } from '../payments/components/AmountField';
 import { NoteField } from '../payments/components/NoteField';
@@ -36,7 +37,16 @@ const BLANK_PRODUCT = {
 function buildFormValues(product) {
   const { name, description, price, currency, stock, unlimited, active } = product;
   const imageUri = getImageUri(product);
-  return { name, description, price, currency, stock: String(stock), unlimited, active, imageUri };
+  return {
+    name,
+    description,
+    price: formatDecimal(price),
+    currency,
+    stock: String(stock),
+    unlimited,
+    active,
+    imageUri,
+  };
 }
 
 function ProductForm({ title, product }) {

@@ -2,7 +2,23 @@ import { api } from '../../api/generated/endpoints';
 import { injectPagedEndpoint } from '../../api/pagination';
 import { findItem } from '../../services/cache/pages';
 
+const REFETCH_DELAY_MS = 2000;
+
 export const productPages = injectPagedEndpoint('listProducts');
+
+// A refetch after every tap would reload every loaded page, and would remove a row from the Low stock
+// list while its stepper is still being tapped.
+api.enhanceEndpoints({ endpoints: { adjustProductStock: { invalidatesTags: [] } } });
+
+let refetchTimeoutId;
+
+function scheduleRefetch(dispatch) {
+  clearTimeout(refetchTimeoutId);
+  refetchTimeoutId = setTimeout(
+    () => dispatch(api.util.invalidateTags(['Products'])),
+    REFETCH_DELAY_MS,
+  );
+}
 
 function shiftCachedStock(productId, delta) {
   function shiftStock({ pages }) {
@@ -26,6 +42,7 @@ function shiftCachedStock(productId, delta) {
  */
 export function adjustStock(productId, delta) {
   return async (dispatch) => {
+    clearTimeout(refetchTimeoutId);
     dispatch(shiftCachedStock(productId, delta));
     const result = await dispatch(
       api.endpoints.adjustProductStock.initiate({ productId, body: { delta } }),
@@ -33,6 +50,7 @@ export function adjustStock(productId, delta) {
     if (result.error) {
       dispatch(shiftCachedStock(productId, -delta));
     }
+    scheduleRefetch(dispatch);
     return result;
   };
 }

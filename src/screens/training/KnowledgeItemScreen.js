@@ -29,7 +29,7 @@ function KnowledgeItemForm({ item }) {
       title={t(`${keyPrefix}.itemTitle`)}
       headerAction={
         <DeleteButton
-          keyPrefix={`training:${keyPrefix}`}
+          keyPrefix={keyPrefix}
           requestDeletion={() => deleteItem({ itemId })}
           onDeleted={goBackWithoutPrompt}
         />

@@ -1,58 +1,37 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { api, useReplaceAvailabilityMutation } from '../../../api/generated/endpoints';
-import { Row, RowGroup, Section, useSnackbar } from '../../../components';
-import { OptionPicker } from '../../../services/device/OptionPicker';
-import { formatMinutes } from '../../../utils/durations';
-import { getBufferMinutes } from '../weeklyHours';
+import { api } from '../../../api/generated/endpoints';
+import { RowGroup, Section, useConfirm } from '../../../components';
+import { useOptimisticMutation } from '../../../hooks';
+import { DurationRow } from '../../bot/components/DurationRow';
+import { findCommonBuffer } from '../weeklyHours';
+import { BufferRow } from './BufferRow';
 
-const PRESET_MINUTES = {
-  buffer: [0, 5, 10, 15, 20, 30, 45, 60, 120],
-  notice: [0, 30, 60, 120, 240, 720, 1440, 2880, 10080],
-};
+const NOTICE_PRESET_MINUTES = [30, 60, 120, 240, 720, 1440, 2880, 10080];
 
-function RuleRow({ name, minutes, onChange }) {
-  const { t } = useTranslation('agenda');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const formatOption = (value) => (value === 0 ? t('rules.none') : formatMinutes(value));
-
-  return (
-    <>
-      <Row
-        title={t(`rules.${name}`)}
-        subtitle={t(`rules.${name}Hint`)}
-        value={formatOption(minutes)}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <OptionPicker
-        title={t(`rules.${name}`)}
-        isOpen={isSheetOpen}
-        options={PRESET_MINUTES[name].map((value) => ({ value, label: formatOption(value) }))}
-        value={minutes}
-        onChange={onChange}
-        onClose={() => setIsSheetOpen(false)}
-      />
-    </>
-  );
-}
-
-/** The buffer and the minimum notice. A choice is saved at once. */
+/** The week's buffer and the minimum notice. A choice is saved at once. */
 export function BookingRules({ availability }) {
   const { t } = useTranslation('agenda');
-  const dispatch = useDispatch();
-  const { showError } = useSnackbar();
-  const [replaceAvailability] = useReplaceAvailabilityMutation();
+  const confirm = useConfirm();
+  const replaceAvailability = useOptimisticMutation(api.endpoints.replaceAvailability);
   const { items } = availability;
 
-  async function saveChanges(changes) {
+  function saveChanges(changes) {
     const body = { ...availability, ...changes };
-    const patch = dispatch(api.util.updateQueryData('getAvailability', undefined, () => body));
-    const { error } = await replaceAvailability({ body });
-    if (error) {
-      patch.undo();
-      showError(error, { onRetry: () => saveChanges(changes) });
+    const cacheUpdate = api.util.updateQueryData('getAvailability', undefined, () => body);
+    replaceAvailability({ body }, { cacheUpdate });
+  }
+
+  async function saveBuffer(changedItems) {
+    const isConfirmed =
+      findCommonBuffer(items) !== null ||
+      (await confirm({
+        title: t('rules.replaceTitle'),
+        message: t('rules.replaceMessage'),
+        confirmLabel: t('rules.replace'),
+      }));
+    if (isConfirmed) {
+      saveChanges({ items: changedItems });
     }
   }
 
@@ -60,18 +39,12 @@ export function BookingRules({ availability }) {
     <Section title={t('rules.title')}>
       <RowGroup>
         {/* The buffer is stored on the ranges of hours, so it needs at least one. */}
-        {items.length > 0 && (
-          <RuleRow
-            name="buffer"
-            minutes={getBufferMinutes(items)}
-            onChange={(bufferMin) =>
-              saveChanges({ items: items.map((item) => ({ ...item, bufferMin })) })
-            }
-          />
-        )}
-        <RuleRow
-          name="notice"
-          minutes={availability.minimumNoticeMinutes}
+        {items.length > 0 && <BufferRow ranges={items} onChange={saveBuffer} />}
+        <DurationRow
+          title={t('rules.notice')}
+          subtitle={t('rules.noticeHint')}
+          choices={[{ value: 0, label: t('rules.none') }, ...NOTICE_PRESET_MINUTES]}
+          value={availability.minimumNoticeMinutes}
           onChange={(minimumNoticeMinutes) => saveChanges({ minimumNoticeMinutes })}
         />
       </RowGroup>

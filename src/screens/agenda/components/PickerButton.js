@@ -6,14 +6,17 @@ import { fieldStyles } from '../../../components/form/fieldStyles';
 import { useFormatClockTime } from '../../../hooks';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
-import { formatDay } from '../../../utils/days';
+import { DAY_FORMATS, formatDay } from '../../../utils/days';
 
 /** A date or a time that looks like a field and opens the platform's picker. */
 export function PickerButton({ mode, label, value, onChange, isInvalid = false }) {
   const { DateTimePicker } = useServices();
   const formatClockTime = useFormatClockTime();
   const [isOpen, setIsOpen] = useState(false);
-  const text = mode === 'date' ? formatDay(value, 'EEE, MMM d, yyyy') : formatClockTime(value);
+  const text =
+    mode === 'date'
+      ? formatDay(value, DAY_FORMATS.short, { hasYear: true })
+      : formatClockTime(value);
 
   return (
     <>

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFieldConstraints } from '../../../api/fieldRules';
-import { Button, FieldError, FormField, IconButton, Text } from '../../../components';
+import { Button, FieldError, FormField, IconButton, RowGroup, Text } from '../../../components';
 import { PlusIcon, TrashIcon } from '../../../components/icons';
 import { spacing } from '../../../theme';
 import { WEEKDAYS } from '../../../utils/days';
 import { findRangeError, suggestNextRange } from '../weeklyHours';
+import { BufferRow } from './BufferRow';
 import { PickerButton } from './PickerButton';
 
 const MAX_RANGES_PER_DAY =
@@ -66,26 +67,31 @@ export function RangesField({ control }) {
     onChange([...ranges.slice(0, index), ...replacements, ...ranges.slice(index + 1)]);
 
   return (
-    <FormField label={t('hours.label')}>
-      {ranges.map((range, index) => (
-        <RangeRow
-          key={index}
-          range={range}
-          errorCode={findRangeError(ranges, index)}
-          onChange={(changedRange) => replaceRange(index, changedRange)}
-          onRemove={ranges.length > 1 ? () => replaceRange(index) : undefined}
-        />
-      ))}
-      {nextRange && (
-        <Button
-          variant="link"
-          icon={PlusIcon}
-          label={t('hours.add')}
-          onPress={() => onChange([...ranges, nextRange])}
-          style={styles.addButton}
-        />
-      )}
-    </FormField>
+    <>
+      <FormField label={t('hours.label')}>
+        {ranges.map((range, index) => (
+          <RangeRow
+            key={index}
+            range={range}
+            errorCode={findRangeError(ranges, index)}
+            onChange={(changedRange) => replaceRange(index, changedRange)}
+            onRemove={ranges.length > 1 ? () => replaceRange(index) : undefined}
+          />
+        ))}
+        {nextRange && (
+          <Button
+            variant="link"
+            icon={PlusIcon}
+            label={t('hours.add')}
+            onPress={() => onChange([...ranges, nextRange])}
+            style={styles.addButton}
+          />
+        )}
+      </FormField>
+      <RowGroup>
+        <BufferRow ranges={ranges} onChange={onChange} />
+      </RowGroup>
+    </>
   );
 }
 

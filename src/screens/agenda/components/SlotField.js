@@ -6,8 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, ErrorBanner, Text } from '../../../components';
 import { useTimeZoneLabel } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { formatDate, formatDay } from '../../../utils/days';
+import { formatDate, formatMonthHeading } from '../../../utils/days';
 import { useMissingSetupStep } from '../hooks/useBookingSetup';
+import { buildCustomStart, parseCustomStart } from '../startTime';
+import { CustomTimeRow } from './CustomTimeRow';
 import { DayJumpButton } from './DayJumpButton';
 import { SetupPrompt } from './SetupPrompt';
 import { SlotGrid, SlotGridSkeleton } from './SlotGrid';
@@ -38,7 +40,7 @@ function NoSlots({ nextFreeDay, today, onSelectDay }) {
 }
 
 /**
- * Sets the form's `start` to a free slot of the selected day, or to null.
+ * Sets the form's `start` to a free slot or a custom time on the selected day, or to null.
  *
  * @param {object} props
  * @param {object} props.search The result of useSlotSearch.
@@ -52,7 +54,9 @@ export function SlotField({ control, search: { clock, day, setDay }, query }) {
   } = useController({ control, name: 'start' });
   const slotDays = query.currentData?.items ?? [];
   const starts = slotDays.find((slotDay) => slotDay.day === day)?.starts ?? [];
-  const isSelectionStale = selectedStart !== null && !starts.includes(selectedStart);
+  const customStart = parseCustomStart(selectedStart);
+  const isSelectionStale =
+    selectedStart !== null && customStart?.day !== day && !starts.includes(selectedStart);
 
   useEffect(() => {
     if (isSelectionStale) {
@@ -86,7 +90,7 @@ export function SlotField({ control, search: { clock, day, setDay }, query }) {
     <View>
       <View style={styles.header}>
         <Text role="heading" variant="label" style={styles.month}>
-          {[formatDay(day, 'MMMM yyyy'), timeZoneLabel].filter(Boolean).join(' · ')}
+          {[formatMonthHeading(day), timeZoneLabel].filter(Boolean).join(' · ')}
         </Text>
         <DayJumpButton day={day} onSelectDay={setDay} />
       </View>
@@ -99,7 +103,13 @@ export function SlotField({ control, search: { clock, day, setDay }, query }) {
         onSelectDay={setDay}
         style={styles.strip}
       />
-      {renderSlots()}
+      <View style={styles.times}>
+        {renderSlots()}
+        <CustomTimeRow
+          time={customStart?.time}
+          onChange={(time) => onChange(buildCustomStart(day, time))}
+        />
+      </View>
     </View>
   );
 }
@@ -108,5 +118,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1 },
   strip: { marginHorizontal: -spacing.gutter, marginBottom: spacing.md },
+  times: { gap: spacing.md },
   noSlots: { gap: spacing.md },
 });

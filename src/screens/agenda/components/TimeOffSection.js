@@ -6,9 +6,10 @@ import {
   useDeleteTimeOffMutation,
 } from '../../../api/generated/endpoints';
 import { IconButton, Row, RowGroup, Section, useSnackbar } from '../../../components';
-import { CalendarOffIcon, PlusIcon, TrashIcon } from '../../../components/icons';
+import { PlusIcon, TrashIcon } from '../../../components/icons';
 import { useBusinessClock } from '../../../hooks';
 import { describeTimeOff } from '../timeOff';
+import { TimeOffRow } from './TimeOffRow';
 
 export function TimeOffSection({ periods }) {
   const { t } = useTranslation('agenda');
@@ -38,12 +39,10 @@ export function TimeOffSection({ periods }) {
   function renderPeriod(period) {
     const description = describeTimeOff(period, clock);
     return (
-      <Row
+      <TimeOffRow
         key={period.id}
-        icon={CalendarOffIcon}
-        tone="neutral"
-        title={period.note || t('timeOff.title')}
-        subtitle={description}
+        period={period}
+        clock={clock}
         trailing={
           <IconButton
             variant="plain"

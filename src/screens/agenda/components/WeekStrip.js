@@ -13,10 +13,16 @@ import {
   spacing,
   typography,
 } from '../../../theme';
-import { formatDay, getWeekStart, WEEKDAYS } from '../../../utils/days';
+import {
+  DAY_FORMATS,
+  formatDay,
+  getFirstDayOfWeek,
+  getWeekStart,
+  WEEKDAYS,
+} from '../../../utils/days';
+import { capitalizeText } from '../../../utils/text';
 
 const CALENDAR_THEME = { calendarBackground: colors.transparent };
-const MONDAY = 1;
 const DAY_TEXT_HEIGHT = typography.caption.lineHeight + typography.heading.lineHeight;
 const DAY_SPACING_HEIGHT = 26;
 // WeekCalendar has pages only around its initial week, so a distant week needs a new instance.
@@ -37,7 +43,7 @@ function StripDay({ date: { dateString: day } }) {
 
   return (
     <Touchable
-      aria-label={[formatDay(day, 'EEEE, MMMM d'), dayMarks[day]].filter(Boolean).join(', ')}
+      aria-label={[formatDay(day, DAY_FORMATS.long), dayMarks[day]].filter(Boolean).join(', ')}
       aria-selected={isSelected}
       onPress={selectDay}
       style={[styles.day, isSelected && styles.selectedDay]}
@@ -47,14 +53,14 @@ function StripDay({ date: { dateString: day } }) {
         color={emphasisColor || 'textSecondary'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       >
-        {formatDay(day, 'EEE')}
+        {capitalizeText(formatDay(day, DAY_FORMATS.shortWeekday))}
       </Text>
       <Text
         variant="heading"
         color={emphasisColor || 'textPrimary'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       >
-        {formatDay(day, 'd')}
+        {formatDay(day, DAY_FORMATS.dayOfMonth)}
       </Text>
       <View
         style={[
@@ -81,7 +87,7 @@ function WeekPager({ width, height }) {
   return (
     <WeekCalendar
       testID="week-strip"
-      firstDay={MONDAY}
+      firstDay={getFirstDayOfWeek()}
       hideDayNames
       allowShadow={false}
       calendarWidth={width}
@@ -114,7 +120,10 @@ export function WeekStrip({ selectedDay, today, dayMarks, onSelectDay, style }) 
   return (
     <StripContext value={{ selectedDay, today, dayMarks, onSelectDay }}>
       <View style={[{ height }, style]}>
-        <CalendarProvider key={`${initialWeekStart}:${width}:${height}`} date={weekStart}>
+        <CalendarProvider
+          key={[initialWeekStart, getFirstDayOfWeek(), width, height].join()}
+          date={weekStart}
+        >
           <WeekPager width={width} height={height} />
         </CalendarProvider>
       </View>

@@ -6,25 +6,28 @@ import { OptionPicker } from '../../../services/device/OptionPicker';
 import { formatMinutes } from '../../../utils/durations';
 
 /**
- * A row that edits a form field in minutes.
+ * A row that edits a number of minutes.
  *
  * @param {object} props
- * @param {number[]} props.presetMinutes
- * @param {{ value: unknown, label: string }} [props.offOption] The choice that is not a duration.
+ * @param {(number | { value: unknown, label: string })[]} props.choices Minutes, or an option that
+ *   has a label of its own.
+ * @param {string} [props.valueText] Replaces the label of `value`.
  */
-export function DurationRow({ control, name, title, presetMinutes, offOption }) {
+export function DurationRow({ title, subtitle, choices, value, valueText, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const {
-    field: { value, onChange },
-  } = useController({ control, name });
-  const options = presetMinutes
-    .map((minutes) => ({ value: minutes, label: formatMinutes(minutes) }))
-    .concat(offOption ?? []);
-  const valueText = options.find((option) => option.value === value)?.label ?? formatMinutes(value);
+  const options = choices.map((choice) =>
+    typeof choice === 'number' ? { value: choice, label: formatMinutes(choice) } : choice,
+  );
+  const selectedOption = options.find((option) => option.value === value);
 
   return (
     <>
-      <Row title={title} value={valueText} onPress={() => setIsOpen(true)} />
+      <Row
+        title={title}
+        subtitle={subtitle}
+        value={valueText ?? selectedOption?.label ?? formatMinutes(value)}
+        onPress={() => setIsOpen(true)}
+      />
       <OptionPicker
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
@@ -35,4 +38,13 @@ export function DurationRow({ control, name, title, presetMinutes, offOption }) 
       />
     </>
   );
+}
+
+/** A <DurationRow> for the form field `name`. */
+export function DurationField({ control, name, ...rowProps }) {
+  const {
+    field: { value, onChange },
+  } = useController({ control, name });
+
+  return <DurationRow value={value} onChange={onChange} {...rowProps} />;
 }

@@ -5,8 +5,8 @@ import { getFieldConstraints, getFieldRules } from '../../../api/fieldRules';
 import { useGetFollowUpOptionsQuery } from '../../../api/generated/endpoints';
 import { Banner, TextField } from '../../../components';
 import { formatMinutes } from '../../../utils/durations';
-import { getChannelName } from '../../../utils/labels';
-import { DurationRow } from './DurationRow';
+import { formatList, getChannelName } from '../../../utils/labels';
+import { DurationField } from './DurationRow';
 
 // 1,380 minutes, 23 hours, is the longest choice inside a 24-hour messaging window.
 const PRESET_MINUTES = [30, 60, 120, 240, 720, 1380, 2880, 4320, 10080];
@@ -15,12 +15,11 @@ export function FollowUpDelayRow({ control }) {
   const { t } = useTranslation('bot');
 
   return (
-    <DurationRow
+    <DurationField
       control={control}
       name="followUpMinutes"
       title={t('followUp.delay')}
-      presetMinutes={PRESET_MINUTES}
-      offOption={{ value: null, label: t('followUp.off') }}
+      choices={[...PRESET_MINUTES, { value: null, label: t('followUp.off') }]}
     />
   );
 }
@@ -41,7 +40,7 @@ function WindowWarning({ channels, delayMinutes }) {
     <Banner
       tone="warning"
       message={t('followUp.windowWarning', {
-        channels: [...names].join(', '),
+        channels: formatList([...names]),
         delay: formatMinutes(delayMinutes),
         window: formatMinutes(shortestWindow),
       })}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, Hero } from '../../../components';
+import { Chip, ChipGroup, Hero } from '../../../components';
 import { BotIcon } from '../../../components/icons';
 import { spacing } from '../../../theme';
 
@@ -14,21 +14,16 @@ export function PreviewIntro({ onSend }) {
   return (
     <View style={styles.intro}>
       <Hero icon={BotIcon} title={t('preview.introTitle')} subtitle={t('preview.introMessage')} />
-      <View style={styles.suggestions}>
+      <ChipGroup style={styles.suggestions}>
         {suggestions.map((text) => (
           <Chip key={text} label={text} onPress={() => onSend(text)} />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   intro: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  suggestions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
+  suggestions: { justifyContent: 'center' },
 });

@@ -8,7 +8,7 @@ import { MessageCircleIcon } from '../../../components/icons';
 import { useBusinessUpdate } from '../../../hooks';
 import { radii, sizes, spacing } from '../../../theme';
 import { formatRelativeTime } from '../../../utils/dates';
-import { formatNumber } from '../../../utils/numbers';
+import { formatNumber, formatPercent } from '../../../utils/numbers';
 
 function Figure({ value, label }) {
   const { t } = useTranslation('bot');
@@ -25,7 +25,6 @@ function Figure({ value, label }) {
 
 function Figures({ status: { repliesToday, handledShare, medianReplySeconds } }) {
   const { t } = useTranslation('bot');
-  const formatShare = (share) => t('status.percent', { value: Math.round(share * 100) });
   const formatSeconds = (seconds) =>
     seconds < secondsInMinute
       ? t('status.seconds', { value: Math.max(Math.round(seconds), 1) })
@@ -38,7 +37,7 @@ function Figures({ status: { repliesToday, handledShare, medianReplySeconds } })
         label={t('status.repliesToday', { count: repliesToday })}
       />
       <Figure
-        value={handledShare === null ? null : formatShare(handledShare)}
+        value={handledShare === null ? null : formatPercent(handledShare)}
         label={t('status.handledShare')}
       />
       <Figure

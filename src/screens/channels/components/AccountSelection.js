@@ -8,6 +8,7 @@ import { Avatar, Banner, Button, Row, RowGroup, ScrollScreen } from '../../../co
 import { BanIcon, CircleCheckIcon, CircleIcon } from '../../../components/icons';
 import { colors } from '../../../theme';
 import { getChannelStatus } from '../channelStatus';
+import { useCancelOnLeave } from '../hooks/useCancelOnLeave';
 import { useShowConnectedChannel } from '../hooks/useShowConnectedChannel';
 import { ChannelHero } from './ChannelHero';
 import { RetryableConnectionFailure } from './ConnectionFailure';
@@ -38,7 +39,9 @@ function AccountRow({ account, channel, isSelected, onPress }) {
 export function AccountSelection({ header, provider, channels, connection, code }) {
   const { t } = useTranslation('channels');
   const showConnectedChannel = useShowConnectedChannel();
-  const [completeConnection, { error, isLoading, isError }] = useCompleteConnectionMutation();
+  const [completeConnection, { error, isLoading, isSuccess, isError }] =
+    useCompleteConnectionMutation();
+  useCancelOnLeave(isLoading || isSuccess ? null : connection.id);
   const { accounts } = connection;
   const onlyAccountId = accounts.length === 1 ? accounts[0].externalAccountId : null;
   const [selectedAccountId, setSelectedAccountId] = useState(onlyAccountId);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, Card, Pill, Row, RowGroup, Section, Text } from '../../../components';
 import { spacing } from '../../../theme';
+import { formatList } from '../../../utils/labels';
 import { formatMoney } from '../../../utils/money';
 import { formatNumber } from '../../../utils/numbers';
 
@@ -99,7 +100,7 @@ export function ImportReport({ report }) {
           tone="neutral"
           message={t('import.ignoredColumns', {
             count: ignoredColumns.length,
-            names: ignoredColumns.join(', '),
+            names: formatList(ignoredColumns),
           })}
         />
       )}

@@ -1,11 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getFieldConstraints } from '../../../api/fieldRules';
-import { Chip, IconButton, TextField } from '../../../components';
-import { PlusIcon, TagsIcon, XIcon } from '../../../components/icons';
-import { spacing } from '../../../theme';
+import { TagEditor } from '../../../components';
+import { TagsIcon } from '../../../components/icons';
 import { countCharacters } from '../../../utils/text';
 import { mergeTags } from '../mergeTags';
 
@@ -35,45 +33,17 @@ export function TagsField({ form }) {
   }
 
   return (
-    <View style={styles.field}>
-      <TextField
-        control={form.control}
-        name="pendingTags"
-        rules={{ validate: validateTags }}
-        label={t('asset.keywords')}
-        hint={t('asset.keywordsHint')}
-        placeholder={t('asset.keywordsPlaceholder')}
-        icon={TagsIcon}
-        autoCapitalize="none"
-        returnKeyType="done"
-        submitBehavior="submit"
-        onSubmitEditing={addPendingTags}
-        trailing={
-          <IconButton
-            variant="plain"
-            icon={PlusIcon}
-            color="accent"
-            label={t('asset.addKeyword')}
-            onPress={addPendingTags}
-          />
-        }
-      />
-      <View style={styles.tags}>
-        {tags.map((tag) => (
-          <Chip
-            key={tag}
-            label={tag}
-            aria-label={t('asset.removeKeyword', { keyword: tag })}
-            trailingIcon={XIcon}
-            onPress={() => setTags(tags.filter((otherTag) => otherTag !== tag))}
-          />
-        ))}
-      </View>
-    </View>
+    <TagEditor
+      control={form.control}
+      name="pendingTags"
+      rules={{ validate: validateTags }}
+      label={t('asset.keywords')}
+      hint={t('asset.keywordsHint')}
+      placeholder={t('asset.keywordsPlaceholder')}
+      icon={TagsIcon}
+      tags={tags}
+      onAdd={addPendingTags}
+      onRemove={(tag) => setTags(tags.filter((otherTag) => otherTag !== tag))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

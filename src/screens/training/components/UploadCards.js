@@ -5,6 +5,7 @@ import { getErrorMessage, isTemporaryError } from '../../../api/errors';
 import { Banner, IconButton, ProgressBar, Row, RowGroup } from '../../../components';
 import { FileUpIcon, XIcon } from '../../../components/icons';
 import { spacing } from '../../../theme';
+import { formatPercent } from '../../../utils/numbers';
 
 function UploadCard({ upload: { file, progress, error }, onRetry, onRemove }) {
   const { t } = useTranslation('training');
@@ -19,7 +20,7 @@ function UploadCard({ upload: { file, progress, error }, onRetry, onRemove }) {
           subtitle={
             error
               ? t('files.notUploaded')
-              : t('files.uploadProgress', { percent: Math.round(progress * 100) })
+              : t('files.uploadProgress', { percent: formatPercent(progress) })
           }
           trailing={
             error && (
@@ -51,7 +52,7 @@ function UploadCard({ upload: { file, progress, error }, onRetry, onRemove }) {
   );
 }
 
-/** @param {{ uploader: ReturnType<typeof import('../hooks/useAssetUploads').useAssetUploads> }} props */
+/** @param {{ uploader: object }} props `uploader` is the result of useAssetUploads. */
 export function UploadCards({ uploader: { uploads, retryUpload, removeUpload } }) {
   return uploads.map((upload) => (
     <UploadCard
