@@ -15,6 +15,9 @@ from shopbell.core.text import sanitize_json
 
 CONNECT_TIMEOUT_SECONDS = 3
 READ_TIMEOUT_SECONDS = 20
+DEFAULT_TIMEOUT = (CONNECT_TIMEOUT_SECONDS, READ_TIMEOUT_SECONDS)
+# A customer's name is optional, and the account's next webhooks wait for its lookup.
+CUSTOMER_LOOKUP_TIMEOUT = (CONNECT_TIMEOUT_SECONDS, 2)
 CONNECTIONS_PER_HOST = 100
 CA_BUNDLE_VARIABLES = {"REQUESTS_CA_BUNDLE", "CURL_CA_BUNDLE"}
 
@@ -35,7 +38,7 @@ provider_session = create_session()
 
 def send_request(method: str, url: str, **options: Any) -> requests.Response:
     """Call an operator-configured `url`. The caller interprets the status and the body."""
-    options.setdefault("timeout", (CONNECT_TIMEOUT_SECONDS, READ_TIMEOUT_SECONDS))
+    options.setdefault("timeout", DEFAULT_TIMEOUT)
     try:
         return provider_session.request(method, url, **options)
     except requests.RequestException as error:

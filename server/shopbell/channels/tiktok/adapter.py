@@ -13,6 +13,7 @@ from shopbell.channels.capabilities import ChannelCapabilities
 from shopbell.channels.errors import PermanentProviderError
 from shopbell.channels.events import ChannelEvent, Customer
 from shopbell.channels.file_downloads import download_file
+from shopbell.channels.http import CUSTOMER_LOOKUP_TIMEOUT
 from shopbell.channels.outbound import MediaContent, OutboundMessage
 from shopbell.channels.public_http import PublicHttpClient
 from shopbell.channels.response_checks import convert_malformed_response, mark_repeatable
@@ -127,7 +128,10 @@ class TikTokAdapter(ChannelAdapter, TikTokComments, WebhookRegistrar):
         self, account: ChannelAccount, customer: Customer, external_thread_id: str
     ) -> Customer:
         data = self.client.get_data(
-            account, "/business/message/content/list/", conversation_id=external_thread_id
+            account,
+            "/business/message/content/list/",
+            conversation_id=external_thread_id,
+            timeout=CUSTOMER_LOOKUP_TIMEOUT,
         )
         for participant in data["participants"]:
             if participant["id"] == customer.external_user_id:

@@ -11,7 +11,7 @@ from shopbell.channels.errors import (
     ProviderError,
     TemporaryProviderError,
 )
-from shopbell.channels.http import read_json, send_request
+from shopbell.channels.http import DEFAULT_TIMEOUT, read_json, send_request
 from shopbell.channels.outbound import MediaContent
 from shopbell.channels.response_checks import check_availability
 from shopbell.core.settings import Settings
@@ -40,13 +40,19 @@ class TikTokClient:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
 
-    def get_data(self, account: ChannelAccount, path: str, **parameters: Any) -> Any:
+    def get_data(
+        self,
+        account: ChannelAccount,
+        path: str,
+        timeout: tuple[int, int] = DEFAULT_TIMEOUT,
+        **parameters: Any,
+    ) -> Any:
         query = {
             name: json.dumps(value) if isinstance(value, list | dict) else value
             for name, value in parameters.items()
         }
         query["business_id"] = account.external_account_id
-        return self.call_api("GET", path, account, params=query)
+        return self.call_api("GET", path, account, params=query, timeout=timeout)
 
     def post_data(self, account: ChannelAccount, path: str, **fields: Any) -> Any:
         body = {"business_id": account.external_account_id, **fields}

@@ -10,6 +10,7 @@ from werkzeug import Request
 from shopbell.channels.access_tokens import apply_token_response
 from shopbell.channels.accounts import ChannelAccount, ConnectionField, ConnectionRequest
 from shopbell.channels.events import ChannelEvent, Customer, ResourceChanged
+from shopbell.channels.http import CUSTOMER_LOOKUP_TIMEOUT
 from shopbell.channels.marketplaces.errors import RequestRefusedError
 from shopbell.channels.marketplaces.mercado_libre import resources
 from shopbell.channels.marketplaces.mercado_libre.client import (
@@ -160,7 +161,9 @@ class MercadoLibreAdapter(QuestionAdapter):
     def fetch_customer(
         self, account: ChannelAccount, customer: Customer, external_thread_id: str
     ) -> Customer:
-        buyer = self.client.call_api(account, "GET", f"/users/{customer.external_user_id}")
+        buyer = self.client.call_api(
+            account, "GET", f"/users/{customer.external_user_id}", timeout=CUSTOMER_LOOKUP_TIMEOUT
+        )
         return replace(customer, handle=buyer["nickname"])
 
     @mark_repeatable()

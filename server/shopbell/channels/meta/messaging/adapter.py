@@ -8,6 +8,7 @@ from typing import Any
 from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.comments import CommentAdapter, CommentReference, PostDetails
 from shopbell.channels.events import ChannelEvent, Customer
+from shopbell.channels.http import CUSTOMER_LOOKUP_TIMEOUT
 from shopbell.channels.meta.adapter import MetaAdapter
 from shopbell.channels.meta.errors import MissingObjectError
 from shopbell.channels.meta.graph import GraphClient
@@ -60,8 +61,11 @@ class MessagingAdapter(MetaAdapter, CommentAdapter):
     def fetch_customer(
         self, account: ChannelAccount, customer: Customer, external_thread_id: str
     ) -> Customer:
-        profile = self.create_feature_client(account).fetch_object(
-            customer.external_user_id, fields=self.profile_fields
+        profile = self.create_feature_client(account).send_request(
+            "GET",
+            customer.external_user_id,
+            params={"fields": self.profile_fields},
+            timeout=CUSTOMER_LOOKUP_TIMEOUT,
         )
         name = profile.get("name") or ""
         return replace(customer, display_name=name, handle=profile.get("username"))
