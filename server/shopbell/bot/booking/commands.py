@@ -1,13 +1,16 @@
 """Changes to appointments in the commit step, where a slot can turn out to be taken."""
 
 from abc import abstractmethod
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
 from shopbell.bot.booking.state import BookingQuestion, BookingState
 from shopbell.bot.booking.texts import render_offer
+from shopbell.bot.booking.visits import Visit
 from shopbell.bot.commands import Command, CommandResult
+from shopbell.bot.draft import join_paragraphs
+from shopbell.core.database import db
 from shopbell.models.appointment import Appointment, AppointmentStatus
 from shopbell.models.conversation import Conversation
 from shopbell.services.appointments import customer_actions
@@ -17,20 +20,34 @@ from shopbell.services.appointments.errors import (
     SlotUnavailableError,
 )
 from shopbell.services.appointments.local_times import convert_to_local
+from shopbell.services.appointments.queries import list_open_appointments
 from shopbell.services.appointments.texts import (
+    build_values,
     render_appointment_text,
     render_booking,
     render_refusal,
     render_rescheduling,
 )
 from shopbell.services.localization import Localizer
+from shopbell.services.records import lock_business
 
 
-def build_booking_result(localizer: Localizer, appointment: Appointment) -> CommandResult:
-    is_prepaid = appointment.status is AppointmentStatus.PENDING_PAYMENT
+def build_booking_result(localizer: Localizer, appointments: list[Appointment]) -> CommandResult:
+    """Confirmations precede payment requests."""
+    first, *others = sorted(
+        appointments, key=lambda item: item.status is AppointmentStatus.PENDING_PAYMENT
+    )
+    anonymous_localizer = replace(localizer, customer_name="")
+    texts = [render_booking(localizer, first)] + [
+        render_booking(anonymous_localizer, item)
+        if item.status is AppointmentStatus.PENDING_PAYMENT
+        else localizer.render_text("booking.also_confirmed", **build_values(localizer, item))
+        for item in others
+    ]
+    is_prepaid = any(item.status is AppointmentStatus.PENDING_PAYMENT for item in appointments)
     return CommandResult(
-        render_booking(localizer, appointment),
-        needs_attention=is_prepaid and not appointment.business.payment_instructions,
+        join_paragraphs(*texts),
+        needs_attention=is_prepaid and not first.business.payment_instructions,
     )
 
 
@@ -75,14 +92,21 @@ class AppointmentCommand(Command):
 
 @dataclass(frozen=True, kw_only=True)
 class BookAppointment(AppointmentCommand):
-    service_id: UUID
+    visit: Visit
     start: datetime
 
     def apply_change(self, conversation: Conversation, localizer: Localizer) -> CommandResult:
-        appointment = customer_actions.book_appointment(
-            conversation, self.service_id, self.start, self.state.note
-        )
-        return build_booking_result(localizer, appointment)
+        # Check the whole visit under the lock, so that a refusal leaves no part of it booked.
+        lock_business(conversation.business)
+        self.visit.check_limit(len(list_open_appointments(db.session(), conversation.contact_id)))
+        drafts = self.visit.build_appointments(db.session(), conversation.business_id, self.start)
+        appointments = [
+            customer_actions.book_appointment(
+                conversation, UUID(service.id), draft.start, self.state.note
+            )
+            for service, draft in zip(self.visit.services, drafts, strict=True)
+        ]
+        return build_booking_result(localizer, appointments)
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -9,7 +9,7 @@ from shopbell.bot.booking.appointments import AppointmentInfo, load_appointments
 from shopbell.bot.booking.commands import AppointmentCommand, build_refusal_result
 from shopbell.bot.booking.state import BOOKING_DIALOG, BookingQuestion, BookingState
 from shopbell.bot.booking.texts import format_local_starts
-from shopbell.bot.questions import QUESTION_KEY
+from shopbell.bot.dialogs import Dialog
 from shopbell.bot.tools import BotTools
 from shopbell.models.conversation import AttentionReason
 from shopbell.services.appointments.errors import BookingRefusedError
@@ -22,15 +22,13 @@ def allows_bookings(tools: BotTools) -> bool:
     return has_agenda and context.capabilities.allows_orders and not context.is_public
 
 
-class BookingDialog:
+class BookingDialog(Dialog):
+    key = BOOKING_DIALOG
+
     def __init__(self, tools: BotTools) -> None:
-        self.tools = tools
-        self.context = tools.context
-        self.localizer = tools.context.localizer
+        super().__init__(tools)
         self.time_zone = ZoneInfo(tools.context.business.time_zone)
         self.now = tools.context.local_time
-        question = tools.pending_question
-        self.question = question if question and question.dialog == BOOKING_DIALOG else None
         self.state = BookingState.model_validate(
             tools.context.dialog_state.get(BOOKING_DIALOG, {}) if self.question else {}
         )
@@ -39,13 +37,10 @@ class BookingDialog:
     def appointments(self) -> list[AppointmentInfo]:
         return load_appointments(self.tools)
 
-    def is_pending(self, *names: BookingQuestion) -> bool:
-        return self.question is not None and self.question.name in names
-
     def was_asked_last(self, text: str) -> bool:
         """Equal texts mean that the customer has read this service, price, date and time."""
-        question = self.question
-        return bool(question and question.text == text and question.is_latest_message(self.context))
+        question = self.latest_question
+        return question is not None and question.text == text
 
     def get_local_start(self, appointment: AppointmentInfo) -> datetime:
         return convert_to_local(appointment.start, self.time_zone)
@@ -61,10 +56,9 @@ class BookingDialog:
         self.tools.dialog_state |= self.state.build_entries(name, text)
         return text
 
-    def end_dialog(self) -> None:
-        self.tools.dialog_state.pop(BOOKING_DIALOG, None)
-        if self.tools.dialog_state.get(QUESTION_KEY, {}).get("dialog") == BOOKING_DIALOG:
-            self.tools.clear_question()
+    def renew_question(self) -> None:
+        if self.question is not None:
+            self.ask_question(BookingQuestion(self.question.name), self.question.text)
 
     def stage_command(self, command: AppointmentCommand) -> str:
         """Return no text: the commit step renders the command's outcome."""

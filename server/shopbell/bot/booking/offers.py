@@ -32,9 +32,13 @@ REFUSAL_PRECEDENCE = (
 )
 
 
+def select_first_day(starts: Sequence[datetime]) -> list[datetime]:
+    return [start for start in starts if start.date() == starts[0].date()]
+
+
 def select_spread(starts: Sequence[datetime]) -> list[datetime]:
     """Return evenly spaced slots of the first day, from the earliest. Round times are preferred."""
-    day_starts = [start for start in starts if start.date() == starts[0].date()]
+    day_starts = select_first_day(starts)
     for interval_min in (60, 30, 1):
         later_starts = [start for start in day_starts[1:] if start.minute % interval_min == 0]
         candidates = day_starts[:1] + later_starts
@@ -42,6 +46,13 @@ def select_spread(starts: Sequence[datetime]) -> list[datetime]:
             step = (len(candidates) - 1) / (OFFER_COUNT - 1)
             return [candidates[int(index * step)] for index in range(OFFER_COUNT)]
     return list(starts[:OFFER_COUNT])
+
+
+def select_nearest(starts: Sequence[datetime], value: time) -> list[datetime]:
+    """Return the slots of the first day that are closest to the time of day `value`."""
+    day_starts = select_first_day(starts)
+    day_starts.sort(key=lambda start: abs(start - datetime.combine(start, value)))
+    return sorted(day_starts[:OFFER_COUNT])
 
 
 @dataclass(frozen=True)
@@ -55,7 +66,7 @@ class SlotFinder:
         return convert_to_local(get_current_time(), self.time_zone).date()
 
     def find_offer(
-        self, days: Sequence[date], times: Sequence[time], window: TimeWindow
+        self, days: Sequence[date], times: Sequence[time], window: TimeWindow, prefers_latest: bool
     ) -> list[datetime]:
         """Return slots that meet the request, or raise SlotUnavailableError with the next best."""
         bookable_days = [day for day in days if self.today <= day <= self.today + BOOKING_HORIZON]
@@ -64,12 +75,14 @@ class SlotFinder:
             if days
             else self.list_next_starts(self.today, times, window)
         )
+        if starts and prefers_latest:
+            return select_first_day(starts)[-1:]
         if starts:
             return starts[:OFFER_COUNT] if times else self.spread_over_days(starts, days)
         first_day = min(bookable_days, default=self.today)
         starts = self.list_next_starts(first_day, times, window)
-        alternatives = (starts[:OFFER_COUNT] if times else select_spread(starts)) or select_spread(
-            self.list_next_starts(first_day, (), TimeWindow())
+        alternatives = (starts[:OFFER_COUNT] if times else select_spread(starts)) or select_nearest(
+            self.list_next_starts(first_day, (), TimeWindow()), times[0] if times else window.start
         )
         reason = self.get_refusal_reason(days, times, window)
         raise SlotUnavailableError(

@@ -8,7 +8,7 @@ from uuid import UUID
 from pydantic import BaseModel
 
 from shopbell.bot.dates.clock_times import TimeWindow
-from shopbell.bot.questions import QUESTION_KEY, PendingQuestion
+from shopbell.bot.questions import PendingQuestion
 
 BOOKING_DIALOG = "booking"
 MAX_NOTE_LENGTH = 500
@@ -28,6 +28,10 @@ class BookingState(BaseModel):
     """Every time is naive, in the business's time zone."""
 
     service_id: str | None = None
+    # The services of further appointments, each directly after the previous one.
+    added_service_ids: list[str] = []
+    # The candidates for each appointment, while the bot asks which one the customer means.
+    service_choices: list[list[str]] = []
     # The appointment to move or cancel. None for a new booking.
     appointment_id: UUID | None = None
     # What the customer has asked for so far.
@@ -37,15 +41,15 @@ class BookingState(BaseModel):
     note: str = ""
     # The slots of the last offer, or the one that was read back.
     offered_starts: list[datetime] = []
-    # The services or appointments that the pending question lists.
+    # The appointments that the pending question lists.
     option_ids: list[str] = []
     # How often the pending question has been repeated.
     reminder_count: int = 0
 
+    @property
+    def service_ids(self) -> list[str]:
+        return [self.service_id, *self.added_service_ids] if self.service_id else []
+
     def build_entries(self, name: BookingQuestion, text: str) -> dict[str, Any]:
         """Return the entries of the dialog state while the question `text` is pending."""
-        question = PendingQuestion(dialog=BOOKING_DIALOG, name=name, text=text)
-        return {
-            BOOKING_DIALOG: self.model_dump(mode="json"),
-            QUESTION_KEY: question.model_dump(mode="json"),
-        }
+        return PendingQuestion(dialog=BOOKING_DIALOG, name=name, text=text).build_entries(self)

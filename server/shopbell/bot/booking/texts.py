@@ -7,6 +7,7 @@ from itertools import groupby
 from babel.dates import format_time, get_day_names
 from babel.units import format_unit
 
+from shopbell.bot.booking.visits import Visit
 from shopbell.bot.retrieval.services import ServiceIndex, ServiceInfo
 from shopbell.services.appointments.texts import format_starts
 from shopbell.services.localization import Localizer
@@ -55,19 +56,27 @@ def render_service_list(localizer: Localizer, services: Sequence[ServiceInfo]) -
     )
 
 
-def render_read_back(localizer: Localizer, service: ServiceInfo, start: datetime) -> str:
-    values = build_service_values(localizer, service)
-    values["time"] = format_local_starts(localizer, [start])
-    names = ("summary", "prepaid", "ask_book") if service.is_prepaid else ("summary", "ask_book")
-    return " ".join(localizer.render_text(f"booking.{name}", **values) for name in names)
+def render_read_back(localizer: Localizer, visit: Visit, start: datetime) -> str:
+    sentences = []
+    for service, service_start in visit.schedule_services(start):
+        key, time_text = (
+            ("booking.summary", format_local_starts(localizer, [start]))
+            if service_start == start
+            else ("booking.next_summary", format_clock_time(localizer, service_start.time()))
+        )
+        values = build_service_values(localizer, service)
+        sentences.append(localizer.render_text(key, time=time_text, **values))
+        if service.is_prepaid:
+            sentences.append(localizer.render_text("booking.prepaid"))
+    return " ".join([*sentences, localizer.render_text("booking.ask_book")])
+
+
+def format_clock_time(localizer: Localizer, value: time) -> str:
+    return format_time(value, "short", locale=localizer.date_language)
 
 
 def format_hours(localizer: Localizer, ranges: Sequence[tuple[time, time]]) -> str:
-    locale = localizer.date_language
-    texts = [
-        "–".join(format_time(bound, "short", locale=locale) for bound in bounds)
-        for bounds in ranges
-    ]
+    texts = ["–".join(format_clock_time(localizer, bound) for bound in item) for item in ranges]
     return localizer.format_list(texts) if texts else localizer.render_text("booking.closed")
 
 

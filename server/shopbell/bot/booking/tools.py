@@ -6,7 +6,6 @@ A change takes two calls: the first reads it back, and the same call in the next
 
 from collections.abc import Sequence
 from datetime import date, datetime, time
-from uuid import UUID
 
 from sqlalchemy.orm import Session
 
@@ -25,17 +24,22 @@ from shopbell.bot.booking.dialog import BookingDialog
 from shopbell.bot.booking.offers import SlotFinder
 from shopbell.bot.booking.state import BookingQuestion
 from shopbell.bot.booking.texts import format_local_starts, render_offer, render_read_back
+from shopbell.bot.booking.visits import Visit
 from shopbell.bot.commands import CommandResult
 from shopbell.bot.dates.clock_times import TimeWindow
-from shopbell.bot.retrieval.services import ServiceInfo
+from shopbell.bot.retrieval.services import ServiceInfo, is_within_hours, load_opening_hours
 from shopbell.core.database import db
-from shopbell.services.appointments.creation import build_appointment
-from shopbell.services.appointments.customer_actions import MAX_OPEN_APPOINTMENTS
-from shopbell.services.appointments.errors import BookingRefusal, BookingRefusedError
+from shopbell.services.appointments.errors import (
+    BookingRefusal,
+    BookingRefusedError,
+    SlotUnavailableError,
+)
+from shopbell.services.appointments.local_times import convert_to_local
 from shopbell.services.appointments.slots import SlotSearch, resolve_slot
 
 # What a slot is for: a new appointment of a service, or an appointment that moves.
 BookingTarget = ServiceInfo | AppointmentInfo
+AGENDA_REFUSALS = (BookingRefusal.SLOT_CLOSED, BookingRefusal.SLOT_TAKEN)
 
 
 class BookingTools(BookingDialog):
@@ -45,13 +49,14 @@ class BookingTools(BookingDialog):
         days: Sequence[date] = (),
         times: Sequence[time] = (),
         window: TimeWindow | None = None,
+        prefers_latest: bool = False,
     ) -> str:
         """Offer free slots. Without `days`, they are on the first day that has any."""
         self.record_call("list_available_slots", target, days=list(map(str, days)))
         try:
             with Session(db.engine) as session:
                 finder = SlotFinder(session, self.select_target(target), self.time_zone)
-                starts = finder.find_offer(days, times, window or TimeWindow())
+                starts = finder.find_offer(days, times, window or TimeWindow(), prefers_latest)
         except BookingRefusedError as error:
             return self.refuse_request(error, self.select_reason_key(error, days))
         self.state.offered_starts = starts
@@ -60,24 +65,22 @@ class BookingTools(BookingDialog):
 
     def book_appointment(self, service: ServiceInfo, start: datetime, is_agreed: bool) -> str:
         self.record_call("book_appointment", service, start=start.isoformat(timespec="minutes"))
-        business_id, service_id = self.context.business.id, UUID(service.id)
         try:
             self.select_target(service)
+            visit = self.build_visit()
             with Session(db.engine) as session:
-                appointment = build_appointment(session, business_id, service_id, start)
+                appointments = visit.build_appointments(session, self.context.business.id, start)
         except BookingRefusedError as error:
-            return self.refuse_request(error)
-        text = render_read_back(self.localizer, service, start)
+            return self.refuse_start(error, service, start)
+        text = render_read_back(self.localizer, visit, start)
         if not (is_agreed and self.was_asked_last(text)):
             return self.ask_to_confirm(start, text)
 
-        booked_appointment = describe_unsaved_appointment(appointment)
-        store_preview_appointments(self.tools, [*self.appointments, booked_appointment])
-        result = build_booking_result(self.localizer, appointment)
+        booked_appointments = map(describe_unsaved_appointment, appointments)
+        store_preview_appointments(self.tools, [*self.appointments, *booked_appointments])
+        result = build_booking_result(self.localizer, appointments)
         return self.stage_command(
-            BookAppointment(
-                service_id=service_id, start=start, state=self.state, expected_result=result
-            )
+            BookAppointment(visit=visit, start=start, state=self.state, expected_result=result)
         )
 
     def reschedule_appointment(
@@ -93,7 +96,7 @@ class BookingTools(BookingDialog):
             with Session(db.engine) as session:
                 slot = resolve_slot(session, self.select_target(appointment), start)
         except BookingRefusedError as error:
-            return self.refuse_request(error)
+            return self.refuse_start(error, appointment, start)
         new_time = format_local_starts(self.localizer, [start])
         text = self.render_appointment("booking.ask_move", appointment, new_time=new_time)
         if not (is_agreed and self.was_asked_last(text)):
@@ -127,24 +130,47 @@ class BookingTools(BookingDialog):
 
     def select_target(self, target: BookingTarget) -> SlotSearch:
         """Make `target` the dialog's subject. Raise BookingRefusedError at the contact's limit."""
+        state = self.state
+        if target.id != state.service_id:
+            state.added_service_ids, state.service_choices = [], []
         if isinstance(target, AppointmentInfo):
-            self.state.service_id, self.state.appointment_id = None, target.id
-        elif len(self.appointments) >= MAX_OPEN_APPOINTMENTS:
-            raise BookingRefusedError(BookingRefusal.TOO_MANY_BOOKINGS)
+            state.service_id, state.appointment_id = None, target.id
+            duration_min = target.duration_min
         else:
-            self.state.service_id, self.state.appointment_id = target.id, None
+            state.service_id, state.appointment_id = target.id, None
+            visit = self.build_visit()
+            visit.check_limit(len(self.appointments))
+            duration_min = visit.duration_min
             self.tools.add_source(target.source)
         return SlotSearch(
             business_id=self.context.business.id,
-            duration_min=target.duration_min,
-            excluded_appointment_id=self.state.appointment_id,
+            duration_min=duration_min,
+            excluded_appointment_id=state.appointment_id,
         )
+
+    def build_visit(self) -> Visit:
+        index = self.tools.service_index
+        return Visit(index.list_services(self.state.service_ids), index.max_buffer_min)
+
+    def refuse_start(
+        self, error: BookingRefusedError, target: BookingTarget, start: datetime
+    ) -> str:
+        """If nothing on that day is near `start`, offer the same time of day on the next days."""
+        if not (isinstance(error, SlotUnavailableError) and error.reason in AGENDA_REFUSALS):
+            return self.refuse_request(error)
+        day = start.date()
+        if all(convert_to_local(item, self.time_zone).date() != day for item in error.alternatives):
+            return self.list_available_slots(target, [day], [start.time()])
+        is_too_long = error.reason is BookingRefusal.SLOT_CLOSED and is_within_hours(
+            start.time(), load_opening_hours(self.context.business.id, day)
+        )
+        return self.refuse_request(error, "booking.too_long" if is_too_long else "")
 
     def select_reason_key(self, error: BookingRefusedError, days: Sequence[date]) -> str:
         """The default texts of these refusals speak of a single time, not of a period."""
-        if error.reason not in (BookingRefusal.SLOT_CLOSED, BookingRefusal.SLOT_TAKEN):
+        if error.reason not in AGENDA_REFUSALS:
             return ""
-        is_open = any(self.tools.service_index.list_hours(day.weekday()) for day in days)
+        is_open = any(load_opening_hours(self.context.business.id, day) for day in days)
         return "booking.day_closed" if days and not is_open else "booking.no_free_times"
 
     def ask_to_confirm(self, start: datetime, text: str) -> str:

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from datetime import date
 
 from babel.dates import format_date
-from sqlalchemy.orm import Session
 
 from shopbell.bot.booking.texts import (
     format_hours,
@@ -16,14 +15,12 @@ from shopbell.bot.built_in.product_text import MAX_LIST_LENGTH
 from shopbell.bot.built_in.turn import Answer, DialogTurn
 from shopbell.bot.retrieval.documents import SourcePriority
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
-from shopbell.bot.retrieval.services import ServiceInfo
+from shopbell.bot.retrieval.services import ServiceInfo, load_opening_hours
 from shopbell.bot.validation.schedule_facts import (
     find_contradicted_services,
     is_superseded_by_weekly_hours,
 )
-from shopbell.core.database import db
 from shopbell.models.message_details import ReplySource, SourceType
-from shopbell.services.appointments.opening_hours import list_opening_hours
 
 HOURS_SOURCE = ReplySource(type=SourceType.AVAILABILITY, id="weekly_hours", title="Weekly hours")
 MAX_LISTED_DAY_COUNT = 2
@@ -55,8 +52,7 @@ def describe_hours(days: Sequence[date], turn: DialogTurn) -> Answer:
 
 
 def render_day_hours(day: date, turn: DialogTurn) -> str:
-    with Session(db.engine) as session:
-        ranges = list_opening_hours(session, turn.context.business.id, day)
+    ranges = load_opening_hours(turn.context.business.id, day)
     label = format_date(day, "full", turn.localizer.date_language)
     return f"{label}: {format_hours(turn.localizer, ranges)}"
 

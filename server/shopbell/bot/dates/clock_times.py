@@ -28,8 +28,8 @@ DAY_PERIODS = {
     "early_afternoon": TimeWindow(time(13), time(16)),
     "late_afternoon": TimeWindow(time(16), time(18)),
     "afternoon": TimeWindow(NOON, time(17, 59)),
-    # Spanish and Portuguese "tarde" lasts until dark.
-    "afternoon_or_evening": TimeWindow(NOON, time(20)),
+    # Spanish and Portuguese "tarde" lasts from lunch until dark.
+    "afternoon_or_evening": TimeWindow(time(13), time(20)),
     "evening": TimeWindow(start=time(17)),
 }
 NUMBER_TERMS = {"one": 1, "quarter": 15, "half": 30}

@@ -27,6 +27,7 @@ DAY = r"(?P<day>\d{1,2})"
 DAY_PREFIX = f"(?:(?:this |next )?{WEEKDAY} (?:, )?)?(?:the )?(?:day )?"
 YEAR = r"(?: (?:, |of )?(?P<year>20\d\d))?"
 WEEK = "(?P<week>this|next) week"
+OFFSET = r"(?P<offset>(?:\d{1,3}|one|a) (?:day|week|month))"
 IN_WEEKS = r"in (?P<count>\d\d?) week"
 NOT_AN_HOUR = r"(?! (?:am|pm|oclock|hour|past|minus|dash|\d\d|and half|to at)\b)"
 PART = "(?P<part>start|middle|end) (?:of |the ){0,2}"
@@ -59,7 +60,7 @@ def parse_days(text: str, base_day: date, order: DateOrder = "DMY") -> list[date
 
 
 def read_relative_day(match: Match[str], today: date, language: str) -> list[date]:
-    return parse_days(match[0], today)
+    return parse_days(f"in {match['offset']}" if match["offset"] else match[0], today)
 
 
 def read_numeric_date(match: Match[str], today: date, language: str) -> list[date]:
@@ -150,7 +151,7 @@ DAY_PATTERNS: dict[str, DayReader] = {
     ),
     rf"{DAY_PREFIX}(?<!at ){DAY}(?: n?th)?(?: of)? {MONTH}(?! \d\d? th){YEAR}": read_calendar_date,
     rf"{DAY_PREFIX}{MONTH} (?:the )?{DAY}(?: n?th|(?! (?:am|pm|oclock))){YEAR}": read_calendar_date,
-    rf"{DAY_PREFIX}(?:{DAY} th(?! one| option)|(?<=(?:the|\bday) ){DAY}{NOT_AN_HOUR}(?! _| n?th)"
+    rf"{DAY_PREFIX}(?:{DAY} th(?! one| option)|(?<=(?:the|\bday) ){DAY}{NOT_AN_HOUR}(?! _| n?th\b)"
     rf"|(?<=\bday ){DAY} nth|{DAY}(?: nth)?(?= of (?:the )?(?:this|next) month))"
     r"(?: (?:of )?(?:the )?(?:this|(?P<next>next)) month)?"
     rf"|{WEEKDAY} (?:{DAY}(?= (?:, )?at )|(?P<day>1[3-9]|[23]\d){NOT_AN_HOUR})": read_day_of_month,
@@ -159,9 +160,7 @@ DAY_PATTERNS: dict[str, DayReader] = {
     ),
     rf"{WEEK} (?:[~,] |the )?{WEEKDAY}|(?:next |this )?{WEEKDAY} (?:[~,] |of |the ){{0,2}}{WEEK}"
     rf"|(?:(?P<week>this|next|today) (?:, )?)?{WEEKDAY}": read_weekday,
-    r"day after tomorrow|tomorrow|today|yesterday|in (?:\d{1,3}|one|a) (?:day|week|month)": (
-        read_relative_day
-    ),
+    f"day after tomorrow|tomorrow|today|yesterday|in {OFFSET}|{OFFSET} ahead": read_relative_day,
     rf"(?:{PART})?{WEEK}|{PART}week|(?:(?P<week>this|next) )?(?P<weekend>weekend)": read_week,
     rf"(?:in |{PART}){MONTH}|(?:{PART})?(?P<next>next) month|{PART}(?:this )?month": read_month,
     "workdays": read_workdays,

@@ -14,7 +14,7 @@ from shopbell.bot.dates.terms import WEEKDAYS
 CLAUSE = regex.compile("[^,]+")
 NEGATION = regex.compile(r"\bnot\b|\bno ?\Z")
 ALTERNATIVE_GAP = regex.compile(r" (?:, )?(?:or|and) (?:~ |the |through )*")
-RANGE_GAP = regex.compile(r" (?:(?:and|to|one|dash) )?")
+RANGE_GAP = regex.compile(r" (?:(?:and|to|one|dash|,) )?")
 
 
 @dataclass(frozen=True, kw_only=True)

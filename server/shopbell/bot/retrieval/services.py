@@ -1,5 +1,6 @@
 """A business's services and weekly hours. Service names are matched like product names."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, time
 from decimal import Decimal
@@ -7,18 +8,21 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
 
 from shopbell.bot.retrieval.index_cache import fetch_rows
 from shopbell.bot.retrieval.products import ProductIndex, ProductInfo
+from shopbell.core.database import db
 from shopbell.models.availability import Availability
 from shopbell.models.message_details import SourceType
 from shopbell.models.service import Service
+from shopbell.services.appointments.opening_hours import list_opening_hours
 
 SERVICES_STATEMENT = (
     select(Service).filter_by(business_id=bindparam("business_id")).order_by(Service.name)
 )
 HOURS_STATEMENT = (
-    select(Availability.weekday, Availability.start, Availability.end)
+    select(Availability.weekday, Availability.start, Availability.end, Availability.buffer_min)
     .filter_by(business_id=bindparam("business_id"))
     .order_by(Availability.weekday, Availability.start)
 )
@@ -37,6 +41,7 @@ class HoursRange(NamedTuple):
     start: time
     # 00:00 is the end of the day.
     end: time
+    buffer_min: int
 
 
 class ServiceIndex(ProductIndex):
@@ -45,15 +50,26 @@ class ServiceIndex(ProductIndex):
         self.services = services
         self.services_by_id = {service.id: service for service in services}
         self.weekly_hours = weekly_hours
+        self.max_buffer_min = max((item.buffer_min for item in weekly_hours), default=0)
 
     def list_hours(self, weekday: int) -> list[tuple[time, time]]:
         return [(item.start, item.end) for item in self.weekly_hours if item.weekday == weekday]
 
+    def list_services(self, service_ids: Sequence[str]) -> list[ServiceInfo]:
+        """Skip the ids of products and of deleted services."""
+        return [self.services_by_id[key] for key in service_ids if key in self.services_by_id]
+
     def is_open(self, day: date, value: time) -> bool:
-        return any(
-            start <= value and (value < end or end == time.min)
-            for start, end in self.list_hours(day.weekday())
-        )
+        return is_within_hours(value, self.list_hours(day.weekday()))
+
+
+def is_within_hours(value: time, ranges: list[tuple[time, time]]) -> bool:
+    return any(start <= value and (value < end or end == time.min) for start, end in ranges)
+
+
+def load_opening_hours(business_id: UUID, day: date) -> list[tuple[time, time]]:
+    with Session(db.engine) as session:
+        return list_opening_hours(session, business_id, day)
 
 
 def load_service_index(business_id: UUID) -> ServiceIndex:

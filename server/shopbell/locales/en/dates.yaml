@@ -47,7 +47,7 @@ terms:
   after: after, later than
   from after: >-
     not before, no earlier than, not until, not till, starting, anything from, any time from,
-    anytime from
+    anytime from, working til, working till, working until, work till, work until, finish work at
   onwards: onwards, onward, or later, or after
   before: before, earlier than
   to before: by, until, no later than
@@ -71,7 +71,9 @@ terms:
   minute: minute, minutes, min, mins
   hour: hour, hours, hr, hrs
   day: day, days
+  day ahead: days time, days from now
   week: week, weeks
+  week ahead: weeks time, week time, weeks from now
   weekend: weekend, weekends
   workdays: weekday, weekdays, during the week
   month: month, months

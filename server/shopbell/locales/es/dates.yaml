@@ -49,8 +49,8 @@ terms:
   after: después de, después del, pasadas
   after at: después de las, pasadas las
   after at 1: después de la una, después de la 1
-  from after: a partir de, a partir del, desde
-  from after at: a partir de las
+  from after: a partir de, a partir del, desde, trabajo hasta
+  from after at: a partir de las, salgo a las
   onwards: en adelante
   before: antes de, antes del
   before at: antes de las
@@ -88,6 +88,7 @@ terms:
   not: >-
     no puedo, no podré, no voy a poder, no me, no llego, no alcanzo, en vez de, en vez del, en lugar
     de, en lugar del, excepto, imposible, muy tarde, muy temprano, muy pronto
+  not at: en vez de las, en lugar de las
   'no': 'no'
   ',': pero, sino, mejor, qué tal, puede ser, podría ser, podemos, si no
   '~': >-

@@ -43,8 +43,8 @@ terms:
   to: para, pra
   after: depois de, depois do, após, dps de, dps do
   after at: depois das, dps das, após as
-  from after: a partir de, a partir do, a partir da, apartir de
-  from after at: a partir das, apartir das
+  from after: a partir de, a partir do, a partir da, apartir de, trabalho até
+  from after at: a partir das, apartir das, saio às, saio do trabalho às
   onwards: em diante, pra frente
   before: antes de, antes do
   to before: até
@@ -76,6 +76,7 @@ terms:
   not: >-
     não posso, não dá, não consigo, não vou, não serve, não rola, em vez de, em vez da, ao invés de,
     exceto, muito tarde, muito cedo
+  not at: em vez das, ao invés das
   'no': não
   ',': mas, melhor, que tal, pode ser, podemos, prefiro, se não
   # With the article, it is "the second one".

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.api_client import create_owner_client
 from tests.support.appointments import create_appointment, patch_appointment
+from tests.support.database import update_row
 from tests.support.factories import ProductFactory
 from tests.support.orders import PAYMENT_INSTRUCTIONS
 
@@ -81,6 +82,18 @@ def test_change_of_service_goes_to_the_owner_and_starts_no_order(booked_customer
 
     assert "Beard oil" not in booked_customer.send_messages("can I change it to a beard trim?")
     assert booked_customer.draft.needs_attention
+
+
+def test_unknown_request_about_an_appointment_goes_to_the_owner(booked_customer):
+    booked_customer.send_messages("can my friend take my slot?")
+
+    assert booked_customer.draft.needs_attention
+
+
+def test_price_of_an_appointment_is_the_booked_one(booked_customer, services):
+    update_row(services["Haircut"], price=30)
+
+    assert "Haircut is $25.00" in booked_customer.send_messages("how much will it be?")
 
 
 def test_customer_can_ask_for_the_time(booked_customer):

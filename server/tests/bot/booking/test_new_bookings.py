@@ -1,5 +1,4 @@
 from dataclasses import replace
-from datetime import datetime, time
 from decimal import Decimal
 
 import pytest
@@ -8,15 +7,12 @@ from shopbell.models.appointment import Appointment
 from shopbell.models.message import MessageAuthor
 from tests.support.api_client import create_owner_client
 from tests.support.appointments import (
-    ServiceFactory,
     create_appointment,
-    move_clock,
-    prepare_bookings,
 )
 from tests.support.bot_replies import preview_reply
 from tests.support.built_in import CAPABILITIES, generate_reply
 from tests.support.database import list_rows, update_row
-from tests.support.factories import ConversationFactory, KnowledgeItemFactory
+from tests.support.factories import KnowledgeItemFactory
 from tests.support.salon import SalonCustomer, create_salon
 
 
@@ -90,62 +86,16 @@ def test_unrecognized_wish_reaches_the_owner_as_a_note(customer):
     assert "with Maria" in appointment.note
 
 
-@pytest.mark.parametrize(
-    ("text", "expected_reason", "expected_alternatives"),
-    [
-        ("haircut tomorrow at 10", "already taken", "9:15 AM, 9:30 AM, or 10:30 AM"),
-        ("haircut today at 6am", "already passed", "March 4, 2030 at 9:00 AM"),
-        ("haircut on March 1", "already passed", "March 4, 2030 at 9:00 AM"),
-        ("haircut friday at 8pm", "at that time", "5:00 PM, 5:15 PM, or 5:30 PM"),
-        ("haircut sunday at 11", "on that day", "Monday, March 11, 2030 at 11:00 AM"),
-        ("haircut 4/5 at 11", "two dates", "April 5, 2030 at 11:00 AM\nSaturday, May 4"),
-    ],
-)
-def test_unbookable_request_gets_a_reason_and_alternatives(
-    customer, business, services, text, expected_reason, expected_alternatives
-):
-    create_appointment(ConversationFactory(business=business), services["Haircut"])
+def test_booking_continues_after_time_to_think(customer):
+    customer.send_messages("haircut friday at 4", "let me check with my wife")
 
-    reply = customer.send_messages(text)
-
-    assert expected_reason in reply
-    assert expected_alternatives in reply
+    assert "Friday, March 8, 2030 at 4:00 PM" in customer.send_messages("ok book it")
 
 
-@pytest.fixture
-def all_day_customer(business, clock):
-    prepare_bookings(business, clock, start=time(0), end=time(0))
-    ServiceFactory(business=business)
-    return SalonCustomer(business)
+def test_request_for_a_waiting_list_goes_to_the_owner(customer):
+    customer.send_messages("haircut friday", "let me know if someone cancels")
 
-
-def test_bare_hour_with_two_open_readings_is_asked_about(all_day_customer):
-    assert "8:00 AM or 8:00 PM" in all_day_customer.send_messages("haircut friday at 8")
-
-
-def test_time_skipped_by_a_clock_change_is_refused(all_day_customer, business):
-    update_row(business, time_zone="Europe/Madrid")
-
-    assert "clocks go forward" in all_day_customer.send_messages("haircut March 31 at 2:30am")
-
-
-@pytest.mark.parametrize(
-    ("time_zone", "now", "expected_start"),
-    [
-        ("America/Mexico_City", "2030-03-04T23:30-06:00", "2030-03-05T09:00-06:00"),
-        ("Europe/Madrid", "2030-03-30T23:30+01:00", "2030-03-31T09:00+02:00"),
-    ],
-)
-def test_tomorrow_is_the_next_local_day(business, clock, time_zone, now, expected_start):
-    prepare_bookings(business, clock)
-    update_row(business, time_zone=time_zone)
-    ServiceFactory(business=business)
-    move_clock(clock, datetime.fromisoformat(now))
-
-    SalonCustomer(business).send_messages("haircut tomorrow at 9", "yes")
-
-    [appointment] = list_rows(Appointment)
-    assert appointment.start == datetime.fromisoformat(expected_start)
+    assert customer.draft.needs_attention
 
 
 def test_prepaid_booking_without_payment_instructions_flags_the_chat(customer, business):

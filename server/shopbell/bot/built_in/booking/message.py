@@ -2,10 +2,10 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from enum import StrEnum, auto
 
 from shopbell.bot.booking.offers import OFFER_COUNT
 from shopbell.bot.booking.state import BookingQuestion
+from shopbell.bot.built_in.booking.cues import DIALOG_TOPIC, MODIFIER_CUES, Cue
 from shopbell.bot.built_in.booking.service_names import ServiceMentions, find_service_mentions
 from shopbell.bot.built_in.request import collect_labels
 from shopbell.bot.built_in.turn import DialogTurn
@@ -14,47 +14,15 @@ from shopbell.bot.dates.terms import load_date_phrases, split_tokens
 from shopbell.bot.language.answers import find_position
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
 from shopbell.bot.language.labels import CURRENCY_TOPIC, PRICE_TOPIC, Intent
-from shopbell.bot.language.lexicon import collect_phrase_indexes
-from shopbell.bot.language.numbers import find_ordinals
+from shopbell.bot.language.lexicon import PhraseMatch, collect_phrase_indexes
+from shopbell.bot.language.numbers import find_numbers, find_ordinals
 from shopbell.core.sentences import has_question_mark
 from shopbell.services.localization import load_topic
 from shopbell.services.words import split_words
 
-DIALOG_TOPIC = "booking_dialog"
+MAX_PERSON_COUNT = 9
 # Replaces a token that has been read, so that no later step reads it again.
 MASK = "*"
-
-
-class Cue(StrEnum):
-    """The labels of the phrases in booking_dialog.yaml."""
-
-    BOOK = auto()
-    APPOINTMENT = auto()
-    OWN_APPOINTMENT = auto()
-    AVAILABILITY = auto()
-    RESCHEDULE = auto()
-    CANCEL = auto()
-    ABSENCE = auto()
-    STATUS = auto()
-    ATTENDANCE = auto()
-    REASSURANCE = auto()
-    PAYMENT = auto()
-    ABANDON = auto()
-    EARLIER = auto()
-    LATER = auto()
-    EARLIEST = auto()
-    ANY_TIME = auto()
-    OTHER_DAY = auto()
-    SAME_TIME = auto()
-    DIRECTLY_AFTER = auto()
-    REJECTION = auto()
-    OBJECTION = auto()
-    GROUP = auto()
-    DURATION = auto()
-    SERVICE_LIST = auto()
-    POLICY = auto()
-    REMARK = auto()
-    FILLER = auto()
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -64,6 +32,7 @@ class BookingMessage:
     intents: frozenset[str]
     topics: frozenset[str]
     mentions: ServiceMentions
+    person_count: int
     time: TimeRequest
     # The position in "the second one". The last one is -1.
     position: int | None
@@ -78,7 +47,7 @@ class BookingMessage:
 
     @property
     def has_booking_content(self) -> bool:
-        has_cue = bool(self.cues - {Cue.FILLER, Cue.OBJECTION, Cue.REASSURANCE, Cue.PAYMENT})
+        has_cue = bool(self.cues - MODIFIER_CUES)
         return has_cue or bool(self.mentions.services or self.time.token_indexes or self.position)
 
     def has_cue(self, *cues: Cue) -> bool:
@@ -97,20 +66,17 @@ def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
     phrases = load_dialog_phrases(language, DIALOG_TOPIC)
     tokens = [correct_token(token, turn) for token in split_tokens(text)]
     # A full name is read first, because it can contain a time: "Evening make-up", "Massage 60".
-    full_names = find_service_mentions(tokens, turn)
-    name_indexes = full_names.token_indexes if full_names.is_exact else frozenset()
+    mentions = find_service_mentions(tokens, turn)
+    name_indexes = mentions.full_name_indexes
     time_tokens = [] if is_choice_by_position(tokens, turn) else mask_tokens(tokens, name_indexes)
     time = parse_time_request(time_tokens, language, turn.context.local_time)
     cue_matches = phrases.find_matches(mask_tokens(tokens, name_indexes))
     intent_matches = lexicon.intents.find_matches(tokens)
     read_indexes = collect_phrase_indexes(cue_matches) | time.token_indexes
-    mentions = (
-        full_names
-        if full_names.is_exact
-        else find_service_mentions(
-            mask_tokens(tokens, read_indexes | collect_phrase_indexes(intent_matches)), turn
-        )
-    )
+    if mentions.items:
+        phrase_indexes = read_indexes | collect_phrase_indexes(intent_matches)
+        mentions = find_service_mentions(mask_tokens(tokens, phrase_indexes - name_indexes), turn)
+    head_count = find_head_count(tokens, cue_matches, mentions, time, language)
     read_indexes |= mentions.token_indexes
     answer_matches = load_dialog_phrases(language, "answers").find_matches(tokens)
     known_indexes = read_indexes | collect_phrase_indexes(answer_matches)
@@ -120,12 +86,14 @@ def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
     known_indexes |= collect_phrase_indexes([*intent_matches, *date_matches])
     known_indexes.update(*(ordinal.indexes for ordinal in find_ordinals(tokens, language)))
     topics = collect_labels(lexicon.topics.find_matches(tokens), read_indexes)
+    cues = collect_labels(cue_matches, set(time.token_indexes))
     return BookingMessage(
         text=text,
-        cues=collect_labels(cue_matches, set(time.token_indexes)),
+        cues=cues,
         intents=collect_labels(intent_matches, set(mentions.token_indexes)),
         topics=topics - {PRICE_TOPIC, CURRENCY_TOPIC},
         mentions=mentions,
+        person_count=head_count or (2 if Cue.COMPANION in cues else 1),
         time=time,
         position=find_position(mask_tokens(tokens, read_indexes), language),
         has_other_words=not other_words.issubset(connectives),
@@ -140,10 +108,34 @@ def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
     )
 
 
+def find_head_count(
+    tokens: Sequence[str],
+    cue_matches: list[PhraseMatch],
+    mentions: ServiceMentions,
+    time: TimeRequest,
+    language: str,
+) -> int | None:
+    """Read the number in "3 people" or "2 haircuts", but not in "Friday 3 haircut"."""
+    cue_indexes = collect_phrase_indexes(
+        match for match in cue_matches if match.label == Cue.HEAD_COUNT
+    )
+    for number in find_numbers(tokens, language):
+        start, stop = number.indexes.start, number.indexes.stop
+        counts_people = not cue_indexes.isdisjoint({start - 1, stop})
+        counts_services = (
+            stop in mentions.token_indexes
+            and start not in mentions.token_indexes
+            and time.token_indexes.isdisjoint({start - 1, start})
+        )
+        if (counts_people or counts_services) and 1 < number.value <= MAX_PERSON_COUNT:
+            return number.value
+    return None
+
+
 def is_choice_by_position(tokens: Sequence[str], turn: DialogTurn) -> bool:
-    """In answer to an offer, "the 2nd" alone is a slot and not a day of the month."""
+    """In answer to a list, "the 2nd" alone is an option and not a day of the month."""
     question = turn.tools.pending_question
-    if question is None or question.name != BookingQuestion.SLOT:
+    if question is None or question.name not in (BookingQuestion.SLOT, BookingQuestion.SERVICE):
         return False
     content_indexes = [
         index

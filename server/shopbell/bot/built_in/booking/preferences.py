@@ -3,13 +3,31 @@
 from datetime import date, datetime, time, timedelta
 
 from shopbell.bot.booking.tools import BookingTools
-from shopbell.bot.built_in.booking.message import BookingMessage, Cue
+from shopbell.bot.built_in.booking.cues import Cue
+from shopbell.bot.built_in.booking.message import BookingMessage
+from shopbell.bot.built_in.service_text import HOURS_SOURCE
+from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.dates.clock_times import TimeWindow, select_daytime
+from shopbell.bot.dates.day_ranges import list_days_from
 from shopbell.bot.dates.days import ONE_WEEK, list_week_days
 from shopbell.services.appointments.local_times import ONE_DAY, list_days
+from shopbell.services.appointments.schedule import BOOKING_HORIZON
 
-OTHER_DAY_SEARCH_LENGTH = timedelta(days=14)
+DISCUSSED_DAYS_KEY = "discussed_days"
 ONE_MINUTE = timedelta(minutes=1)
+
+
+def store_discussed_days(days: list[date], turn: DialogTurn) -> None:
+    turn.tools.dialog_state[DISCUSSED_DAYS_KEY] = [day.isoformat() for day in days]
+
+
+def load_discussed_days(turn: DialogTurn) -> list[date]:
+    """Directly after "are you open on Friday?", a booking is for Friday if the answer was yes."""
+    if turn.state.referent.source_id != HOURS_SOURCE.id:
+        return []
+    index, today = turn.tools.service_index, turn.context.local_time.date()
+    days = map(date.fromisoformat, turn.tools.dialog_state.get(DISCUSSED_DAYS_KEY, []))
+    return [day for day in days if day >= today and index.list_hours(day.weekday())]
 
 
 def update_preferences(
@@ -23,16 +41,23 @@ def update_preferences(
         state.times, state.window = request.times, request.window
     elif reference_starts and message.has_cue(Cue.EARLIER, Cue.LATER) and not request.days:
         shift_preference(message, booking, reference_starts)
-    elif booking.appointments and message.has_cue(Cue.DIRECTLY_AFTER):
+    elif follows_appointment(message, booking):
         previous = booking.appointments[-1]
-        end = booking.get_local_start(previous) + previous.duration_min * ONE_MINUTE
-        state.days, state.times, state.window = [end.date()], [], TimeWindow(end.time())
-    elif message.has_cue(Cue.EARLIEST, Cue.ANY_TIME, Cue.AVAILABILITY):
+        length_min = previous.duration_min + booking.tools.service_index.max_buffer_min
+        end = booking.get_local_start(previous) + length_min * ONE_MINUTE
+        state.days, state.times, state.window = [end.date()], [end.time()], None
+    elif message.has_cue(Cue.EARLIEST, Cue.LATEST, Cue.ANY_TIME, Cue.AVAILABILITY):
         state.times, state.window = [], None
     if current_start and message.has_cue(Cue.SAME_TIME):
         state.times, state.window = [current_start.time()], None
     elif current_start and not state.offered_starts:
         complete_move(message, booking, current_start)
+
+
+def follows_appointment(message: BookingMessage, booking: BookingTools) -> bool:
+    """True for "right after it", and for "can I add a blow dry?" outside a booking."""
+    is_addition = message.has_cue(Cue.ADDITION) and not (booking.question or message.time.days)
+    return (is_addition or message.has_cue(Cue.DIRECTLY_AFTER)) and bool(booking.appointments)
 
 
 def shift_preference(
@@ -49,15 +74,17 @@ def shift_preference(
     state.times, state.window = ([bound], None) if request.duration else ([], window)
 
 
-def select_weekdays(
-    days: list[date], booking: BookingTools, reference_days: list[date]
-) -> list[date]:
-    """After "next week", or beside a distant date, "Wednesday" is the one of that week."""
+def select_weekday(next_day: date, booking: BookingTools, reference_days: list[date]) -> date:
+    """Return the day that a bare weekday means. `next_day` is its first occurrence after today."""
     state, today = booking.state, booking.now.date()
+    for start in state.offered_starts:
+        if start.weekday() == next_day.weekday():
+            return start.date()
     anchor_day = min(state.days or reference_days, default=today)
-    if len(state.days) < ONE_WEEK.days and anchor_day <= today + ONE_WEEK:
-        return days
-    return sorted(max(day, list_week_days(anchor_day, None)[day.weekday()]) for day in days)
+    same_week_day = max(next_day, list_week_days(anchor_day, None)[next_day.weekday()])
+    if len(state.days) >= ONE_WEEK.days or anchor_day > today + ONE_WEEK:
+        return same_week_day
+    return min(next_day, same_week_day, key=lambda day: abs(day - anchor_day))
 
 
 def select_days(
@@ -65,8 +92,12 @@ def select_days(
 ) -> list[date]:
     request = message.time
     reference_days = sorted({start.date() for start in reference_starts})
+    if request.spanned_days and not (
+        booking.state.appointment_id or message.has_cue(Cue.RESCHEDULE)
+    ):
+        return request.spanned_days
     if request.days and request.is_bare_weekday:
-        return select_weekdays(request.days, booking, reference_days)
+        return sorted(select_weekday(day, booking, reference_days) for day in request.days)
     if request.days:
         return request.days
     is_day_refused = message.has_cue(Cue.OTHER_DAY) or (
@@ -76,8 +107,10 @@ def select_days(
         # "Not tomorrow at 10, but at 4" rejects only the time.
         if request.rejected_times and request.has_preference:
             return rejected_days
-        first_day = max(*rejected_days, booking.now.date()) + ONE_DAY
-        return list_days(first_day, first_day + OTHER_DAY_SEARCH_LENGTH)
+        today = booking.now.date()
+        if message.has_cue(Cue.ANY_TIME):
+            return [day for day in list_days_from(today) if day not in rejected_days]
+        return list_days_from(min(max(*rejected_days, today), today + BOOKING_HORIZON) + ONE_DAY)
     if message.has_cue(Cue.EARLIEST):
         return []
     names_time = request.has_preference or message.has_cue(Cue.EARLIER, Cue.LATER)

@@ -6,7 +6,8 @@ from shopbell.bot.booking.appointments import AppointmentInfo
 from shopbell.bot.booking.state import BookingQuestion
 from shopbell.bot.booking.tools import BookingTarget, BookingTools
 from shopbell.bot.built_in.booking.agreement import read_answer
-from shopbell.bot.built_in.booking.message import BookingMessage, Cue
+from shopbell.bot.built_in.booking.cues import Cue
+from shopbell.bot.built_in.booking.message import BookingMessage
 from shopbell.bot.built_in.booking.preferences import resolve_times, update_preferences
 from shopbell.bot.language.answers import select_by_position
 
@@ -14,6 +15,7 @@ PREFERENCE_CUES = (
     Cue.EARLIER,
     Cue.LATER,
     Cue.EARLIEST,
+    Cue.LATEST,
     Cue.ANY_TIME,
     Cue.OTHER_DAY,
     Cue.SAME_TIME,
@@ -40,11 +42,11 @@ def schedule_target(target: BookingTarget, message: BookingMessage, booking: Boo
     current_start = booking.get_local_start(target) if isinstance(target, AppointmentInfo) else None
     update_preferences(message, booking, current_start)
     times = resolve_times(message, booking)
-    index = booking.tools.service_index
-    if len(state.days) == len(times) == 1 and index.list_hours(state.days[0].weekday()):
+    if len(state.days) == len(times) == 1:
         start = datetime.combine(state.days[0], times[0])
         return request_start(target, start, answer is True, booking)
-    offer = booking.list_available_slots(target, state.days, times, state.window)
+    prefers_latest = message.has_cue(Cue.LATEST)
+    offer = booking.list_available_slots(target, state.days, times, state.window, prefers_latest)
     if message.time.is_ambiguous:
         return f"{booking.localizer.render_text('booking_dialog.ambiguous_date')} {offer}"
     return offer
@@ -70,7 +72,7 @@ def select_offered_start(
 ) -> datetime | None:
     """Return the offered slot that `message` accepts, by its position or its time."""
     starts, request = booking.state.offered_starts, message.time
-    if not starts or message.has_cue(Cue.EARLIER, Cue.LATER, Cue.OTHER_DAY):
+    if not starts or message.has_cue(Cue.EARLIER, Cue.LATER, Cue.LATEST, Cue.OTHER_DAY):
         return None
     if request.days:
         starts = [start for start in starts if start.date() in request.days]

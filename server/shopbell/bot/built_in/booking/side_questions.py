@@ -3,7 +3,8 @@
 from dataclasses import dataclass, replace
 from functools import reduce
 
-from shopbell.bot.built_in.booking.message import BookingMessage, Cue, parse_message
+from shopbell.bot.built_in.booking.cues import REQUEST_CUES, Cue
+from shopbell.bot.built_in.booking.message import BookingMessage, parse_message
 from shopbell.bot.built_in.clauses import split_clauses
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.language.labels import (
@@ -13,9 +14,12 @@ from shopbell.bot.language.labels import (
     SENSITIVE_TOPICS,
     Intent,
 )
+from shopbell.bot.language.lexicon import collect_phrase_indexes
+from shopbell.core.sentences import has_question_mark
 from shopbell.services.words import split_words
 
 MAX_CLAUSE_COUNT = 20
+CHILDREN_TOPIC = "children"
 INFORMATION_CUES = (Cue.DURATION, Cue.SERVICE_LIST, Cue.POLICY, Cue.REMARK)
 INFORMATION_INTENTS = (
     *COMPARISON_INTENTS,
@@ -24,7 +28,6 @@ INFORMATION_INTENTS = (
     Intent.COMPLAINT,
     Intent.FILE,
 )
-REQUEST_CUES = (Cue.BOOK, Cue.AVAILABILITY, Cue.RESCHEDULE, Cue.CANCEL, Cue.ABSENCE)
 
 
 @dataclass(frozen=True)
@@ -43,7 +46,7 @@ def split_burst(text: str, turn: DialogTurn) -> BookingBurst:
     for clause_text in split_clauses(text, turn.lexicon)[-MAX_CLAUSE_COUNT:]:
         clause = parse_message(clause_text, turn)
         is_side = (
-            is_side_question(clause)
+            is_side_question(clause, turn)
             or names_only_products(clause, turn)
             or (is_side and is_continuation(clause, other_clauses[-1], turn))
         )
@@ -51,7 +54,8 @@ def split_burst(text: str, turn: DialogTurn) -> BookingBurst:
             side_text += clause_text
         elif clause.unknown_words:
             note += clause_text
-        if is_side or (clause.unknown_words and not clause.has_booking_content):
+        is_relevant = clause.has_booking_content or clause.has_cue(Cue.PAYMENT)
+        if is_side or (clause.unknown_words and not is_relevant):
             other_clauses.append(clause)
         else:
             booking_text += clause_text
@@ -84,7 +88,7 @@ def qualifies_agreement(clause: BookingMessage, message: BookingMessage) -> bool
     return clause.has_cue(Cue.OBJECTION) or not (is_explicit or is_farewell)
 
 
-def is_side_question(message: BookingMessage) -> bool:
+def is_side_question(message: BookingMessage, turn: DialogTurn) -> bool:
     if message.has_cue(*INFORMATION_CUES) or message.has_intent(*INFORMATION_INTENTS):
         return True
     if message.topics & SENSITIVE_TOPICS:
@@ -94,14 +98,31 @@ def is_side_question(message: BookingMessage) -> bool:
     )
     is_request = message.has_cue(*REQUEST_CUES) or message.has_intent(Intent.BUY)
     asks_something = is_request or message.is_question or message.has_intent(Intent.STOCK)
-    if message.topics and asks_something:
+    # "Any slot for my son?" says who the booking is for.
+    topics = message.topics - {CHILDREN_TOPIC} if is_request else message.topics
+    if topics and asks_something:
         is_statement = is_request and not message.is_question
         # The number in "do you cut kids under 5?" is no hour.
         is_specific = is_request or message.mentions.is_exact or message.time.days
         return not (has_subject and ((message.time.has_preference and is_specific) or is_statement))
     if message.has_intent(Intent.DETAILS, Intent.PRAISE, *LIST_INTENTS):
         return not is_request
-    return bool(message.unknown_words) and asks_something and not message.has_booking_content
+    if message.has_booking_content or not message.unknown_words:
+        return False
+    return is_request or message.has_intent(Intent.STOCK) or is_direct_question(message.text, turn)
+
+
+def is_direct_question(text: str, turn: DialogTurn) -> bool:
+    """False for "es que trabajo", whose question word is inside a statement."""
+    words = split_words(text)
+    matches = turn.lexicon.intents.find_matches(turn.lexicon.correct_words(words))
+    opening_indexes = collect_phrase_indexes(matches) | {
+        index for index, word in enumerate(words) if word in turn.lexicon.conjunctions
+    }
+    return has_question_mark(text) or any(
+        match.label == Intent.QUESTION and opening_indexes.issuperset(range(match.indexes.start))
+        for match in matches
+    )
 
 
 def is_continuation(message: BookingMessage, previous: BookingMessage, turn: DialogTurn) -> bool:

@@ -1,4 +1,4 @@
-"""Selection of the service to book, or of the appointment to change."""
+"""Selection of the services and appointments that a message is about."""
 
 from collections.abc import Sequence
 from datetime import date, time
@@ -8,34 +8,13 @@ from shopbell.bot.booking.dialog import BookingDialog
 from shopbell.bot.booking.texts import format_local_starts
 from shopbell.bot.built_in.booking.message import BookingMessage
 from shopbell.bot.built_in.turn import DialogTurn
-from shopbell.bot.language.answers import filter_options, select_by_position
+from shopbell.bot.language.answers import select_by_position
 from shopbell.bot.retrieval.services import ServiceInfo
 from shopbell.models.message import MessageAuthor
 
 
-def list_services(service_ids: Sequence[str | None], turn: DialogTurn) -> list[ServiceInfo]:
-    services_by_id = turn.tools.service_index.services_by_id
-    return [services_by_id[key] for key in service_ids if key in services_by_id]
-
-
-def find_service_candidates(
-    message: BookingMessage, dialog: BookingDialog, turn: DialogTurn
-) -> list[ServiceInfo]:
-    options = list_services(dialog.state.option_ids, turn)
-    named_services = message.mentions.services
-    names = [service.name for service in options]
-    is_choice = not message.mentions.is_exact and not message.time.has_preference
-    indexes = filter_options(message.text, names, turn.lexicon.language) if is_choice else []
-    previous_services = list_services(turn.state.referent.product_ids, turn)
-    return (
-        [options[index] for index in indexes]
-        or [service for service in named_services if service in options]
-        or named_services
-        or list_services([dialog.state.service_id], turn)
-        or ([] if message.unknown_words else previous_services)
-        or options
-        or turn.tools.service_index.services
-    )
+def list_services(service_ids: Sequence[str], turn: DialogTurn) -> list[ServiceInfo]:
+    return turn.tools.service_index.list_services(service_ids)
 
 
 def find_appointment_candidates(

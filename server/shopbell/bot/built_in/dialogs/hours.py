@@ -1,6 +1,7 @@
 """Questions about opening hours, answered from the weekly hours and time off."""
 
 from shopbell.bot.built_in.booking.message import parse_message
+from shopbell.bot.built_in.booking.preferences import store_discussed_days
 from shopbell.bot.built_in.clauses import RequestText
 from shopbell.bot.built_in.dialogs.knowledge import answer_from_knowledge
 from shopbell.bot.built_in.request import CustomerRequest, parse_request
@@ -38,4 +39,5 @@ def answer_hours_question(request: CustomerRequest, turn: DialogTurn) -> Answer 
     if asks_for_shop_hours and (answer := answer_from_knowledge(request, turn)):
         return answer
     turn.state.referent = Referent(product_ids=referent.product_ids, source_id=HOURS_SOURCE.id)
+    store_discussed_days(message.time.days, turn)
     return describe_hours(message.time.days, turn)

@@ -1,8 +1,13 @@
 """Questions about the price, duration or description of services."""
 
-from shopbell.bot.booking.dialog import allows_bookings
-from shopbell.bot.built_in.booking.message import DIALOG_TOPIC, Cue, parse_message
+from decimal import Decimal
+
+from shopbell.bot.booking.dialog import BookingDialog, allows_bookings
+from shopbell.bot.booking.texts import format_duration
+from shopbell.bot.built_in.booking.cues import DIALOG_TOPIC, Cue
+from shopbell.bot.built_in.booking.message import BookingMessage, parse_message
 from shopbell.bot.built_in.booking.targets import list_services
+from shopbell.bot.built_in.booking.texts import render_answer
 from shopbell.bot.built_in.coverage import TextCoverage
 from shopbell.bot.built_in.descriptions import quote_descriptions, select_description_excerpt
 from shopbell.bot.built_in.request import CustomerRequest
@@ -26,12 +31,16 @@ def answer_service_question(request: CustomerRequest, turn: DialogTurn) -> Answe
     asks_for_fact = message.has_intent(Intent.PRICE, Intent.DETAILS) or message.has_cue(
         Cue.DURATION
     )
+    if asks_for_fact and message.has_cue(Cue.TOTAL) and (total := describe_total(message, turn)):
+        return total
     if not named_services:
         if message.unknown_words or request.products:
             return None
         if message.has_cue(Cue.SERVICE_LIST):
             return describe_services(all_services, turn)
         services = list_services(turn.state.referent.product_ids, turn)
+        if not services and asks_for_fact and (answer := describe_appointments(message, turn)):
+            return answer
         if not services and message.has_cue(Cue.DURATION, Cue.APPOINTMENT):
             services = [] if turn.state.referent.source_id else all_services
         return describe_in_detail(services, request, turn) if services and asks_for_fact else None
@@ -40,6 +49,37 @@ def answer_service_question(request: CustomerRequest, turn: DialogTurn) -> Answe
         return None
     is_service = message.mentions.is_exact or not turn.tools.is_shop
     return describe_in_detail(named_services, request, turn) if is_service else None
+
+
+def describe_appointments(message: BookingMessage, turn: DialogTurn) -> Answer | None:
+    """Answer "how much will it be?" with the price and duration that were booked."""
+    dialog = BookingDialog(turn.tools)
+    if not (message.has_cue(Cue.OWN_APPOINTMENT) and allows_bookings(turn.tools)):
+        return None
+    sentences = [
+        dialog.render_appointment(
+            "booking.service",
+            appointment,
+            price=turn.localizer.format_money(appointment.price, appointment.currency),
+            duration=format_duration(turn.localizer, appointment.duration_min),
+        )
+        for appointment in dialog.appointments
+    ]
+    return Answer(" ".join(sentences)) if sentences else None
+
+
+def describe_total(message: BookingMessage, turn: DialogTurn) -> Answer | None:
+    """Sum the services that `message` names, or else those of the booking in progress."""
+    if message.unknown_words or any(item.candidates[1:] for item in message.mentions.items):
+        return None
+    services = message.mentions.services or list_services(
+        BookingDialog(turn.tools).state.service_ids, turn
+    )
+    if len(services) < 2 or len({service.currency for service in services}) > 1:
+        return None
+    amount = sum((service.price for service in services), Decimal(0))
+    price = turn.localizer.format_money(amount, services[0].currency)
+    return describe_services(services, turn, render_answer("total", turn, price=price).text)
 
 
 def describe_in_detail(
@@ -63,7 +103,7 @@ def answer_open_service_request(request: CustomerRequest, turn: DialogTurn) -> A
     is_booking = request.topics & BOOKING_TOPICS or (services and message.time.has_preference)
     if is_booking and (referral := refer_booking(turn)):
         return referral
-    if not message.mentions.is_exact:
+    if not (message.mentions.is_exact or (len(services) == 1 and not turn.tools.is_shop)):
         return None
     described_services = [
         service

@@ -1,0 +1,61 @@
+from enum import StrEnum, auto
+
+DIALOG_TOPIC = "booking_dialog"
+
+
+class Cue(StrEnum):
+    """The labels of the phrases in booking_dialog.yaml."""
+
+    BOOK = auto()
+    APPOINTMENT = auto()
+    OWN_APPOINTMENT = auto()
+    AVAILABILITY = auto()
+    RESCHEDULE = auto()
+    CANCEL = auto()
+    ABSENCE = auto()
+    STATUS = auto()
+    ATTENDANCE = auto()
+    DELAY = auto()
+    REASSURANCE = auto()
+    PAYMENT = auto()
+    ABANDON = auto()
+    DEFERRAL = auto()
+    WAITING_LIST = auto()
+    EARLIER = auto()
+    LATER = auto()
+    EARLIEST = auto()
+    LATEST = auto()
+    ANY_TIME = auto()
+    OTHER_DAY = auto()
+    SAME_TIME = auto()
+    DIRECTLY_AFTER = auto()
+    REJECTION = auto()
+    OBJECTION = auto()
+    ADDITION = auto()
+    REMOVAL = auto()
+    RESTRICTION = auto()
+    COMPANION = auto()
+    HEAD_COUNT = auto()
+    EVERY = auto()
+    DURATION = auto()
+    TOTAL = auto()
+    SERVICE_LIST = auto()
+    POLICY = auto()
+    REMARK = auto()
+    FILLER = auto()
+
+
+REQUEST_CUES = (Cue.BOOK, Cue.AVAILABILITY, Cue.RESCHEDULE, Cue.CANCEL, Cue.ABSENCE)
+# These cues modify a request, but do not make one.
+MODIFIER_CUES = frozenset(
+    {
+        Cue.FILLER,
+        Cue.OBJECTION,
+        Cue.REASSURANCE,
+        Cue.PAYMENT,
+        Cue.ADDITION,
+        Cue.REMOVAL,
+        Cue.RESTRICTION,
+        Cue.TOTAL,
+    }
+)
