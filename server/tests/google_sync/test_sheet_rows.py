@@ -7,6 +7,7 @@ from shopbell.core.database import db
 from shopbell.models.order import Order
 from tests.support.api_client import set_language
 from tests.support.concurrency import run_concurrently
+from tests.support.database import update_row
 from tests.support.factories import ConversationFactory, ProductFactory
 from tests.support.google import complete_connection, connect_google, run_syncs_after
 from tests.support.orders import list_notices, patch_order, post_order
@@ -149,6 +150,18 @@ def test_edited_note_is_written_to_the_row(owner_client, google_account, create_
     worker.run_queued_tasks()
 
     assert [row["Note"] for row in google_account.rows] == ["No nuts"]
+
+
+def test_edited_address_is_written_to_the_row(
+    business, owner_client, google_account, create_paid_order, worker
+):
+    update_row(business, delivery_enabled=True)
+    order = create_paid_order(deliveryAddress="1 Mill Lane")
+
+    patch_order(owner_client, order, deliveryAddress="7 Mill Lane")
+    worker.run_queued_tasks()
+
+    assert [row["Delivery address"] for row in google_account.rows] == ["7 Mill Lane"]
 
 
 def test_status_change_keeps_a_note_typed_in_the_spreadsheet(

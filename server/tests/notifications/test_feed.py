@@ -62,6 +62,12 @@ def test_order_alert_names_the_customer_and_the_total(business, owner_client):
     assert (alert["target"]["type"], alert["target"]["id"]) == ("order", str(order.id))
 
 
+def test_order_number_has_no_thousands_separator(business, owner_client):
+    create_order(ConversationFactory(business=business), ProductFactory(business=business))
+
+    assert list_alerts(owner_client)[0]["title"] == "New order #1001"
+
+
 def test_receipt_alert_opens_its_message(business, owner_client):
     update_row(business, payment_instructions="Pay by transfer.")
     conversation = ConversationFactory(business=business)

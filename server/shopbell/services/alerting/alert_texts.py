@@ -86,6 +86,9 @@ def select_text(texts: Mapping[str, OwnerText], notification: Notification) -> O
 def build_text_values(notification: Notification, localizer: Localizer) -> dict[str, object]:
     values = dict(notification.parameters)
     values["contactName"] = values.get("contactName") or OwnerText("A customer")
+    if number := values.get("number"):
+        # An order number is an identifier, so its digits are not grouped.
+        values["number"] = str(number)
     if provider := values.get("provider"):
         values["provider"] = CHANNEL_NAMES[provider]
     if amount := values.get("amount"):
