@@ -2,21 +2,56 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const INTL_APIS_MISSING_FROM_HERMES = [
-  'DisplayNames',
-  'DurationFormat',
-  'ListFormat',
-  'Locale',
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
-  'supportedValuesOf',
+const missingHermesApis = require('./scripts/missing-hermes-apis');
+
+const HERMES_MESSAGE = 'Hermes does not implement it on both platforms.';
+// The browser globals that React Native or Expo also installs on a phone.
+const PHONE_GLOBALS = [
+  'AbortController',
+  'AbortSignal',
+  'FormData',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+  'cancelAnimationFrame',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'fetch',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'setInterval',
+  'setTimeout',
+  'structuredClone',
 ];
+const UNAVAILABLE_GLOBALS = new Set([
+  ...Object.keys(globals.browser).filter((name) => !PHONE_GLOBALS.includes(name)),
+  ...missingHermesApis.globals,
+  'Buffer',
+]);
 
 const DEV_IMPORT_PATTERN = {
   regex: '^(\\.+/)+(dev|test|e2e)/|^shopbell-dev',
   message: 'Production code must not import development or test code.',
 };
+
+const RESTRICTED_SYNTAX = [
+  {
+    selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
+    message: 'Colour literals belong in src/theme.',
+  },
+  {
+    selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+    message: 'Pass a stand-in from dev/index.js instead of branching on the browser.',
+  },
+  {
+    selector:
+      "MemberExpression[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!='Object'][property.name!='next']",
+    message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+  },
+];
 
 module.exports = defineConfig([
   globalIgnores([
@@ -60,13 +95,16 @@ module.exports = defineConfig([
           patterns: [DEV_IMPORT_PATTERN],
         },
       ],
+      'no-restricted-globals': [
+        'error',
+        ...[...UNAVAILABLE_GLOBALS].map((name) => ({ name, message: 'A phone does not have it.' })),
+      ],
       'no-restricted-properties': [
         'error',
-        ...INTL_APIS_MISSING_FROM_HERMES.map((property) => ({
-          object: 'Intl',
-          property,
-          message: 'Hermes does not implement it.',
-        })),
+        ...Object.entries(missingHermesApis.staticMembers).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+        ),
+        ...missingHermesApis.methods.map((property) => ({ property, message: HERMES_MESSAGE })),
       ],
       'react/jsx-no-literals': ['error', { allowedStrings: ['·', '×', '/'] }],
     },
@@ -75,15 +113,19 @@ module.exports = defineConfig([
     files: ['index.js', 'src/**/*.js'],
     ignores: ['src/theme/**'],
     rules: {
+      'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
+    },
+  },
+  {
+    files: ['src/screens/**/*.js'],
+    ignores: ['src/screens/chat/**'],
+    rules: {
       'no-restricted-syntax': [
         'error',
+        ...RESTRICTED_SYNTAX,
         {
-          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
-          message: 'Colour literals belong in src/theme.',
-        },
-        {
-          selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
-          message: 'Pass a stand-in from dev/index.js instead of branching on the browser.',
+          selector: "ImportSpecifier[imported.name='Platform']",
+          message: "This area's tests run only on the iOS preset. See jest.config.js.",
         },
       ],
     },

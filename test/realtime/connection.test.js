@@ -6,6 +6,7 @@ import { inbox } from '../handlers/inbox';
 import { advanceTime, failNextRequest, recordRequests, renderScreen } from '../support';
 import { renderChat } from '../support/chat';
 import { buildConversation, buildMessage } from '../support/chatFactories';
+import { emitToListeners } from '../support/nativeModules';
 
 async function renderConnectedInbox() {
   inbox.conversations.push(buildConversation());
@@ -83,16 +84,21 @@ test('a failed refetch after a reconnection is repeated', async () => {
   expect(await screen.findByText('Maya')).toBeOnTheScreen();
 });
 
-test('returning to the foreground reconnects and refetches at once', async () => {
+test('returning to the foreground reconnects at once', async () => {
   const { socket } = await renderConnectedInbox();
   socket.disconnect();
-  addConversationWithoutEvent();
 
-  await act(async () => {
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
-  });
+  await act(async () => emitToListeners(AppState, 'active'));
 
   expect(socket.active).toBe(true);
+});
+
+test('returning to the foreground refetches at once', async () => {
+  await renderConnectedInbox();
+  addConversationWithoutEvent();
+
+  await act(async () => emitToListeners(AppState, 'active'));
+
   expect(await screen.findByText('Maya')).toBeOnTheScreen();
 });
 

@@ -120,7 +120,7 @@ export function buildComment({ post, replyRules, ...overrides } = {}) {
     attentionReason: null,
     createdAt: getTimestamp(),
     updatedAt: getTimestamp(),
-    replyRules: { textLimit: 300, canEditReply: true, canHideReply: true, ...replyRules },
+    replyRules: { textLimit: 300, canEditReply: true, ...replyRules },
     ...overrides,
   };
 }

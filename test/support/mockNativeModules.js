@@ -47,6 +47,10 @@ jest.mock('react-native-zoom-toolkit', () => ({
 }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: async () => {},
+}));
 jest.mock('expo-localization', () => {
   const getLocales = jest.fn(() => [{ languageCode: 'en', currencyCode: 'EUR' }]);
   const getCalendars = jest.fn(() => [

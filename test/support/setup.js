@@ -7,6 +7,8 @@ import { createDefaultHandler } from './defaultHandler';
 import { setIsConnected } from './fakes/netInfo';
 
 configure({ asyncUtilTimeout: 3000 });
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 15;
 
 i18n.options.saveMissing = true;
 i18n.options.missingKeyHandler = (_languages, namespace, key) => {

@@ -18,4 +18,6 @@ export function useNetInfo() {
   return useSyncExternalStore(addEventListener, () => networkState);
 }
 
-export default { addEventListener, configure: () => {}, fetch: async () => networkState };
+const fetchState = async () => networkState;
+
+export default { addEventListener, configure: () => {}, fetch: fetchState, refresh: fetchState };
