@@ -30,6 +30,7 @@ function AndroidPicker({ isOpen, mode, value, onChange, onClose }) {
         onChange(formatValue(mode, date));
       },
       onDismiss: onClose,
+      onError: onClose,
     }),
   );
 

@@ -1,13 +1,26 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 const FALLBACK_MIME_TYPE = 'application/octet-stream';
 
 /**
  * @typedef {{ uri: string, name: string, type: string, size: number }} PickedFile
- *   Can be appended to FormData as it is.
+ *   Can be appended to FormData as it is. The server corrects `type` and the name's extension.
  * @typedef {{ status: 'picked', file: PickedFile } | { status: 'cancelled' | 'denied' }} PickResult
  */
+
+/**
+ * Both pickers copy the selection to a file:// `uri`. The copy is measured because an Android
+ * provider can omit the size, and is missing if iOS could not download a photo from iCloud.
+ */
+function buildPickResult(uri, name, type) {
+  const { exists, size } = new File(uri);
+  if (!exists) {
+    throw new Error(`The picker returned ${uri}, which does not exist`);
+  }
+  return { status: 'picked', file: { uri, name, type: type ?? FALLBACK_MIME_TYPE, size } };
+}
 
 /** @returns {Promise<PickResult>} */
 async function pickFromLibrary({ allowsVideo = false } = {}) {
@@ -25,11 +38,9 @@ async function pickFromLibrary({ allowsVideo = false } = {}) {
   if (response.errorCode) {
     throw new Error(`launchImageLibrary failed: ${response.errorCode}: ${response.errorMessage}`);
   }
-  const [{ uri, fileName, type, fileSize }] = response.assets;
-  return {
-    status: 'picked',
-    file: { uri, name: fileName, type: type ?? FALLBACK_MIME_TYPE, size: fileSize },
-  };
+  const [{ uri, fileName, type }] = response.assets;
+  // Without a name, the server would read the upload as a text field.
+  return buildPickResult(uri, fileName ?? new File(uri).name, type);
 }
 
 /** @returns {Promise<PickResult>} */
@@ -38,8 +49,8 @@ async function pickDocument({ mimeTypes = ['*/*'] } = {}) {
   if (result.canceled) {
     return { status: 'cancelled' };
   }
-  const [{ uri, name, mimeType, size }] = result.assets;
-  return { status: 'picked', file: { uri, name, type: mimeType ?? FALLBACK_MIME_TYPE, size } };
+  const [{ uri, name, mimeType }] = result.assets;
+  return buildPickResult(uri, name, mimeType);
 }
 
 export const mediaPicker = { pickFromLibrary, pickDocument };

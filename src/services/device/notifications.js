@@ -2,6 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { blockAllChannels, createCategoryChannels } from './notificationChannels';
+
+const EXPO_API_URL = 'https://exp.host/--/api/v2/';
 const LAUNCH_TAP_STORAGE_KEY = 'shopbell.launchNotificationId';
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: true,
@@ -21,22 +24,17 @@ async function getPermission() {
   return canAskAgain && !granted ? 'askable' : 'denied';
 }
 
-/** @param {{ id: string, name: string, description: string }[]} categories */
 async function createChannels(categories) {
-  if (Platform.OS !== 'android') {
-    return;
+  if (Platform.OS === 'android') {
+    await createCategoryChannels(categories);
   }
-  const importance = Notifications.AndroidImportance.HIGH;
-  await Promise.all(
-    categories.map(({ id, name, description }) =>
-      Notifications.setNotificationChannelAsync(id, { name, description, importance }),
-    ),
-  );
 }
 
 /** Contacts Expo's server, so it rejects without a connection. */
 async function getPushToken() {
-  const { data } = await Notifications.getExpoPushTokenAsync();
+  // Without an explicit baseUrl, the library registers for pushes by itself at every later launch,
+  // which would undo suspendDelivery on iOS.
+  const { data } = await Notifications.getExpoPushTokenAsync({ baseUrl: EXPO_API_URL });
   return data;
 }
 
@@ -92,11 +90,12 @@ async function dismissAll() {
   await Notifications.setBadgeCountAsync(0);
 }
 
-/** Stops delivery without a connection, until the next getPushToken. Only iOS can do that. */
-async function suspendDelivery() {
-  if (Platform.OS === 'ios') {
-    await Notifications.unregisterForNotificationsAsync();
-  }
+/** Stops pushes without a connection, until the next createChannels and getPushToken. */
+function suspendDelivery() {
+  // On Android, unregistering is a request to Firebase.
+  return Platform.OS === 'android'
+    ? blockAllChannels()
+    : Notifications.unregisterForNotificationsAsync();
 }
 
 export const notifications = {
