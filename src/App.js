@@ -4,9 +4,11 @@ import { useEffect, useState } from 'react';
 
 import { AppProviders } from './AppProviders';
 import { linking } from './navigation/linking';
+import { RootErrorBoundary } from './navigation/RootErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { restoreSession } from './redux/sessionEffects';
 import { createStore } from './redux/store';
+import { refreshConnectivityOnForeground } from './services/device/network';
 import { retryPendingSignOuts } from './services/offline/pendingSignOuts';
 
 // The splash screen stays until the stored session has decided which screen comes first.
@@ -20,11 +22,14 @@ export function App({ services }) {
     store.dispatch(restoreSession());
     return retryPendingSignOuts(store.dispatch);
   }, [store]);
+  useEffect(() => refreshConnectivityOnForeground(), []);
 
   return (
-    <AppProviders services={services} store={store} linking={linking} onReady={SplashScreen.hide}>
-      <StatusBar style="light" />
-      <RootNavigator />
-    </AppProviders>
+    <RootErrorBoundary>
+      <AppProviders services={services} store={store} linking={linking} onReady={SplashScreen.hide}>
+        <StatusBar style="light" />
+        <RootNavigator />
+      </AppProviders>
+    </RootErrorBoundary>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Component } from 'react';
 
 import { ErrorState, ScreenHeader, ScrollScreen } from '../components';
+import { ErrorBoundary } from './ErrorBoundary';
 
 function ErrorFallback({ error, onRetry }) {
   const navigation = useNavigation();
@@ -13,19 +13,7 @@ function ErrorFallback({ error, onRetry }) {
   );
 }
 
-/** Confines a rendering exception to its screen. Uncaught, it would close a release build. */
-export class ScreenErrorBoundary extends Component {
-  state = { error: null };
-
-  static getDerivedStateFromError(error) {
-    return { error };
-  }
-
-  render() {
-    const { error } = this.state;
-    if (error) {
-      return <ErrorFallback error={error} onRetry={() => this.setState({ error: null })} />;
-    }
-    return this.props.children;
-  }
+/** Confines a rendering exception to its screen. */
+export function ScreenErrorBoundary({ children }) {
+  return <ErrorBoundary Fallback={ErrorFallback}>{children}</ErrorBoundary>;
 }

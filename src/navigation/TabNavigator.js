@@ -10,6 +10,7 @@ import {
   ShoppingBagIcon,
 } from '../components/icons';
 import { tabRoutes } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -25,7 +26,11 @@ export function TabNavigator() {
   const { inbox, orders, bot, agenda, more } = tabRoutes;
 
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+    >
       <Tab.Screen
         name={inbox.name}
         getComponent={inbox.getComponent}

@@ -1,4 +1,5 @@
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { stackRoutes, tabRoutes } from './routes';
 
@@ -9,6 +10,8 @@ function mapNamesToPaths(routes) {
 
 export const linking = {
   prefixes: [createURL('/')],
+  // The default has a timeout of 150 ms, which drops the link in a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // Puts the tabs under a linked screen, so that Back has a destination after a cold start.
     initialRouteName: 'Tabs',

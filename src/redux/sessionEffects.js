@@ -43,22 +43,16 @@ export function createSessionMiddleware({ fileSharing, notifications }) {
       }
     },
   });
-  listener.startListening({
-    actionCreator: sessionEnded,
-    effect: (_action, { dispatch }) => {
-      dispatch(api.util.resetApiState());
-      return deleteSession();
-    },
-  });
-  listener.startListening({
-    actionCreator: sessionEnded,
-    effect: () => notifications.dismissAll(),
-  });
-  listener.startListening({
-    actionCreator: sessionEnded,
-    effect: () => fileSharing.deleteDownloads(),
-  });
-
-  listener.startListening({ actionCreator: sessionEnded, effect: () => Image.clearDiskCache() });
+  // As separate listeners, a failure of one does not skip the others.
+  const cleanupEffects = [
+    (_action, { dispatch }) => dispatch(api.util.resetApiState()),
+    () => deleteSession(),
+    () => notifications.dismissAll(),
+    () => fileSharing.deleteDownloads(),
+    () => Image.clearDiskCache(),
+  ];
+  for (const effect of cleanupEffects) {
+    listener.startListening({ actionCreator: sessionEnded, effect });
+  }
   return listener.middleware;
 }

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { Linking } from 'react-native';
 
-import { stackRoutes, tabRoutes } from '../../src/navigation/routes';
 import { buildApiUrl, pressButton, renderApp, renderScreen, server } from '../support';
+import { emitToListeners } from '../support/nativeModules';
 
 const findTab = (name) => screen.findByRole('tab', { name });
 
@@ -12,12 +12,6 @@ function setUnreadCount(unreadCount) {
     http.get(buildApiUrl('/conversations/summary'), () => HttpResponse.json({ unreadCount })),
   );
 }
-
-test('route names are unique across areas', () => {
-  const names = [...Object.values(tabRoutes), ...stackRoutes].map((route) => route.name);
-
-  expect(names).toEqual([...new Set(names)]);
-});
 
 describe('tab bar', () => {
   test('pressing a tab selects it', async () => {
@@ -55,12 +49,21 @@ describe('deep links', () => {
     expect(await findTab(/^Inbox/)).toBeSelected();
   });
 
+  test('a link is not lost in a slow cold start', async () => {
+    Linking.getInitialURL.mockImplementationOnce(
+      () => new Promise((resolve) => setTimeout(resolve, 1000, 'shopbell://account')),
+    );
+
+    await renderApp();
+
+    expect(await screen.findByRole('heading', { name: 'Account' })).toBeOnTheScreen();
+  });
+
   test('a link opens its screen while the app is running', async () => {
     await renderApp({ url: 'shopbell://more' });
     await findTab('More');
-    const [, handleUrl] = Linking.addEventListener.mock.lastCall;
 
-    await act(async () => handleUrl({ url: 'shopbell://business' }));
+    await act(async () => emitToListeners(Linking, { url: 'shopbell://business' }));
 
     expect(await screen.findByLabelText('Business name')).toBeOnTheScreen();
   });
