@@ -10,12 +10,16 @@ import concurrently from 'concurrently';
 import { buildEnvironment } from './dev-environment.mjs';
 
 const CELERY = 'celery --app dev.worker --quiet';
-const WORKER = `${CELERY} worker --pool threads --without-gossip --without-mingle --without-heartbeat`;
+const WORKER = `${CELERY} worker --without-gossip --without-mingle --without-heartbeat`;
 const SERVER_COMMANDS = [
   { name: 'simulator', command: 'python -m dev.simulator' },
   { name: 'api', command: 'gunicorn dev.wsgi:app --log-level warning' },
-  { name: 'replies', command: `${WORKER} -n replies@%h -Q replies -c 50` },
-  { name: 'background', command: `${WORKER} -n background@%h -Q media,background -c 4` },
+  { name: 'replies', command: `${WORKER} -n replies@%h -Q replies --pool gevent -c 50` },
+  // Threads replace the deployment's two prefork pools, to start faster and use less memory.
+  {
+    name: 'background',
+    command: `${WORKER} -n background@%h -Q media,background --pool threads -c 4`,
+  },
   { name: 'beat', command: `${CELERY} beat --scheduler celery.beat:Scheduler` },
 ];
 const HEALTH_POLL_INTERVAL_MS = 300;
