@@ -1,4 +1,5 @@
-// Exports the production entry for iOS and Android, and fails if a bundle has a module from dev/.
+// Exports the production entry for iOS and Android. Fails if a bundle has a module from dev/ or is
+// too large.
 import { execFileSync } from 'node:child_process';
 import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -8,13 +9,15 @@ const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const PLATFORMS = ['ios', 'android'];
 const APP_MODULE_PATTERN = /^\/?src\/App\.js$/;
 const DEV_MODULE_PATTERN = /^\/?(dev|test|e2e|node_modules\/shopbell-dev)\//;
+const MAX_BYTECODE_BYTES = 7_000_000;
+// The Hermes compiler has no Linux Arm binary.
+const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
 
 function exportBundles(outputDirectory) {
   const options = [
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...['--source-maps', '--output-dir', outputDirectory],
-    // The Hermes compiler has no Linux Arm binary.
-    ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ];
   execFileSync('npx', ['expo', 'export', ...options], {
     cwd: ROOT_DIRECTORY,
@@ -42,8 +45,13 @@ async function checkBundle(outputDirectory, platform) {
     throw new Error(`The ${platform} bundle has development modules: ${devModules.join(', ')}`);
   }
 
-  const megabytes = ((await stat(bundlePath)).size / 1e6).toFixed(1);
-  console.log(`${platform}: ${sources.length} modules, ${megabytes} MB, none from dev/`);
+  const { size } = await stat(bundlePath);
+  if (HAS_HERMES_COMPILER && size > MAX_BYTECODE_BYTES) {
+    throw new Error(`The ${platform} bytecode has ${size} bytes, above ${MAX_BYTECODE_BYTES}`);
+  }
+
+  const sizeText = `${(size / 1e6).toFixed(2)} MB of ${HAS_HERMES_COMPILER ? 'bytecode' : 'JavaScript'}`;
+  console.log(`${platform}: ${sizeText}, ${sources.length} modules, none from dev/`);
 }
 
 const outputDirectory = await mkdtemp(path.join(tmpdir(), 'shopbell-export-'));
