@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import replace
 
 from shopbell.bot.context import ReplyContext
-from shopbell.bot.draft import ReplyDraft
+from shopbell.bot.draft import ReplyDraft, join_paragraphs
 from shopbell.models.message_details import EngineName
 from shopbell.services.messaging.opt_outs import find_opt_out_language
 
@@ -27,7 +27,7 @@ def acknowledge_opt_out(
     text = context.localizer.render_text("follow_ups.opt_out_reply")
     if other_messages:
         draft = draft_answer(replace(context, unanswered=other_messages))
-        return replace(draft, text=f"{draft.text}\n\n{text}".strip())
+        return replace(draft, text=join_paragraphs(draft.text, text))
     return ReplyDraft(
         text=f"{context.disclosure} {text}".strip(),
         language=language,

@@ -5,7 +5,7 @@ from shopbell.bot.indexes import ReplyIndexes
 from shopbell.bot.language.detection import MAX_SAMPLE_LENGTH, detect_language
 from shopbell.bot.language.dialog_phrases import is_dialog_word
 from shopbell.bot.language.lexicon import load_lexicon
-from shopbell.bot.language.quotations import QUOTATION
+from shopbell.bot.language.quotations import remove_quotations
 from shopbell.bot.tools import BotTools
 from shopbell.services.words import split_words
 
@@ -21,7 +21,7 @@ def detect_reply_language(context: ReplyContext, indexes: ReplyIndexes | None = 
     tools = BotTools(context, indexes)
     language = context.language
     for message in context.unanswered[-MAX_MESSAGE_COUNT:]:
-        text = QUOTATION.sub(" ", message.customer_text[:MAX_SAMPLE_LENGTH])
+        text = remove_quotations(message.customer_text[:MAX_SAMPLE_LENGTH])
         language = detect_message_language(remove_product_names(text, tools), language, tools)
     return language
 
@@ -45,8 +45,10 @@ def is_dialog_answer(text: str, language: str, prior: str, tools: BotTools) -> b
         return False
     words = list(filter(str.isalpha, split_words(text)))
     margin = sum(is_known_word(word, language) - is_known_word(word, prior) for word in words)
-    is_foreign_phrase = margin == len(words) > 1 and any(
-        is_dialog_word(word, language) for word in words
+    is_foreign_phrase = (
+        margin > 1
+        and all(is_known_word(word, language) for word in words)
+        and any(is_dialog_word(word, language) for word in words)
     )
     return question.expects_free_text or not (
         is_foreign_phrase or margin >= MIN_DIALOG_SWITCH_WORDS

@@ -1,12 +1,19 @@
 from dataclasses import dataclass, field
+from datetime import timedelta
 
 from shopbell.bot.context import HistoryMessage
 from shopbell.bot.orders.cart import ORDER_DIALOG, OrderState
 from shopbell.bot.replies import draft_reply
 from shopbell.bot.retrieval.products import product_indexes
+from shopbell.bot.turns import claim_turn, commit_turn
+from shopbell.core.database import db
 from shopbell.models.business import Business
 from shopbell.models.message import MessageAuthor
+from shopbell.models.order import Order
 from tests.support.built_in import build_context
+from tests.support.database import list_rows
+
+DEBOUNCE_DELAY = timedelta(seconds=5)
 
 
 @dataclass
@@ -22,6 +29,8 @@ class DraftChat:
             context = build_context(self.business, message, **self.context_fields)
             draft = draft_reply(context)
             self.context_fields |= {"dialog_state": draft.dialog_state, "language": draft.language}
+            for command in draft.commands:
+                self.context_fields["dialog_state"] |= command.expected_result.dialog_state
             self.context_fields["history"] += context.unanswered
             self.append_message(MessageAuthor.BOT, draft.expected_text)
         return draft
@@ -45,3 +54,20 @@ def send_messages(chat, *texts):
     for text in texts:
         chat.send_message(text)
     return chat.replies[-1]
+
+
+def place_order(chat):
+    send_messages(chat, "2 lemon tarts please", "yes")
+    [order] = list_rows(Order)
+    return order
+
+
+def draft_turn(conversation_id):
+    turn = claim_turn(conversation_id)
+    db.session.commit()
+    return turn, draft_reply(turn.context)
+
+
+def commit_draft(turn, draft):
+    commit_turn(turn, draft)
+    db.session.commit()

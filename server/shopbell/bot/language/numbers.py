@@ -8,7 +8,9 @@ from shopbell.services.localization import load_topic
 from shopbell.services.words import split_words
 
 MAX_DIGIT_COUNT = 9
-MULTIPLIERS = (12, 100, 1000)
+DOZEN = 12
+DOZEN_AND_A_HALF = 18
+MULTIPLIERS = (DOZEN, 100, 1000)
 TENS = range(20, 100, 10)
 
 
@@ -55,10 +57,13 @@ def apply_multipliers(numbers: list[NumberMatch], words: Sequence[str]) -> list[
     results: list[NumberMatch] = []
     for number in numbers:
         start, stop = number.indexes.start, number.indexes.stop
-        is_multiplier = number.value in MULTIPLIERS and not words[start].isdecimal()
+        is_half_added = number.value == DOZEN_AND_A_HALF and len(number.indexes) > 1
+        unit = DOZEN if is_half_added else number.value
+        is_multiplier = unit in MULTIPLIERS and not words[start].isdecimal()
         if is_multiplier and results and results[-1].indexes.stop == start:
             factor = results.pop()
-            number = NumberMatch(factor.value * number.value, range(factor.indexes.start, stop))
+            value = factor.value * unit + number.value - unit
+            number = NumberMatch(value, range(factor.indexes.start, stop))
         results.append(number)
     return results
 

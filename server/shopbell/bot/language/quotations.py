@@ -8,6 +8,12 @@ from shopbell.core.sentences import split_prose
 QUOTATION = regex.compile(r'(?<!\w)["“«][^"“”«»\n]{1,200}["”»]')
 
 
+def remove_quotations(text: str) -> str:
+    """Return `text` unchanged if it has no letter outside its quotations."""
+    remainder = QUOTATION.sub(" ", text)
+    return remainder if any(map(str.isalpha, remainder)) else text
+
+
 def split_outside_quotations(text: str) -> list[str]:
     """Split like split_prose, but never inside a quotation."""
     spans = [match.span() for match in QUOTATION.finditer(text)]

@@ -1,4 +1,4 @@
-"""The customer's draft order and placed orders, as the prompt shows them."""
+"""The delivery fee and the customer's draft and placed orders, as the prompt shows them."""
 
 from typing import Any
 
@@ -16,7 +16,10 @@ def describe_orders(tools: BotTools) -> dict[str, Any]:
     if not can_take_orders(tools.context):
         return {}
     description: dict[str, Any] = {}
-    cart = Checkout(tools).cart
+    checkout = Checkout(tools)
+    cart = checkout.cart
+    if checkout.business.delivery_enabled:
+        description["deliveryFee"] = checkout.format_delivery_fee() or "free"
     products = tools.product_index.products_by_id
     if cart.lines:
         items = [
@@ -31,6 +34,7 @@ def describe_orders(tools: BotTools) -> dict[str, Any]:
                 "number": order.number,
                 "status": order.status,
                 "items": truncate_text(format_items(order), MAX_ITEMS_LENGTH),
+                "deliveryAddress": order.delivery_address,
             }
             for order in orders
         ]

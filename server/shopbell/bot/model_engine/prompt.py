@@ -69,6 +69,8 @@ def build_prompt(context: ReplyContext, data: BusinessData, token_limit: int) ->
         **orders,
     }
     data.evidence.texts += [business.name, business.instructions, payment]
+    if delivery_fee := orders.get("deliveryFee"):
+        data.evidence.texts.append(f"Delivery is {delivery_fee}.")
     data.evidence.texts += [
         message.customer_text
         for message in context.history

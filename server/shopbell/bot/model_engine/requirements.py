@@ -1,12 +1,9 @@
 """What this one reply has to obey. It varies, so it comes last in the prompt."""
 
-from zoneinfo import ZoneInfo
-
 from babel import Locale
 
 from shopbell.bot.content_rules import ContentRules
 from shopbell.bot.context import ReplyContext
-from shopbell.core.clock import get_current_time
 
 
 def has_localized_disclosure(context: ReplyContext) -> bool:
@@ -14,13 +11,12 @@ def has_localized_disclosure(context: ReplyContext) -> bool:
 
 
 def list_requirements(context: ReplyContext) -> list[str]:
-    local_time = get_current_time().astimezone(ZoneInfo(context.business.time_zone))
     language_name = Locale("en").languages.get(context.language, context.language)
     name = context.localizer.first_name
     rules = ContentRules(context)
     requirements = {
-        f"It is {local_time:%A, %Y-%m-%d, %H:%M} at the business.": True,
-        f"The customer's name is {name}. Address them by it.": bool(name),
+        f"It is {context.local_time:%A, %Y-%m-%d, %H:%M} at the business.": True,
+        f"The customer's name is {name}. Use it in your first reply, and rarely after.": bool(name),
         "The customer's name is unknown. Use none.": not name,
         "The chat is under way, so do not greet again.": bool(context.history),
         "Say briefly that you are the business's virtual assistant.": (

@@ -14,7 +14,7 @@ cardinals:
   '10': ten
   '11': eleven
   '12': twelve, dozen, dozens
-  '13': thirteen
+  '13': thirteen, baker's dozen
   '14': fourteen
   '15': fifteen
   '16': sixteen

@@ -56,12 +56,14 @@ abbreviations:
   bigger: large
   doz: dozen
   dz: dozen
+  em: them
   larger: large
   lg: large
   'n': and
   nd: and
   sm: small
   smaller: small
+  sry: sorry
   tmr: tomorrow
   tmrw: tomorrow
   tmw: tomorrow
@@ -75,10 +77,11 @@ phrases:
     make me, i'll have, we'll have, will have, can i have, can we have, could i have, could we have,
     may i have, please have, just have, also have, to have, me have, i'll do, can i do, let's do, go
     with, go for, could use, reserve, save me, set aside, put me down for, hook me up with, in the
-    mood for, craving, i'll take it
+    mood for, craving, i'll take it, can you do, can u do, could you do, can you make, could you
+    make, lemme
   start: >-
     how do i order, how can i order, how to order, order, buy, purchase, place an order, make an
-    order, put in an order, new order, start an order
+    order, put in an order, new order, start an order, another order, separate order, second order
   add: add, throw in, include
   more: more, another, additional, too, as well
   remove: >-
@@ -91,7 +94,7 @@ phrases:
   correction: >-
     make it, make that, make them, make those, make the, instead, rather, prefer, i meant, i mean, i
     said, should be
-  only: only, just
+  only: only, just, remove everything except, remove everything but, cancel everything except
   article: a, an, another
   link: >-
     of, the, x, your, those, these, pcs, pieces, units, orders of, order of, cup of, cups of, the
@@ -102,7 +105,7 @@ phrases:
   option: >-
     invoice, receipt, small, medium, large, big, regular, normal, plain, hot, warm, cold, iced,
     decaf*, double, single, extra, sliced, fresh, wrapped, gift wrap*, spicy, mild, half a, gate
-    code, door code, buzzer, my number, my phone, candle, candles
+    code, door code, buzzer, my number, my phone, candle, candles, apt, apartment, suite
   measure: >-
     oz, ounce, ounces, ml, litre*, liter*, kg, kilo*, g, gram*, lb, lbs, inch, inches, cm, percent,
     shot, shots, pump, pumps, sugars, people, persons, guests, years, year, candles, th
@@ -119,12 +122,13 @@ phrases:
     ingredients
   filler: >-
     oh, ah, um, uh, well, yo, then, anymore, after all, for me, for now, myself, if possible,
-    changed my mind, on second thought*, as usual, is fine, will do, lol, on top, too much, too many
+    changed my mind, on second thought*, as usual, is fine, will do, lol, on top, too much, too
+    many, yikes, ugh, omg, ooh, dang, whoa, btw, tho, congrats on, congratulations on
   pickup: >-
     pickup, pick up, pick it up, pick them up, picking up, picking it up, collect*, takeaway, take
     away, takeout, to go, come by, stop by, come get, come and get, come for it, in store, in
     person, swing by, drop by, pop in, pop by, come in, i'll come, for here, be there, on my way,
-    i'll get it myself
+    i'll get it myself, p u, eat in, dine in, coming now, i'm coming
   delivery: deliver*, ship, shipped, shipping, send it, send them, bring it, bring them
   delivery_question: >-
     do you deliver, do you do delivery, how much is delivery, how much is the delivery, how much for
@@ -137,21 +141,21 @@ phrases:
     street, st, road, rd, avenue, ave, lane, ln, drive, dr, boulevard, blvd, way, court, square,
     terrace, crescent, highway
   time: >-
-    noon, this morning, this afternoon, this evening, asap, morning, afternoon, evening, midday,
-    lunchtime, right now, an hour, half an hour
+    noon, this morning, this afternoon, this evening, asap, midday, lunchtime, right now, an hour,
+    half an hour, the morning, the afternoon, the evening
   hour_prefix: at, by, around, before, after, until, between, till
   note: >-
     note, message, name is, under the name, it's for, is for, it's a gift, ring, knock, leave it,
     leave at, leave them, call when, make sure, make one, make both, wrap, put, gate code, door
-    code, buzzer, my number, my phone, ask for
+    code, buzzer, my number, my phone, ask for, apt, apartment, suite
   clear_note: no note, remove the note, delete the note, forget the note, drop the note
   summary: >-
     total, what's the total, what is the total, what's my total, so far, what do i have so far,
     summary, my cart, what's in my cart, what's in my order, what did i order, read it back
   done: >-
     no more, that's all, that is all, that's it, that will be all, nothing, nothing else, checkout,
-    check out, place my order, continue, i'm ready, don't cancel, do not cancel
-  keep: keep, don't cancel, do not cancel, don't want to cancel, do not want to cancel
+    check out, place my order, continue, i'm ready, don't cancel, do not cancel, go ahead, place it
+  keep: keep, don't cancel, do not cancel, don't want to cancel, do not want to cancel, leave it
   postpone: >-
     later, think about it, let me think, let me check, let me ask, not yet, not now, not sure, hold
     on, hang on, one moment, one sec, one second, a moment, a minute, a sec, get back to you
@@ -181,11 +185,13 @@ phrases:
   hour_suffix: am, pm, a m, p m, o'clock, ish, min, mins, minutes, hours
   inscription: >-
     write, written, saying, that says, should say, it say, to say, inscription, with the words, with
-    the message, with the text, can it say
+    the message, with the text, can it say, says, one says
   dedication: happy birthday, happy bday, happy anniversary, congrats, congratulations
   retraction: actually, sorry, wait, oops
   half: half
-  assortment: mixed, assorted, a mix, mix, mix them, half and half, some of each
+  assortment: >-
+    mixed, assorted, a mix, mix, mix them, half and half, some of each, whichever, any kind,
+    surprise me
   pack: box, boxes, pack, packs, packet, packets, bag, bags, tray, trays
   count_unit: dozen, pcs, ct, count
   repeat: >-
@@ -199,3 +205,6 @@ phrases:
     will pay, i'll pay, gonna pay, going to pay, paying now, pay later, i'll transfer, will
     transfer, sending it now, sending now
   cash: cash, card
+  plural_pronoun: them, those, these, some
+  day_suffix: morning, afternoon, evening, night
+  sent: sent

@@ -58,7 +58,8 @@ transactions: >-
   table, your slot, your purchase
 completion_words: >-
   placed, received, accepted, approved, paid, booked, reserved, scheduled, secured, verified,
-  processed, completed, complete, successful, locked in, all set
+  processed, completed, complete, successful, locked in, all set, cancelled, canceled, changed,
+  updated
 # With `quantities`, these reveal an amount that is written in words.
 large_numbers: >-
   thirteen, fourteen, fifteen, sixteen, seventeen, eighteen, nineteen, twenty, thirty, forty,

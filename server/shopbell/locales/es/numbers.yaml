@@ -18,7 +18,7 @@ cardinals:
   '15': quince
   '16': dieciséis
   '17': diecisiete
-  '18': dieciocho, una docena y media, docena y media
+  '18': dieciocho, una docena y media, docena y media, docenas y media
   '19': diecinueve
   '20': veinte
   '21': veintiun*

@@ -63,7 +63,15 @@ order_kept: 'De acuerdo, no cancelé nada.'
 
 plural_endings: { s: '', es: '', ces: z }
 diminutive_endings: ito ita cito cita ecito
-abbreviations: { q: que, pa: para, dir: direccion, mnn: manana, '1/2': media, ½: media }
+abbreviations:
+  '1/2': media
+  ½: media
+  d: de
+  dir: direccion
+  k: que
+  mnn: manana
+  pa: para
+  q: que
 phrases:
   want: >-
     cómo pido, cómo hago un pedido, cómo puedo pedir, quiero, kiero, qiero, quiere, queremos,
@@ -72,10 +80,10 @@ phrases:
     pone, me regala*, regálame, mándame, me manda*, envíame, me envía*, tráeme, me trae*, véndeme,
     me vende*, pedir, pido, ordenar, encargar*, encargo, comprar*, compro, apartar, apártame, me
     aparta*, resérvame, guárdame, anótame, lo quiero, la quiero, los quiero, las quiero, me lo
-    llevo, me la llevo
+    llevo, me la llevo, kisiera
   start: >-
     cómo pido, cómo hago un pedido, cómo puedo pedir, pedir, ordenar, encargar, comprar, hacer un
-    pedido, hacer otro pedido, hacer pedido, nuevo pedido
+    pedido, hacer otro pedido, hacer pedido, nuevo pedido, otro pedido
   add: agrega*, agregue*, añade*, añadir, añada, suma, súmale, ponle, incluye
   more: más, otro, otra, otros, otras, adicional*
   remove: >-
@@ -87,7 +95,7 @@ phrases:
   correction: >-
     mejor, que sean, que sea, serían, eran, prefiero, quise decir, dije, digo, déjalo en, súbelo a,
     bájalo a, hazlo de
-  only: solo, solamente, únicamente, nomás
+  only: solo, solamente, únicamente, nomás, quita todo menos, borra todo menos
   article: otro, otra
   link: >-
     de, del, el, la, los, las, x, sus, tus, esos, esas, unidad, unidades, pieza, piezas, pzas, el
@@ -100,7 +108,7 @@ phrases:
   option: >-
     factura, pequeñ*, chico, chica, median*, grande, grandes, normal, caliente*, frío, fría, fríos,
     descafeinado*, doble, extra, rebanad*, picante, para regalo, mi número, mi teléfono, mi cel,
-    timbre, portón, vela, velas, velita*
+    timbre, portón, vela, velas, velita*, depto, departamento, interior, int, piso
   measure: oz, onzas, ml, litro*, kg, kilo*, g, gramos, libra*, cm, personas, porciones, años, velas
   with: con
   restriction: sin, libre
@@ -111,14 +119,16 @@ phrases:
     recomienda*, diferencia, ingredientes
   filler: >-
     ah, ay, eh, tb, tmb, pues, bueno, oye, entonces, en realidad, al final, pensándolo bien, para
-    mí, por ahora, cambié de opinión, cambié de idea, me equivoqué
+    mí, por ahora, cambié de opinión, cambié de idea, me equivoqué, uy, uf, híjole, oiga, jaja,
+    felicidades por
   pickup: >-
     recog*, recoj*, retir*, para llevar, paso por, paso yo, yo paso, voy por, buscarlo, buscarla, a
     buscar, lo busco, en tienda, en la tienda, en el local, pickup, paso, pasaré, voy a pasar, voy
-    para allá, voy yo, para aquí, para comer aquí
+    para allá, voy yo, para aquí, para comer aquí, voy x, lo tomo, voy en camino
   delivery: >-
-    domicilio, envío, entreg*, delivery, reparto, enviar*, envíen*, envíalo, envíamelo, mandar*,
-    manden*, mándalo, mándamelo, traigan, traer*
+    domicilio, envío, entreg*, delivery, reparto, enviar*, envíen*, mandar*, manden*, traigan,
+    traer*, mándamel*, envíamel*, mándal*, envíal*, tráemel*, traes, traen, me lo manda*, me la
+    manda*, me los manda*, me las manda*
   delivery_question: >-
     hacen envío*, hacen entrega*, tienen envío, tienen delivery, cuánto cuesta el envío, cuánto es
     el envío, cuánto sale el envío, costo de envío, costo del envío
@@ -126,7 +136,8 @@ phrases:
     entreg* en, entreg* a, envío a, envi* a, mand* a, domicilio en, domicilio a, dirección es,
     dirección a, vivo en, estoy en
   street_prefix: >-
-    calle, avenida, av, avda, carrera, cra, paseo, calzada, plaza, camino, pasaje, jirón, bulevar
+    calle, avenida, av, avda, carrera, cra, paseo, calzada, plaza, camino, pasaje, jirón, bulevar,
+    priv, blvd, calz, prolongación
   time: >-
     mediodía, la tarde, esta tarde, la noche, esta noche, la mañana, temprano, al rato, en un rato,
     media hora
@@ -134,16 +145,18 @@ phrases:
     a las, a la, para las, antes de las, después de las, sobre las, entre las, como a las, tipo
   note: >-
     nota, mensaje, a nombre de, es para, son para, tocar, toque*, dejar en, dejarlo en, envolver*,
-    mi número, mi teléfono, mi cel, preguntar por, timbre, portón
+    mi número, mi teléfono, mi cel, preguntar por, timbre, portón, depto, departamento, interior,
+    int, piso
   clear_note: sin nota, quita* la nota, borra* la nota, elimina* la nota
   summary: total, cuál es el total, qué llevo, cuánto llevo, qué pedí, resumen, mi carrito
   done: >-
     no más, eso es todo, es todo, sería todo, nada, nada más, solo eso, finalizar, finalizar pedido,
-    continuar, no cancel*, no lo cancel*
+    continuar, no cancel*, no lo cancel*, adelante, haz el pedido
   keep: no cancel*, no lo cancel*, no quiero cancelar*, déjalo así, mantén*
   postpone: >-
     luego, más tarde, lo pienso, pensarlo, déjame pensar*, lo voy a pensar, déjame ver, todavía no,
-    aún no, ahora no, un momento, un segundo, te aviso, le aviso
+    aún no, ahora no, un momento, un segundo, te aviso, le aviso, espérame, tantito, un momentito,
+    dame un minuto
   abandon: >-
     olvídalo, olvídelo, déjalo, ya no, ya no quiero, ya no lo quiero, no quiero nada, ya no quiero
     nada, siempre no, mejor nada, empezar de nuevo, borra todo, quita todo, ya no lo voy a querer,
@@ -164,7 +177,8 @@ phrases:
     depósito
   how_to_pay: >-
     cómo pago, cómo te pago, cómo le pago, cómo puedo pagar, dónde pago, datos de pago, datos
-    bancarios, número de cuenta, cuánto debo, cuánto te debo
+    bancarios, número de cuenta, cuánto debo, cuánto te debo, qué cuenta, dónde deposito, dónde
+    transfiero, pásame la cuenta
   day: >-
     hoy, mañana, pasado mañana, lunes, martes, miércoles, jueves, viernes, sábado, domingo, fin de
     semana
@@ -176,7 +190,8 @@ phrases:
   dedication: feliz cumple*, feliz aniversario, felicidades, felices
   retraction: perdón, espera
   half: mitad
-  assortment: surtid*, variad*, mixt*, revuelt*, mitad y mitad
+  assortment: >-
+    surtid*, variad*, mixt*, revuelt*, mitad y mitad, cualquiera, las que sean, los que sean
   pack: caja, cajas, cajita*, paquete, paquetes, bolsa, bolsas, charola*, bandeja*
   count_unit: docena, piezas, pzas, unidades
   repeat: >-
@@ -188,3 +203,5 @@ phrases:
     te deposito, le deposito, te transfiero, le transfiero, te pago, le pago, voy a pagar, voy a
     transferir, ahorita pago, luego pago, pago al, pago cuando
   cash: efectivo, tarjeta
+  plural_pronoun: esos, esas, los quiero, las quiero
+  sent: enviado, enviada, hecha

@@ -33,7 +33,7 @@ transactions: >-
   pago, tu compra, su compra
 completion_words: >-
   recibid*, aceptad*, aprobad*, pagad*, reservad*, agendad*, programad*, registrad*, realizad*,
-  verificad*, procesad*
+  verificad*, procesad*, cancelad*, anulad*, modificad*, actualizad*
 large_numbers: >-
   quince, veint*, treinta, cuarenta, cincuenta, sesenta, setenta, ochenta, noventa, cien,
   quinientos, mil

@@ -9,4 +9,4 @@ phrases:
     espera, peraí, calma
   courtesy: >-
     por favor, pfv, pf, obrigad*, brigad*, obg, valeu, muito, está, tá, é, tudo, assim, então, ah,
-    desculpa, oi, olá, senhor, senhora, moço, moça, amigo, amiga
+    desculpa, oi, olá, senhor, senhora, moço, moça, amigo, amiga, pronto

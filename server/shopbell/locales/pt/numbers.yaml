@@ -18,7 +18,7 @@ cardinals:
   '15': quinze
   '16': dezesseis, dezasseis
   '17': dezessete, dezassete
-  '18': dezoito, uma dúzia e meia, dúzia e meia
+  '18': dezoito, uma dúzia e meia, dúzia e meia, dúzias e meia
   '19': dezenove, dezanove
   '20': vinte
   '30': trinta

@@ -54,6 +54,7 @@ abbreviations:
   maior: grande
   menor: pequeno
   q: que
+  qnt: quanto
   qto: quanto
 phrases:
   want: >-
@@ -63,7 +64,7 @@ phrases:
     separa, separar, reserva, anota
   start: >-
     como peço, como faço um pedido, como faço para pedir, pedir, encomendar, comprar, fazer um
-    pedido, fazer outro pedido, fazer pedido, fazer uma encomenda, novo pedido
+    pedido, fazer outro pedido, fazer pedido, fazer uma encomenda, novo pedido, outro pedido
   add: adiciona*, adicione, acrescent*, inclui*, coloca*, coloque, põe, bota
   more: mais, outro, outra, outros, outras
   remove: >-
@@ -74,7 +75,7 @@ phrases:
   negation: não, nunca, nem, errad*
   swap: troca, trocar, troque, muda, mudar, mude, altera*, altere, substitui*, aumenta*, diminui*
   correction: melhor, prefiro, quis dizer, eu disse, falei, aliás, eram, deixa só
-  only: só, somente, apenas
+  only: só, somente, apenas, tira tudo menos, deixa só
   article: outro, outra
   link: >-
     de, do, da, dos, das, o, a, os, as, x, desse*, dessa*, unidade, unidades, un, und, o resto, o
@@ -85,7 +86,7 @@ phrases:
   option: >-
     nota fiscal, pequen*, médio, média, grande, grandes, normal, quente*, gelad*, descafeinado*,
     duplo, extra, fatiad*, para presente, pra presente, meu número, meu telefone, interfone,
-    portaria, vela, velas, velinha*
+    portaria, vela, velas, velinha*, apto, apartamento, ap, bloco
   measure: ml, litro*, kg, quilo*, g, gramas, cm, pessoas, anos, velas
   with: com
   restriction: sem, zero, livre
@@ -96,10 +97,11 @@ phrases:
     recomenda*, diferença, ingredientes
   filler: >-
     ah, opa, tb, tbm, então, pensando bem, pensando melhor, para mim, pra mim, por enquanto, mudei
-    de ideia, mesmo, pode ser, me enganei, errei
+    de ideia, mesmo, pode ser, me enganei, errei, nossa, eita, vixe, msm, né, parabéns pel*
   pickup: >-
     retirada, retirar, retiro, buscar, busco, pegar, pego, passo aí, na loja, no local, no balcão,
-    para viagem, pra viagem, vou aí, vou passar, passo para, passo pra
+    para viagem, pra viagem, vou aí, vou passar, passo para, passo pra, comer aí, tô indo, estou
+    indo
   delivery: entreg*, delivery, envio, enviar, mandar, motoboy, em casa
   delivery_question: >-
     vocês entregam, vcs entregam, faz* entrega, tem entrega, quanto é o frete, quanto é a entrega,
@@ -114,20 +116,22 @@ phrases:
   hour_prefix: às, pelas, antes das, depois das, por volta das
   note: >-
     obs, observação, mensagem, em nome de, no nome de, é para, é pra, tocar, toque, deixar na, deixa
-    na, embrulh*, meu número, meu telefone, interfone, portaria
+    na, embrulh*, meu número, meu telefone, interfone, portaria, apto, apartamento, ap, bloco
   clear_note: sem observação, tira* a observação, apaga* a observação
   summary: >-
     total, qual o total, qual é o total, o que eu pedi, o que pedi, resumo, meu carrinho, quanto
     fica, quanto deu, quanto ficou
   done: >-
-    só isso, é só, nada, mais nada, nada mais, finalizar, finalizar pedido, continuar, não cancel*
+    só isso, é só, nada, mais nada, nada mais, finalizar, finalizar pedido, continuar, não cancel*,
+    pode fechar
   keep: não cancel*, não quero cancelar, deixa assim, mant*
   postpone: >-
     depois, mais tarde, vou pensar, deixa eu pensar, deixa eu ver, ainda não, agora não, um momento,
-    um minuto, te aviso
+    um minuto, te aviso, um minutinho, um instante, um segundinho
   abandon: >-
     deixa pra lá, deixa para lá, deixa quieto, esquece, desisto, desisti, desistir, não quero mais,
-    não quero nada, começar de novo, tira tudo
+    não quero nada, começar de novo, tira tudo, não vou mais querer, não vou querer mais, não
+    precisa mais, não vou querer
   cancel: cancela, cancelar, cancele, cancelem
   own_order: >-
     meu pedido, o pedido, do pedido, esse pedido, meus pedidos, minha encomenda, a encomenda, minha
@@ -153,7 +157,7 @@ phrases:
   dedication: parabéns, feliz aniversário
   retraction: desculpa, pera, peraí, na verdade
   half: metade
-  assortment: sortid*, variad*, misturad*, meio a meio, metade de cada
+  assortment: sortid*, variad*, misturad*, meio a meio, metade de cada, tanto faz, qualquer um
   pack: caixa, caixas, caixinha*, pacote, pacotes, saco, sacos, bandeja*
   count_unit: dúzia, cento, unidades, un, und
   repeat: >-
@@ -162,3 +166,5 @@ phrases:
   same_address: mesmo endereço, o mesmo endereço, endereço de sempre
   will_pay: vou pagar, vou fazer o pix, já faço o pix, já pago, pago depois, pago na, vou transferir
   cash: dinheiro, cartão
+  plural_pronoun: esses, essas
+  sent: enviado, enviei, mandei

@@ -29,7 +29,7 @@ transactions: >-
   pagamento, sua compra
 completion_words: >-
   recebid*, aceito, aprovad*, pago, reservad*, agendad*, marcad*, registrad*, realizad*,
-  concluíd*, garantid*
+  concluíd*, garantid*, cancelad*, alterad*, atualizad*
 large_numbers: >-
   quinze, vinte, trinta, quarenta, cinquenta, sessenta, setenta, oitenta, noventa, cem,
   quinhentos, mil

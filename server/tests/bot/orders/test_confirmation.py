@@ -17,6 +17,7 @@ from tests.support.ordering import DraftChat
     [
         ("👍", 1),
         ("yes, 2 brownies. How do I pay?", 1),
+        ("yes! what time do you open?", 1),
         ("yes and an almond croissant", 0),
         ("ok, how much is the coffee?", 0),
         ("no", 0),
@@ -34,6 +35,12 @@ def test_question_is_answered_and_the_draft_survives(bakery_chat):
 
     assert "free parking" in answer.text
     assert command.expected_total == 6
+
+
+def test_complaint_gets_no_reminder_of_the_order(bakery_chat):
+    draft = bakery_chat.send_messages("2 brownies", "terrible service")
+
+    assert "Shall I place" not in draft.text
 
 
 def test_yes_to_another_message_gets_a_new_read_back(bakery_chat):

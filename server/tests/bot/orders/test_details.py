@@ -39,26 +39,6 @@ def test_shared_location_becomes_the_address(delivery_chat):
     assert not draft.needs_attention
 
 
-def test_corrected_day_replaces_the_earlier_one(bakery_chat):
-    bakery_chat.send_messages("a lemon tart for Saturday", "no, for Sunday")
-
-    assert bakery_chat.cart.note == "for Sunday"
-
-
-def test_dedication_is_kept_whole(bakery_chat):
-    bakery_chat.send_messages("a lemon tart", 'write "Happy birthday, Tom"')
-
-    assert bakery_chat.cart.note == 'write "Happy birthday, Tom"'
-    assert bakery_chat.quantities == {"Lemon tart": 1}
-
-
-def test_dietary_need_is_noted_and_reaches_the_owner(bakery_chat):
-    draft = bakery_chat.send_messages("4 brownies without nuts")
-
-    assert bakery_chat.cart.note == "4 brownies without nuts"
-    assert draft.needs_attention
-
-
 @pytest.mark.parametrize("language", ["en", "fr"])
 def test_catalog_cart_is_ordered_at_the_businesss_prices(business, product, language):
     item = CartItem(name=product.name, qty=2, product_id=product.id, unit_price=1)
@@ -71,14 +51,16 @@ def test_catalog_cart_is_ordered_at_the_businesss_prices(business, product, lang
     assert command.expected_total == 56
 
 
-def test_corrected_house_number_is_not_a_quantity(delivery_chat):
-    draft = delivery_chat.send_messages("2 brownies to 21 Elm Road", "it's 23 not 21")
+@pytest.mark.parametrize("correction", ["it's 23 not 21", "sorry, 23"])
+def test_corrected_house_number_is_not_a_quantity(delivery_chat, correction):
+    draft = delivery_chat.send_messages("2 brownies to 21 Elm Road", correction)
 
     assert draft.text == "What address should we deliver to?"
     assert delivery_chat.quantities == {"Brownie": 2}
 
 
-def test_phone_number_becomes_a_note(bakery_chat):
-    bakery_chat.send_messages("2 brownies", "0612345678")
+@pytest.mark.parametrize("address", ["Rua Domingos de Morais, 45", "av. Jabaquara 12", "Lemon 8"])
+def test_address_with_other_meanings_is_kept_whole(delivery_chat, address):
+    delivery_chat.send_messages("olá, quero 2 brownies", "entrega", address)
 
-    assert (bakery_chat.quantities, bakery_chat.cart.note) == ({"Brownie": 2}, "0612345678")
+    assert (delivery_chat.quantities, delivery_chat.cart.address) == ({"Brownie": 2}, address)

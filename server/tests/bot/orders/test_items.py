@@ -14,6 +14,9 @@ from tests.support.ordering import DraftChat
         ("A birthday cake for 12 people at 5 please", {"Birthday cake": 1}),
         ("two coffees, one with oat milk and one black", {"Coffee": 2}),
         ("a coffee with milk and another without sugar", {"Coffee": 2}),
+        ("3 brownies\nwait no\n4 brownies\nand a coffee", {"Brownie": 4, "Coffee": 1}),
+        ("3 brownies actually 4", {"Brownie": 4}),
+        ("2 cinn rolls", {"Cinnamon roll": 2}),
         ("How much are 2 brownies?", {}),
         ("I bought 2 brownies yesterday", {}),
         ("I need the recipe for the lemon tart", {}),
@@ -30,6 +33,7 @@ def test_first_message_sets_the_items(bakery_chat, text, expected_quantities):
     ("correction", "expected_quantities"),
     [
         ("make it three", {"Lemon tart": 3, "Coffee": 1}),
+        ("too much lol make it 1", {"Lemon tart": 1, "Coffee": 1}),
         ("no coffee", {"Lemon tart": 2}),
         ("yes but just the tarts", {"Lemon tart": 2}),
         ("one less tart and another coffee", {"Lemon tart": 1, "Coffee": 2}),
@@ -66,6 +70,45 @@ def test_ambiguous_name_is_clarified_and_keeps_its_quantity(bakery_chat):
 
     assert "Carrot cake, large ($38.00) or Carrot cake, small ($24.00)?" in question.text
     assert bakery_chat.quantities == {"Carrot cake, small": 2}
+
+
+@pytest.mark.parametrize("correction", ["no the small one", "ok the smaller one then"])
+def test_variant_is_corrected(bakery_chat, correction):
+    bakery_chat.send_messages("a large carrot cake", correction)
+
+    assert bakery_chat.quantities == {"Carrot cake, small": 1}
+
+
+@pytest.mark.parametrize("correction", ["swap one for a coffee", "2 brownies and a coffee instead"])
+def test_part_of_a_line_is_replaced(bakery_chat, correction):
+    bakery_chat.send_messages("3 brownies", correction)
+
+    assert bakery_chat.quantities == {"Brownie": 2, "Coffee": 1}
+
+
+@pytest.mark.parametrize(
+    ("name", "text"), [("Café", "quiero 2 cafecitos"), ("Pão", "quero 2 pãezinhos")]
+)
+def test_diminutive_names_the_product(business, name, text):
+    ProductFactory(business=business, name=name)
+
+    assert f"2 × {name}" in DraftChat(business).send_messages(text).text
+
+
+def test_model_number_selects_among_more_candidates_than_a_list_holds(business):
+    for model in [*range(1, 20), "9 Pro"]:
+        ProductFactory(business=business, name=f"Case Pixel {model}")
+    chat = DraftChat(business)
+
+    chat.send_messages("i need a case", "pixel 9")
+
+    assert chat.quantities == {"Case Pixel 9": 1}
+
+
+def test_size_that_no_product_has_is_no_quantity(business):
+    ProductFactory(business=business, name="Sleeve 13 inch", stock=20)
+
+    assert "17 ×" not in DraftChat(business).send_messages("i want 17 inch sleeve").text
 
 
 def test_missing_quantity_is_requested(bakery_chat):

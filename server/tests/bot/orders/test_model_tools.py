@@ -3,9 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from dev.simulator.services.model_server import build_tool_call_response
+from dev.simulator.services.model_server import build_error_response, build_tool_call_response
 from shopbell.models.order import Order, OrderStatus
-from tests.support.database import list_rows
+from tests.support.database import list_rows, update_row
 from tests.support.factories import ConversationFactory, KnowledgeItemFactory, ProductFactory
 from tests.support.model_server import enable_model
 from tests.support.ordering import DraftChat, send_messages
@@ -79,6 +79,36 @@ def test_note_that_the_customer_never_wrote_is_refused(business, product, model)
 
     assert "Total: $56.00\n\n" in draft.text
     assert "own words" in model.requests[1]["messages"][-1]["content"]
+
+
+def test_address_of_an_earlier_order_is_accepted(chat, business, product, model):
+    update_row(business, delivery_enabled=True)
+    model.queue_responses("Hello!", build_update(product, deliveryAddress="7 Elm Road"))
+    chat.send_message("Hello")
+    create_order(chat.conversation, product, delivery_address="7 Elm Road")
+
+    reply = send_messages(chat, "two tarts to the same address")
+
+    assert "7 Elm Road" in model.requests[1]["messages"][-1]["content"]
+    assert "Address: 7 Elm Road" in reply
+
+
+def test_delivery_fee_needs_no_knowledge_entry(business, product, model):
+    update_row(business, delivery_enabled=True, delivery_fee=6)
+    model.queue_responses("Delivery is $6.")
+
+    draft = DraftChat(business).send_messages("How much is delivery?")
+
+    assert '"deliveryFee": "$6.00"' in model.requests[0]["messages"][-1]["content"]
+    assert draft.text == "Delivery is $6."
+
+
+def test_built_in_engine_finishes_the_models_order(business, product, model):
+    model.queue_responses(build_update(product), build_error_response(401))
+
+    [command] = DraftChat(business).send_messages("two tarts", "yes").commands
+
+    assert command.expected_total == 56
 
 
 def test_another_contacts_order_cannot_be_cancelled(chat, business, product, model):

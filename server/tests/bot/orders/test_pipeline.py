@@ -2,35 +2,19 @@ from datetime import timedelta
 from functools import partial
 
 from dev.simulator.state import SimulatedCustomer
-from shopbell.bot.replies import draft_reply
-from shopbell.bot.turns import claim_turn, commit_turn
-from shopbell.core.database import db
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message, MessageAuthor
 from shopbell.models.order import Order, OrderStatus
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_rows, update_row
-from tests.support.ordering import send_messages
+from tests.support.ordering import (
+    DEBOUNCE_DELAY,
+    commit_draft,
+    draft_turn,
+    place_order,
+    send_messages,
+)
 from tests.support.orders import PAYMENT_INSTRUCTIONS, create_order, patch_order
-
-DEBOUNCE_DELAY = timedelta(seconds=5)
-
-
-def place_order(chat):
-    send_messages(chat, "2 lemon tarts please", "yes")
-    [order] = list_rows(Order)
-    return order
-
-
-def draft_turn(conversation_id):
-    turn = claim_turn(conversation_id)
-    db.session.commit()
-    return turn, draft_reply(turn.context)
-
-
-def commit_draft(turn, draft):
-    commit_turn(turn, draft)
-    db.session.commit()
 
 
 def test_yes_reserves_stock_and_requests_payment(chat, product):

@@ -39,7 +39,11 @@ def find_address(tokens: Sequence[Token], is_expected: bool) -> range | None:
     stop = find_end(tokens, start)
     address = tokens[start:stop]
     words = list(filter(is_address_word, address))
-    has_place = has_cue(address, *STREET_CUES) or has_unknown_word(words)
+    # A quantity precedes a product's name, and a house number follows a street's.
+    ends_with_number = (
+        is_expected and bool(words) and has_digit(words[-1]) and not has_digit(words[0])
+    )
+    has_place = has_cue(address, *STREET_CUES) or has_unknown_word(words) or ends_with_number
     is_specific = is_expected or has_cue(address, *STREET_CUES) or any(map(has_digit, address))
     is_address = has_place and is_specific and len(words) >= MIN_UNNUMBERED_WORD_COUNT
     return range(start, stop) if is_address else None

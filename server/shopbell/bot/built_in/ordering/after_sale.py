@@ -1,9 +1,13 @@
-"""Messages about a placed order: its status, its payment and its cancellation."""
+"""Which placed order a sentence is about, and what it asks for."""
 
 from collections.abc import Sequence
 
 from shopbell.bot.built_in.ordering.cancellations import answer_cancellation, ask_to_cancel
 from shopbell.bot.built_in.ordering.cues import FULFILMENT_CUES, Cue
+from shopbell.bot.built_in.ordering.payments import (
+    answer_payment,
+    names_payment_method,
+)
 from shopbell.bot.built_in.ordering.session import OrderSession
 from shopbell.bot.built_in.ordering.tokens import (
     Token,
@@ -14,7 +18,6 @@ from shopbell.bot.built_in.ordering.tokens import (
 )
 from shopbell.bot.orders.placed_orders import get_order_status, select_orders
 from shopbell.models.order import UNPAID_STATUSES, Order, OrderStatus
-from shopbell.services.payments.lifecycle import render_payment_request
 from shopbell.services.words import split_words
 
 CHANGE_CUES = (Cue.REMOVE, Cue.LESS, Cue.SWAP, Cue.CORRECTION)
@@ -32,7 +35,11 @@ AFTER_SALE_CUES = (
 
 def answer_after_sale(tokens: Sequence[Token], session: OrderSession) -> str | None:
     """Answer one sentence, or return None if it is about none of the customer's orders."""
-    if not has_cue(tokens, *AFTER_SALE_CUES) or collect_topics(tokens) & {"booking", "refund"}:
+    if collect_topics(tokens) & {"booking", "refund"}:
+        return None
+    if names_payment_method(tokens, session) and (orders := select_orders(session.orders, None)):
+        return answer_payment(tokens, orders[0], session)
+    if not has_cue(tokens, *AFTER_SALE_CUES):
         return None
     number = find_order_number(tokens[0].sentence, session.orders)
     if not (orders := select_orders(session.orders, number)):
@@ -90,31 +97,3 @@ def answer_status(
     if has_cue(tokens, Cue.ARRIVAL) and order.status is OrderStatus.PAID:
         return f"{status} {session.turn.forward_to_owner().text}".strip()
     return status
-
-
-def ask_for_receipt(order: Order, session: OrderSession) -> str:
-    """A customer who insists may have no receipt, so the owner then checks the payment."""
-    text = session.render_text("ask_for_receipt", number=order.number)
-    is_repeated = any(text in (message.text or "") for message in session.turn.context.history[-1:])
-    return session.turn.forward_to_owner().text if is_repeated else text
-
-
-def answer_payment(tokens: Sequence[Token], order: Order, session: OrderSession) -> str | None:
-    is_due = order.status is OrderStatus.AWAITING_PAYMENT and not order.has_receipt_to_check
-    instructions = session.turn.context.business.payment_instructions
-    if has_cue(tokens, Cue.PAID):
-        if order.status not in (*UNPAID_STATUSES, OrderStatus.PAID):
-            return None
-        status = get_order_status(session.tools, order.number)
-        return ask_for_receipt(order, session) if is_due else status
-    if not (is_due and instructions) or session.has_draft:
-        return None
-    if not has_cue(tokens, Cue.HOW_TO_PAY):
-        # Only the owner can agree to a payment at pickup or on delivery.
-        is_deferred = has_cue(tokens, Cue.CASH, *FULFILMENT_CUES)
-        return (
-            session.turn.forward_to_owner().text
-            if is_deferred
-            else session.render_text("payment_awaited")
-        )
-    return render_payment_request(session.turn.localizer, order.total, order.currency, instructions)

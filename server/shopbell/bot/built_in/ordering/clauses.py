@@ -4,7 +4,11 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, FULFILMENT_CUES, Cue
-from shopbell.bot.built_in.ordering.items import demote_modifiers, find_phrase_start
+from shopbell.bot.built_in.ordering.items import (
+    demote_modifiers,
+    find_phrase_start,
+    is_omitted_ingredient,
+)
 from shopbell.bot.built_in.ordering.tokens import (
     Token,
     collect_topics,
@@ -70,6 +74,9 @@ def ends_clause(clause: Sequence[Token], next_tokens: Sequence[Token]) -> bool:
     first_token = next_tokens[0]
     if is_in_note or first_token.follows_punctuation:
         return not is_in_note
+    is_time_range = has_cue(clause[-1:], Cue.TIME) and has_cue(next_tokens[1:2], Cue.TIME)
+    if is_time_range or is_omitted_ingredient(next_tokens):
+        return False
     is_new_request = (
         first_token.has_cue(*CLAUSE_START_CUES)
         and has_object(clause)

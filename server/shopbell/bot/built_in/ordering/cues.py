@@ -21,6 +21,7 @@ class Cue(StrEnum):
     ARTICLE = auto()
     LINK = auto()
     PRONOUN = auto()
+    PLURAL_PRONOUN = auto()
     OTHER = auto()
     EACH = auto()
     ASSORTMENT = auto()
@@ -46,6 +47,7 @@ class Cue(StrEnum):
     TIME = auto()
     DAY = auto()
     DAY_PREFIX = auto()
+    DAY_SUFFIX = auto()
     HOUR_PREFIX = auto()
     HOUR_SUFFIX = auto()
     INSCRIPTION = auto()
@@ -69,6 +71,7 @@ class Cue(StrEnum):
     ARRIVAL = auto()
     PAID = auto()
     WILL_PAY = auto()
+    SENT = auto()
     CASH = auto()
     HOW_TO_PAY = auto()
 
@@ -88,7 +91,7 @@ DETAIL_CUES = (
     Cue.STREET_SUFFIX,
 )
 # These cues matter only beside a number, a day or a payment. Their words keep any other meaning.
-CONTEXT_CUES = (Cue.DAY_PREFIX, Cue.HOUR_SUFFIX, Cue.COUNT_UNIT, Cue.CASH)
+CONTEXT_CUES = (Cue.DAY_PREFIX, Cue.DAY_SUFFIX, Cue.HOUR_SUFFIX, Cue.COUNT_UNIT, Cue.CASH)
 IMPLIED_CUES: dict[str, Cue] = {
     Cue.DAY: Cue.TIME,
     Cue.DEDICATION: Cue.INSCRIPTION,

@@ -1,5 +1,7 @@
 """Which step a parsed message leads to, with and without a draft order."""
 
+from rapidfuzz.distance import OSA
+
 from shopbell.bot.built_in.ordering import steps
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, Cue
 from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
@@ -21,8 +23,8 @@ from shopbell.services.words import split_words
 
 # The answer to a question on these topics does not change what the customer agrees to.
 VISIT_TOPICS = {"hours", "address", "parking"}
-# In digits.
-MAX_USUAL_QUANTITY_LENGTH = 2
+# One wrong digit of two.
+MIN_HOUSE_NUMBER_SIMILARITY = 0.5
 
 
 def start_order(message: OrderMessage, tokens: list[Token], session: OrderSession) -> str | None:
@@ -30,6 +32,9 @@ def start_order(message: OrderMessage, tokens: list[Token], session: OrderSessio
     message.items = [
         item for item in message.items if item.product_ids or has_referent or len(message.items) > 1
     ]
+    is_statement = not (message.questions or has_cue(tokens, Cue.POLITE_QUESTION, Cue.NEGATION))
+    if has_referent and message.fulfilment and is_statement and not message.items:
+        message.items = [ItemRequest(is_plural=True)]
     has_item = any(item.operation is not Operation.REMOVE for item in message.items)
     if has_item or (message.position and has_referent):
         return steps.apply_changes(message, session)
@@ -64,6 +69,13 @@ def continue_order(
     if not message.address and is_address_rejected(tokens, session):
         cart = session.checkout.cart.model_copy(update={"address": ""})
         return session.checkout.revise_cart(cart)
+    is_suggested = any(request.is_suggestion for request in session.state.open_requests[:1])
+    if (
+        is_suggested
+        and has_cue(tokens[:1], Cue.NEGATION)
+        and not (message.items or message.fulfilment)
+    ):
+        return steps.answer_yes_no(False, session)
     if message.has_changes:
         select_option_by_number(text, message, tokens, session)
         assign_quantities(message, tokens, session)
@@ -127,7 +139,7 @@ def assign_quantities(message: OrderMessage, tokens: list[Token], session: Order
 
 
 def is_address_rejected(tokens: list[Token], session: OrderSession) -> bool:
-    """True for "the address is wrong", and for "23, not 21" if 21 is the house number."""
+    """True for "the address is wrong", and for "sorry, 23" if 21 is the house number."""
     cart = session.checkout.cart
     is_objection = has_intent(tokens, Intent.COMPLAINT) or has_cue(tokens, Cue.SWAP, Cue.NEGATION)
     numbers = {token.number for token in tokens} - {line.qty for line in cart.lines}
@@ -136,10 +148,9 @@ def is_address_rejected(tokens: list[Token], session: OrderSession) -> bool:
     is_about_address = "address" in collect_topics(tokens) or (
         has_house_number and not has_name(tokens) and has_cue(tokens[1:], Cue.NEGATION)
     )
-    # A number with the digit count of a house number, and more digits than any quantity.
-    max_length = max((len(str(line.qty)) for line in cart.lines), default=0)
-    is_house_number = not (has_name(tokens) or has_detail(tokens)) and any(
-        len(str(number)) == len(word) > max(max_length, MAX_USUAL_QUANTITY_LENGTH)
+    is_bare_number = not (has_name(tokens) or has_detail(tokens) or has_cue(tokens, *EDIT_CUES))
+    is_house_number = is_bare_number and any(
+        OSA.normalized_similarity(str(number), word) >= MIN_HOUSE_NUMBER_SIMILARITY
         for number in filter(None, numbers)
         for word in address_numbers
     )

@@ -104,7 +104,7 @@ def answer_closed_question(
     # Unlike "ok" or "great", a "yes" answers a question even if other messages came between.
     is_affirmed = bool(is_agreed) and has_intent(tokens, Intent.AFFIRMATION)
     # "No, that's all" and "not yet" refuse nothing.
-    is_other_answer = session.has_draft and has_cue(tokens, Cue.DONE, Cue.POSTPONE)
+    is_other_answer = session.has_draft and has_cue(tokens, Cue.DONE, Cue.POSTPONE, Cue.ABANDON)
     if is_agreed is None or (is_other_answer and not is_agreed):
         return None
     if session.question is not None:

@@ -3,8 +3,14 @@
 from shopbell.bot.built_in.ordering.cues import Cue
 from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
 from shopbell.bot.built_in.ordering.message import OrderMessage
+from shopbell.bot.built_in.ordering.open_requests import (
+    intersect_ids,
+    merge_open_request,
+)
 from shopbell.bot.built_in.ordering.packs import find_pack_size
+from shopbell.bot.built_in.product_text import MAX_LIST_LENGTH
 from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.built_in.variants import narrow_products
 from shopbell.bot.language.answers import select_by_position
 from shopbell.bot.orders.cart import Cart, CartNote
 from shopbell.services.words import split_words
@@ -12,46 +18,11 @@ from shopbell.services.words import split_words
 INSCRIPTION_SUBJECT = "inscription"
 
 
-def intersect_ids(product_ids: list[str], other_ids: list[str]) -> list[str]:
-    return [product_id for product_id in product_ids if product_id in other_ids]
-
-
-def is_selection(request: ItemRequest, open_request: ItemRequest) -> bool:
-    """False if `request` removes or adds a candidate, which leaves `open_request` unanswered."""
-    is_addition = request.operation is Operation.ADD and request.qty and not request.is_partial_name
-    return request.operation is not Operation.REMOVE and (
-        open_request.is_remainder or not is_addition
-    )
-
-
-def split_quantity(request: ItemRequest, open_request: ItemRequest) -> list[ItemRequest]:
-    """Give `request` its part of the open quantity, and return a request for any remainder."""
-    total = open_request.qty or 0
-    if request.applies_to_each and request.qty is None and total > 1:
-        request.applies_to_each, request.is_assortment = False, True
-    if request.is_half and total > 1:
-        request.qty, request.note = total if open_request.is_remainder else total // 2, ""
-    other_ids = [key for key in open_request.product_ids if key not in request.product_ids]
-    remaining_quantity = total - (request.qty or total)
-    if remaining_quantity <= 0 or not other_ids or request.operation is not Operation.SET:
-        return []
-    return [
-        ItemRequest(
-            product_ids=other_ids,
-            qty=remaining_quantity,
-            operation=open_request.operation,
-            is_suggestion=True,
-            is_remainder=True,
-        )
-    ]
-
-
 class CartEditor:
     def __init__(self, cart: Cart, open_requests: list[ItemRequest], turn: DialogTurn) -> None:
         self.cart = cart
         self.products = turn.tools.product_index.products_by_id
-        self.name_language = turn.context.business.language
-        self.stop_words = turn.lexicon.stop_words
+        self.turn = turn
         self.open_requests = list(open_requests)
         self.referent_ids = [product.id for product in turn.previous_products]
         # The quantities that this message has stated, by product id.
@@ -102,7 +73,9 @@ class CartEditor:
         cart_ids = self.cart.product_ids
         has_variant = any(self.find_variants(key, cart_ids) for key in request.product_ids)
         return (
-            request.is_negated and has_variant and not intersect_ids(request.product_ids, cart_ids)
+            bool(request.negation)
+            and has_variant
+            and not intersect_ids(request.product_ids, cart_ids)
         )
 
     def removes_line(self, request: ItemRequest) -> bool:
@@ -121,10 +94,13 @@ class CartEditor:
                     ItemRequest(product_ids=open_request.product_ids, qty=request.qty)
                 )
             return
-        if not self.merge_open_request(request):
+        if not merge_open_request(request, self.open_requests):
             request.product_ids = self.select_candidates(request)
         if len(request.product_ids) == 1:
             self.convert_to_packs(request)
+        self.apply_resolved_request(request)
+
+    def apply_resolved_request(self, request: ItemRequest) -> None:
         if request.applies_to_each:
             for product_id in request.product_ids:
                 self.edit_line(product_id, request)
@@ -134,14 +110,19 @@ class CartEditor:
             self.open_requests.append(request)
         elif request.product_ids:
             self.edit_line(request.product_ids[0], request)
+        elif request.negation and self.stated_quantities:
+            self.cart.notes.append(CartNote(text=request.negation))
 
     def convert_to_packs(self, request: ItemRequest) -> None:
         """Read "12 cupcakes" as two boxes of six. Without a whole count, `qty` becomes unknown."""
-        size = find_pack_size(self.products[request.product_ids[0]].name, self.name_language)
-        if request.qty is None or request.counts_packs or size == 1:
+        name = self.products[request.product_ids[0]].name
+        size = find_pack_size(name, self.turn.context.business.language)
+        if request.counts_packs or size == 1:
             return
         request.counts_packs = True
-        if request.qty % size == 0:
+        if request.qty is None:
+            request.is_plural |= request.is_named
+        elif request.qty % size == 0:
             request.qty //= size
         elif request.is_named and request.qty > 1 and request.operation is not Operation.REMOVE:
             request.qty, request.is_plural = None, True
@@ -150,25 +131,6 @@ class CartEditor:
         share, remainder = divmod(qty, len(product_ids))
         for index, product_id in enumerate(product_ids[:qty]):
             self.edit_line(product_id, ItemRequest(qty=share + (index < remainder)))
-
-    def merge_open_request(self, request: ItemRequest) -> bool:
-        """Complete `request` with the open request that it answers, if there is one."""
-        for open_request in self.open_requests:
-            candidates = open_request.product_ids
-            shared_ids = intersect_ids(candidates, request.product_ids or candidates)
-            if shared_ids and (shared_ids == candidates or is_selection(request, open_request)):
-                self.open_requests.remove(open_request)
-                request.product_ids = shared_ids
-                self.open_requests += split_quantity(request, open_request)
-                if request.qty is None:
-                    request.qty, request.counts_packs = open_request.qty, open_request.counts_packs
-                request.note = request.note or open_request.note
-                request.is_plural = open_request.is_plural
-                request.is_suggestion = request.is_partial_name = False
-                if request.operation is not Operation.REMOVE:
-                    request.operation = open_request.operation
-                return True
-        return False
 
     def select_candidates(self, request: ItemRequest) -> list[str]:
         cart_ids = self.cart.product_ids
@@ -185,15 +147,18 @@ class CartEditor:
             for product_ids in (intersect_ids(request.product_ids, context_ids), variant_ids):
                 if len(product_ids) == 1:
                     return product_ids
-        available_ids = [key for key in request.product_ids if self.products[key].is_available]
-        return available_ids or request.product_ids[:1]
+        products = [self.products[key] for key in request.product_ids]
+        if len(products) > MAX_LIST_LENGTH:
+            products = narrow_products(products, self.turn)
+        return [product.id for product in products if product.is_available] or [products[0].id]
 
     def select_referents(self, request: ItemRequest) -> list[str]:
         """Return what "it" or a bare quantity refers to."""
         product_ids = list(self.stated_quantities) or self.referent_ids or self.cart.product_ids
         if request.operation is Operation.REMOVE:
             product_ids = intersect_ids(product_ids, self.cart.product_ids)
-        if request.operation in (Operation.REPLACE, Operation.KEEP_ONLY):
+        is_other_product = request.operation is Operation.REPLACE and request.qty is None
+        if request.operation in (Operation.REPLACE, Operation.KEEP_ONLY) and not is_other_product:
             request.operation = Operation.SET
             product_ids = intersect_ids(product_ids, self.cart.product_ids) or (
                 self.cart.product_ids or product_ids
@@ -213,11 +178,13 @@ class CartEditor:
 
     def get_name_words(self, product_id: str) -> set[str]:
         product = self.products.get(product_id)
-        return set(split_words(product.name)) - self.stop_words if product else set()
+        return set(split_words(product.name)) - self.turn.lexicon.stop_words if product else set()
 
     def is_unclear(self, request: ItemRequest) -> bool:
         if len(request.product_ids) != 1:
-            return bool(request.product_ids)
+            is_bare_name = request.operation is Operation.SET and request.qty is None
+            is_restated = is_bare_name and {*request.product_ids} <= {*self.cart.product_ids}
+            return bool(request.product_ids) and (bool(request.note) or not is_restated)
         [product_id] = request.product_ids
         if request.operation is Operation.REMOVE or not self.products[product_id].is_available:
             return False
@@ -252,7 +219,7 @@ class CartEditor:
 
     def edit_line(self, product_id: str, request: ItemRequest) -> None:
         if replaced_id := self.find_replaced_id(product_id, request):
-            self.remove_units(replaced_id, None)
+            self.remove_units(replaced_id, request.replaced_qty)
         if request.operation is Operation.REMOVE:
             self.remove_units(product_id, request.qty)
             return

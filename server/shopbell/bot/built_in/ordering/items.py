@@ -14,6 +14,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_detail,
     has_intent,
     has_unknown_word,
+    quote_remark,
     quote_tokens,
 )
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
@@ -35,6 +36,8 @@ class ItemRequest(BaseModel):
     product_ids: list[str] = []
     qty: int | None = None
     operation: Operation = Operation.SET
+    # How many units of the other product a replacement removes. None for all of them.
+    replaced_qty: int | None = None
     note: str = ""
     is_named: bool = False
     is_partial_name: bool = False
@@ -44,14 +47,20 @@ class ItemRequest(BaseModel):
     applies_to_each: bool = False
     # True if `qty` is to be divided among the candidates: "a dozen bagels, mixed".
     is_assortment: bool = False
-    # True for "no the small one", which can also lack a comma after "no".
-    is_negated: bool = False
+    # The text of a negated name. It can be a removal, a wish, or a correction that lacks a comma.
+    negation: str = ""
     # True if `qty` counts packs, and not the units in them.
     counts_packs: bool = False
     # True for "half plain", which takes half of an open request's quantity.
     is_half: bool = False
     # True for the units of an open request that an answer left unassigned.
     is_remainder: bool = False
+
+
+def is_omitted_ingredient(tokens: Sequence[Token]) -> bool:
+    """True for "without sugar", although "sugar" is a word of the name "Sugar donut"."""
+    has_partial_name = any(token.name and not token.name.is_full_name for token in tokens[1:2])
+    return has_partial_name and tokens[0].cues >= {Cue.RESTRICTION, Cue.REMOVE}
 
 
 def demote_modifiers(clause: Sequence[Token]) -> list[Token]:
@@ -65,7 +74,10 @@ def demote_modifiers(clause: Sequence[Token]) -> list[Token]:
         between = tokens[0 if head_index is None else head_index + 1 : index]
         is_counted = any(item.is_quantity or item.has_cue(Cue.HALF) for item in between)
         if has_cue(between, Cue.WITH) and (head or is_counted or between[0].has_cue(Cue.WITH)):
-            is_item = token.name.is_full_name and between[-1].is_quantity
+            is_plain_count = head is None and (between[-1].number or 0) > 1
+            is_item = is_plain_count or (token.name.is_full_name and between[-1].is_quantity)
+        elif (head or is_counted) and is_omitted_ingredient(tokens[index - 1 : index + 1]):
+            is_item = False
         else:
             is_item = head is None or is_counted or has_cue(clause, Cue.SWAP)
         if is_item:
@@ -123,7 +135,7 @@ def parse_items(tokens: Sequence[Token], language: str) -> list[ItemRequest]:
             is_suggestion=not name.is_full_name and has_unknown_word(neighbors),
             applies_to_each=has_cue(tokens, Cue.EACH),
             is_assortment=has_cue(tokens[start:stop], Cue.ASSORTMENT),
-            is_negated=has_cue(tokens[:start], Cue.NEGATION),
+            negation=quote_remark(tokens) if has_cue(tokens[:start], Cue.NEGATION) else "",
             counts_packs=has_cue(tokens[start:stop], Cue.PACK)
             or has_pack_word(tokens[index], language),
             is_half=has_cue(tokens[start:index], Cue.HALF),
@@ -131,6 +143,10 @@ def parse_items(tokens: Sequence[Token], language: str) -> list[ItemRequest]:
         requests.append(request)
     if has_cue(tokens, Cue.SWAP) and len(requests) > 1:
         requests[0].operation, requests[1].operation = Operation.REMOVE, Operation.ADD
+    elif has_cue(tokens, Cue.SWAP):
+        requests[0].replaced_qty = next(
+            filter(None, (token.number for token in tokens[: starts[0]])), None
+        )
     return requests
 
 
@@ -176,7 +192,9 @@ def select_operation(tokens: Sequence[Token], name_index: int, has_number: bool)
             tokens[name_index:]
         )
         return Operation.SET if has_other_object else Operation.REMOVE
-    if has_cue(verbs, Cue.CORRECTION) and not has_cue(tokens[tokens.index(verbs[0]) :], Cue.MORE):
+    if has_cue(verbs, Cue.CORRECTION) and not has_cue(
+        tokens[tokens.index(verbs[0]) :], Cue.MORE, Cue.ONLY
+    ):
         return Operation.REPLACE
     if has_cue(tokens[:name_index], Cue.ADD, Cue.MORE) or (
         has_cue(tokens, Cue.MORE) and not has_detail(tokens[name_index:])

@@ -2,16 +2,18 @@
 
 from collections.abc import Sequence, Set
 from dataclasses import dataclass
+from itertools import pairwise
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from shopbell.bot.built_in.ordering.cues import LOCALE_TOPIC
-from shopbell.bot.language.lexicon import Lexicon
+from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.language.numbers import list_number_spellings
-from shopbell.bot.retrieval.products import ProductIndex, ProductInfo
+from shopbell.bot.retrieval.model_numbers import ModelNumber
+from shopbell.bot.retrieval.products import ProductInfo
 from shopbell.services.localization import load_topic
-from shopbell.services.words import MIN_STEM_LENGTH, is_inflection
+from shopbell.services.words import MIN_STEM_LENGTH, is_inflection, split_words
 
 # Looser than for a question, because the customer sees the order before it is placed.
 MIN_TYPO_SIMILARITY = 0.75
@@ -51,12 +53,17 @@ def list_stems(word: str, language: str) -> list[str]:
 
 class NameFinder:
     def __init__(
-        self, words: Sequence[str], known_indexes: Set[int], index: ProductIndex, lexicon: Lexicon
+        self,
+        words: Sequence[str],
+        known_indexes: Set[int],
+        model_numbers: Sequence[ModelNumber],
+        turn: DialogTurn,
     ) -> None:
         """The words at `known_indexes` have a meaning of their own, so they are not typos."""
         self.words = words
-        self.index = index
-        self.lexicon = lexicon
+        self.index = turn.tools.product_index
+        self.lexicon = lexicon = turn.lexicon
+        self.other_models = self.index.find_other_models(model_numbers)
         self.spellings = [
             self.find_spellings(word, word_index in known_indexes or lexicon.contains_word(word))
             for word_index, word in enumerate(words)
@@ -64,10 +71,9 @@ class NameFinder:
 
     def find_spellings(self, word: str, is_known: bool) -> set[str]:
         if word in self.lexicon.stop_words or not word.isalpha():
-            return {
-                word,
-                *list_number_spellings(word, self.lexicon.language),
-            } & self.index.postings.keys()
+            # A name has "15.6" as two words.
+            forms = {*word.split("."), *list_number_spellings(word, self.lexicon.language)}
+            return forms & self.index.postings.keys()
         forms = {word, *list_singulars(word, self.lexicon.language)}
         spellings = self.index.find_spellings(word)
         inflections = {spelling for spelling in spellings if is_inflection(word, spelling)}
@@ -105,12 +111,16 @@ class NameFinder:
 
     def find_product_indexes(self, word_index: int, used_words: Set[str]) -> set[int]:
         spellings = self.spellings[word_index] - used_words
-        return {index for spelling in spellings for index in self.index.postings[spelling]}
+        return {
+            index
+            for spelling in spellings
+            for index in self.index.select_postings(spelling, self.other_models)
+        }
 
     def list_matches(self, start: int, stop_indexes: Set[int]) -> list[NameMatch]:
         """Return the ever longer names that begin at `start`. No gap has any of `stop_indexes`."""
         candidates = self.find_product_indexes(start, set())
-        if not candidates or self.words[start] in self.lexicon.stop_words:
+        if not candidates:
             return []
         used_words = set(self.spellings[start])
         matches = [self.build_match(range(start, start + 1), candidates, used_words)]
@@ -130,6 +140,14 @@ class NameFinder:
             elif not narrowed and (word_index in stop_indexes or gap_length > MAX_GAP_LENGTH):
                 break
         return matches
+
+    def starts_word_pair(self, match: NameMatch) -> bool:
+        """True if the first two words are adjacent in a name too: "tres leches"."""
+        start = match.indexes.start
+        return len(match.indexes) > 1 and any(
+            first in self.spellings[start] and second in self.spellings[start + 1]
+            for first, second in pairwise(split_words(match.products[0].name))
+        )
 
     def build_match(self, indexes: range, candidates: Set[int], used_words: Set[str]) -> NameMatch:
         covered_words = self.lexicon.stop_words.union(used_words)

@@ -1,11 +1,16 @@
 """Numbers that count no products: times of day, measures, amounts and identifiers."""
 
-from collections.abc import Callable, Sequence, Set
+from collections.abc import Callable, Sequence
 
 import regex
 
-from shopbell.bot.built_in.ordering.cues import Cue
-from shopbell.bot.language.lexicon import PhraseMatch, PhraseMatcher
+from shopbell.bot.built_in.ordering.cues import LOCALE_TOPIC, Cue
+from shopbell.bot.built_in.ordering.names import NameMatch
+from shopbell.bot.language.dialog_phrases import load_dialog_phrases
+from shopbell.bot.language.labels import CURRENCY_TOPIC
+from shopbell.bot.language.lexicon import Lexicon, PhraseMatch
+from shopbell.bot.retrieval.model_numbers import parse_model_numbers
+from shopbell.services.words import load_word_list
 
 CLOCK_TIME = regex.compile(r"\d{1,2}:\d\d")
 MIN_IDENTIFIER_LENGTH = 5
@@ -17,14 +22,14 @@ class NumeralClassifier:
     def __init__(
         self,
         words: Sequence[str],
-        phrases: PhraseMatcher,
-        currency_indexes: Set[int],
-        starts_name: Callable[[int], object],
+        lexicon: Lexicon,
+        find_name: Callable[[int], NameMatch | None],
     ) -> None:
         self.words = words
-        self.phrases = phrases
-        self.currency_indexes = currency_indexes
-        self.starts_name = starts_name
+        self.phrases = load_dialog_phrases(lexicon.language, LOCALE_TOPIC)
+        self.units = load_word_list(lexicon.language, "units")
+        self.lexicon = lexicon
+        self.find_name = find_name
 
     def classify_numerals(self, numerals: Sequence[range]) -> list[PhraseMatch]:
         """Return a TIME or MEASURE match for each of `numerals` that is no quantity."""
@@ -44,9 +49,16 @@ class NumeralClassifier:
 
     def is_measure(self, indexes: range) -> bool:
         word = self.words[indexes.start]
-        return not self.starts_name(indexes.stop) and (
+        next_words = self.words[indexes.stop :][:1]
+        has_unit = not self.units.isdisjoint(next_words)
+        if name := self.find_name(indexes.stop):
+            # "2 kg" counts "Flour 1 kg", but "17 inch" does not count "Sleeve 13 inch".
+            sizes = parse_model_numbers(name.products[0].name)
+            return has_unit and any(size.digit_groups != ("1",) for size in sizes)
+        return (
             (word.isdecimal() and len(word) >= MIN_IDENTIFIER_LENGTH)
-            or indexes.stop in self.currency_indexes
+            or has_unit
+            or CURRENCY_TOPIC in self.lexicon.find_topics(next_words)
             or self.measure_suffix(indexes, Cue.MEASURE) > 0
         )
 
@@ -54,9 +66,7 @@ class NumeralClassifier:
         """True for the second number of "between 3 and 4" and of "10h30"."""
         next_indexes = range(indexes.stop, indexes.stop + MAX_AFFIX_LENGTH)
         is_near = indexes.start - previous.indexes.stop <= 1
-        return (
-            previous.label == Cue.TIME and is_near and not any(map(self.starts_name, next_indexes))
-        )
+        return previous.label == Cue.TIME and is_near and not any(map(self.find_name, next_indexes))
 
     def measure_suffix(self, indexes: range, cue: Cue) -> int:
         """Return the word count of the `cue` phrase that follows `indexes`, or 0."""

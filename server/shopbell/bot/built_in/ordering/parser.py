@@ -7,6 +7,11 @@ from shopbell.bot.built_in.ordering import clauses
 from shopbell.bot.built_in.ordering.addresses import find_address
 from shopbell.bot.built_in.ordering.cues import FULFILMENT_CUES, Cue
 from shopbell.bot.built_in.ordering.inscriptions import find_inscription
+from shopbell.bot.built_in.ordering.item_relations import (
+    assign_replacement,
+    mark_separate_items,
+    resolve_breakdown,
+)
 from shopbell.bot.built_in.ordering.items import (
     ItemRequest,
     Operation,
@@ -16,11 +21,7 @@ from shopbell.bot.built_in.ordering.items import (
     split_tail,
 )
 from shopbell.bot.built_in.ordering.message import OrderMessage
-from shopbell.bot.built_in.ordering.remarks import (
-    mark_separate_items,
-    parse_remark,
-    resolve_breakdown,
-)
+from shopbell.bot.built_in.ordering.remarks import parse_remark
 from shopbell.bot.built_in.ordering.tokens import (
     Token,
     collect_topics,
@@ -51,13 +52,14 @@ class MessageParser:
         self.message = OrderMessage()
         # True while the current sentence has a "please", which makes all of it a request.
         self.is_polite = False
-        # True after a "no" that follows an item of this message, until the next item.
-        self.is_retracted = False
+        # The words of each yes or no since the last item: "wait, no".
+        self.interjections: list[Token] = []
 
     @property
     def is_ordering(self) -> bool:
         message = self.message
-        return bool(self.question or self.is_polite or message.items or message.unknown_items)
+        has_items = message.items or message.unknown_items or Cue.REPEAT in message.cues
+        return bool(self.question or self.is_polite or has_items)
 
     def parse_sentences(self, sentences: list[list[Token]]) -> OrderMessage:
         for tokens in sentences:
@@ -138,12 +140,15 @@ class MessageParser:
         cues = {cue for cue in ORDER_CUES if has_cue(clause, cue)}
         if has_intent(clause, Intent.PRICE) and not has_cue(clause, *FULFILMENT_CUES):
             cues.add(Cue.SUMMARY)
-        if cues and not has_name(clause) and not has_unknown_word(clause):
+        # A longer phrase postpones whatever follows it: "let me ask my wife".
+        is_postponed = any(token.has_cue(Cue.POSTPONE) and len(token.words) > 2 for token in clause)
+        if cues and not has_name(clause) and (is_postponed or not has_unknown_word(clause)):
             self.message.cues |= cues
             return not any(token.number or token.has_cue(Cue.PICKUP) for token in clause)
         if (answer := parse_yes_no(quote_tokens(clause), self.language)) is not None:
             self.message.answers.add(answer)
-            self.is_retracted = bool(self.message.items) and has_cue(clause, Cue.NEGATION)
+        if all(token.has_cue(Cue.NEGATION, Cue.FILLER) for token in clause):
+            self.interjections += clause
         return answer is not None and not has_cue(clause, Cue.WANT)
 
     def parse_statement(self, clause: Sequence[Token]) -> None:
@@ -174,7 +179,7 @@ class MessageParser:
         items = parse_items(clause, self.language)
         if items[0].operation is Operation.SET:
             items[0].operation = self.infer_operation(items[0], clause)
-        self.is_retracted = False
+        self.interjections = []
         # The verb of "remove the tart and the coffee" applies to both.
         follows_removal = any(
             item.operation is Operation.REMOVE for item in self.message.items[-1:]
@@ -184,6 +189,8 @@ class MessageParser:
         )
         if follows_removal and is_coordinated:
             items[0].operation = Operation.REMOVE
+        coordinated_items = self.message.items[:1] if clause[0].is_conjunction else []
+        assign_replacement(coordinated_items + items)
         self.message.items += items
         last_name_index = max(index for index, token in enumerate(clause) if token.name)
         self.message.add_note(split_tail(clause[last_name_index + 1 :])[1])
@@ -192,13 +199,15 @@ class MessageParser:
         """Return the operation of an `item` without a verb, from the clauses before it."""
         if clause[0].is_conjunction:
             return Operation.ADD if item.qty and not self.message.items else Operation.SET
-        is_restated = has_cue(clause, Cue.RETRACTION, Cue.NEGATION) and any(
+        head = [*self.interjections, *clauses.select_head(clause)]
+        is_retracted = has_cue(head, Cue.NEGATION) and (
+            self.message.items or has_cue(head, Cue.RETRACTION)
+        )
+        is_restated = has_cue([*head, *clause], Cue.RETRACTION) and any(
             other.product_ids == item.product_ids for other in self.message.items
         )
         return (
-            Operation.REPLACE
-            if self.is_retracted or (is_restated and not item.note)
-            else Operation.SET
+            Operation.REPLACE if is_retracted or (is_restated and not item.note) else Operation.SET
         )
 
     def parse_position(self, clause: Sequence[Token]) -> bool:
@@ -220,7 +229,7 @@ class MessageParser:
         pronouns = [token for token in head if token.has_cue(Cue.PRONOUN, *GROUP_CUES)]
         has_pronoun_request = (
             pronouns
-            and has_cue(head, *GROUP_CUES, Cue.WANT, Cue.ADD, Cue.MORE, Cue.REMOVE)
+            and has_cue(head, *GROUP_CUES, Cue.WANT, Cue.ADD, Cue.MORE, Cue.REMOVE, Cue.CORRECTION)
             and not has_cue(clause, *FULFILMENT_CUES, Cue.WITH)
         )
         if has_detail(head) or not (quantities or has_pronoun_request):
@@ -231,6 +240,7 @@ class MessageParser:
             qty=read_quantity(quantities[-1]) if quantities else None,
             operation=select_operation(head, len(head), bool(quantities)),
             applies_to_each=has_cue(head, Cue.EACH),
+            is_plural=has_cue(head, Cue.PLURAL_PRONOUN),
             is_assortment=has_cue(head, Cue.ASSORTMENT),
             counts_packs=has_cue(head, Cue.PACK),
         )

@@ -5,7 +5,6 @@ from itertools import dropwhile
 
 from shopbell.bot.built_in.ordering.clauses import has_dietary_need
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, Cue
-from shopbell.bot.built_in.ordering.items import Operation
 from shopbell.bot.built_in.ordering.message import OrderMessage
 from shopbell.bot.built_in.ordering.tokens import (
     Token,
@@ -16,7 +15,6 @@ from shopbell.bot.built_in.ordering.tokens import (
     quote_remark,
 )
 from shopbell.bot.language.labels import Intent
-from shopbell.bot.orders.cart import CartNote
 
 WISH_CUES = (Cue.WITH, Cue.RESTRICTION, Cue.NEGATION, Cue.OPTION, Cue.MEASURE)
 NOTE_CUES = (*WISH_CUES, *EDIT_CUES, Cue.NOTE, Cue.TIME)
@@ -56,32 +54,3 @@ def find_unknown_item(clause: Sequence[Token]) -> list[Token]:
     is_item = len(phrase) > 1 and phrase[0].is_quantity and phrase[1].is_unknown
     is_wish = has_cue(clause[: -len(phrase)], *WISH_CUES, Cue.PRONOUN)
     return phrase if is_item and not is_wish else []
-
-
-def mark_separate_items(message: OrderMessage) -> None:
-    """In "ten rolls and four cheese rolls", the four are no part of the ten."""
-    for index, item in enumerate(message.items):
-        parts = [
-            part
-            for part in message.items[index + 1 :]
-            if part.is_named and {*part.product_ids} < {*item.product_ids}
-        ]
-        if item.qty and sum(part.qty or 0 for part in parts) != item.qty:
-            for part in parts:
-                if part.qty and part.operation is Operation.SET and not part.is_partial_name:
-                    part.operation = Operation.ADD
-
-
-def resolve_breakdown(message: OrderMessage) -> None:
-    """Words that only count the ordered units again name no further product.
-
-    They are a heading ("two drinks: a latte and a tea") or parts ("two cakes, one with fruit").
-    """
-    total = sum(item.qty or 1 for item in message.items)
-    unknown_count = sum(message.unknown_items.values())
-    if len(message.unknown_items) == 1 and unknown_count == total and len(message.items) > 1:
-        message.unknown_items = {}
-    has_parts = message.described_unit_count or len(message.unknown_items) > 1
-    if has_parts and unknown_count + message.described_unit_count == total:
-        message.notes[:0] = [CartNote(text=text) for text in message.unknown_items]
-        message.unknown_items = {}

@@ -31,7 +31,9 @@ def find_prefix_start(tokens: Sequence[Token], index: int) -> int:
     """Return where the prepositions and negations before `index` start."""
     start = index
     while start > max(index - MAX_PREFIX_LENGTH, 0) and not tokens[start].follows_punctuation:
-        if not tokens[start - 1].has_cue(Cue.DAY_PREFIX, Cue.HOUR_PREFIX, Cue.NEGATION):
+        if not tokens[start - 1].has_cue(
+            Cue.DAY_PREFIX, Cue.HOUR_PREFIX, Cue.ADDRESS, Cue.NEGATION
+        ):
             break
         start -= 1
     return start

@@ -1,13 +1,14 @@
 """The steps of taking an order. Each returns the text for the customer."""
 
+from shopbell.bot.built_in.ordering.clarifications import (
+    ask_for_clarification,
+)
 from shopbell.bot.built_in.ordering.editor import CartEditor
-from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
+from shopbell.bot.built_in.ordering.items import ItemRequest
 from shopbell.bot.built_in.ordering.message import OrderMessage
 from shopbell.bot.built_in.ordering.session import OrderSession, SessionState
 from shopbell.bot.built_in.product_text import (
-    MAX_LIST_LENGTH,
     find_similar_products,
-    format_price,
     offer_alternatives,
 )
 from shopbell.bot.draft import join_paragraphs
@@ -16,7 +17,7 @@ from shopbell.bot.orders.checkout import get_max_quantity
 from shopbell.models.conversation import AttentionReason
 from shopbell.services.orders.errors import OrderRefusedError
 
-MAX_INLINE_OPTIONS = 3
+MAX_UNKNOWN_ITEM_COUNT = 3
 MAX_QUOTE_LENGTH = 60
 
 
@@ -84,7 +85,7 @@ def report_unknown_items(message: OrderMessage, session: OrderSession) -> str:
     if not message.unknown_items:
         return ""
     names = [f"“{text[:MAX_QUOTE_LENGTH]}”" for text in message.unknown_items]
-    items = session.turn.localizer.format_list(names[:MAX_INLINE_OPTIONS], "or")
+    items = session.turn.localizer.format_list(names[:MAX_UNKNOWN_ITEM_COUNT], "or")
     return session.render_text("unknown_items", items=items)
 
 
@@ -123,40 +124,6 @@ def ask_next_question(session: OrderSession) -> str:
     return session.checkout.ask_next_question()
 
 
-def ask_for_clarification(request: ItemRequest, session: OrderSession) -> str:
-    turn = session.turn
-    del request.product_ids[MAX_LIST_LENGTH:]
-    products = [session.tools.product_index.products_by_id[key] for key in request.product_ids]
-    for product in products:
-        session.tools.add_source(product.source)
-    names = [f"{product.name} ({format_price(product, turn)})" for product in products]
-    if len(products) > MAX_INLINE_OPTIONS:
-        template, options = "ask_from_list", "\n".join(f"• {name}" for name in names)
-    else:
-        template = select_clarification_template(request, session.checkout.cart)
-        options = turn.localizer.format_list(names, "or")
-    return session.ask_question(
-        OrderQuestion.CLARIFICATION,
-        template,
-        options=options,
-        product=products[0].name,
-        count=request.qty,
-    )
-
-
-def select_clarification_template(request: ItemRequest, cart: Cart) -> str:
-    if len(request.product_ids) > 1:
-        if request.is_remainder:
-            return "ask_for_remainder"
-        is_edit = request.operation is Operation.REMOVE or {*request.product_ids} <= {
-            *cart.product_ids
-        }
-        return "ask_which_line" if is_edit else "ask_which_product"
-    if not request.is_suggestion:
-        return "ask_pack_count" if request.counts_packs else "ask_quantity"
-    return "suggest_product" if request.is_partial_name else "suggest_quantity"
-
-
 def answer_yes_no(is_agreed: bool, session: OrderSession) -> str:
     open_requests = session.state.open_requests
     if session.question == OrderQuestion.CLARIFICATION and open_requests:
@@ -189,7 +156,9 @@ def summarize_order(session: OrderSession) -> str:
     if session.checkout.state.quoted_total is not None or not (total := format_total(session)):
         return question
     subtotal = session.render_text("subtotal", items=format_cart(cart, session), total=total)
-    return join_sentences(subtotal, question)
+    # Without an address, the total does not include the fee yet.
+    offer = render_delivery_offer(session) if cart.fulfilment is Fulfilment.DELIVERY else ""
+    return join_sentences(subtotal, offer, question)
 
 
 def format_total(session: OrderSession) -> str:
@@ -218,9 +187,12 @@ def repeat_question(session: OrderSession) -> str:
     )
 
 
+def render_delivery_offer(session: OrderSession) -> str:
+    return session.render_text("delivery_offer", fee=session.checkout.format_delivery_fee())
+
+
 def offer_delivery(session: OrderSession) -> str:
-    offer = session.render_text("delivery_offer", fee=session.checkout.format_delivery_fee())
-    return join_sentences(offer, repeat_question(session))
+    return join_sentences(render_delivery_offer(session), repeat_question(session))
 
 
 def abandon_order(session: OrderSession) -> str:

@@ -1,8 +1,6 @@
 from collections.abc import Iterable
 
 import regex
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
 
 from shopbell.bot.built_in.ordering.cues import (
     CONTEXT_CUES,
@@ -13,35 +11,41 @@ from shopbell.bot.built_in.ordering.cues import (
 )
 from shopbell.bot.built_in.ordering.names import NameFinder, NameMatch
 from shopbell.bot.built_in.ordering.numerals import NumeralClassifier
-from shopbell.bot.built_in.ordering.tokens import Token
+from shopbell.bot.built_in.ordering.tokens import Token, has_cue
+from shopbell.bot.built_in.ordering.words import (
+    QUOTATION_PLACEHOLDER,
+    correct_spelling,
+    locate_words,
+)
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
-from shopbell.bot.language.labels import CURRENCY_TOPIC
 from shopbell.bot.language.lexicon import PhraseMatch, collect_phrase_indexes
 from shopbell.bot.language.numbers import find_numbers
-from shopbell.bot.language.quotations import QUOTATION, split_outside_quotations
-from shopbell.services.localization import load_topic
-from shopbell.services.words import is_misspelling, split_words
+from shopbell.bot.language.quotations import split_outside_quotations
+from shopbell.bot.retrieval.model_numbers import parse_model_numbers
 
-# A time, a date, a fraction, a percentage, an amount or a negative number.
-NON_QUANTITY = r"½|\d+(?:[.,:/]\d+)+|\d+ ?%|(?:\p{Sc}|#|(?<!\S)-)\d+"
-CHUNK = regex.compile(rf"({NON_QUANTITY})|[\p{{L}}\p{{M}}\p{{N}}'’]+")
-# The one word that stands for a whole quotation.
-QUOTATION_PLACEHOLDER = '""'
 PUNCTUATION = regex.compile(r"[,;.!+&(—–]| - ")
 NAME_PUNCTUATION = regex.compile(r"[^\w\s]")
 
 
 def tokenize_text(text: str, turn: DialogTurn) -> list[list[Token]]:
     """Return the tokens of each sentence that has any."""
-    sentences = (
-        Tokenizer(sentence, turn).list_tokens() for sentence in split_outside_quotations(text)
-    )
-    return list(filter(None, sentences))
+    sentences: list[list[Token]] = []
+    for sentence in split_outside_quotations(text):
+        # The period of "av." ends no sentence. A second prefix is not joined, to bound the work.
+        if (
+            sentences
+            and sentences[-1][-1].has_cue(Cue.STREET_PREFIX)
+            and not has_cue(sentences[-1][:-1], Cue.STREET_PREFIX)
+        ):
+            sentence = sentences.pop()[0].sentence + sentence
+        if tokens := Tokenizer(sentence, turn).list_tokens():
+            sentences.append(tokens)
+    return sentences
 
 
-def select_labels(matches: Iterable[PhraseMatch], indexes: range) -> frozenset[str]:
-    return frozenset(match.label for match in matches if indexes.start in match.indexes)
+def select_labels(matches: Iterable[PhraseMatch], index: int) -> frozenset[str]:
+    return frozenset(match.label for match in matches if index in match.indexes)
 
 
 class Tokenizer:
@@ -50,9 +54,10 @@ class Tokenizer:
         self.lexicon = turn.lexicon
         self.product_index = turn.tools.product_index
         self.phrases = load_dialog_phrases(self.lexicon.language, LOCALE_TOPIC)
-        self.cardinals = load_dialog_phrases(self.lexicon.language, "numbers", "cardinals")
-        chunks = self.split_chunks()
-        self.words = [self.correct_spelling(word) for word, _ in chunks]
+        chunks = locate_words(sentence, self.product_index)
+        self.words = [
+            correct_spelling(word, self.lexicon, self.product_index) for word, _ in chunks
+        ]
         self.spans = [span for _, span in chunks]
         clause_starts = set(filter(self.follows_punctuation, range(len(self.words))))
         self.cues = self.phrases.find_matches(self.words, clause_starts)
@@ -74,26 +79,8 @@ class Tokenizer:
             self.words, self.lexicon.stop_words
         )
         known_indexes = self.number_indexes | collect_phrase_indexes(self.cues)
-        self.names = NameFinder(self.words, known_indexes, self.product_index, self.lexicon)
+        self.names = NameFinder(self.words, known_indexes, parse_model_numbers(sentence), turn)
         self.non_quantities = self.find_non_quantities()
-
-    def split_chunks(self) -> list[tuple[str, tuple[int, int]]]:
-        """Return each word with its offsets. A quotation that names no product is one word."""
-        quotations = [
-            match.span()
-            for match in QUOTATION.finditer(self.sentence)
-            if not self.product_index.find_full_matches(
-                split_words(match[0]), self.lexicon.stop_words
-            )
-        ]
-        chunks = [
-            (word, chunk.span())
-            for chunk in CHUNK.finditer(self.sentence)
-            if not any(start <= chunk.start() < end for start, end in quotations)
-            for word in ([chunk[1]] if chunk[1] else split_words(chunk[0]))
-        ]
-        chunks += [(QUOTATION_PLACEHOLDER, span) for span in quotations]
-        return sorted(chunks, key=lambda chunk: chunk[1])
 
     def find_non_quantities(self) -> list[PhraseMatch]:
         numerals = [number.indexes for number in self.numbers] + [
@@ -101,41 +88,17 @@ class Tokenizer:
             for index, word in enumerate(self.words)
             if word[0].isdecimal() and index not in self.number_indexes
         ]
-        currency_indexes = collect_phrase_indexes(
-            match for match in self.topics if match.label == CURRENCY_TOPIC
-        )
-        classifier = NumeralClassifier(self.words, self.phrases, currency_indexes, self.find_name)
+        classifier = NumeralClassifier(self.words, self.lexicon, self.find_name)
         return classifier.classify_numerals(sorted(numerals, key=lambda indexes: indexes.start))
-
-    def correct_spelling(self, word: str) -> str:
-        abbreviations = load_topic(self.lexicon.language, LOCALE_TOPIC)["abbreviations"]
-        if word in abbreviations and word not in self.product_index.postings:
-            return str(abbreviations[word])
-        is_known = self.phrases.find_patterns(word) or self.lexicon.contains_word(word)
-        if (
-            is_known
-            or self.cardinals.find_patterns(word)
-            or self.product_index.find_spellings(word)
-        ):
-            return word
-        candidates = process.extract(
-            word, sorted(self.phrases.words), scorer=OSA.distance, score_cutoff=1
-        )
-        corrections = (
-            known
-            for known, _, _ in candidates
-            if is_misspelling(word, known) or sorted(word) == sorted(known)
-        )
-        return next(corrections, None) or self.lexicon.correct_spelling(word)
 
     def list_tokens(self) -> list[Token]:
         tokens: list[Token] = []
+        phrases = [match for match in self.cues if match.label not in CONTEXT_CUES]
+        ranges = [match.indexes for match in phrases + self.non_quantities]
+        ranges += [number.indexes for number in self.numbers]
         start = 0
         while start < len(self.words):
             name = self.find_name(start)
-            ranges = [match.indexes for match in self.cues + self.non_quantities] + [
-                number.indexes for number in self.numbers
-            ]
             stops = [indexes.stop for indexes in ranges if indexes.start == start]
             indexes = name.indexes if name else range(start, max(stops, default=start + 1))
             tokens.append(self.build_token(indexes, name))
@@ -158,12 +121,16 @@ class Tokenizer:
         start = name.indexes.start
         if self.is_service_name(name):
             return False
+        if start in self.number_indexes and len(name.indexes) > 1:
+            return self.names.starts_word_pair(name)
+        if self.words[start] in self.lexicon.stop_words:
+            return False
         if any(map(self.follows_punctuation, name.indexes[1:])):
             return NAME_PUNCTUATION.search(name.products[0].name) is not None
         if name.is_full_name:
             return not all(self.words[index].isdecimal() for index in name.indexes)
-        is_phrase = start in self.instruction_indexes or select_labels(self.intents, name.indexes)
-        return start not in self.number_indexes and (len(name.indexes) > 1 or not is_phrase)
+        is_phrase = start in self.instruction_indexes or select_labels(self.intents, start)
+        return len(name.indexes) > 1 or not is_phrase
 
     def is_service_name(self, name: NameMatch) -> bool:
         """Leave "beard trim" to the booking dialog, although a product is named "Beard oil"."""
@@ -183,12 +150,16 @@ class Tokenizer:
         cues = {match.label for match in self.cues if match.indexes == indexes and not name}
         values = [number.value for number in self.numbers if number.indexes == indexes]
         number = values[0] if values and not name else None
-        if not name and (number_cues := select_labels(self.non_quantities, indexes)):
+        if not name and (number_cues := select_labels(self.non_quantities, indexes.start)):
             number, cues = None, set(number_cues)
+        if Cue.DAY_SUFFIX in cues and Cue.DAY in select_labels(self.cues, indexes.start - 1):
+            cues.add(Cue.TIME)
         cues |= {IMPLIED_CUES[cue] for cue in cues & IMPLIED_CUES.keys()}
         is_plain = not (name or cues.difference(CONTEXT_CUES) or values)
-        intents = select_labels(self.intents, indexes) if not name else frozenset()
-        is_content = is_plain and not intents and word not in self.lexicon.stop_words
+        intents = select_labels(self.intents, indexes.start) if not name else frozenset()
+        is_content = is_plain and not (
+            intents or Cue.DAY_PREFIX in cues or word in self.lexicon.stop_words
+        )
         return Token(
             sentence=self.sentence,
             start=self.spans[indexes.start][0],
@@ -198,7 +169,7 @@ class Tokenizer:
             number=number,
             cues=frozenset(cues),
             intents=intents if is_plain else frozenset(),
-            topics=frozenset() if name else select_labels(self.topics, indexes),
+            topics=frozenset() if name else select_labels(self.topics, indexes.start),
             is_detail=is_content or not cues.isdisjoint(DETAIL_CUES),
             is_conjunction=len(indexes) == 1 and word in self.lexicon.conjunctions,
             follows_punctuation=self.follows_punctuation(indexes.start),

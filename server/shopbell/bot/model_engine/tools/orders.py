@@ -3,7 +3,6 @@ from typing import Any
 
 from pydantic import Field
 
-from shopbell.bot.context import ReplyContext
 from shopbell.bot.language.answers import may_be_agreement
 from shopbell.bot.model_engine.business_data import BusinessData
 from shopbell.bot.model_engine.encoding import TokenBudget
@@ -12,7 +11,7 @@ from shopbell.bot.model_engine.tool import ModelTool
 from shopbell.bot.orders.cart import ORDER_DIALOG, Cart, CartLine, Fulfilment
 from shopbell.bot.orders.checkout import Checkout, can_take_orders
 from shopbell.bot.orders.commands import SubmitOrder
-from shopbell.bot.orders.placed_orders import cancel_order, get_order_status
+from shopbell.bot.orders.placed_orders import cancel_order, get_order_status, list_orders
 from shopbell.bot.tools import BotTools, ToolError
 from shopbell.models.message import MessageAuthor
 from shopbell.schemas.orders import MAX_ORDER_ITEMS, OrderItemRequest, OrderNote
@@ -48,7 +47,7 @@ class UpdateDraftOrderTool(OrderTool):
         cart = checkout.cart
         if not (self.items or cart.lines):
             raise ToolError("items must not be empty; ask what the customer would like")
-        check_quotation(f"{self.delivery_address} {self.note}", cart, tools.context)
+        check_quotation(f"{self.delivery_address} {self.note}", cart, tools)
         cart.lines = self.build_lines(cart, tools)
         self.copy_details(cart)
         text = checkout.revise_cart(cart) or checkout.render_text("discarded")
@@ -74,13 +73,14 @@ class UpdateDraftOrderTool(OrderTool):
             cart.set_note(self.note)
 
 
-def check_quotation(text: str, cart: Cart, context: ReplyContext) -> None:
+def check_quotation(text: str, cart: Cart, tools: BotTools) -> None:
     """The summary repeats `text` without validate_reply, so it has to be the customer's own."""
     customer_texts = [
         join_message_texts([message])
-        for message in (*context.history, *context.unanswered)
+        for message in (*tools.context.history, *tools.context.unanswered)
         if message.author is MessageAuthor.CUSTOMER
     ]
+    customer_texts += [order.delivery_address or "" for order in list_orders(tools)]
     words = set(split_words(text))
     new_words = words - set(split_words("\n".join([cart.address, cart.note, *customer_texts])))
     if 2 * len(new_words) > len(words) or any(map(str.isdecimal, new_words)):
