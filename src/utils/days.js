@@ -4,7 +4,6 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays } from 'date-fns/addDays';
 import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
@@ -84,9 +83,6 @@ export function listWeekdays() {
 
 /** @param {Intl.DateTimeFormatOptions} dayFormat One of DAY_FORMATS. */
 export function formatDay(day, dayFormat, { hasYear = false } = {}) {
-  if (typeof dayFormat === 'string') {
-    return format(parseISO(day), hasYear ? `${dayFormat}, yyyy` : dayFormat);
-  }
   return getDateTimeFormat(i18n.language, dayFormat, hasYear).format(new Date(day));
 }
 
