@@ -55,7 +55,7 @@ def seed_price_list(business: Business) -> None:
         media_file=store_with_preview(business, content),
         name="Price list",
         tags=["price list", "menu"],
-        extracted_text=read_document(content, MAX_PRICE_LIST_LENGTH, business.language),
+        extracted_text=read_document(content, MAX_PRICE_LIST_LENGTH),
         read_status=MediaStatus.READY,
     )
     db.session.add(asset)
