@@ -1,9 +1,12 @@
 from decimal import Decimal
+from functools import cache
 
-from babel.numbers import get_currency_precision
+from babel.numbers import get_currency_precision, list_currencies
 
 from shopbell.core.errors import InvalidFieldError
 from shopbell.core.owner_text import OwnerText
+
+get_currency_codes = cache(list_currencies)
 
 
 def quantize_amount(amount: Decimal, currency: str) -> Decimal:

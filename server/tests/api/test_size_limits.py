@@ -118,9 +118,9 @@ def test_import_past_a_limit_is_refused(owner_client, monkeypatch, limit_name):
     ("limit_name", "create_content", "read_content"),
     [
         (
-            "excel.MAX_SHEET_CELLS",
+            "excel.MAX_WORKBOOK_CELLS",
             create_spreadsheet,
-            lambda content: read_document(content, 1000, "en"),
+            lambda content: read_document(content, 1000),
         ),
         ("video.MAX_VIDEO_FRAME_PIXELS", create_video, decode_media),
     ],

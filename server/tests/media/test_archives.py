@@ -15,7 +15,7 @@ def read_workbook(member_count):
     with ZipFile(file, "a") as archive:
         for index in range(member_count - len(archive.namelist())):
             archive.writestr(f"xl/media/{index}", "")
-    return read_document(identify_content(file.getvalue(), ""), 1000, "en")
+    return read_document(identify_content(file.getvalue(), ""), 1000)
 
 
 def test_workbook_at_the_member_limit_is_read():

@@ -90,6 +90,12 @@ def test_upload_past_the_count_limit_is_refused(owner_client, monkeypatch):
     assert upload_asset(owner_client, create_pdf()).json["error"]["code"] == "limit_reached"
 
 
+def test_text_in_a_legacy_code_page_is_refused_with_its_cause(owner_client):
+    response = upload_asset(owner_client, build_content("Piña 2".encode("cp1252"), "prices.txt"))
+
+    assert "Save it as UTF-8" in response.json["error"]["message"]
+
+
 def test_document_is_read_in_the_background(read_asset, worker):
     asset = read_asset(create_pdf())
 

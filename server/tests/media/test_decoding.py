@@ -132,8 +132,4 @@ def test_damaged_file_is_decoded_or_reported_as_unreadable(sample_index, changed
     content = identify_content(bytes(data), sample.file_name)
 
     with suppress(UnreadableMediaError):
-        assert (
-            decode_preview(content)
-            or read_document(content, 1000, "en")
-            or read_page_images(content)
-        )
+        assert decode_preview(content) or read_document(content, 1000) or read_page_images(content)

@@ -32,8 +32,8 @@ ODS_CONTENT = """<document-content xmlns:s="urn:oasis:names:tc:opendocument:xmln
 </document-content>"""
 
 
-def read_lines(data, file_name="", language="en"):
-    return read_document(identify_content(data, file_name), 100_000, language).splitlines()
+def read_lines(data, file_name=""):
+    return read_document(identify_content(data, file_name), 100_000).splitlines()
 
 
 def save_bytes(save):
@@ -63,30 +63,15 @@ def test_csv_variants_give_the_same_lines(data):
     assert read_lines(data, "PRICES.CSV") == SIZE_LINES
 
 
-@pytest.mark.parametrize(
-    ("text", "encoding"),
-    [
-        ("Piña 2€", "utf-8"),
-        ("Tea £2", "cp1252"),
-        ("Crème brûlée 2,50 €", "cp1252"),
-        ("Торт медовик 500, пирог с капустой 200", "cp1251"),
-        ("柠檬挞 28 胡萝卜蛋糕 30", "gbk"),
-    ],
-)
-def test_short_text_is_decoded_in_its_own_encoding(text, encoding):
-    assert read_lines(text.encode(encoding), "prices.txt") == [text]
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-16-le", "utf-16-be"])
+def test_byte_order_mark_selects_the_encoding(encoding):
+    assert read_lines("\ufeffPiña 2€".encode(encoding), "prices.txt") == ["Piña 2€"]
 
 
-@pytest.mark.parametrize(
-    ("language", "text", "encoding"),
-    [
-        ("tr", "Poğaça 15", "cp1254"),
-        ("pl", "Żurek z kiełbasą 9", "cp1250"),
-        ("zh", "蛋糕 3", "gbk"),
-    ],
-)
-def test_language_decides_between_encodings(language, text, encoding):
-    assert read_lines(text.encode(encoding), "prices.txt", language) == [text]
+@pytest.mark.parametrize("encoding", ["cp1252", "cp850", "mac_roman"])
+def test_legacy_code_page_is_not_guessed(encoding):
+    with pytest.raises(UnreadableMediaError):
+        read_lines(SIZE_CSV.encode(encoding), "prices.csv")
 
 
 def test_title_above_the_header_is_its_own_line():
@@ -147,6 +132,12 @@ def test_spreadsheet_rows_carry_their_column_labels():
         (27.6, '"$"#,##0', "$28"),
         (12, "[$-409]0", "12"),
         (0.15, "0%", "15%"),
+        (15, '0"%"', "15%"),
+        (15, "0\\%", "15%"),
+        (12.5, '_-* #,##0.00\\ _€_-;\\-* #,##0.00\\ _€_-;_-* "-"??\\ _€_-;_-@_-', "12.50"),
+        (12.5, '_("$"* #,##0.00_);_("$"* \\(#,##0.00\\)', "$12.50"),
+        (12.5, '"$"#,##0.00" USD"', "12.50 USD"),
+        (12, '0" PCS"', "12"),
         (date(2027, 2, 1), "dd/mm/yyyy", "2027-02-01"),
         (time(9, 30), "h:mm", "09:30"),
     ],

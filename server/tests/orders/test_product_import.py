@@ -1,21 +1,20 @@
 from io import BytesIO
 
 import pytest
+from openpyxl import Workbook
 
-from dev.sample_media import create_pdf, create_spreadsheet
+from dev.sample_media import create_pdf, create_spreadsheet, save_file
 from shopbell.models.product import Product
 from tests.support.api_client import get_error_fields, set_language
 from tests.support.database import list_rows, update_row
 
 CLEAN_FILE = "name,price,stock\nCafé,3.50,12\nWedding cake,1250.00,2\n"
 CLEAN_PRODUCTS = [("Café", "3.50", "USD", 12), ("Wedding cake", "1250.00", "USD", 2)]
-TURKISH_FILE = "name,price\nFıstıklı poğaça,15\n".encode("cp1254")
 FILE_VARIANTS = {
     "clean": CLEAN_FILE,
     "decimal_commas": "name;price;stock\r\nCafé;3,50;12\r\nWedding cake;1.250;2\r\n",
     "currency_signs": 'Name,Price (USD),Stock\nCafé,$3.50,12\nWedding cake,"1,250.00 US$",2',
     "byte_order_mark": CLEAN_FILE.encode("utf-8-sig"),
-    "windows_encoding": CLEAN_FILE.encode("cp1252"),
     "unicode_text": CLEAN_FILE.replace(",", "\t").encode("utf-16"),
     "title_and_total": f"Price list\n\n{CLEAN_FILE},,\nTotal,1253.50,14\n",
     "spanish": "EXISTENCIAS;Descripción;PRECIO\n12;Café;3,5\n\n2; Wedding  cake ;1 250",
@@ -42,19 +41,23 @@ def test_file_gives_the_clean_result(owner_client, variant):
     assert list_products() == CLEAN_PRODUCTS
 
 
-def test_turkish_business_imports_windows_1254(business, owner_client):
-    update_row(business, language="tr")
-
-    post_file(owner_client, TURKISH_FILE)
-
-    assert [product.name for product in list_rows(Product)] == ["Fıstıklı poğaça"]
-
-
-def test_windows_1254_is_refused_for_another_language(owner_client):
-    response = post_file(owner_client, TURKISH_FILE)
+@pytest.mark.parametrize("encoding", ["cp1252", "cp850", "mac_roman"])
+def test_legacy_code_page_is_refused_with_its_cause(owner_client, encoding):
+    response = post_file(owner_client, CLEAN_FILE.encode(encoding))
 
     assert (response.status_code, list_products()) == (422, [])
-    assert "text encoding" in response.json["error"]["message"]
+    assert "Save it as UTF-8" in response.json["error"]["message"]
+
+
+def test_cell_limit_applies_to_all_sheets_together(owner_client, monkeypatch):
+    monkeypatch.setattr("shopbell.services.product_import.files.MAX_CELL_COUNT", 4)
+    workbook = Workbook()
+    for title in ("January", "February"):
+        workbook.create_sheet(title).append(["a", "b", "c"])
+
+    response = post_file(owner_client, save_file(workbook.save, "", "").data)
+
+    assert "too big" in response.json["error"]["message"]
 
 
 def test_row_error_follows_the_request_language(owner_client):

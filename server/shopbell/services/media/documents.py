@@ -29,12 +29,12 @@ TABLE_SUFFIXES = (".csv", ".tsv")
 MARKUP_START = regex.compile(r"\s*<(?:!doctype|\?xml|html|svg)", regex.IGNORECASE)
 
 
-def read_document(content: MediaContent, max_length: int, language: str) -> str:
+def read_document(content: MediaContent, max_length: int, _language: str = "") -> str:
     """Return the non-blank lines. Reading stops at the first line past `max_length` characters."""
     lines: list[str] = []
     length = 0
     with convert_parser_errors(limit_error=LimitReachedError):
-        for line in filter(None, map(clean_line, read_lines(content, language))):
+        for line in filter(None, map(clean_line, read_lines(content))):
             length += len(line) + bool(lines)
             lines.append(line)
             if length > max_length:
@@ -51,16 +51,16 @@ def read_page_images(content: MediaContent) -> list[bytes]:
     return jpeg_pages
 
 
-def read_lines(content: MediaContent, language: str) -> Iterable[str]:
+def read_lines(content: MediaContent) -> Iterable[str]:
     if content.mime == TEXT:
-        return read_text_lines(content, language)
+        return read_text_lines(content)
     if content.mime not in LINE_READERS:
         raise UnreadableMediaError(f"MIME type {content.mime} has no reader")
     return LINE_READERS[content.mime](content.data)
 
 
-def read_text_lines(content: MediaContent, language: str) -> Iterable[str]:
-    text = decode_text(content.data, language)
+def read_text_lines(content: MediaContent) -> Iterable[str]:
+    text = decode_text(content.data)
     if MARKUP_START.match(text):
         raise UnreadableMediaError("text is HTML or XML markup")
     if content.file_name.lower().endswith(TABLE_SUFFIXES):

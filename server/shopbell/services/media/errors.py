@@ -18,10 +18,6 @@ class UnreadableMediaError(MediaError):
     status = MediaStatus.UNSUPPORTED
 
 
-class AmbiguousEncodingError(UnreadableMediaError):
-    pass
-
-
 class MediaLimitError(UnreadableMediaError):
     status = MediaStatus.TOO_LARGE
 

@@ -2,39 +2,31 @@
 
 from collections.abc import Iterable, Iterator
 from contextlib import closing, contextmanager
-from datetime import datetime, time
-from decimal import ROUND_HALF_UP, Decimal, localcontext
 from io import BytesIO, StringIO
 from typing import Any
 
 import openpyxl
-import regex
 import xlrd
 
 from shopbell.services.media.archives import check_archive_limits
-from shopbell.services.media.limits import MAX_SHEET_CELLS
-from shopbell.services.media.tables import NumericCell, Row, format_table, limit_rows
-
-# In a number format, "[$€-407]" is a currency and "[$-409]" is only a locale.
-FORMAT_CURRENCY = regex.compile(r"(?<=\[\$)[^\]-]+|\p{Lu}{0,2}(?<!\[)\p{Sc}")
-# Optional digits, exponents and scaling give a format no fixed number of decimal places.
-FORMAT_DECIMALS = regex.compile(r"(?<![\d+.-])0+(?:\.(0+))?(?![\d#E.,\]])")
-# Excel's precision. Further digits are artefacts of binary floating point.
-SIGNIFICANT_DIGITS = 15
+from shopbell.services.media.cell_formats import format_cell
+from shopbell.services.media.limits import MAX_WORKBOOK_CELLS
+from shopbell.services.media.tables import CellCounter, NumericCell, Row, format_table
 
 
 def read_xlsx_lines(data: bytes) -> Iterator[str]:
-    with open_xlsx_sheets(data) as rows_by_title:
+    with open_xlsx_sheets(data, MAX_WORKBOOK_CELLS) as rows_by_title:
         yield from format_sheets(rows_by_title)
 
 
 @contextmanager
-def open_xlsx_sheets(data: bytes) -> Iterator[dict[str, Iterable[Row]]]:
+def open_xlsx_sheets(data: bytes, max_cell_count: int) -> Iterator[dict[str, Iterable[Row]]]:
     """Yield the lazily read rows of each visible sheet by its title."""
     check_archive_limits(data)
+    counter = CellCounter(max_cell_count)
     with closing(openpyxl.load_workbook(BytesIO(data), read_only=True, data_only=True)) as workbook:
         sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-        yield {sheet.title: limit_rows(read_xlsx_rows(sheet), MAX_SHEET_CELLS) for sheet in sheets}
+        yield {sheet.title: counter.limit_rows(read_xlsx_rows(sheet)) for sheet in sheets}
 
 
 def read_xls_lines(data: bytes) -> Iterator[str]:
@@ -72,38 +64,11 @@ def read_xls_rows(sheet: Any) -> Iterable[Row]:
 def format_xls_cell(workbook: Any, cell: Any) -> str:
     value = cell.value
     if cell.ctype == xlrd.XL_CELL_DATE:
-        moment = xlrd.xldate_as_datetime(value, workbook.datemode)
-        value = moment if value >= 1 else moment.time()
+        date_time = xlrd.xldate_as_datetime(value, workbook.datemode)
+        value = date_time if value >= 1 else date_time.time()
     elif cell.ctype == xlrd.XL_CELL_BOOLEAN:
         value = bool(value)
     elif cell.ctype == xlrd.XL_CELL_ERROR:
         value = xlrd.error_text_from_code[value]
     format_key = workbook.xf_list[cell.xf_index].format_key
     return format_cell(value, workbook.format_map[format_key].format_str or "")
-
-
-def format_cell(value: object, number_format: str) -> str:
-    match value:
-        case None:
-            return ""
-        case datetime():
-            return value.isoformat(" ", "minutes").removesuffix(" 00:00")
-        case time():
-            return value.isoformat("minutes")
-        case int() | float() if not isinstance(value, bool):
-            return format_number(Decimal(f"{value:.{SIGNIFICANT_DIGITS}g}"), number_format)
-        case _:
-            return str(value)
-
-
-def format_number(number: Decimal, number_format: str) -> str:
-    """Apply the decimal places, percent sign and currency that the sheet displays."""
-    is_percentage = "%" in number_format
-    number = (number * 100 if is_percentage else number).normalize()
-    decimals = FORMAT_DECIMALS.search(number_format)
-    with localcontext(rounding=ROUND_HALF_UP):
-        text = f"{number:.{len(decimals[1] or '')}f}" if decimals else f"{number:f}"
-    if currency := FORMAT_CURRENCY.search(number_format):
-        is_suffix = "0" in number_format[: currency.start()]
-        return f"{text} {currency[0]}" if is_suffix else f"{currency[0]}{text}"
-    return f"{text}%" if is_percentage else text

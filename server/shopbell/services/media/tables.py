@@ -23,12 +23,18 @@ class NumericCell(str):
     """The displayed text of a workbook's number. Its decimal separator is always a period."""
 
 
-def limit_rows(rows: Iterable[Row], max_cell_count: int) -> Iterator[Row]:
-    cell_count = 0
-    for row in rows:
-        cell_count += len(row) or 1
-        check_limit("cell count", cell_count, max_cell_count)
-        yield row
+class CellCounter:
+    """Applies one limit to all the sheets of a file. An empty row counts as one cell."""
+
+    def __init__(self, max_cell_count: int) -> None:
+        self.max_cell_count = max_cell_count
+        self.cell_count = 0
+
+    def limit_rows(self, rows: Iterable[Row]) -> Iterator[Row]:
+        for row in rows:
+            self.cell_count += len(row) or 1
+            check_limit("cell count", self.cell_count, self.max_cell_count)
+            yield row
 
 
 def parse_csv(text: str) -> Iterator[Row]:

@@ -57,7 +57,7 @@ def read_asset_text(media: DecodedMedia, language: str) -> str:
     """Return the whole text of an owner's file, or raise MediaError."""
     match media.message_type:
         case MessageType.FILE:
-            text = read_document(media.content, MAX_TEXT_LENGTH, language)
+            text = read_document(media.content, MAX_TEXT_LENGTH)
             check_limit("text length", len(text), MAX_TEXT_LENGTH)
             return text or transcribe_images(read_page_images(media.content), language)
         case MessageType.IMAGE:
@@ -107,7 +107,7 @@ def describe_video(media: DecodedMedia, language: str) -> str:
 
 
 def summarize_document(media: DecodedMedia, language: str) -> str:
-    document_text = read_document(media.content, SUMMARY_INPUT_LENGTH, language)
+    document_text = read_document(media.content, SUMMARY_INPUT_LENGTH)
     text = shorten_text(document_text, SUMMARY_INPUT_LENGTH)
     if not text:
         jpeg_pages = read_page_images(media.content)

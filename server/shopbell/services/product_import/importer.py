@@ -57,7 +57,7 @@ def import_products(
     business: Business, upload: FileStorage, locale: Locale, *, is_dry_run: bool
 ) -> ProductImportResponse:
     """Save every row or none. Call with no transaction open."""
-    table = run_in_thread(partial(read_product_table, read_upload(upload), business.language))
+    table = run_in_thread(partial(read_product_table, read_upload(upload)))
     # Keeps two concurrent imports from both creating a product.
     lock_business(business)
     changes, problems = plan_changes(business, table)
@@ -92,10 +92,8 @@ def plan_changes(
             request = parser.parse_row(table.rows[row_number], product)
             changes.append(ProductChange(row_number, request, product))
         except InvalidFieldError as error:
-            cell = (
-                f"{format_column(table.column_indexes.get(error.details[0].field, 0))}{row_number}"
-            )
-            problems.append(RowProblem(row_number, cell, error.message))
+            column = format_column(table.column_indexes.get(error.details[0].field, 0))
+            problems.append(RowProblem(row_number, f"{column}{row_number}", error.message))
     return changes, problems
 
 

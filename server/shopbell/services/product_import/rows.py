@@ -31,7 +31,7 @@ FIELD_NAMES = {
 class RowParser:
     def __init__(self, table: ProductTable, default_currency: str) -> None:
         self.table = table
-        # A price list without a stock column says nothing is counted, not that all is sold out.
+        # Without a stock column, new products are unlimited instead of sold out.
         self.defaults = {
             "currency": default_currency,
             "unlimited": not {"stock", "unlimited"} & table.column_indexes.keys(),
@@ -78,10 +78,10 @@ class RowParser:
             raise InvalidFieldError("price", message)
         if not number:
             return {"currency": currency}
-        readings = values.list_readings(number)
+        prices_by_separator = values.parse_per_separator(number)
         # In a currency without decimal places, "12.500" can only be twelve thousand five hundred.
-        if readings and get_currency_precision(currency) == 0:
-            return {"currency": currency, "price": max(readings.values())}
+        if prices_by_separator and get_currency_precision(currency) == 0:
+            return {"currency": currency, "price": max(prices_by_separator.values())}
         price = values.parse_number(number, self.decimal_separator, "price")
         return {"currency": currency, "price": price}
 

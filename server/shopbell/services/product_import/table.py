@@ -39,8 +39,8 @@ class ProductTable:
         return [label.strip() for label in labels if label.strip()]
 
 
-def read_product_table(content: MediaContent, language: str) -> ProductTable:
-    sheets = read_sheets(content, language)
+def read_product_table(content: MediaContent) -> ProductTable:
+    sheets = read_sheets(content)
     tables = {title: table for title, rows in sheets.items() if (table := find_table(rows))}
     if not tables:
         raise InvalidFieldError(

@@ -8,11 +8,12 @@ from functools import cache
 
 import regex
 from babel import Locale, UnknownLocaleError
-from babel.numbers import get_currency_symbol, list_currencies
+from babel.numbers import get_currency_symbol
 
 from shopbell.core.errors import InvalidFieldError
 from shopbell.core.owner_text import OwnerText
 from shopbell.services.media.tables import NumericCell
+from shopbell.services.money import get_currency_codes
 from shopbell.services.product_import.vocabulary import find_meaning
 
 MAX_VALUE_LENGTH = 40
@@ -29,8 +30,6 @@ PRICE = regex.compile(rf"(?<sign>{SIGN})? ?(?<number>[\d.,'’ ]*\d) ?(?<sign>{S
 # Many currencies share these.
 SHARED_SIGNS = ("$", "¥")
 
-get_currency_codes = cache(list_currencies)
-
 
 def normalize_value(text: str) -> str:
     return " ".join(unicodedata.normalize("NFKC", text).split())[:MAX_VALUE_LENGTH]
@@ -44,7 +43,7 @@ def split_price(cell: str) -> tuple[str, str]:
     return type(cell)(match["number"]), max(match.captures("sign"), key=len, default="")
 
 
-def list_readings(cell: str) -> dict[str, Decimal]:
+def parse_per_separator(cell: str) -> dict[str, Decimal]:
     """Return the value of `cell` for each decimal separator with which it is a number."""
     separators = "." if isinstance(cell, NumericCell) else ".,"
     text = normalize_value(cell)
@@ -57,18 +56,18 @@ def list_readings(cell: str) -> dict[str, Decimal]:
 
 def detect_decimal_separator(cells: Iterable[str]) -> str | None:
     """Return the separator on which all of the unambiguous text cells agree."""
-    readings = (list_readings(cell) for cell in cells if not isinstance(cell, NumericCell))
-    separators = {separator for reading in readings if len(reading) == 1 for separator in reading}
+    results = (parse_per_separator(cell) for cell in cells if not isinstance(cell, NumericCell))
+    separators = {separator for result in results if len(result) == 1 for separator in result}
     return separators.pop() if len(separators) == 1 else None
 
 
 def parse_number(cell: str, decimal_separator: str | None, field: str) -> Decimal:
-    readings = list_readings(cell)
-    values = sorted(set(readings.values()))
+    values_by_separator = parse_per_separator(cell)
+    values = sorted(set(values_by_separator.values()))
     if len(values) == 1:
         return values[0]
-    if decimal_separator in readings:
-        return readings[decimal_separator]
+    if decimal_separator in values_by_separator:
+        return values_by_separator[decimal_separator]
     text = normalize_value(cell)
     if not values:
         raise InvalidFieldError(
@@ -110,7 +109,7 @@ def normalize_sign(sign: str) -> str:
 
 @cache
 def list_signs(currency: str) -> set[str]:
-    """Return how `currency` is written abroad and in its own country."""
+    """Return how `currency` is written in English and in its own country's locale."""
     signs = {currency, get_currency_symbol(currency, "en")}
     with suppress(UnknownLocaleError):
         signs.add(get_currency_symbol(currency, Locale.parse(f"und_{currency[:2]}")))

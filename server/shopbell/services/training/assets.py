@@ -16,10 +16,11 @@ from shopbell.models.message import MediaStatus
 from shopbell.schemas.assets import AssetForm, AssetResponse
 from shopbell.schemas.common import PageQuery
 from shopbell.services.media.cleanup import release_files
-from shopbell.services.media.file_types import JPEG, PNG
+from shopbell.services.media.file_types import JPEG, PNG, TEXT
 from shopbell.services.media.files import store_media
 from shopbell.services.media.jobs import create_job, end_job
 from shopbell.services.media.owner_uploads import convert_upload
+from shopbell.services.media.plain_text import decode_uploaded_text
 from shopbell.services.pagination import RowPage, fetch_page
 from shopbell.services.records import count_rows, lock_business, lock_record, select_owned
 
@@ -36,6 +37,9 @@ def list_assets(business: Business, query: PageQuery) -> RowPage[Asset]:
 def create_asset(business: Business, form: AssetForm) -> Asset:
     """Call with no transaction open: the file is converted and stored first."""
     converted = convert_upload(form.file, is_portable)
+    if converted.content.mime == TEXT:
+        # The worker could report only `unsupported`, without the cause.
+        decode_uploaded_text(converted.content.data)
     media_file = store_media(business.id, converted.content, converted.preview)
     check_asset_limit(business)
     name = form.name or PurePosixPath(media_file.file_name).stem
