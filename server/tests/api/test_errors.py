@@ -14,7 +14,7 @@ def test_validation_error_has_the_standard_body(owner_client):
     assert response.json == {
         "error": {
             "code": "validation_error",
-            "message": "Please check name. This is required.",
+            "message": "Check what you entered. This is required.",
             "details": [{"field": "name", "message": "This is required."}],
             "requestId": ANY,
         }
@@ -48,6 +48,10 @@ def test_oversized_body_is_refused(owner_client):
 
 def test_unknown_route_has_the_standard_body(client):
     assert client.get("/api/v1/unknown").json["error"]["code"] == "not_found"
+
+
+def test_unsupported_method_lists_the_allowed_ones(client):
+    assert "PATCH" in client.delete("/api/v1/business").allow
 
 
 def test_authentication_is_checked_before_the_body(client):

@@ -45,7 +45,11 @@ def handle_api_error(error: ApiError) -> Response:
 
 def handle_http_error(error: HTTPException) -> Response:
     status_code = error.code or 500
-    return build_error_response(ERRORS_BY_STATUS.get(status_code, INTERNAL_ERROR), status_code)
+    response = build_error_response(ERRORS_BY_STATUS.get(status_code, INTERNAL_ERROR), status_code)
+    # Keeps Allow for 405, and Content-Range for 416.
+    for name, value in error.get_headers():
+        response.headers.setdefault(name, value)
+    return response
 
 
 def handle_database_error(error: Exception) -> Response:

@@ -30,9 +30,7 @@ def convert_validation_error(error: ValidationError) -> InvalidInputError:
         FieldError(field=".".join(map(str, detail["loc"])), message=describe_error(detail))
         for detail in error.errors()
     ]
-    message = OwnerText(
-        "Please check {field}. {problem}", field=details[0].field, problem=details[0].message
-    )
+    message = OwnerText("Check what you entered. {problem}", problem=details[0].message)
     return InvalidInputError(message, details)
 
 

@@ -29,7 +29,7 @@ TABLE_SUFFIXES = (".csv", ".tsv")
 MARKUP_START = regex.compile(r"\s*<(?:!doctype|\?xml|html|svg)", regex.IGNORECASE)
 
 
-def read_document(content: MediaContent, max_length: int, _language: str = "") -> str:
+def read_document(content: MediaContent, max_length: int) -> str:
     """Return the non-blank lines. Reading stops at the first line past `max_length` characters."""
     lines: list[str] = []
     length = 0
