@@ -1,18 +1,17 @@
 """Tokenization that ignores letter case, accents and spelling variants."""
 
 import re
-import unicodedata
 from collections.abc import Collection
 from functools import cache
 
 import regex
 from rapidfuzz.distance import OSA, Prefix
 
+from shopbell.core.text_folding import fold_text
 from shopbell.services.localization import list_languages, load_topic
 
-# Accents, Arabic vowel marks and tatweel, the Devanagari nukta, and emoji variation selectors.
-OPTIONAL_MARKS = regex.compile("[\u0300-\u036f\u064b-\u065f\u0670\u0640\u093c\ufe0f]")
-LETTER_VARIANTS = str.maketrans("ıةىँ", "iهيं")
+# Hindi writers use the anusvara in place of the chandrabindu.
+CHANDRABINDU, ANUSVARA = "\u0901", "\u0902"
 STRETCHED_LETTER = regex.compile(r"(\p{L})\1{2,}")
 UNSPACED_SCRIPTS = r"\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}"
 UNSPACED_CHARACTER = regex.compile(f"[{UNSPACED_SCRIPTS}]")
@@ -32,8 +31,13 @@ HOMOPHONE_LETTERS = str.maketrans("czvy", "ssbi")
 
 
 def normalize_text(text: str) -> str:
-    unmarked_text = OPTIONAL_MARKS.sub("", unicodedata.normalize("NFKD", text).casefold())
-    return STRETCHED_LETTER.sub(r"\1", unmarked_text.translate(LETTER_VARIANTS))
+    return STRETCHED_LETTER.sub(collapse_letters, fold_text(text).replace(CHANDRABINDU, ANUSVARA))
+
+
+def collapse_letters(match: re.Match[str] | regex.Match[str]) -> str:
+    """Shorten "heyyy". At the start of a word, the repetition is significant: "XXXL", "AAA"."""
+    is_inside_word = match.string[match.start() - 1 : match.start()].isalpha()
+    return match[1] if is_inside_word else match[0]
 
 
 def list_vocabulary_entries(key: str) -> list[str]:
@@ -78,7 +82,7 @@ def split_words(text: str) -> list[str]:
     """Return normalized words. In a script without spaces, each character is a word."""
     if text.isascii() and "'" not in text:
         # The same result several times faster, which matters when a whole website is indexed.
-        return ASCII_WORD.findall(ASCII_STRETCHED_LETTER.sub(r"\1", text.lower()))
+        return ASCII_WORD.findall(ASCII_STRETCHED_LETTER.sub(collapse_letters, text.lower()))
     return WORD.findall(compile_clitic_pattern().sub("", normalize_text(text)))
 
 
