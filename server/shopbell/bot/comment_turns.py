@@ -11,7 +11,7 @@ from shopbell.models.channel import Channel
 from shopbell.models.comment import CommentReply, CommentStatus, CommentStep
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message import MessageAuthor
-from shopbell.models.message_details import ReplyTrace
+from shopbell.models.message_details import ContextKind, MessageContext, ReplyTrace
 from shopbell.services.commenting.comment_steps import StepLease, lock_leased_comment
 from shopbell.services.commenting.comments import (
     finish_step,
@@ -28,13 +28,17 @@ MAX_PUBLIC_REPLY_LENGTH = 300
 
 def build_comment_context(comment: CommentReply) -> ReplyContext:
     business = comment.channel.business
+    # The caption tells which product "price?" is about. It is blank until it has been fetched.
+    caption = comment.post.caption
+    post = MessageContext(kind=ContextKind.SHARED_POST, text=caption) if caption else None
+    message = HistoryMessage(author=MessageAuthor.CUSTOMER, text=comment.comment_text, context=post)
     return ReplyContext(
         business=BusinessProfile.model_validate(business),
         channel_kind=comment.channel.kind,
         capabilities=build_public_capabilities(comment.channel),
         customer_name=comment.author_name,
         language=business.language,
-        unanswered=[HistoryMessage(author=MessageAuthor.CUSTOMER, text=comment.comment_text)],
+        unanswered=[message],
         is_public=True,
     )
 

@@ -13,7 +13,7 @@ from shopbell.bot.built_in.task_dialogs import run_task_dialogs
 from shopbell.bot.built_in.turn import STATE_KEY, Answer, DialogReply, DialogTurn, join_answers
 from shopbell.bot.context import ReplyContext, truncate_middle
 from shopbell.bot.draft import ReplyDraft, join_paragraphs
-from shopbell.bot.language.labels import SENSITIVE_TOPICS, Intent
+from shopbell.bot.language.labels import SENSITIVE_TOPICS, SMALL_TALK_INTENTS, Intent
 from shopbell.bot.tools import BotTools
 from shopbell.core.sentences import has_question_mark, split_sentences
 from shopbell.models.message_details import EngineName
@@ -66,16 +66,24 @@ def answer_messages(turn: DialogTurn) -> tuple[list[Answer], DialogReply | None]
 def answer_text(text: str, attachment_answers: list[Answer], turn: DialogTurn) -> list[Answer]:
     answers = list(attachment_answers)
     is_media_unreadable = any(map(has_unreadable_media, turn.context.unanswered))
+    has_complaint = Intent.COMPLAINT in turn.lexicon.find_intents(split_words(text))
     open_requests: list[CustomerRequest] = []
     for request_text in split_requests(text, turn.lexicon)[-MAX_REQUEST_COUNT:]:
         request = parse_request(request_text, turn)
         if is_media_unreadable and request.is_about_referent:
+            continue
+        if has_complaint and is_past_order(request):
             continue
         if len(answers) < MAX_ANSWER_COUNT and (answer := answer_request(request, turn)):
             answers.append(answer)
         else:
             open_requests.append(request)
     return answers + hand_off_requests(open_requests, answers, turn)
+
+
+def is_past_order(request: CustomerRequest) -> bool:
+    """Beside a complaint, "I ordered 10 rolls" asks for no offer."""
+    return bool(request.products) and request.intents - SMALL_TALK_INTENTS == {Intent.BUY}
 
 
 def extract_media_questions(context: ReplyContext) -> str:

@@ -1,23 +1,20 @@
 """Selection of the products that a request is about."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence, Set
 
 from shopbell.bot.language.lexicon import Lexicon
-from shopbell.bot.retrieval.products import (
-    MAX_CANDIDATE_COUNT,
-    ProductIndex,
-    ProductInfo,
-    ProductMatch,
-)
-from shopbell.services.words import split_words
+from shopbell.bot.retrieval.model_numbers import ModelNumber
+from shopbell.bot.retrieval.products import ProductIndex, ProductMatch
 
 
 def find_mentions(
-    words: Sequence[str], index: ProductIndex, lexicon: Lexicon, limit: int = MAX_CANDIDATE_COUNT
+    words: Sequence[str], index: ProductIndex, lexicon: Lexicon, numbers: Sequence[ModelNumber] = ()
 ) -> list[ProductMatch]:
     """Return one product for each full name in `words`, and all candidates for a partial name."""
+    # A word of the language is no misspelling: "late" does not stand for "Latte".
+    common_words = set(filter(index.is_misspelled_name, lexicon.known_words.intersection(words)))
     groups: dict[frozenset[int], list[ProductMatch]] = {}
-    for match in index.find_matches(words, lexicon.stop_words, limit):
+    for match in index.find_matches(words, lexicon.stop_words | common_words, numbers):
         groups.setdefault(match.word_indexes, []).append(match)
 
     mentions: list[ProductMatch] = []
@@ -29,7 +26,7 @@ def find_mentions(
         if (
             not mentions
             or full_matches
-            or is_coordinated(new_indexes, used_indexes, words, lexicon)
+            or is_coordinated(new_indexes, used_indexes - indexes or used_indexes, words, lexicon)
         ):
             mentions += full_matches or matches
             used_indexes |= indexes
@@ -44,19 +41,14 @@ def is_coordinated(
     return not lexicon.conjunctions.isdisjoint(words[start:end])
 
 
-def find_variants(
-    words: Sequence[str], previous: Sequence[ProductInfo], index: ProductIndex, lexicon: Lexicon
-) -> list[ProductInfo]:
-    """Complete the partial name `words` ("large") with the name of the `previous` products."""
-    shared_words = set.intersection(*(set(split_words(product.name)) for product in previous))
-    own_indexes = set(range(len(words)))
-    matches = [
-        match
-        for match in index.find_matches([*words, *sorted(shared_words)], lexicon.stop_words)
-        if own_indexes < match.word_indexes
-    ]
+def exclude_phrases(mentions: list[ProductMatch], phrase_indexes: Set[int]) -> list[ProductMatch]:
+    """Drop each partial name that consists only of the words at `phrase_indexes`."""
     return [
-        match.product
-        for match in matches
-        if len(match.word_indexes) == len(matches[0].word_indexes)
+        mention
+        for mention in mentions
+        if mention.name_coverage == 1 or not mention.word_indexes <= phrase_indexes
     ]
+
+
+def collect_name_indexes(mentions: Iterable[ProductMatch]) -> set[int]:
+    return {index for mention in mentions for index in mention.word_indexes}

@@ -19,7 +19,12 @@ MAX_CHECKED_LENGTH = 3000
 
 
 def is_misleading(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
-    checks = (is_about_other_product, is_about_other_health_matter, lacks_holiday_hours)
+    checks = (
+        is_about_other_product,
+        is_about_other_health_matter,
+        lacks_holiday_hours,
+        is_about_other_model,
+    )
     return any(check(hit, request, turn) for check in checks)
 
 
@@ -59,6 +64,17 @@ def lacks_holiday_hours(hit: KnowledgeHit, request: CustomerRequest, turn: Dialo
     if not request.topics >= {HOURS_TOPIC, HOLIDAY_TOPIC}:
         return False
     return HOLIDAY_TOPIC not in turn.lexicon.find_topics(split_words(build_checked_text(hit)))
+
+
+def is_about_other_model(hit: KnowledgeHit, request: CustomerRequest, turn: DialogTurn) -> bool:
+    """Neither "7 days" nor "Flip 7 Pro" says anything on the "Flip 7"."""
+    is_about_product = request.products or turn.previous_products
+    if request.topics or not (request.numbers and is_about_product):
+        return False
+    text = build_checked_text(hit)
+    shared_words = set(split_words(text)).intersection(request.words) - turn.lexicon.stop_words
+    has_all_numbers = TextCoverage([text], request, turn.lexicon).has_all_numbers
+    return not has_all_numbers or "".join(shared_words).isdecimal()
 
 
 def build_checked_text(hit: KnowledgeHit) -> str:

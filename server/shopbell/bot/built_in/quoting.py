@@ -10,6 +10,7 @@ from shopbell.bot.built_in.turn import Answer, DialogTurn, Referent, join_answer
 from shopbell.bot.language.labels import FEE_TOPICS
 from shopbell.bot.retrieval.documents import SourcePriority
 from shopbell.bot.retrieval.knowledge import KnowledgeHit
+from shopbell.bot.retrieval.model_numbers import parse_model_numbers
 from shopbell.bot.retrieval.products import ProductInfo
 from shopbell.bot.validation.product_prices import find_contradicted_products
 from shopbell.services.words import split_words
@@ -45,8 +46,10 @@ def quote_hit(
             quoted_products.update(products)
             corrected_products += [product for product in products if not product.is_available]
     answers = [Answer(quoted_text.strip(), [hit.source])] if quoted_text.strip() else []
+    referents = select_referents(request, quoted_products) or turn.current_products
     turn.state.referent = Referent(
-        product_ids=[product.id for product in select_referents(request, quoted_products)],
+        product_ids=[product.id for product in referents],
+        name_words=sorted(turn.previous_name_words),
         question=request.text,
         source_id=hit.source.id,
     )
@@ -67,7 +70,8 @@ def select_referents(
 
 
 def find_named_products(sentence: str, turn: DialogTurn) -> list[ProductInfo]:
-    mentions = find_mentions(split_words(sentence), turn.tools.product_index, turn.lexicon)
+    words, numbers = split_words(sentence), parse_model_numbers(sentence)
+    mentions = find_mentions(words, turn.tools.product_index, turn.lexicon, numbers)
     return [mention.product for mention in mentions if mention.name_coverage >= MIN_NAME_COVERAGE]
 
 

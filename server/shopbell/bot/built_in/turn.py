@@ -1,5 +1,6 @@
 """What every dialog handler receives and returns."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 
 import regex
@@ -12,6 +13,7 @@ from shopbell.bot.retrieval.products import ProductInfo
 from shopbell.bot.tools import BotTools
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.message_details import ReplySource
+from shopbell.services.words import split_words
 
 STATE_KEY = "built_in"
 # After this many replies about something else, a dialog stops repeating its question.
@@ -58,6 +60,8 @@ class Referent(BaseModel):
     """What "it" means in the next request: some products, or else an answered question."""
 
     product_ids: list[str] = []
+    # Without `product_ids`, the words that the names of the last products have in common.
+    name_words: list[str] = []
     question: str = ""
     source_id: str | None = None
     # True once the bot has asked which product the customer means.
@@ -68,6 +72,15 @@ class DialogState(BaseModel):
     referent: Referent = Referent()
     # The number of replies until a closing sentence is due again.
     closing_delay: int = 0
+    # The products before those of `referent`, for "which is cheaper?".
+    earlier_product_ids: list[str] = []
+    # The template with which the last reply passed something to the owner.
+    handoff_key: str | None = None
+
+
+def collect_common_words(products: Sequence[ProductInfo]) -> set[str]:
+    names = [set(split_words(product.name)) for product in products]
+    return set.intersection(*names) if names else set()
 
 
 class DialogTurn:
@@ -79,6 +92,9 @@ class DialogTurn:
         self.state = DialogState.model_validate(tools.dialog_state.get(STATE_KEY, {}))
         # True once an answer says that a bot is writing.
         self.is_disclosed = False
+        # The products that this reply has named last.
+        self.current_products: list[ProductInfo] = []
+        self.previous_handoff_key, self.state.handoff_key = self.state.handoff_key, None
 
     @property
     def is_opening(self) -> bool:
@@ -88,14 +104,29 @@ class DialogTurn:
 
     @property
     def previous_products(self) -> list[ProductInfo]:
-        index = self.tools.product_index
         if self.context.listing is not None:
-            return list(index.products)
-        products = map(index.products_by_id.get, self.state.referent.product_ids)
-        return [product for product in products if product is not None]
+            return list(self.tools.product_index.products)
+        return self.get_products(self.state.referent.product_ids)
+
+    @property
+    def previous_name_words(self) -> set[str]:
+        return collect_common_words(self.previous_products) or set(self.state.referent.name_words)
+
+    def get_products(self, product_ids: list[str]) -> list[ProductInfo]:
+        """Omit the ids of services and of products that no longer exist."""
+        return list(filter(None, map(self.tools.product_index.products_by_id.get, product_ids)))
 
     def remember_products(self, products: list[ProductInfo]) -> None:
-        self.state.referent = Referent(product_ids=[product.id for product in products])
+        product_ids = [product.id for product in products]
+        if product_ids != self.state.referent.product_ids:
+            self.state.earlier_product_ids = self.state.referent.product_ids
+        self.state.referent = Referent(product_ids=product_ids)
+        self.current_products = products
+
+    def remember_common_words(self, products: Sequence[ProductInfo]) -> None:
+        """Let the next request narrow `products` down, although "it" means none of them."""
+        words = collect_common_words(products) if products else self.previous_name_words
+        self.state.referent = Referent(name_words=sorted(words))
 
     def render_reply(self, name: str, /, **values: object) -> str:
         return self.render_text(f"replies.{name}", **values)
@@ -108,8 +139,16 @@ class DialogTurn:
             self.localizer = anonymous_localizer
         return text
 
+    def render_handoff(self, key: str) -> str:
+        """Render the template `key` once a reply, and in other words than the last reply."""
+        if self.state.handoff_key is not None:
+            return ""
+        is_repetition = key == self.previous_handoff_key
+        self.state.handoff_key = "replies.forwarded_again" if is_repetition else key
+        return self.render_text(self.state.handoff_key)
+
     def forward_to_owner(self) -> Answer:
         """Flag the chat for something that needs the owner's action, not more knowledge."""
         is_flagged = any(isinstance(action, RequestHandoff) for action in self.tools.actions)
         self.tools.request_handoff(AttentionReason.UNSURE)
-        return Answer("" if is_flagged else self.render_reply("forwarded"))
+        return Answer("" if is_flagged else self.render_handoff("replies.forwarded"))

@@ -14,6 +14,7 @@ from rapidfuzz.distance import OSA
 from sqlalchemy import select
 
 from shopbell.bot.retrieval.index_cache import IndexCache, fetch_rows
+from shopbell.bot.retrieval.model_numbers import ModelNumber, parse_model_numbers
 from shopbell.models.listing import Listing
 from shopbell.models.message_details import ReplySource, SourceType
 from shopbell.models.product import Product
@@ -70,6 +71,7 @@ class ProductIndex:
         self.products_by_id = {product.id: product for product in products}
         self.available_products = [product for product in products if product.is_available]
         self.name_words = [tuple(split_words(product.name)) for product in products]
+        self.model_numbers = [parse_model_numbers(product.name) for product in products]
         self.postings: dict[str, list[int]] = defaultdict(list)
         for product_index, words in enumerate(self.name_words):
             for word in set(words):
@@ -103,18 +105,60 @@ class ProductIndex:
             if is_inflection(word, spelling) or (not is_exact and is_misspelling(word, spelling))
         }
 
+    def is_misspelled_name(self, word: str) -> bool:
+        """True if `word` stands for words of names only as their misspelling."""
+        spellings = self.find_spellings(word)
+        return bool(spellings) and all(
+            is_misspelling(word, other) and not is_inflection(word, other) for other in spellings
+        )
+
     def find_matches(
-        self, words: Sequence[str], stop_words: Set[str], limit: int = MAX_CANDIDATE_COUNT
+        self, words: Sequence[str], stop_words: Set[str], numbers: Sequence[ModelNumber] = ()
     ) -> list[ProductMatch]:
-        """Return the products that `words` name in full or in part, best first."""
+        """Return the best products that `words` name in full or in part, best first.
+
+        `numbers` are those of the text of `words`. Without them, "A23" also matches "S23".
+        """
         indexes_by_spelling = self.locate_spellings(words, stop_words)
-        word_counts = Counter(chain(*(self.postings[word] for word in indexes_by_spelling)))
+        other_models = self.find_other_models(numbers)
+        word_counts = Counter(
+            chain(*(self.select_postings(word, other_models) for word in indexes_by_spelling))
+        )
         candidates = nsmallest(
-            limit,
+            MAX_CANDIDATE_COUNT,
             word_counts,
             key=lambda index: (-word_counts[index], len(self.name_words[index])),
         )
-        return self.build_matches(candidates, indexes_by_spelling, words, stop_words)
+        return self.build_matches(candidates, indexes_by_spelling, other_models, words, stop_words)
+
+    def find_products(
+        self, words: Sequence[str], numbers: Sequence[ModelNumber] = ()
+    ) -> list[ProductInfo]:
+        """Return every product whose name has all of `words`, and none if `words` is empty."""
+        other_models = self.find_other_models(numbers)
+        postings: list[set[int]] = [set() for _ in words]
+        for spelling, word_indexes in self.locate_spellings(words, frozenset()).items():
+            for word_index in word_indexes:
+                postings[word_index].update(self.select_postings(spelling, other_models))
+        product_indexes = sorted(set.intersection(*postings)) if words else []
+        return [self.products[index] for index in product_indexes]
+
+    def select_postings(self, word: str, other_models: dict[str, set[int]]) -> list[int]:
+        if word not in other_models:
+            return self.postings[word]
+        return [index for index in self.postings[word] if index not in other_models[word]]
+
+    def find_other_models(self, numbers: Sequence[ModelNumber]) -> dict[str, set[int]]:
+        """Map each digit group of `numbers` to the products that have it in another number."""
+        other_models: dict[str, set[int]] = {}
+        for number in set(numbers[:MAX_QUERY_WORD_COUNT]):
+            for digits in self.postings.keys() & number.digit_groups:
+                other_models[digits] = {
+                    index
+                    for index in other_models.get(digits, self.postings[digits])
+                    if not any(map(number.refers_to, self.model_numbers[index]))
+                }
+        return other_models
 
     def find_full_matches(self, words: Sequence[str], stop_words: Set[str]) -> list[ProductMatch]:
         """Return the products that `words` name in full. Several times faster than find_matches."""
@@ -124,7 +168,7 @@ class ProductIndex:
         candidates = [
             index for index in product_indexes if present_words.issuperset(self.name_words[index])
         ]
-        return self.build_matches(sorted(candidates), indexes_by_spelling, words, stop_words)
+        return self.build_matches(sorted(candidates), indexes_by_spelling, {}, words, stop_words)
 
     def locate_spellings(self, words: Sequence[str], stop_words: Set[str]) -> dict[str, set[int]]:
         """Map words of product names to the indexes of the `words` that stand for them."""
@@ -132,19 +176,29 @@ class ProductIndex:
         for index, word in enumerate(words[:MAX_QUERY_WORD_COUNT]):
             for spelling in () if word in stop_words else sorted(self.find_spellings(word)):
                 indexes_by_spelling[spelling].add(index)
+        for index, pair in enumerate(pairwise(words[:MAX_QUERY_WORD_COUNT])):
+            # "micro sd" stands for "microSD".
+            compound = "".join(pair)
+            if compound in self.postings and compound.isalpha() and stop_words.isdisjoint(pair):
+                indexes_by_spelling[compound] |= {index, index + 1}
         return indexes_by_spelling
 
     def build_matches(
         self,
         candidates: Sequence[int],
         indexes_by_spelling: dict[str, set[int]],
+        other_models: dict[str, set[int]],
         words: Sequence[str],
         stop_words: Set[str],
     ) -> list[ProductMatch]:
         matches = []
         for product_index in candidates:
             name_words = set(self.name_words[product_index]) - stop_words
-            matched_words = name_words & indexes_by_spelling.keys()
+            matched_words = {
+                word
+                for word in name_words & indexes_by_spelling.keys()
+                if product_index not in other_models.get(word, ())
+            }
             indexes = frozenset(chain(*(indexes_by_spelling[word] for word in matched_words)))
             coverage = len(matched_words) / max(len(name_words), 1)
             if is_identifying([words[index] for index in indexes], coverage):

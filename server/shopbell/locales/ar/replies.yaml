@@ -57,6 +57,9 @@ complaint:
   formal: 'نعتذر عما حدث. سيراجع أحد موظفينا الأمر ويرد عليكم هنا.'
   brief: 'نعتذر. سيرد عليك موظف.'
 forwarded: 'أرسلت ذلك إلى الفريق وسيتابع معك موظف هنا.'
+forwarded_again: 'أضفت هذا أيضًا إلى ملاحظتي للفريق وسيجيبون عنه هنا.'
+partly_forwarded: 'سيجيب أحد موظفينا عن بقية رسالتك.'
+not_found: 'لم أجد هذا المنتج بالتحديد، وسيتحقق منه أحد موظفينا.'
 price:
   friendly: 'سعر {product} هو {price}.'
   formal: 'يبلغ سعر {product} {price}.'
@@ -75,6 +78,7 @@ sold_out:
   formal: 'نأسف، نفدت كمية {product} في الوقت الحالي.'
   brief: '{product}: غير متوفر.'
   playful: 'يا خسارة، نفدت كمية {product}! 😢'
+sold_out_list: 'غير متوفر حاليًا: {products}.'
 alternatives: 'يتوفر لدينا {products}.'
 product_list:
   friendly: 'هذا ما لدينا:'
@@ -83,6 +87,9 @@ product_list:
   playful: 'تفضل، هذا ما عندنا:'
   seller: 'هذا ما يمكنك الحصول عليه اليوم:'
 more_products: 'لدينا المزيد. أخبرني بما تبحث عنه وسأتحقق.'
+price_range: 'الأسعار: {prices}.'
+which_variant: 'ما النوع أو الطراز الذي تبحث عنه؟'
+order_by_message: 'للطلب أرسل لنا رسالة خاصة.'
 which_product: 'أي منتج أو خدمة تقصد؟'
 file:
   friendly: 'إليك الملف: {file}'

@@ -57,6 +57,9 @@ complaint:
   formal: 'Wir bitten um Entschuldigung. Unser Team prüft den Fall und antwortet Ihnen hier.'
   brief: 'Das tut mir leid. Das Team antwortet hier.'
 forwarded: 'Ich habe das weitergegeben, jemand aus dem Team meldet sich hier.'
+forwarded_again: 'Auch das habe ich für das Team notiert, die Antwort kommt hier.'
+partly_forwarded: 'Den Rest der Nachricht beantwortet jemand aus dem Team.'
+not_found: 'Genau diesen Artikel habe ich nicht gefunden, jemand aus dem Team sieht nach.'
 price:
   friendly: '{product} kostet {price}.'
   formal: 'Der Preis für {product} beträgt {price}.'
@@ -75,6 +78,7 @@ sold_out:
   formal: '{product} ist derzeit bedauerlicherweise ausverkauft.'
   brief: '{product}: ausverkauft.'
   playful: 'Oh nein, {product} ist gerade ausverkauft! 😢'
+sold_out_list: 'Derzeit ausverkauft: {products}.'
 alternatives: 'Wir haben aber {products}.'
 product_list:
   friendly: 'Das haben wir da:'
@@ -83,6 +87,9 @@ product_list:
   playful: 'Tada! Das gibt’s bei uns:'
   seller: 'Das können Sie heute bekommen:'
 more_products: 'Es gibt noch mehr. Mit dem Produktnamen sehe ich gern nach.'
+price_range: 'Preise: {prices}.'
+which_variant: 'Welche Art oder welches Modell soll es sein?'
+order_by_message: 'Bestellungen nehmen wir per Direktnachricht an.'
 which_product: 'Um welches Produkt oder welche Leistung geht es?'
 file:
   friendly: 'Hier ist die Datei: {file}'

@@ -64,6 +64,13 @@ complaint:
 forwarded:
   friendly: "I've passed this on to the team, and a person will follow up here."
   formal: 'I have passed this to our team, who will follow up here.'
+forwarded_again:
+  friendly: "I've added that to my note for the team, so they'll answer it too."
+  formal: 'I have added this to my note for our team, who will answer it as well.'
+partly_forwarded: 'A person on our team will answer the rest of your message.'
+not_found:
+  friendly: "I couldn't find that exact item, so I've asked a person on our team to check."
+  formal: 'I could not find that exact item. A member of our team will check and reply here.'
 price:
   friendly: '{product} is {price}.'
   formal: 'The price of {product} is {price}.'
@@ -82,6 +89,7 @@ sold_out:
   formal: 'Unfortunately, {product} is sold out at present.'
   brief: '{product}: sold out.'
   playful: 'Oh no, {product} is sold out right now! 😢'
+sold_out_list: 'Sold out right now: {products}.'
 alternatives: 'We do have {products}.'
 product_list:
   friendly: "Here's what we have:"
@@ -90,6 +98,11 @@ product_list:
   playful: "Ta-da! Here's what we've got:"
   seller: "Here's what you can get today:"
 more_products: "There's more, too. Tell me what you're looking for and I'll check."
+price_range: 'Prices: {prices}.'
+which_variant:
+  friendly: 'Which type or model are you looking for?'
+  formal: 'Which type or model do you require?'
+order_by_message: 'Send us a direct message to order.'
 which_product: 'Which product or service do you mean?'
 file:
   friendly: "Here's the file: {file}"

@@ -2,7 +2,7 @@
 # A word that ends with * matches any suffix. A phrase inside a longer one is ignored.
 contractions: s m d ll re ve
 negating_contractions: t
-conjunctions: and also plus or but
+conjunctions: and also plus or but vs versus n
 stop_words: >-
   a about accept actually after again all allowed already am an any anything anywhere are around as
   ask at be because been before being bring by can check come coming contain contains could
@@ -26,7 +26,16 @@ common_words: >-
   wednesday thursday friday saturday sunday
 attribute_words: size sizes color colors colour colours model models flavor flavors flavour flavours
 # Words that stand for each other in the name of a product or service.
-name_synonyms: small/s medium/m large/big/l gray/grey color/colour/dye/dyed
+name_synonyms: >-
+  medium/m gray/grey color/colour/dye/dyed case/cover cases/covers/case band/strap
+  headphones/headset/earphones sd/microsd meter/meters/metre/metres/m small/smaller/s
+  large/larger/big/bigger/l choc/chocolate ip/iphone
+# After a number, in any language, these name another model: "14 Pro".
+model_qualifiers: pro max plus ultra lite fe
+# A number before one of these is no quantity.
+units: gb tb mb w v mah m mm cm ft inch inches kg g ml oz lb meter meters
+# Ignored like stop words, except in the name of a product.
+filler_words: other type stuff item items regular normal standard
 intents:
   greeting: >-
     hi, hii, hello, helo, hey, heya, hiya, howdy, greetings, good morning, good afternoon, good
@@ -46,14 +55,14 @@ intents:
   acknowledgement: >-
     ok, okay, k, alright, got it, i see, great, cool, nice, perfect, fine, good, awesome, sounds
     good, understood, no, nope, no thanks, no thank you, never mind, no problem, no worries, think
-    about it, lol, haha, hmm, wow
+    about it, lol, haha, hmm, wow, ugh
   affirmation: yes, yeah, yep, yup, sure, of course
   negation: not, don't, didn't, wasn't, isn't, never
   condition: what if, what happens if, in case, if it, if my, if the
   question: >-
     what time, what, whats, when, where, which, why, how, who, do you, do u, do i, does, can i, can
     you, can u, can we, could you, is there, is it, is the, is this, are the, any, are there, are
-    you, r u, is your, are your
+    you, r u, is your, are your, how much does it weigh, you or someone
   identity: >-
     bot, robot, chatbot, ai, automated, who are you, who is this, your name, are you real, are you
     human, are you a human, are you a person, are you a real person, is this a real person, is this
@@ -68,22 +77,25 @@ intents:
     scam, fraud, stale, moldy, mouldy, ruined, unhappy, not happy, not good, useless, ridiculous,
     never arrived, never came, hasn't arrived, not arrived, didn't arrive, still waiting, arrived
     broken, arrived damaged, came broken, came damaged, is broken, was broken, was damaged, was
-    cold, was late, is late, was burnt, was dry, was bad, very bad, is missing, was missing, wrong
-    item, wrong order, the wrong, is wrong, was wrong, charged twice, charged me twice, overcharged,
-    not working, doesn't work, stopped working, made me sick, got sick, hate
+    cold, was late, was burnt, was dry, was bad, very bad, is missing, was missing, wrong item,
+    wrong order, the wrong, is wrong, was wrong, charged twice, charged me twice, overcharged, not
+    working, doesn't work, stopped working, made me sick, got sick, hate, only got, only received,
+    spelled wrong, totally dry, arrived crushed, came crushed, dead on arrival, won't turn on, order
+    is late, delivery is late, package is late, was raw, were raw
   price: &price >-
     price, prices, pricing, priced, cost, costs, how much, hw much, rates, charge, charges, fee,
-    fees, what's the price, what is the price, how much is it, how much does
+    fees, what's the price, what is the price, how much is it, how much does, how much for
   stock: >-
     in stock, stock, available, availability, do you have, do u have, you have, have you got, got
-    any, anything for, sell, do you sell, carry, sold out, left, are there any, is there any
-  quantity: how many, quantity, units
+    any, anything for, sell, do you sell, carry, sold out, left, are there any, is there any, u got,
+    you got, u have, for sale
+  quantity: how many, quantity, units, pieces, pcs, hw many
   buy: >-
     buy, order, place an order, purchase, i'll take, i'll have, i'd like, i'd love, i would like, i
     want, i need, can i get, can i have, can i order, can i buy
   details: >-
     interested, tell me about, tell me more, more about, details, describe, description, info,
-    information, what's in, what is in, made of
+    information, what's in, what is in, made of, difference between
   price_list: >-
     price list, pricelist, list of prices, menu, full menu, products, services, what do you sell,
     what do you have, what do you offer, what else do you have, your prices, all prices, what do you
@@ -95,39 +107,39 @@ topics:
   currency: dollar, dollars, euro, euros, pounds, rupees, rs
   hours: >-
     hours, open, opens, opening, close, closes, closed, closing, timing, timings, shut, opening
-    times
+    times, work saturday*, work sunday*, work monday*, work weekends, how late are you
   holiday: christmas, xmas, easter, thanksgiving, new year, holiday*
   address: >-
     address, located, location, directions, where are you, where r u, where is the shop, where is
     your, where is the store, find you, find us, get there, get to you, whereabouts, based, where we
-    are
+    are, physical store, physical shop, showroom, online only
   delivery: >-
     deliver*, ship, ships, shipping, shipped, postage, courier, dispatch*, to my house, to my home,
-    to my door
+    to my door, to my office, bring it to, it arrive, to arrive, it get here, to get here
   order_status: my order, my package, my parcel, where is my, track, tracking, order status
   pickup: pickup, pick up, pick it up, collect, takeaway, takeout
   payment: >-
     pay, paying, payment, payments, cash, card, cards, credit, debit, visa, mastercard, amex,
-    paypal, contactless
+    paypal, contactless, venmo, zelle, apple pay, cash when i pick up, pay when i pick up, pay at
+    pickup, pay on pickup
   deposit: deposit, extra, surcharge
   parking: parking, park, my car, the car, by car, garage
   phone: phone number, telephone, contact, call you, call us, your number
   booking: book, booking, bookings, appointment*, reservation*, reserve
   walk_in: walk in, walk ins, without an appointment, drop in
   cancellation: cancel*, reschedul*
-  dimensions: how big, how large, how small, dimensions
-  warranty: warranty, warranties, guarantee*
+  dimensions: how big, how large, how small, dimensions, measurements
+  warranty: warranty, warranties, guarantee*, if it breaks, if it stops working
   pets: pet, pets, dog, dogs, puppy, cat, cats, animals
   children: kid, kids, child, children, toddler*
   accessibility: wheelchair*, accessib*, step free, disabled
   wifi: wifi, wi-fi, internet
   voucher: gift card, gift cards, voucher*, gift certificate*
   jobs: jobs, a job, hiring, vacanc*, career*
-  refund: refund*, return, returns, returned, returning, money back, exchange*, send it back
-  discount: >-
-    discount*, coupon*, promo, promos, promotion*, deal, deals, offers, on sale, any cheaper, it
-    cheaper, best price, lowest price, negotiable, them cheaper, for cheaper, go cheaper, do
-    cheaper, bit cheaper
+  refund: >-
+    refund*, return, returns, returned, returning, money back, exchange*, send it back, send them
+    back, swap it
+  discount: discount*, coupon*, promo, promos, promotion*, deal, deals, offers, on sale
   allergy: allerg*, intoleran*
   gluten: gluten, wheat, celiac*, coeliac*
   nuts: nut, nuts, peanut*, walnut*, hazelnut*
@@ -136,3 +148,39 @@ topics:
   vegan: vegan*, plant based
   halal: halal
   health: pregnan*, diabet*, breastfeeding, medication*, side effect*, safe, toxic, poison*
+  bargaining: >-
+    any cheaper, it cheaper, them cheaper, for cheaper, go cheaper, do cheaper, bit cheaper, best
+    price, better price, lowest price, last price, your lowest, ur lowest, go lower, any lower, best
+    offer, take offers, accept offers, open to offers, negotia*, haggl*, price* firm, price* is
+    firm, prices are firm, prices are final, prices are fixed, price match
+  invoice: invoice*, a receipt, tax receipt, vat receipt, proof of purchase, receipts
+  installments: installment*, instalment*, pay monthly, financing, klarna, afterpay, payment plan
+  authenticity: genuine, authentic*, original, legit, fake, fakes, knockoff*, replica*, counterfeit*
+  item_condition: >-
+    brand new, is it new, is this new, are they new, are these new, new or used, sealed, unopened,
+    refurbished, second hand, pre-owned
+  wholesale: wholesale, bulk, reseller*, resale, trade price*
+  minimum_order: minimum, min order, least i can order, smallest order
+  customization: custom, customiz*, customis*, personaliz*, personalis*, bespoke, made to order
+  catering: cater, caters, catering, food for, company party, office party, corporate event*
+  seating: seating, seats, eat in, dine in, sit down, sit inside, sit outside, to sit
+  storage: >-
+    stay fresh, stays fresh, keep fresh, keep for, keeps for, shelf life, fridge, refrigerat*, store
+    it, store them, storage, freeze*, store the
+  servings: serves, servings, portions, feed, feeds, many people
+  loyalty: loyalty, loyalty card*, rewards, stamp card*, punch card*
+  gift_wrapping: gift wrap*, giftwrap*, wrap it, wrapping
+  late_arrival: if i am late, if i'm late, if i arrive late, late arrival*, lateness, grace period
+  brands: brand, brands, products do you use
+  weight: weigh, weighs, weight, how heavy
+  battery: battery, battery life, battery last*
+  fast_charging: fast charg*, quick charg*, power delivery
+  waterproofing: waterproof, water proof, water resistant, get wet
+  wattage: watts, wattage
+  microphone: mic, microphone
+# What follows one of these phrases is not the product that the customer asks about.
+relations:
+  compatibility: >-
+    compatib*, work with, works with, work on, works on, work for, works for, fit, fits, use it
+    with, use it on
+  contents: come with, comes with, include*, in the box

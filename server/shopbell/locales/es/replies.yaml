@@ -61,6 +61,9 @@ complaint:
 forwarded:
   friendly: 'Ya se lo pasé al equipo y una persona te escribirá por aquí.'
   formal: 'Lo he trasladado a nuestro equipo, que le escribirá por aquí.'
+forwarded_again: 'También se lo anoté al equipo para que lo responda por aquí.'
+partly_forwarded: 'Una persona del equipo responderá el resto del mensaje.'
+not_found: 'No encontré ese artículo exacto, así que le pedí a una persona del equipo que lo revise.'
 price:
   friendly: '{product} cuesta {price}.'
   formal: 'El precio de {product} es {price}.'
@@ -79,6 +82,7 @@ sold_out:
   formal: 'Lamentablemente, {product} no está disponible en este momento.'
   brief: '{product}: agotado.'
   playful: '¡Ay, {product} se nos agotó! 😢'
+sold_out_list: 'Sin existencias por ahora: {products}.'
 alternatives: 'Sí tenemos {products}.'
 product_list:
   friendly: 'Esto es lo que tenemos:'
@@ -87,6 +91,11 @@ product_list:
   playful: '¡Tachán! Mira lo que tenemos:'
   seller: 'Esto es lo que puedes llevarte hoy:'
 more_products: 'Hay más opciones. Con el nombre del producto puedo buscar su precio.'
+price_range: 'Precios: {prices}.'
+which_variant:
+  friendly: '¿Qué tipo o modelo buscas?'
+  formal: '¿Qué tipo o modelo busca?'
+order_by_message: 'Los pedidos se hacen por mensaje directo.'
 which_product:
   friendly: '¿Qué producto o servicio te interesa?'
   formal: '¿Qué producto o servicio le interesa?'

@@ -57,6 +57,9 @@ complaint:
   formal: 'Veuillez accepter nos excuses. Un membre de notre équipe va examiner la situation et vous répondra ici.'
   brief: 'Désolé. Une personne vous répondra.'
 forwarded: 'J’ai transmis à l’équipe, une personne reviendra vers vous ici.'
+forwarded_again: 'Je l’ai aussi signalé à l’équipe, qui y répondra ici.'
+partly_forwarded: 'Une personne de l’équipe répondra au reste de votre message.'
+not_found: 'Je n’ai pas trouvé cet article précis, une personne de l’équipe va vérifier.'
 price:
   friendly: '{product} coûte {price}.'
   formal: 'Le prix de l’article {product} est de {price}.'
@@ -75,6 +78,7 @@ sold_out:
   formal: 'Malheureusement, {product} est actuellement indisponible.'
   brief: '{product} : en rupture.'
   playful: 'Oh non, {product} est en rupture de stock ! 😢'
+sold_out_list: 'En rupture pour le moment : {products}.'
 alternatives: 'Nous avons en revanche {products}.'
 product_list:
   friendly: 'Voici ce que nous avons :'
@@ -83,6 +87,9 @@ product_list:
   playful: 'Et voilà ce qu’on a pour vous :'
   seller: 'Voici ce qui vous attend aujourd’hui :'
 more_products: 'Il y a d’autres choix. Dites-moi ce que vous cherchez et je vérifie.'
+price_range: 'Prix : {prices}.'
+which_variant: 'Quel type ou modèle cherchez-vous ?'
+order_by_message: 'Écrivez-nous en message privé pour commander.'
 which_product: 'Quel produit ou service vous intéresse ?'
 file:
   friendly: 'Voici le fichier : {file}'

@@ -57,6 +57,9 @@ complaint:
   formal: 'हम क्षमा चाहते हैं। हमारी टीम इसकी जाँच करके यहीं उत्तर देगी।'
   brief: 'खेद है। टीम जवाब देगी।'
 forwarded: 'मैंने यह टीम तक पहुँचा दिया है, कोई यहीं आपसे बात करेगा।'
+forwarded_again: 'यह भी मैंने टीम के लिए नोट कर लिया है, जवाब यहीं मिलेगा।'
+partly_forwarded: 'आपके बाकी सवाल का जवाब हमारी टीम देगी।'
+not_found: 'ठीक यही सामान मुझे नहीं मिला, हमारी टीम देखकर बताएगी।'
 price:
   friendly: '{product} की कीमत {price} है।'
   formal: '{product} का मूल्य {price} है।'
@@ -75,6 +78,7 @@ sold_out:
   formal: 'खेद है, {product} इस समय उपलब्ध नहीं है।'
   brief: '{product}: स्टॉक खत्म।'
   playful: 'ओह, {product} का स्टॉक खत्म हो गया! 😢'
+sold_out_list: 'अभी स्टॉक में नहीं: {products}।'
 alternatives: 'हमारे पास {products} उपलब्ध है।'
 product_list:
   friendly: 'हमारे पास ये हैं:'
@@ -83,6 +87,9 @@ product_list:
   playful: 'ये देखिए, हमारे पास क्या-क्या है:'
   seller: 'आज आप ये ले सकते हैं:'
 more_products: 'और भी विकल्प हैं। बताइए क्या चाहिए, मैं देख लेता हूँ।'
+price_range: 'कीमतें: {prices}।'
+which_variant: 'आपको कौन-सा प्रकार या मॉडल चाहिए?'
+order_by_message: 'ऑर्डर करने के लिए हमें सीधा मैसेज भेजें।'
 which_product: 'आप किस उत्पाद या सेवा के बारे में पूछ रहे हैं?'
 file:
   friendly: 'यह रही फ़ाइल: {file}'

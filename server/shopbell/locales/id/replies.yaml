@@ -57,6 +57,9 @@ complaint:
   formal: 'Kami mohon maaf. Staf kami akan memeriksanya dan membalas di sini.'
   brief: 'Maaf. Staf kami akan membalas.'
 forwarded: 'Sudah saya teruskan, dan tim kami akan menindaklanjutinya di sini.'
+forwarded_again: 'Ini juga sudah saya catat agar dijawab tim kami di sini.'
+partly_forwarded: 'Tim kami akan menjawab pertanyaan lainnya.'
+not_found: 'Barang itu tidak saya temukan, jadi tim kami akan mengeceknya.'
 price:
   friendly: '{product} harganya {price}.'
   formal: 'Harga {product} adalah {price}.'
@@ -75,6 +78,7 @@ sold_out:
   formal: 'Mohon maaf, {product} saat ini tidak tersedia.'
   brief: '{product}: habis.'
   playful: 'Yah, {product} lagi habis! 😢'
+sold_out_list: 'Sedang habis: {products}.'
 alternatives: 'Kami punya {products}.'
 product_list:
   friendly: 'Ini yang kami punya:'
@@ -83,6 +87,9 @@ product_list:
   playful: 'Tadaa! Ini pilihannya:'
   seller: 'Ini yang bisa Anda dapatkan hari ini:'
 more_products: 'Masih ada yang lain. Sebutkan yang dicari, nanti saya cek.'
+price_range: 'Harga: {prices}.'
+which_variant: 'Jenis atau model apa yang dicari?'
+order_by_message: 'Kirim pesan langsung untuk memesan.'
 which_product: 'Produk atau layanan mana yang dimaksud?'
 file:
   friendly: 'Ini filenya: {file}'

@@ -57,6 +57,9 @@ complaint:
   formal: 'Le porgiamo le nostre scuse. Una persona del team esaminerà il caso e le risponderà qui.'
   brief: 'Mi dispiace. Ti risponderà una persona.'
 forwarded: 'Ho passato tutto al team e una persona risponderà qui.'
+forwarded_again: 'Ho segnalato anche questo al team, che risponderà qui.'
+partly_forwarded: 'Una persona del team risponderà al resto del messaggio.'
+not_found: 'Non ho trovato proprio questo articolo, una persona del team controllerà.'
 price:
   friendly: '{product} costa {price}.'
   formal: 'Il prezzo di {product} è {price}.'
@@ -75,6 +78,7 @@ sold_out:
   formal: 'Purtroppo {product} non è attualmente disponibile.'
   brief: '{product}: esaurito.'
   playful: 'Oh no, abbiamo finito {product}! 😢'
+sold_out_list: 'Al momento non disponibili: {products}.'
 alternatives: 'Abbiamo però {products}.'
 product_list:
   friendly: 'Ecco cosa abbiamo:'
@@ -83,6 +87,9 @@ product_list:
   playful: 'Ta-dà! Ecco cosa c’è:'
   seller: 'Ecco cosa puoi avere oggi:'
 more_products: 'C’è anche altro. Con il nome del prodotto posso controllare.'
+price_range: 'Prezzi: {prices}.'
+which_variant: 'Quale tipo o modello serve?'
+order_by_message: 'Per ordinare basta un messaggio privato.'
 which_product:
   friendly: 'Quale prodotto o servizio ti interessa?'
   formal: 'Quale prodotto o servizio le interessa?'

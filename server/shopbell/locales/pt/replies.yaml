@@ -57,6 +57,9 @@ complaint:
   formal: 'Pedimos desculpas. Uma pessoa da nossa equipe analisará o caso e responderá por aqui.'
   brief: 'Sinto muito. Uma pessoa vai responder.'
 forwarded: 'Já passei para a equipe e uma pessoa vai continuar por aqui.'
+forwarded_again: 'Anotei isso também para a equipe responder por aqui.'
+partly_forwarded: 'Uma pessoa da equipe vai responder o restante da mensagem.'
+not_found: 'Não encontrei exatamente esse item, então pedi para uma pessoa da equipe verificar.'
 price:
   friendly: '{product} custa {price}.'
   formal: 'O preço de {product} é {price}.'
@@ -75,6 +78,7 @@ sold_out:
   formal: 'Infelizmente, {product} está indisponível no momento.'
   brief: '{product}: esgotado.'
   playful: 'Ah, não! {product} esgotou. 😢'
+sold_out_list: 'Sem estoque no momento: {products}.'
 alternatives: 'O que temos é {products}.'
 product_list:
   friendly: 'Veja o que temos:'
@@ -83,6 +87,9 @@ product_list:
   playful: 'Tcharam! Olha o que temos:'
   seller: 'Veja o que você pode levar hoje:'
 more_products: 'Há mais opções. Diga o que procura e eu verifico.'
+price_range: 'Preços: {prices}.'
+which_variant: 'Qual tipo ou modelo você procura?'
+order_by_message: 'Para pedir, é só mandar uma mensagem direta.'
 which_product: 'Qual produto ou serviço você procura?'
 file:
   friendly: 'Aqui está o arquivo: {file}'

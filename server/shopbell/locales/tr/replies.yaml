@@ -57,6 +57,9 @@ complaint:
   formal: 'Özür dileriz. Bir yetkilimiz konuyu inceleyip buradan yanıt verecek.'
   brief: 'Üzgünüm. Bir yetkili yanıt verecek.'
 forwarded: 'Ekibe ilettim, bir yetkili buradan dönüş yapacak.'
+forwarded_again: 'Bunu da ekibe not ettim, buradan yanıtlayacaklar.'
+partly_forwarded: 'Mesajınızın geri kalanını bir yetkili yanıtlayacak.'
+not_found: 'Tam olarak bu ürünü bulamadım, bir yetkili kontrol edecek.'
 price:
   friendly: '{product} fiyatı {price}.'
   formal: '{product} için fiyatımız {price}.'
@@ -75,6 +78,7 @@ sold_out:
   formal: 'Maalesef {product} şu anda stoklarımızda bulunmuyor.'
   brief: '{product}: tükendi.'
   playful: 'Eyvah, {product} tükendi! 😢'
+sold_out_list: 'Şu anda tükenenler: {products}.'
 alternatives: 'Elimizde {products} var.'
 product_list:
   friendly: 'Elimizde şunlar var:'
@@ -83,6 +87,9 @@ product_list:
   playful: 'İşte bizde olanlar:'
   seller: 'Bugün alabilecekleriniz:'
 more_products: 'Dahası da var. Ne aradığınızı yazın, bakayım.'
+price_range: 'Fiyatlar: {prices}.'
+which_variant: 'Hangi türü veya modeli arıyorsunuz?'
+order_by_message: 'Sipariş için bize özel mesaj gönderin.'
 which_product: 'Hangi ürün veya hizmetle ilgileniyorsunuz?'
 file:
   friendly: 'Dosya burada: {file}'

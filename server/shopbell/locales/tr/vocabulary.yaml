@@ -41,7 +41,9 @@ intents:
   price: &price fiyat*, ne kadar, kaç para, kaç tl, kaç lira, kaça, ücret*
   stock: stok*, mevcut*, var mı, varmı, kaldı*, satıyor*, tükendi*
   quantity: kaç tane, kaç adet
-  buy: satın al*, almak, sipariş, sipariş ver*, istiyorum, alayım, alacağım
+  buy: >-
+    almak, sipariş, istiyorum, alayım, alacağım, satın al, satın almak, satın alabil*, sipariş ver,
+    sipariş vermek, sipariş verebil*
   details: detay*, bilgi, açıklama*
   price_list: fiyat liste*, menü*, ürünler*, hizmetler*, neler var, ne satıyorsunuz, fiyatlarınız*
   catalog: katalo*
@@ -55,7 +57,7 @@ topics:
   address: adres*, konum*, neredesiniz, yeriniz*, yol tarifi
   delivery: teslim*, kargo*, kurye*, eve servis*, paket servis*, gönderim*
   order_status: siparişim*, kargom*, takip
-  pickup: gel al, gelip al*
+  pickup: gel al, gelip almak, gelip alabil*, gelip alacağ*, gelip alır*
   payment: ödeme*, ödeye*, nakit, kart, kartı, kartla, kartıyla, kredi, havale, eft
   deposit: kapora*, ekstra
   parking: otopark*, park

@@ -57,6 +57,9 @@ complaint:
   formal: '我们深表歉意。工作人员将核实情况并在此回复您。'
   brief: '抱歉，工作人员会回复。'
 forwarded: '已经转给工作人员，会在这里跟进。'
+forwarded_again: '这个问题也已记下，工作人员会一并回复。'
+partly_forwarded: '其余问题会由工作人员回复。'
+not_found: '没有找到这款商品，已请工作人员核实。'
 price:
   friendly: '{product}的价格是{price}。'
   formal: '{product}的售价为{price}。'
@@ -75,6 +78,7 @@ sold_out:
   formal: '很抱歉，{product}目前已售罄。'
   brief: '{product}：售罄。'
   playful: '哎呀，{product}卖光啦！😢'
+sold_out_list: '暂时缺货：{products}。'
 alternatives: '我们还有{products}。'
 product_list:
   friendly: '我们有这些：'
@@ -83,6 +87,9 @@ product_list:
   playful: '当当！看看我们有什么：'
   seller: '今天可以买到这些：'
 more_products: '还有更多商品，告诉我名称就可以查询。'
+price_range: '价格：{prices}。'
+which_variant: '您想要哪种类型或型号？'
+order_by_message: '下单请私信我们。'
 which_product: '请问是哪件商品或哪项服务？'
 file:
   friendly: '文件在这里：{file}'

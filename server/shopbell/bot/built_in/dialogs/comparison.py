@@ -1,11 +1,12 @@
 """Questions about what costs least, most, or no more than an amount."""
 
 from collections.abc import Sequence
+from itertools import chain
 
 from shopbell.bot.built_in.booking.service_names import find_service_mentions
 from shopbell.bot.built_in.booking.targets import list_services
 from shopbell.bot.built_in.clauses import RequestText
-from shopbell.bot.built_in.mentions import find_mentions
+from shopbell.bot.built_in.product_lists import group_variants, join_variant_names
 from shopbell.bot.built_in.product_text import (
     MAX_ALTERNATIVE_COUNT,
     describe_products,
@@ -73,19 +74,27 @@ def list_candidates(request: CustomerRequest, turn: DialogTurn) -> Sequence[Prod
     mentions = find_service_mentions(request.words, turn)
     if set(request.subject_words) - {request.words[index] for index in mentions.token_indexes}:
         return []
-    matches = find_mentions(request.words, product_index, turn.lexicon, limit=product_index.size)
     return (
         mentions.services
-        or [match.product for match in matches]
-        or turn.previous_products
+        or request.products
+        or list_previous_candidates(request, turn)
         or list_services(turn.state.referent.product_ids, turn)
         or (product_index if turn.tools.is_shop else service_index).products
     )
 
 
+def list_previous_candidates(request: CustomerRequest, turn: DialogTurn) -> list[ProductInfo]:
+    """If the last reply had one price, "which is cheaper?" includes the reply before it."""
+    products = turn.previous_products
+    if request.has_intent(Intent.QUESTION) and len({item.price for item in products}) == 1:
+        return list(dict.fromkeys(turn.get_products(turn.state.earlier_product_ids) + products))
+    return products or turn.tools.product_index.find_products(turn.state.referent.name_words)
+
+
 def render_comparison(template: str, products: list[ProductInfo], turn: DialogTurn) -> Answer:
-    named_products = products[:MAX_ALTERNATIVE_COUNT]
-    names = [product.name for product in named_products]
+    groups = group_variants(products)[:MAX_ALTERNATIVE_COUNT]
+    named_products = list(chain(*groups))
+    names = list(map(join_variant_names, groups))
     if other_count := len(products) - len(named_products):
         names.append(turn.render_text("comparison.other_count", count=other_count))
     turn.remember_products(named_products)

@@ -39,7 +39,7 @@ def answer_small_talk(request: CustomerRequest, turn: DialogTurn) -> Answer | No
             return build_small_talk(template, turn)
     if not is_bare or request.has_intent(Intent.PRAISE):
         return None
-    if request.has_intent(Intent.GREETING, Intent.AFFIRMATION) or turn.is_opening:
+    if request.has_intent(Intent.GREETING) or turn.is_opening:
         return build_small_talk("help_offer", turn)
     if request.words and not request.intents:
         return None
