@@ -1,5 +1,7 @@
 """OAuth 2.0 codes and token pairs of simulated accounts, kept in `account.details`."""
 
+import base64
+import hashlib
 import secrets
 from collections.abc import Iterable
 from typing import Any
@@ -34,7 +36,11 @@ def handle_authorization(channel: SimulatedChannel, callback_url: str) -> Respon
             return deny_access()
         code = secrets.token_urlsafe()
         expires_at = get_current_time().timestamp() + CODE_LIFETIME_SECONDS
-        accounts[0].details["grant"] = {**request.args.to_dict(), "code": code, "until": expires_at}
+        accounts[0].details["grant"] = {
+            **request.args.to_dict(),
+            "code": code,
+            "expires_at": expires_at,
+        }
         return redirect_back(code=code)
 
     return handle_consent(channel, allow_access, deny_access)
@@ -43,13 +49,19 @@ def handle_authorization(channel: SimulatedChannel, callback_url: str) -> Respon
 def redeem_code(
     accounts: Iterable[SimulatedAccount], code: str | None, redirect_uri: str | None
 ) -> SimulatedAccount | None:
-    """Use up `code`. The authorization request's parameters stay in details["grant"]."""
+    """Consume `code`. The authorization request's parameters stay in details["grant"]."""
     for account in accounts:
         grant = account.details.get("grant", {})
         if code and grant.get("code") == code and grant["redirect_uri"] == redirect_uri:
             del grant["code"]
-            return account if grant["until"] > get_current_time().timestamp() else None
+            return account if grant["expires_at"] > get_current_time().timestamp() else None
     return None
+
+
+def has_valid_code_verifier(code_challenge: str) -> bool:
+    """Check the token request's PKCE verifier against the S256 `code_challenge`."""
+    verifier_hash = hashlib.sha256(request.form.get("code_verifier", "").encode()).digest()
+    return verifier_hash == base64.urlsafe_b64decode(code_challenge + "=")
 
 
 def issue_access_token(account: SimulatedAccount, lifetime_seconds: int) -> dict[str, Any]:

@@ -44,7 +44,7 @@ class Question:
     customer: events.Customer
     text: str = field(repr=False)
     asked_at: datetime
-    # What the question itself says about its listing.
+    # The listing fields that the question's own payload contains.
     listing: Listing
     is_answerable: bool
     is_deleted: bool = False
@@ -82,7 +82,7 @@ class QuestionAdapter(ChannelAdapter):
 
     @convert_malformed_response()
     def poll_events(self, account: ChannelAccount) -> PollResult:
-        """Report pending questions that are new or changed, then those that are pending no more."""
+        """Report pending questions that are new or changed, then those no longer pending."""
         revisions: dict[str, str] = dict(account.provider_state.get("question_revisions", {}))
         pending = {question.id: question for question in self.list_pending_questions(account)}
         changed_ids = [key for key in pending if revisions.get(key) != pending[key].revision]

@@ -74,13 +74,24 @@ def test_reply_written_on_ebay_is_a_takeover_before_the_next_poll(chat):
     assert chat.conversation.mode is ConversationMode.HUMAN
 
 
-def test_message_from_the_listings_own_seller_expects_no_reply(chat, monkeypatch):
-    monkeypatch.setitem(ITEM, "seller", {"username": chat.customer.handle})
+@pytest.mark.parametrize("seller_username", ["lucia_moreno", "immutable-user-id"])
+def test_message_about_another_sellers_listing_expects_no_reply(chat, monkeypatch, seller_username):
+    monkeypatch.setitem(ITEM, "seller", {"username": seller_username})
     chat.post_message("Your order has shipped")
 
     [event] = poll_events(chat)
 
     assert not event.expects_reply
+
+
+@pytest.mark.parametrize("account_field", ["name", "id"])
+def test_message_about_the_owners_listing_expects_a_reply(chat, monkeypatch, account_field):
+    monkeypatch.setitem(ITEM, "seller", {"username": getattr(chat.account, account_field)})
+    chat.post_message("How much is it?")
+
+    [event] = poll_events(chat)
+
+    assert event.expects_reply
 
 
 def test_text_and_attachment_become_separate_messages(chat):
@@ -89,7 +100,7 @@ def test_text_and_attachment_become_separate_messages(chat):
     assert [event.type for event in poll_events(chat)] == ["text", "file"]
 
 
-def test_file_is_sent_by_its_address(chat):
+def test_file_is_sent_by_its_url(chat):
     chat.send_message("Is there a manual?")
 
     send_through_adapter(chat, "", media=PDF, media_url="https://example.com/label.pdf")
@@ -98,11 +109,12 @@ def test_file_is_sent_by_its_address(chat):
     assert sent.media.data == b"https://example.com/label.pdf"
 
 
-def test_poll_reads_every_page(chat):
-    for index in range(51):
+def test_poll_reads_every_page(chat, monkeypatch):
+    monkeypatch.setattr("shopbell.channels.marketplaces.ebay.messages.PAGE_SIZE", 2)
+    for index in range(5):
         chat.service.send_message(chat.account, SimulatedCustomer(name=f"buyer{index}"), "Hello")
 
-    assert len(poll_events(chat)) == 51
+    assert len(poll_events(chat)) == 5
 
 
 def test_poll_skips_messages_from_before_the_connection(chat):

@@ -6,18 +6,17 @@ import pytest
 
 from dev.simulator.services.marketplaces.ebay_accounts import VERIFICATION_TOKEN
 from dev.simulator.services.marketplaces.ebay_notifications import build_signature
+from shopbell.channels.marketplaces.ebay import signatures
 from shopbell.channels.marketplaces.ebay.client import EbayClient
-from shopbell.channels.marketplaces.ebay.signatures import (
-    MAX_UNKNOWN_KEY_LOOKUPS,
-    SignatureVerifier,
-)
 
+KEY_LOOKUP_LIMIT = 3
 BODY = '{"text":"¿Cuánto?"}'.encode()
 
 
 @pytest.fixture
-def verifier(settings):
-    return SignatureVerifier(EbayClient(settings))
+def verifier(settings, monkeypatch):
+    monkeypatch.setattr(signatures, "MAX_UNKNOWN_KEY_LOOKUPS", KEY_LOOKUP_LIMIT)
+    return signatures.SignatureVerifier(EbayClient(settings))
 
 
 def test_challenge_response_hashes_code_token_and_endpoint(client):
@@ -53,14 +52,14 @@ def test_public_key_is_fetched_once(verifier, simulator):
 
 
 def exceed_key_lookup_limit(verifier):
-    for _ in range(MAX_UNKNOWN_KEY_LOOKUPS + 5):
+    for _ in range(KEY_LOOKUP_LIMIT + 2):
         verifier.verify_signature(build_signature(BODY, str(uuid4())), BODY)
 
 
 def test_lookups_of_unknown_keys_are_limited(verifier, simulator):
     exceed_key_lookup_limit(verifier)
 
-    assert simulator.services["ebay"].key_lookup_count == MAX_UNKNOWN_KEY_LOOKUPS
+    assert simulator.services["ebay"].key_lookup_count == KEY_LOOKUP_LIMIT
 
 
 def test_cached_key_verifies_after_the_lookup_limit(verifier):

@@ -16,12 +16,17 @@ def chat(connect_marketplace):
     return connect_marketplace("mercado_libre")
 
 
-def test_question_carries_its_listing(chat):
+def test_listing_has_the_promotional_price(chat):
     chat.send_message("¿Cuánto cuesta?")
 
     listing = chat.conversation.listing
     assert (listing.price, listing.currency) == (Decimal("149.5"), "MXN")
-    assert listing.description.startswith("Sabor: Limón\nHecha a mano")
+
+
+def test_listing_has_the_attributes_and_description(chat):
+    chat.send_message("¿De qué sabor es?")
+
+    assert chat.conversation.listing.description.startswith("Sabor: Limón\nHecha a mano")
 
 
 def test_each_question_is_its_own_conversation(chat):

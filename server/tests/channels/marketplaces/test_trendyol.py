@@ -2,8 +2,11 @@ from decimal import Decimal
 
 import pytest
 
+from dev.simulator.services.marketplaces.trendyol import MAX_REQUESTS_PER_PERIOD
 from shopbell.channels.errors import PermanentProviderError
+from shopbell.integrations.container import get_adapter
 from shopbell.models.message import FailureReason, MessageAuthor, MessageStatus
+from shopbell.services.connections.channels import load_account
 from tests.support.adapter_calls import run_next_poll, send_through_adapter
 from tests.support.owner_actions import send_owner_message
 
@@ -50,14 +53,27 @@ def test_masked_name_is_not_used(chat, question):
     assert chat.conversation.contact.display_name == ""
 
 
-def test_backlog_of_two_pages_arrives_within_the_rate_limit(chat):
-    for index in range(55):
+def test_backlog_of_several_pages_arrives_over_several_polls(chat, monkeypatch):
+    monkeypatch.setattr("shopbell.channels.marketplaces.trendyol.adapter.PAGE_SIZE", 2)
+    monkeypatch.setattr("shopbell.channels.marketplaces.questions.MAX_CHANGES_PER_POLL", 2)
+    for index in range(3):
         chat.post_message(f"Soru {index}")
 
-    for _ in range(5):
+    for _ in range(2):
         run_next_poll(chat)
 
-    assert len(chat.messages) == 55
+    assert len(chat.messages) == 3
+
+
+@pytest.mark.usefixtures("stopped_clock")
+def test_three_polls_of_a_backlog_fit_in_the_rate_limit(chat):
+    for index in range(MAX_REQUESTS_PER_PERIOD):
+        chat.post_message(f"Soru {index}")
+
+    get_adapter("trendyol").poll_events(load_account(chat.channel))
+
+    max_requests_per_endpoint = max(map(len, chat.service.request_times.values()))
+    assert 3 * max_requests_per_endpoint <= MAX_REQUESTS_PER_PERIOD
 
 
 def test_malformed_question_does_not_block_the_others(chat):

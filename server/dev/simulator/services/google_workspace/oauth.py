@@ -1,5 +1,3 @@
-import base64
-import hashlib
 import secrets
 from typing import Any
 from urllib.parse import urlencode
@@ -14,6 +12,7 @@ from dev.simulator.services.google_workspace.accounts import (
     authenticate_request,
 )
 from dev.simulator.state import SimulatorState
+from dev.simulator.token_grants import has_valid_code_verifier
 
 CLIENT_ID = "shopbell-server-dev.apps.googleusercontent.com"
 CLIENT_SECRET = "google-client-secret"
@@ -74,8 +73,7 @@ class OAuthApi:
         grant = self.grants_by_code.pop(request.form["code"], None)
         if grant is None or grant["redirect_uri"] != request.form["redirect_uri"]:
             return None
-        verifier_hash = hashlib.sha256(request.form["code_verifier"].encode()).digest()
-        if verifier_hash != base64.urlsafe_b64decode(grant["code_challenge"] + "="):
+        if not has_valid_code_verifier(grant["code_challenge"]):
             return None
         account = grant["account"]
         is_new_consent = not account.refresh_tokens or "consent" in grant.get("prompt", "")

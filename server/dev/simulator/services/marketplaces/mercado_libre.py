@@ -1,5 +1,3 @@
-import base64
-import hashlib
 import json
 from typing import Any, NoReturn
 from uuid import uuid4
@@ -21,13 +19,14 @@ TOKEN_LIFETIME_SECONDS = 21600
 ITEM = {
     "id": "MLM2100000001",
     "title": "Mermelada de limón artesanal 350 g",
-    "price": 149.5,
+    "price": 179,
     "currency_id": "MXN",
     "available_quantity": 12,
     "status": "active",
     "permalink": "https://articulo.mercadolibre.com.mx/MLM-2100000001",
     "attributes": [{"id": "FLAVOR", "name": "Sabor", "value_name": "Limón"}],
 }
+SALE_PRICE = {"amount": 149.5, "regular_amount": ITEM["price"], "currency_id": "MXN"}
 ITEM_DESCRIPTION = "Hecha a mano en frasco de vidrio. Cerrada dura doce meses."
 FAULT_ERRORS = {
     SendFault.RATE_LIMIT: (429, "local_rate_limited"),
@@ -63,6 +62,7 @@ class SimulatedMercadoLibre(SimulatedQuestionChannel):
         blueprint.post("/answers")(self.accept_answer)
         blueprint.get("/items/<item_id>")(self.get_item)
         blueprint.get("/items/<item_id>/description")(self.get_item_description)
+        blueprint.get("/items/<item_id>/sale_price")(self.get_sale_price)
 
     def grant_access(self, account: SimulatedAccount) -> ChannelAccount:
         return token_grants.grant_token_pair(account, TOKEN_LIFETIME_SECONDS)
@@ -95,7 +95,9 @@ class SimulatedMercadoLibre(SimulatedQuestionChannel):
             account = token_grants.find_by_refresh_token(accounts, form.get("refresh_token"))
         else:
             account = token_grants.redeem_code(accounts, form.get("code"), form.get("redirect_uri"))
-            if account and not has_valid_verifier(account):
+            if account and not token_grants.has_valid_code_verifier(
+                account.details["grant"]["code_challenge"]
+            ):
                 raise_error(400, "invalid_request")
         if account is None:
             raise_error(400, "invalid_grant")
@@ -169,6 +171,10 @@ class SimulatedMercadoLibre(SimulatedQuestionChannel):
         self.get_item(item_id)
         return {"text": "", "plain_text": ITEM_DESCRIPTION}
 
+    def get_sale_price(self, item_id: str) -> ResponseReturnValue:
+        self.get_item(item_id)
+        return SALE_PRICE
+
     def build_question(self, question: SimulatedMessage) -> dict[str, Any]:
         """A test overrides fields, such as `status` or `item_id`, in `question.details`."""
         answer = self.find_answer(question)
@@ -179,13 +185,13 @@ class SimulatedMercadoLibre(SimulatedQuestionChannel):
             "from": {"id": int(question.customer.id)},
             "hold": False,
             "deleted_from_listing": False,
-            "answer": build_post(answer, "ACTIVE") if answer else None,
-            **build_post(question, "ANSWERED" if answer else "UNANSWERED"),
+            "answer": build_message_fields(answer, "ACTIVE") if answer else None,
+            **build_message_fields(question, "ANSWERED" if answer else "UNANSWERED"),
             **question.details,
         }
 
 
-def build_post(message: SimulatedMessage, status: str) -> dict[str, str]:
+def build_message_fields(message: SimulatedMessage, status: str) -> dict[str, str]:
     date_created = message.created_at.strftime("%Y-%m-%dT%H:%M:%S.%f000+00:00")
     return {"text": message.text, "status": status, "date_created": date_created}
 
@@ -202,8 +208,3 @@ def build_notification(question: SimulatedMessage) -> dict[str, Any]:
         "sent": now,
         "received": now,
     }
-
-
-def has_valid_verifier(account: SimulatedAccount) -> bool:
-    expected = base64.urlsafe_b64decode(account.details["grant"]["code_challenge"] + "=")
-    return hashlib.sha256(request.form.get("code_verifier", "").encode()).digest() == expected

@@ -148,7 +148,7 @@ class SimulatedTrendyol(SimulatedQuestionChannel):
         is_moderated = question.account.details.get("moderates_answers")
         answered_status = "WAITING_FOR_APPROVE" if is_moderated else "ANSWERED"
         return {
-            **build_post(question),
+            **build_message_fields(question),
             "customerId": int(question.customer.id),
             "userName": " ".join(f"{word[0]}***" for word in question.customer.name.split()),
             "showUserName": False,
@@ -157,13 +157,14 @@ class SimulatedTrendyol(SimulatedQuestionChannel):
             "productMainId": PRODUCT["productMainId"],
             "productName": PRODUCT["title"],
             "webUrl": f"https://www.trendyol.com/limon/limon-receli-p-{PRODUCT['contentId']}",
-            "answer": build_post(answer) or None,
-            "rejectedAnswer": build_post(self.find_answer(question, is_rejected=True)) or None,
+            "answer": build_message_fields(answer) or None,
+            "rejectedAnswer": build_message_fields(self.find_answer(question, is_rejected=True))
+            or None,
             **question.details,
         }
 
 
-def build_post(message: SimulatedMessage | None) -> dict[str, Any]:
+def build_message_fields(message: SimulatedMessage | None) -> dict[str, Any]:
     if message is None:
         return {}
     creation_date = convert_to_milliseconds(message.created_at)

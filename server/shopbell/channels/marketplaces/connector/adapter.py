@@ -40,9 +40,9 @@ FAILURE_REASONS_BY_STATUS = {
     410: FailureReason.RECIPIENT_UNAVAILABLE,
     422: FailureReason.CONTENT_REJECTED,
 }
-INVALID_ADDRESS_MESSAGE = OwnerText("Enter a public address that starts with https://.")
+INVALID_URL_MESSAGE = OwnerText("Enter a public address that starts with https://.")
 NO_CONNECTOR_MESSAGE = OwnerText("No connector answered at this address. Check it and try again.")
-MISMATCH_MESSAGE = OwnerText("The connector uses a different secret.")
+SECRET_MISMATCH_MESSAGE = OwnerText("The connector uses a different secret.")
 
 
 class VerificationResponse(Schema):
@@ -71,7 +71,7 @@ class ConnectorAdapter(ChannelAdapter):
     ) -> list[ChannelAccount]:
         endpoint_url = self.normalize_endpoint_url(request.fields["endpointUrl"])
         account = ChannelAccount(
-            # The same address gives the same id, so a new secret keeps the channel's history.
+            # The same URL gives the same id, so a new secret keeps the channel's history.
             external_account_id=hashlib.sha256(endpoint_url.encode()).hexdigest()[:24],
             display_name=request.fields["marketplaceName"],
             credentials={"endpoint_url": endpoint_url, "secret": request.fields["signingSecret"]},
@@ -84,13 +84,13 @@ class ConnectorAdapter(ChannelAdapter):
         try:
             url = HttpUrl(text)
         except ValidationError:
-            raise ConnectionFieldError("endpointUrl", INVALID_ADDRESS_MESSAGE) from None
+            raise ConnectionFieldError("endpointUrl", INVALID_URL_MESSAGE) from None
         if url.scheme not in ("https", HttpUrl(self.settings.public_url).scheme):
-            raise ConnectionFieldError("endpointUrl", INVALID_ADDRESS_MESSAGE)
+            raise ConnectionFieldError("endpointUrl", INVALID_URL_MESSAGE)
         return str(url)
 
     def verify_endpoint(self, account: ChannelAccount) -> None:
-        """Require proof that the endpoint knows the secret, so that nobody can claim another's."""
+        """Require an HMAC of a challenge, so that only the secret's holder can connect the URL."""
         challenge = secrets.token_hex(16)
         webhook_url = build_webhook_url(self.settings, self.provider)
         try:
@@ -99,14 +99,14 @@ class ConnectorAdapter(ChannelAdapter):
             )
             actual = VerificationResponse.model_validate_json(body).challenge_response
         except PrivateAddressError:
-            raise ConnectionFieldError("endpointUrl", INVALID_ADDRESS_MESSAGE) from None
+            raise ConnectionFieldError("endpointUrl", INVALID_URL_MESSAGE) from None
         except ChannelAccessError:
-            raise ConnectionFieldError("signingSecret", MISMATCH_MESSAGE) from None
+            raise ConnectionFieldError("signingSecret", SECRET_MISMATCH_MESSAGE) from None
         except (ProviderError, ValidationError):
             raise ConnectionFieldError("endpointUrl", NO_CONNECTOR_MESSAGE) from None
         expected = hmac.digest(account.credentials["secret"].encode(), challenge.encode(), "sha256")
         if not compare_secrets(actual, expected.hex()):
-            raise ConnectionFieldError("signingSecret", MISMATCH_MESSAGE)
+            raise ConnectionFieldError("signingSecret", SECRET_MISMATCH_MESSAGE)
 
     def parse_webhook(self, payload: Any) -> list[ChannelEvent]:
         return [parse_event(payload)]

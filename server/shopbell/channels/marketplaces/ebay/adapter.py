@@ -83,7 +83,7 @@ class EbayAdapter(ChannelAdapter, WebhookRegistrar):
         query = {
             "client_id": self.settings.ebay_client_id,
             "response_type": "code",
-            # eBay takes the name under which the callback address is registered.
+            # eBay takes the name under which the callback URL is registered.
             "redirect_uri": self.settings.ebay_ru_name,
             "scope": " ".join(SCOPES),
             "state": request.state,

@@ -20,6 +20,17 @@ from shopbell.models.listing import Listing
 
 ITEM_PATH = "/buy/browse/v1/item"
 ITEM_GROUP_ERROR_ID = 11006
+# By `listingMarketplaceId`. The default is English.
+SITE_LANGUAGES = {
+    "EBAY_AT": "de",
+    "EBAY_CH": "de",
+    "EBAY_DE": "de",
+    "EBAY_ES": "es",
+    "EBAY_FR": "fr",
+    "EBAY_IT": "it",
+    "EBAY_NL": "nl",
+    "EBAY_PL": "pl",
+}
 
 logger = structlog.get_logger()
 
@@ -74,7 +85,8 @@ def parse_items(item_id: str, items: list[dict[str, Any]]) -> Listing:
         currency=price.get("convertedFromCurrency") or price["currency"],
         url=first_item.get("itemWebUrl"),
     )
-    return add_variants(listing, [parse_variant(item, common_aspects) for item in items])
+    language = SITE_LANGUAGES.get(first_item.get("listingMarketplaceId", ""), "en")
+    return add_variants(listing, [parse_variant(item, common_aspects) for item in items], language)
 
 
 def parse_variant(item: dict[str, Any], common_aspects: list[str]) -> Variant:

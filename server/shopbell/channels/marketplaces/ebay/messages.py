@@ -33,15 +33,21 @@ class ConversationReader:
             for event in self.build_events(conversation, self.list_messages(conversation))
         ]
 
-    def read_notified_conversation(self, notified: dict[str, Any]) -> list[ChannelEvent]:
+    def read_notified_conversation(self, notification: dict[str, Any]) -> list[ChannelEvent]:
         """A notification lacks the listing, and any reply that the seller just wrote on eBay."""
-        for conversation in self.list_conversations():
-            if conversation["conversationId"] == notified["conversationId"]:
-                messages = self.list_messages(conversation)
-                if all(message["messageId"] != notified["messageId"] for message in messages):
-                    messages.append(notified)
-                return self.build_events(conversation, messages)
-        return self.build_events({"conversationId": notified["conversationId"]}, [notified])
+        conversation_id = notification["conversationId"]
+        conversation = next(
+            (
+                item
+                for item in self.list_conversations()
+                if item["conversationId"] == conversation_id
+            ),
+            {"conversationId": conversation_id},
+        )
+        messages = self.list_messages(conversation)
+        if all(message["messageId"] != notification["messageId"] for message in messages):
+            messages.append(notification)
+        return self.build_events(conversation, messages)
 
     def list_conversations(self) -> Iterator[Any]:
         start_time = self.since.strftime("%Y-%m-%dT%H:%M:%S.000Z")
@@ -82,15 +88,16 @@ def parse_message(
 ) -> Iterator[ChannelEvent]:
     """Yield the text and each attachment as a message. The first one has eBay's own id."""
     sender = get_username(message, "sender")
-    is_from_seller = sender.lower() in account.provider_state["identifiers"]
-    buyer = get_username(message, "recipient") if is_from_seller else sender
+    is_from_owner = is_own_username(account, sender)
+    buyer = get_username(message, "recipient") if is_from_owner else sender
     parts: list[dict[str, Any]] = [{"text": text}] if (text := message.get("messageBody")) else []
     # A notification without an attachment can still have an entry with empty values.
     attachments = message.get("messageMedia") or []
     parts += [parse_attachment(media) for media in attachments if media.get("mediaUrl")]
-    # Where the sender sells the listing, the owner is the buyer and the bot must not reply.
-    create_received = partial(MessageReceived, expects_reply=sender != subject.seller_username)
-    create_event = MessageEchoed if is_from_seller else create_received
+    # The bot must not reply where the owner is the buyer.
+    is_seller = subject.seller_username is None or is_own_username(account, subject.seller_username)
+    create_received = partial(MessageReceived, expects_reply=is_seller)
+    create_event = MessageEchoed if is_from_owner else create_received
     for index, part in enumerate(parts):
         yield create_event(
             external_account_id=account.external_account_id,
@@ -108,6 +115,11 @@ def parse_attachment(media: dict[str, Any]) -> dict[str, Any]:
         "type": MessageType.IMAGE if media["mediaType"] == "IMAGE" else MessageType.FILE,
         "media_source": {"url": media["mediaUrl"], "file_name": media.get("mediaName") or "file"},
     }
+
+
+def is_own_username(account: ChannelAccount, username: str) -> bool:
+    """For some users, eBay puts the user id in username fields."""
+    return username.lower() in account.provider_state["identifiers"]
 
 
 def get_username(message: dict[str, Any], role: str) -> str:

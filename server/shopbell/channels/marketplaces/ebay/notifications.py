@@ -1,7 +1,7 @@
 from typing import Any
 
 from shopbell.channels import events
-from shopbell.channels.marketplaces.ebay.messages import MEMBER_CONVERSATION_TYPE
+from shopbell.channels.marketplaces.ebay.messages import MEMBER_CONVERSATION_TYPE, get_username
 from shopbell.channels.marketplaces.ebay.subscriptions import MESSAGE_TOPIC, REVOCATION_TOPIC
 from shopbell.models.channel import ChannelErrorReason
 
@@ -12,7 +12,7 @@ def parse_notification(payload: dict[str, Any]) -> list[events.ChannelEvent]:
     topic, notification = payload["metadata"]["topic"], payload["notification"]
     data = notification["data"]
     if topic == MESSAGE_TOPIC and data["conversationType"] == MEMBER_CONVERSATION_TYPE:
-        state_match = {"identifiers": [data["recipientUserName"].lower()]}
+        state_match = {"identifiers": [get_username(data, "recipient").lower()]}
         message = {"createdDate": notification["eventDate"]} | data
         return [events.ResourceChanged(state_match=state_match, resource=message)]
     if topic == REVOCATION_TOPIC:

@@ -151,11 +151,11 @@ class MercadoLibreAdapter(QuestionAdapter):
     def fetch_listing(self, account: ChannelAccount, listing: Listing) -> Listing:
         path = f"/items/{listing.external_id}"
         item = self.client.call_api(account, "GET", path)
-        try:
-            description = self.client.call_api(account, "GET", f"{path}/description")["plain_text"]
-        except RequestRefusedError:
-            description = ""
-        return resources.parse_item(item, description)
+        description = self.client.fetch_optional_resource(account, f"{path}/description")
+        sale_price = self.client.fetch_optional_resource(
+            account, f"{path}/sale_price", context="channel_marketplace"
+        )
+        return resources.parse_item(item, description, sale_price)
 
     @convert_malformed_response()
     def fetch_customer(

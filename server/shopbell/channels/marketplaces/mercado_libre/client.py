@@ -52,6 +52,13 @@ class MercadoLibreClient:
             raise ChannelAccessError(description, ChannelErrorReason.PERMISSION_MISSING)
         return read_result(response, path)
 
+    def fetch_optional_resource(self, account: ChannelAccount, path: str, **query: str) -> Any:
+        """Return an empty dict if the request is refused."""
+        try:
+            return self.call_api(account, "GET", path, params=query)
+        except RequestRefusedError:
+            return {}
+
 
 def read_result(response: requests.Response, path: str) -> Any:
     check_availability(response.status_code, response.headers, path)

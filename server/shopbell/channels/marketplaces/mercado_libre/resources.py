@@ -57,7 +57,10 @@ def build_answer_id(question_id: str) -> str:
     return f"{question_id}:answer"
 
 
-def parse_item(item: dict[str, Any], description: str) -> Listing:
+def parse_item(
+    item: dict[str, Any], description: dict[str, Any], sale_price: dict[str, Any]
+) -> Listing:
+    """Ignore the item's own `price`, which excludes promotions."""
     attributes = [
         f"{attribute['name']}: {attribute['value_name']}"
         for attribute in item.get("attributes") or []
@@ -66,9 +69,9 @@ def parse_item(item: dict[str, Any], description: str) -> Listing:
     return Listing(
         external_id=item["id"],
         title=item["title"],
-        description=build_description([*attributes, description]),
-        price=item.get("price"),
-        currency=item.get("currency_id"),
+        description=build_description([*attributes, description.get("plain_text")]),
+        price=sale_price.get("amount"),
+        currency=sale_price.get("currency_id"),
         available_quantity=item.get("available_quantity"),
         url=item.get("permalink"),
     )

@@ -79,7 +79,7 @@ def add_products(listing: Listing, products: list[dict[str, Any]]) -> Listing:
         if not variant.get("archived")
     ]
     details = {"description": description, "currency": "TRY"}
-    return add_variants(listing.model_copy(update=details), variants)
+    return add_variants(listing.model_copy(update=details), variants, "tr")
 
 
 def parse_variant(variant: dict[str, Any]) -> Variant:
