@@ -21,7 +21,7 @@ from shopbell.models.channel import Provider
 
 @dataclass(frozen=True)
 class Integrations:
-    """Everything outside PostgreSQL and Redis that the server talks to."""
+    """The clients of every external service except PostgreSQL and Redis."""
 
     adapters: Mapping[Provider, ChannelAdapter]
     google_oauth_client: GoogleOAuthClient

@@ -19,11 +19,23 @@ class GoogleAccessError(PermanentProviderError):
         self.error_reason = error_reason
 
 
+def read_error_reasons(response: requests.Response) -> set[str]:
+    """Calendar lists reasons in `errors`, Sheets in `details`."""
+    error = read_json(response)["error"]
+    items = error.get("errors", []) + error.get("details", [])
+    return {item["reason"] for item in items if "reason" in item}
+
+
+def is_resource_unavailable(response: requests.Response) -> bool:
+    """A 403 with a more specific reason concerns the token, a quota or the operator's project."""
+    if response.status_code == 403:
+        return read_error_reasons(response) <= {"forbidden"}
+    return response.status_code == 404
+
+
 def build_api_error(response: requests.Response) -> ProviderError:
     check_availability(response.status_code, response.headers, "Google API request")
-    error = read_json(response)["error"]
-    # Calendar lists reasons in `errors`, Sheets in `details`.
-    reasons = {item.get("reason") for item in error.get("errors", []) + error.get("details", [])}
+    reasons = read_error_reasons(response)
     description = f"Google API request failed with status {response.status_code}: {reasons}"
     if reasons & RATE_LIMIT_REASONS:
         return TemporaryProviderError(description)

@@ -7,7 +7,11 @@ from urllib.parse import quote
 
 from openpyxl.utils import get_column_letter, quote_sheetname
 
-from shopbell.integrations.google.errors import GoogleAccessError, read_result
+from shopbell.integrations.google.errors import (
+    GoogleAccessError,
+    is_resource_unavailable,
+    read_result,
+)
 from shopbell.integrations.google.oauth import GoogleSession
 from shopbell.models.google_connection import GoogleErrorReason
 
@@ -43,13 +47,13 @@ class SheetsClient:
         return Spreadsheet(result["spreadsheetId"], result["spreadsheetUrl"], tab_title)
 
     def find_spreadsheet(self, spreadsheet_id: str) -> Spreadsheet | None:
-        """Return None if the owner deleted the spreadsheet or its tab."""
+        """Return None if the spreadsheet or its tab is deleted, or access to it is lost."""
         response = self.session.send_request(
             "GET",
             f"{self.url}/{spreadsheet_id}",
             params={"fields": "spreadsheetUrl,sheets.properties(sheetId,title)"},
         )
-        if response.status_code == 404:
+        if is_resource_unavailable(response):
             return None
         result = read_result(response)
         for tab in (sheet["properties"] for sheet in result["sheets"]):

@@ -31,7 +31,7 @@ class ModelClient:
 
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
-        # Optional parameters that the server refused, remembered for the life of the process.
+        # Optional parameters that the server refused, cached for the process's lifetime.
         self.refused_parameters: set[str] = set()
 
     @property
