@@ -1,4 +1,4 @@
-"""The request rules of the strictest model servers. A request that obeys all is portable."""
+"""The request rules of the strictest model servers. A request that meets all is portable."""
 
 import json
 from itertools import pairwise
@@ -41,7 +41,7 @@ def list_rule_violations(body: dict[str, Any]) -> list[str]:
             for image in list_images(body)
         ),
     }
-    return [rule for rule, is_obeyed in rules.items() if not is_obeyed]
+    return [rule for rule, is_satisfied in rules.items() if not is_satisfied]
 
 
 def list_images(body: dict[str, Any]) -> list[dict[str, str]]:

@@ -1,4 +1,4 @@
-"""What the simulated providers know. The console and the tests read it."""
+"""The state of the simulated providers. The console and the tests read it."""
 
 import secrets
 from dataclasses import dataclass, field

@@ -75,7 +75,7 @@ class ChannelAdapter(ABC):
         return account
 
     def answer_challenge(self, request: Request) -> Response | None:
-        """Answer the provider's GET check of the webhook address. None refuses it."""
+        """Answer the provider's GET check of the webhook URL. None refuses it."""
         return None
 
     def verify_webhook(self, request: Request) -> bool:

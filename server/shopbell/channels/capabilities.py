@@ -3,6 +3,8 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 from fnmatch import fnmatch
 
+MEGABYTE = 1024 * 1024
+
 
 @dataclass(frozen=True, kw_only=True)
 class ChannelCapabilities:

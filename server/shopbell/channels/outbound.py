@@ -25,7 +25,7 @@ class OutboundMessage:
     external_thread_id: str = ""
     text: str = field(default="", repr=False)
     media: MediaContent | None = None
-    # A signed, expiring address of `media`, for providers that download the file themselves.
+    # A signed, expiring URL of `media`, for providers that download the file themselves.
     media_url: str | None = field(default=None, repr=False)
     template: MessageTemplate | None = None
     is_catalog: bool = False

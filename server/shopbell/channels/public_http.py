@@ -1,4 +1,4 @@
-"""Requests to addresses that an owner, a customer or a webhook supplied."""
+"""Requests to URLs that an owner, a customer or a webhook supplied."""
 
 import time
 from collections.abc import Mapping
@@ -33,7 +33,7 @@ class PrivateAddressError(PermanentProviderError):
 
 @dataclass(frozen=True)
 class BoundedResponse:
-    # The address after redirects.
+    # The URL after redirects.
     url: str
     status_code: int
     headers: Mapping[str, str]
@@ -83,9 +83,13 @@ class PublicHttpClient:
                 session.max_redirects = MAX_REDIRECTS
                 session.hooks["response"].append(discard_redirect_body)
                 timeout = (CONNECT_TIMEOUT_SECONDS, READ_TIMEOUT_SECONDS)
-                with session.request(method, url, stream=True, timeout=timeout, **options) as reply:
-                    body = b"" if reply.is_redirect else read_body(reply, max_bytes)
-                    return BoundedResponse(reply.url, reply.status_code, reply.headers, body)
+                with session.request(
+                    method, url, stream=True, timeout=timeout, **options
+                ) as response:
+                    body = b"" if response.is_redirect else read_body(response, max_bytes)
+                    return BoundedResponse(
+                        response.url, response.status_code, response.headers, body
+                    )
         except InvalidIPAddress:
             host = urlsplit(url).hostname
             raise PrivateAddressError(f"host {host} leads to a private address") from None

@@ -11,7 +11,7 @@ HEADER_PATTERN = re.compile(r"t=(?P<timestamp>[0-9]{1,12}), ?s=(?P<digest>[0-9a-
 
 def build_signature(secret: str, body: bytes) -> str:
     timestamp = str(int(get_current_time().timestamp()))
-    return f"t={timestamp},s={compute_digest(secret, timestamp, body)}"
+    return f"t={timestamp},s={compute_hex_digest(secret, timestamp, body)}"
 
 
 def verify_signature(header: str, secret: str, body: bytes, max_age: timedelta) -> bool:
@@ -21,8 +21,10 @@ def verify_signature(header: str, secret: str, body: bytes, max_age: timedelta) 
     age_seconds = get_current_time().timestamp() - int(match["timestamp"])
     if abs(age_seconds) > max_age.total_seconds():
         return False
-    return hmac.compare_digest(match["digest"], compute_digest(secret, match["timestamp"], body))
+    return hmac.compare_digest(
+        match["digest"], compute_hex_digest(secret, match["timestamp"], body)
+    )
 
 
-def compute_digest(secret: str, timestamp: str, body: bytes) -> str:
+def compute_hex_digest(secret: str, timestamp: str, body: bytes) -> str:
     return hmac.digest(secret.encode(), f"{timestamp}.".encode() + body, "sha256").hex()

@@ -5,7 +5,7 @@ from shopbell.models.channel import Provider
 
 
 class WebhookRegistrar(ABC):
-    """A ChannelAdapter whose provider takes the application's webhook address through its API."""
+    """A ChannelAdapter whose provider takes the application's webhook URL through its API."""
 
     @abstractmethod
     def register_webhooks(self) -> None:

@@ -1,6 +1,7 @@
 import pytest
 
 from shopbell.bot.replies import draft_reply
+from tests.support.chats import create_chat
 from tests.support.echo_engine import EchoEngine
 
 DRAFT_FUNCTION_PATHS = (
@@ -21,3 +22,14 @@ def engine(monkeypatch):
 def built_in_engine(engine, monkeypatch):
     for path in DRAFT_FUNCTION_PATHS:
         monkeypatch.setattr(path, draft_reply)
+
+
+@pytest.fixture
+def provider():
+    """Override or parametrize this fixture to run a test on other providers."""
+    return "whatsapp"
+
+
+@pytest.fixture
+def chat(provider, business, simulator, worker):
+    return create_chat(business, simulator.services[provider], worker)

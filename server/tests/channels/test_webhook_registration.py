@@ -34,7 +34,9 @@ def test_unconfigured_provider_is_skipped(register_webhooks, settings, monkeypat
     assert "tiktok: not configured" in register_webhooks().output
 
 
-def test_wrong_bot_username_fails_with_the_right_one(register_webhooks, settings, monkeypatch):
+def test_wrong_bot_username_error_names_the_expected_username(
+    register_webhooks, settings, monkeypatch
+):
     monkeypatch.setattr(settings, "telegram_bot_username", "AnotherBot")
 
     result = register_webhooks()

@@ -27,7 +27,6 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.security import compare_secrets
 from shopbell.core.settings import Settings
 
-MEGABYTE = 1024 * 1024
 # Meta unsubscribes an account after an hour of failed webhooks, so subscriptions are renewed daily.
 # The extra hour exceeds the age below which Instagram refuses to refresh a token.
 REFRESH_INTERVAL = timedelta(hours=25)

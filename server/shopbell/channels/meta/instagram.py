@@ -7,12 +7,12 @@ from urllib.parse import urlencode
 
 from shopbell.channels.access_tokens import require_scopes
 from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
-from shopbell.channels.capabilities import ChannelCapabilities
+from shopbell.channels.capabilities import MEGABYTE, ChannelCapabilities
 from shopbell.channels.comments import CommentCapabilities
 from shopbell.channels.errors import PermanentProviderError
 from shopbell.channels.events import ChannelEvent, CommentReceived, Customer
-from shopbell.channels.meta.adapter import MEGABYTE, schedule_refresh
-from shopbell.channels.meta.graph import GraphClient, send_graph_request
+from shopbell.channels.meta.adapter import schedule_refresh
+from shopbell.channels.meta.graph import GraphClient, log_optional_failure, send_graph_request
 from shopbell.channels.meta.messaging.adapter import MessagingAdapter, get_attachment_type
 from shopbell.channels.meta.owner_callbacks import build_owner_state
 from shopbell.channels.outbound import OutboundMessage
@@ -72,7 +72,7 @@ class InstagramAdapter(MessagingAdapter):
 
     @property
     def is_configured(self) -> bool:
-        return all([self.settings.instagram_app_id, self.app_secrets])
+        return bool(self.settings.instagram_app_id and self.settings.instagram_app_secret)
 
     def build_authorization_url(self, request: ConnectionRequest) -> str:
         query = {
@@ -137,6 +137,10 @@ class InstagramAdapter(MessagingAdapter):
         # A refused resubscription, such as to a retired field, must not let the token expire.
         with suppress(PermanentProviderError):
             self.subscribe_account(account)
+        # is_own_author depends on the username, which the owner can change.
+        with log_optional_failure("fetch_username"):
+            profile = self.create_client(account).fetch_object("me", fields="username")
+            account = replace(account, display_name=f"@{profile['username']}")
         token_age = get_current_time() - datetime.fromisoformat(account.credentials["issued_at"])
         if token_age > MIN_REFRESHABLE_TOKEN_AGE:
             credentials = self.fetch_credentials(

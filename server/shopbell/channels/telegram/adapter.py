@@ -6,7 +6,7 @@ from werkzeug import Request
 
 from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
 from shopbell.channels.adapter import ChannelAdapter
-from shopbell.channels.capabilities import ChannelCapabilities
+from shopbell.channels.capabilities import MEGABYTE, ChannelCapabilities
 from shopbell.channels.errors import ChannelAccessError, PermanentProviderError
 from shopbell.channels.events import AccessChanged, ChannelEvent
 from shopbell.channels.file_downloads import download_file
@@ -22,8 +22,8 @@ from shopbell.core.settings import Settings
 from shopbell.models.channel import ChannelKind, Provider
 from shopbell.models.message import FailureReason
 
-MAX_PHOTO_BYTES = 10 * 1024 * 1024
-MAX_FILE_BYTES = 50 * 1024 * 1024
+MAX_PHOTO_BYTES = 10 * MEGABYTE
+MAX_FILE_BYTES = 50 * MEGABYTE
 # The upload field of each format that Telegram shows inline. Any other file is a `document`.
 MEDIA_FIELDS_BY_MIME = {
     "image/jpeg": "photo",

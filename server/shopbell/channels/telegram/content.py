@@ -17,7 +17,7 @@ MEDIA_KINDS = {
     "animation": (MessageType.VIDEO, "video/mp4", "animation.mp4"),
     "document": (MessageType.FILE, "application/octet-stream", "document"),
 }
-# Telegram's own notices in a private chat, which nobody wrote.
+# The keys of the service messages that Telegram generates in a private chat.
 SERVICE_MESSAGE_KEYS = {
     "chat_background_set",
     "checklist_tasks_added",
@@ -60,7 +60,7 @@ def get_text(message: dict[str, Any]) -> str | None:
 
 
 def flatten_rich_text(node: Any, separator: str = "") -> str:
-    """Return the words of a RichMessage, RichBlock or RichText, with one line per block."""
+    """Return the text of a RichMessage, RichBlock or RichText, with one line per block."""
     if isinstance(node, str):
         return node
     if isinstance(node, list):

@@ -9,7 +9,7 @@ from werkzeug import Request
 from shopbell.channels.access_tokens import apply_token_response, require_scopes
 from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
 from shopbell.channels.adapter import ChannelAdapter
-from shopbell.channels.capabilities import ChannelCapabilities
+from shopbell.channels.capabilities import MEGABYTE, ChannelCapabilities
 from shopbell.channels.errors import PermanentProviderError
 from shopbell.channels.events import ChannelEvent, Customer
 from shopbell.channels.file_downloads import download_file
@@ -29,7 +29,7 @@ from shopbell.models.message import FailureReason
 MESSAGING_SCOPES = ("message.list.read", "message.list.send", "message.list.manage")
 PROFILE_SCOPES = ("user.account.type", "user.info.basic", "user.info.username", "user.info.profile")
 COMMENT_SCOPES = ("comment.list", "comment.list.manage", "video.list")
-MAX_IMAGE_BYTES = 3 * 1024 * 1024
+MAX_IMAGE_BYTES = 3 * MEGABYTE
 # TikTok retries for 72 h and does not say that it signs a retry anew. Repeats are deduplicated.
 MAX_SIGNATURE_AGE = timedelta(hours=73)
 

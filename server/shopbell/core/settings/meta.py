@@ -17,7 +17,6 @@ class MetaSettings(BaseSettings):
     messenger_login_url: str = "https://www.facebook.com"
 
     instagram_app_id: str = ""
-    # Defaults to meta_app_secret.
     instagram_app_secret: SecretStr | None = None
     instagram_api_url: str = "https://graph.instagram.com"
     instagram_authorization_url: str = "https://www.instagram.com/oauth/authorize"

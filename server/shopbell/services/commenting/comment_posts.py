@@ -47,8 +47,8 @@ def claim_fetch(post_row_id: UUID) -> CommentPost | None:
     if post is None or post.fetch_due_at is None or post.fetch_due_at > now:
         return None
     post.fetch_attempt_count += 1
-    has_attempts_left = post.fetch_attempt_count < MAX_FETCH_ATTEMPTS
-    post.fetch_due_at = now + FETCH_RETRY_DELAY if has_attempts_left else None
+    can_retry = post.fetch_attempt_count < MAX_FETCH_ATTEMPTS
+    post.fetch_due_at = now + FETCH_RETRY_DELAY if can_retry else None
     return post if post.channel.status is ChannelStatus.CONNECTED else None
 
 

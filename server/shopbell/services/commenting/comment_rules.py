@@ -13,7 +13,7 @@ from shopbell.models.message import MessageAuthor
 from shopbell.services.customers.blacklist import is_blacklisted
 from shopbell.services.messaging.inbound import MAX_ANSWERABLE_AGE
 
-# Another bot, or an argument between customers, would otherwise receive replies without end.
+# Another bot, or an argument between customers, would otherwise receive unlimited replies.
 MAX_REPLIES_PER_THREAD = 3
 MENTION_PATTERN = re.compile(r"@[\w.]+")
 

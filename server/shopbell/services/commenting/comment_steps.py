@@ -26,10 +26,7 @@ from shopbell.services.commenting.comments import (
     get_comment_adapter,
     schedule_step,
 )
-from shopbell.services.messaging.delivery import (
-    IN_FLIGHT_TIMEOUT,
-    MAX_DELIVERY_ATTEMPTS,
-)
+from shopbell.services.messaging.delivery import IN_FLIGHT_TIMEOUT, MAX_DELIVERY_ATTEMPTS
 from shopbell.services.records import lock_record
 from shopbell.services.recovery import GRACE_PERIOD, requeue_rows, select_round_robin
 from shopbell.services.retries import compute_retry_time

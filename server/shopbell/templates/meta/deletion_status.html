@@ -1,5 +1,4 @@
-{% extends "meta/page.html" %} {% block title %}{{ gettext("Data deletion") }}{% endblock %} {%
-block content %}
+{% extends "page.html" %} {% set title = gettext("Data deletion") %} {% block content %}
 <header>
   {% if not status %}
   <h1>{{ gettext("We couldn't find this request") }}</h1>

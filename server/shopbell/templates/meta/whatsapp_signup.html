@@ -1,6 +1,5 @@
-{% extends "meta/page.html" %} {% block title %}{{ gettext("Connect WhatsApp") }}{% endblock %} {%
-block content %}
-<h1>{{ gettext("Connect WhatsApp") }}</h1>
+{% extends "page.html" %} {% set title = gettext("Connect WhatsApp") %} {% block content %}
+<h1>{{ title }}</h1>
 <p>{{ gettext("Your number keeps working in the WhatsApp Business app.") }}</p>
 <ol class="card">
   <li>{{ gettext("Sign in with Facebook.") }}</li>
@@ -19,16 +18,24 @@ block content %}
   const options = JSON.parse(document.getElementById('options').textContent);
   const continueButton = document.getElementById('continue');
   const retryButton = document.getElementById('retry');
+  let wabaId = '';
 
   function returnToApp(parameters) {
     continueButton.disabled = true;
     location.replace(`${options.callbackUrl}&${new URLSearchParams(parameters)}`);
   }
 
+  // The dialog reports the selected account before it closes. The server verifies access to it.
+  function handleMessage({ data }) {
+    if (typeof data !== 'string' || !data.includes('"WA_EMBEDDED_SIGNUP"')) return;
+    const session = JSON.parse(data).data;
+    wabaId = session?.messaging_account_ids?.[0] ?? session?.waba_id ?? wabaId;
+  }
+
   // The code expires in 30 seconds. Without one, the page stays open for another attempt.
   function handleLogin(response) {
     const code = response.authResponse?.code;
-    if (code) returnToApp({ code });
+    if (code) returnToApp({ code, waba_id: wabaId });
   }
 
   function showLoadError() {
@@ -44,6 +51,7 @@ block content %}
       override_default_response_type: true,
       extras: { version: 'v5' },
     });
+  window.addEventListener('message', handleMessage);
   retryButton.onclick = () => location.reload();
   document.getElementById('cancel').onclick = () => returnToApp({ error: 'access_denied' });
 

@@ -1,19 +1,16 @@
+from dataclasses import replace
+
 import pytest
 
 from dev.simulator.services.meta.message_templates import add_server_templates
-from tests.support.chats import create_chat
+from tests.support.api_client import create_owner_client
 from tests.support.connections import ConnectionFlow
+from tests.support.factories import BusinessFactory
 
 
 @pytest.fixture
 def provider():
-    """Parametrize this name to run a test on other providers."""
     return "messenger"
-
-
-@pytest.fixture
-def chat(provider, business, simulator, worker):
-    return create_chat(business, simulator.services[provider], worker)
 
 
 @pytest.fixture
@@ -24,3 +21,8 @@ def flow(provider, owner_client, simulator, worker):
         # Saves 24 requests for each connection. meta/test_connection.py covers their creation.
         add_server_templates(account)
     return ConnectionFlow(owner_client, service, account, worker)
+
+
+@pytest.fixture
+def other_flow(flow):
+    return replace(flow, owner_client=create_owner_client(BusinessFactory()))

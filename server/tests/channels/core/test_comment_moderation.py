@@ -23,11 +23,18 @@ def test_comments_are_filtered_by_post(chat, owner_client):
     chat.send_comment("On the first post", POST_IDS[0])
     chat.send_comment("On the second post", POST_IDS[1])
 
-    newest_post, _ = owner_client.get("/api/v1/comments/posts").json["items"]
-    response = owner_client.get("/api/v1/comments", query_string={"postId": newest_post["postId"]})
+    response = owner_client.get("/api/v1/comments", query_string={"postId": POST_IDS[1]})
 
-    assert newest_post["caption"] == SAMPLE_POSTS[POST_IDS[1]]
     assert [item["commentText"] for item in response.json["items"]] == ["On the second post"]
+
+
+def test_posts_are_listed_by_their_newest_comment(chat, owner_client):
+    chat.send_comment("On the first post", POST_IDS[0])
+    chat.send_comment("On the second post", POST_IDS[1])
+
+    post, _older_post = owner_client.get("/api/v1/comments/posts").json["items"]
+
+    assert (post["postId"], post["caption"]) == (POST_IDS[1], SAMPLE_POSTS[POST_IDS[1]])
 
 
 @pytest.mark.parametrize("provider", COMMENT_PROVIDERS)
@@ -64,6 +71,12 @@ def test_response_states_the_platform_rules(chat, owner_client):
     rules = owner_client.get(f"/api/v1/comments/{chat.comment.id}").json["replyRules"]
 
     assert rules == {"textLimit": 150, "canEditReply": False}
+
+
+@pytest.mark.parametrize("provider", ["tiktok"])
+def test_reply_over_the_platform_limit_is_refused(chat, owner_client):
+    chat.send_comment("How much?")
+
     assert get_error_fields(set_reply(owner_client, chat.comment, "a" * 151)) == ["text"]
 
 
@@ -109,10 +122,16 @@ def test_owner_answers_on_a_paused_channel(chat, owner_client, worker):
     assert chat.comment_replies == ["It's $28."]
 
 
-def test_done_clears_the_flag(chat, engine, owner_client):
+def test_summary_counts_flagged_comments(chat, engine, owner_client):
     engine.actions.append(RequestHandoff(AttentionReason.COMPLAINT))
     chat.send_comment("My cake was late")
+
     assert owner_client.get("/api/v1/comments/summary").json == {"needsAttentionCount": 1}
+
+
+def test_owner_clears_the_flag(chat, engine, owner_client):
+    engine.actions.append(RequestHandoff(AttentionReason.COMPLAINT))
+    chat.send_comment("My cake was late")
 
     owner_client.patch(f"/api/v1/comments/{chat.comment.id}", json={"needsAttention": False})
 

@@ -145,7 +145,7 @@ def test_stale_comment_gets_no_reply(chat, worker, clock):
 
 
 @on_every_provider
-def test_endless_thread_gets_a_limited_number_of_replies(chat, worker):
+def test_replies_per_thread_are_limited(chat, worker):
     first_comment = chat.send_comment("How much?")
 
     for _ in range(6):
@@ -166,7 +166,7 @@ def test_handoff_flags_the_comment_and_notifies(chat, engine, reason):
     assert chat.comment.attention_reason is reason
 
 
-def test_failing_engine_leaves_the_comment_to_the_owner(chat, engine, worker):
+def test_repeated_engine_failure_flags_the_unanswered_comment(chat, engine, worker):
     engine.callbacks.extend([Mock(side_effect=RuntimeError)] * 20)
 
     chat.send_comment("How much?")

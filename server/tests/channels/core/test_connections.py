@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import timedelta
 from unittest.mock import Mock
 
@@ -7,20 +6,15 @@ import pytest
 from shopbell.channels.errors import TemporaryProviderError
 from shopbell.core.settings.connections import ConnectionSettings
 from shopbell.integrations.container import get_adapter
-from shopbell.models.channel import Channel, ChannelStatus, Provider
+from shopbell.models.channel import Channel, Provider
 from shopbell.models.connection_attempt import ConnectionAttempt
 from shopbell.services.connections.channels import MAX_CHANNELS
 from shopbell.services.connections.connection_attempts import ATTEMPT_LIFETIME
-from tests.support.api_client import create_owner_client, get_error_fields
+from tests.support.api_client import get_error_fields
 from tests.support.concurrency import run_concurrently
 from tests.support.connections import parse_query
 from tests.support.database import list_rows
-from tests.support.factories import BusinessFactory, ChannelFactory
-
-
-@pytest.fixture
-def other_flow(flow):
-    return replace(flow, owner_client=create_owner_client(BusinessFactory()))
+from tests.support.factories import ChannelFactory
 
 
 def test_every_external_provider_is_listed(owner_client):
@@ -115,7 +109,7 @@ def test_abandoned_attempt_is_deleted(flow, worker, clock):
     assert list_rows(ConnectionAttempt) == []
 
 
-def test_confirmation_code_is_useless_to_another_business(flow, other_flow):
+def test_confirmation_code_is_refused_for_another_business(flow, other_flow):
     link = flow.authorize_connection()
 
     assert other_flow.get_connection(link).status_code == 404
@@ -140,17 +134,6 @@ def test_concurrent_businesses_cannot_both_connect_an_account(flow, other_flow):
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
-def test_disconnected_account_moves_to_another_business_without_its_history(flow, other_flow):
-    chat = flow.connect_chat()
-    chat.send_message("Hello")
-    flow.disconnect_channel(chat.channel)
-
-    other_chat = other_flow.connect_chat()
-
-    assert other_chat.channel.status is ChannelStatus.CONNECTED
-    assert other_chat.messages == []
-
-
 def test_failed_activation_leaves_no_channel_and_can_be_retried(flow, provider, monkeypatch):
     link = flow.authorize_connection()
     with monkeypatch.context() as patch:
@@ -163,42 +146,14 @@ def test_failed_activation_leaves_no_channel_and_can_be_retried(flow, provider, 
     assert flow.complete_connection(link).json["status"] == "connected"
 
 
-def test_disconnecting_unsubscribes_at_the_provider(flow):
-    flow.disconnect_channel(flow.connect_chat().channel)
-
-    assert flow.account.details["subscribed_fields"] == []
-
-
-def test_disconnecting_succeeds_when_the_provider_refuses(flow):
-    channel = flow.connect_chat().channel
-    flow.account.is_revoked = True
-
-    assert flow.disconnect_channel(channel).json["status"] == "disconnected"
-
-
-def test_channel_of_another_business_cannot_be_disconnected(chat, other_flow):
-    assert other_flow.disconnect_channel(chat.channel).status_code == 404
-
-
 def test_channel_limit_is_enforced(flow, business):
     ChannelFactory.create_batch(MAX_CHANNELS, business=business)
 
     assert flow.request_connection().json["error"]["code"] == "channel_limit_reached"
 
 
-def test_reconnected_bubble_keeps_its_widget_key(flow, business, owner_client):
-    channel = ChannelFactory(business=business)
-    flow.disconnect_channel(channel)
-
-    body = {"kind": "website", "allowedDomain": channel.allowed_domain}
-    response = owner_client.post("/api/v1/channels", json=body)
-
-    assert response.json["widgetKey"] == channel.external_account_id
-    assert channel.status is ChannelStatus.CONNECTED
-
-
 @pytest.mark.parametrize("provider", ["other_marketplace"])
-def test_connector_channel_shows_its_webhook_address(flow):
+def test_connector_channel_shows_its_webhook_url(flow):
     channel = flow.start_connection().json["channel"]
 
     assert channel["webhookUrl"].startswith("http://localhost/webhooks/other_marketplace")

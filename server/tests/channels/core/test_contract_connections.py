@@ -1,7 +1,5 @@
 """What every adapter guarantees when an account is connected, revoked and disconnected."""
 
-from dataclasses import replace
-
 import pytest
 from sqlalchemy import text
 
@@ -9,9 +7,7 @@ from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Channel, ChannelStatus
 from shopbell.models.notification import Notification, NotificationType
-from tests.support.api_client import create_owner_client
 from tests.support.database import list_rows, update_row
-from tests.support.factories import BusinessFactory
 from tests.support.owner_actions import send_owner_message
 from tests.support.providers import AUTHORIZATION_PROVIDERS, CREDENTIAL_PROVIDERS, PROVIDERS
 
@@ -72,9 +68,8 @@ def test_wrong_credentials_are_not_saved(flow, provider):
 
 
 @on_every_provider
-def test_account_of_another_business_is_refused(flow, business):
+def test_account_of_another_business_is_refused(flow, other_flow, business):
     flow.connect_chat()
-    other_flow = replace(flow, owner_client=create_owner_client(BusinessFactory()))
 
     response = other_flow.request_connection()
 

@@ -8,9 +8,9 @@ import pytest
 import requests
 from PIL import Image
 
+from dev.sample_media import create_photo
 from dev.simulator.channel import SendFault
 from shopbell.bot.draft import SendAsset
-from shopbell.channels.outbound import MediaContent
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import ChannelStatus
 from shopbell.models.conversation import ConversationMode
@@ -23,17 +23,12 @@ from tests.support.owner_actions import send_owner_message
 from tests.support.providers import DIRECT_MESSAGE_PROVIDERS, PROVIDERS, list_providers
 
 on_every_provider = pytest.mark.parametrize("provider", PROVIDERS)
-WEBHOOK_PROVIDERS = [name for name in PROVIDERS if name != "trendyol"]
-# Mercado Libre signs nothing: its notification only names a resource that the adapter then reads.
-SIGNING_PROVIDERS = [name for name in WEBHOOK_PROVIDERS if name != "mercado_libre"]
+# Trendyol has no webhook. Mercado Libre's only names a resource, which the adapter then reads.
+UNSIGNED_PROVIDERS = ["trendyol", "mercado_libre"]
+SIGNING_PROVIDERS = [name for name in PROVIDERS if name not in UNSIGNED_PROVIDERS]
 IMAGE_PROVIDERS = list_providers(lambda adapter: adapter.capabilities.get_media_limit("image/jpeg"))
 WINDOW_PROVIDERS = list_providers(lambda adapter: adapter.capabilities.messaging_window)
-
-
-def create_jpeg():
-    output = BytesIO()
-    Image.new("RGB", (64, 48), "yellow").save(output, "JPEG")
-    return MediaContent(data=output.getvalue(), mime="image/jpeg", file_name="tart.jpg")
+PHOTO = create_photo(size=(64, 48))
 
 
 @pytest.fixture
@@ -130,7 +125,7 @@ def test_owner_message_in_the_provider_app_is_a_takeover(chat):
 def test_customer_image_is_downloaded(chat):
     update_row(chat.channel, paused=True)
 
-    chat.send_message(media=create_jpeg())
+    chat.send_message(media=PHOTO)
 
     [message] = chat.messages
     assert (message.type, message.media_file.mime) == (MessageType.IMAGE, "image/jpeg")
@@ -143,7 +138,7 @@ def test_owner_image_reaches_the_customer(
     # Some providers download the file from the server.
     monkeypatch.setattr(settings, "public_url", server_url)
 
-    send_attachment(owner_client, unanswered_chat.conversation, create_jpeg())
+    send_attachment(owner_client, unanswered_chat.conversation, PHOTO)
     worker.run_queued_tasks()
 
     [message] = unanswered_chat.service.list_messages(unanswered_chat.account, "api")
@@ -158,7 +153,7 @@ def test_text_and_file_of_one_reply_both_arrive(
     chat, engine, owner_client, settings, server_url, monkeypatch
 ):
     monkeypatch.setattr(settings, "public_url", server_url)
-    engine.actions.append(SendAsset(UUID(upload_asset(owner_client, create_jpeg()).json["id"])))
+    engine.actions.append(SendAsset(UUID(upload_asset(owner_client, PHOTO).json["id"])))
 
     chat.send_message("A photo?")
 

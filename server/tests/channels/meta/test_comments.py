@@ -61,7 +61,7 @@ def test_facebook_parent_is_kept_only_if_it_is_a_comment(parent_id, expected_par
         {"message": None},
     ],
 )
-def test_feed_change_that_is_no_new_customer_text_is_ignored(overrides):
+def test_feed_change_without_new_customer_text_is_ignored(overrides):
     assert parse_facebook_comment(overrides) == []
 
 
@@ -127,7 +127,7 @@ def test_deleting_a_reply_twice_succeeds(messaging_chat, simulator):
     assert [comment.author for comment in simulator.state.comments] == ["customer"]
 
 
-def test_missing_comment_permission_is_no_channel_error(messaging_chat):
+def test_missing_comment_permission_is_not_a_channel_error(messaging_chat):
     messaging_chat.account.details["declined_scopes"] = [messaging_chat.service.comment_scope]
 
     with pytest.raises(PermanentProviderError):

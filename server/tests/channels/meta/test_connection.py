@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from babel import Locale
 
+from dev.simulator.services.meta.message_templates import add_server_templates
 from shopbell.channels.errors import ChannelAccessError, PermanentProviderError
 from shopbell.channels.meta import graph
 from shopbell.integrations.container import get_adapter
@@ -23,8 +24,17 @@ def authorize_accounts(service, account_names):
     return request, parse_query(url)
 
 
-def list_accounts(service, account_names="Bakery"):
-    return get_adapter(service.name).list_accounts(*authorize_accounts(service, account_names))
+def list_accounts(service, account_names="Bakery", **extra_parameters):
+    request, callback_parameters = authorize_accounts(service, account_names)
+    return get_adapter(service.name).list_accounts(request, callback_parameters | extra_parameters)
+
+
+def create_account_with_templates(service, **details):
+    """Existing templates save 24 requests for each connection."""
+    account = service.create_account("Bakery")
+    account.details.update(details)
+    add_server_templates(account)
+    return account
 
 
 def connect_account(service):
@@ -32,7 +42,7 @@ def connect_account(service):
 
 
 def test_business_app_number_requests_contacts_and_history(whatsapp):
-    account = whatsapp.create_account("Bakery")
+    account = create_account_with_templates(whatsapp)
 
     connect_account(whatsapp)
 
@@ -40,14 +50,14 @@ def test_business_app_number_requests_contacts_and_history(whatsapp):
 
 
 def test_reconnection_succeeds_although_the_sync_cannot_be_repeated(whatsapp):
+    create_account_with_templates(whatsapp)
     first_account = connect_account(whatsapp)
 
     assert connect_account(whatsapp).external_account_id == first_account.external_account_id
 
 
 def test_new_cloud_api_number_is_registered_with_a_stored_pin(whatsapp):
-    account = whatsapp.create_account("Bakery")
-    account.details.update(is_on_biz_app=False, is_registered=False)
+    account = create_account_with_templates(whatsapp, is_on_biz_app=False, is_registered=False)
 
     credentials = connect_account(whatsapp).credentials
 
@@ -55,9 +65,50 @@ def test_new_cloud_api_number_is_registered_with_a_stored_pin(whatsapp):
 
 
 def test_registered_cloud_api_number_keeps_its_pin(whatsapp):
-    whatsapp.create_account("Bakery").details.update(is_on_biz_app=False, pin="123456")
+    create_account_with_templates(whatsapp, is_on_biz_app=False, pin="123456")
 
     assert "registration_pin" not in connect_account(whatsapp).credentials
+
+
+def test_token_that_names_no_waba_uses_the_reported_one(whatsapp):
+    number = whatsapp.create_account("Bakery")
+    number.details["token_scopes"] = ["whatsapp_business_manage_events"]
+
+    [account] = list_accounts(whatsapp, waba_id=number.details["waba_id"])
+
+    assert account.external_account_id == number.id
+
+
+def test_reported_waba_outside_the_grant_is_refused(whatsapp):
+    whatsapp.create_account("Bakery").details["token_scopes"] = []
+    other_waba_id = whatsapp.create_account("Other shop").details["waba_id"]
+
+    with pytest.raises(PermanentProviderError):
+        list_accounts(whatsapp, waba_id=other_waba_id)
+
+
+def test_reported_waba_id_that_is_not_numeric_is_ignored(whatsapp):
+    whatsapp.create_account("Bakery").details["token_scopes"] = []
+
+    assert list_accounts(whatsapp, waba_id="me/businesses") == []
+
+
+def test_expiring_whatsapp_token_is_renewed(whatsapp, clock):
+    number = create_account_with_templates(whatsapp, has_expiring_token=True)
+    account = connect_account(whatsapp)
+
+    clock.shift(timedelta(days=40))
+    token = get_adapter("whatsapp").refresh_account(account).credentials["access_token"]
+    clock.shift(timedelta(days=40))
+
+    assert whatsapp.authenticate_token(token) == [number]
+
+
+def test_permanent_whatsapp_token_is_kept(whatsapp):
+    create_account_with_templates(whatsapp)
+    account = connect_account(whatsapp)
+
+    assert get_adapter("whatsapp").refresh_account(account).credentials == account.credentials
 
 
 def test_signup_code_expires_after_thirty_seconds(whatsapp, clock):
@@ -110,6 +161,7 @@ def test_page_without_the_messaging_task_is_not_offered(simulator):
 
 
 def test_page_token_does_not_expire(simulator, clock):
+    create_account_with_templates(simulator.services["messenger"])
     account = connect_account(simulator.services["messenger"])
     clock.shift(timedelta(days=400))
 
@@ -168,3 +220,17 @@ def test_instagram_token_is_refreshed_although_a_field_is_refused(
     refreshed_account = get_adapter("instagram").refresh_account(account)
 
     assert refreshed_account.credentials["access_token"] != account.credentials["access_token"]
+
+
+def test_refresh_stores_a_changed_instagram_username(instagram_chat):
+    instagram_chat.account.name = "Rosa bakes"
+
+    account = get_adapter("instagram").refresh_account(load_account(instagram_chat.channel))
+
+    assert account.display_name == "@rosa_bakes"
+
+
+def test_instagram_is_not_configured_without_its_own_secret(settings, monkeypatch):
+    monkeypatch.setattr(settings, "instagram_app_secret", None)
+
+    assert not get_adapter("instagram").is_configured

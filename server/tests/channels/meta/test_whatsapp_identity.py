@@ -36,19 +36,26 @@ def test_sender_without_a_phone_number_can_be_blacklisted_by_username(chat, owne
     assert [message.author for message in chat.messages] == ["customer"]
 
 
-def test_sender_without_a_phone_number_is_listed_and_exported(chat, owner_client):
+def test_sender_without_a_phone_number_is_listed(chat, owner_client):
     chat.customer = replace(chat.customer, phone=None)
-
     chat.send_message("Hello")
 
     [contact] = owner_client.get("/api/v1/contacts").json["items"]
-    [row] = export_contact_cells(owner_client)
+
     assert (contact["displayName"], contact["phone"]) == ("Lucía Moreno", None)
+
+
+def test_sender_without_a_phone_number_is_exported(chat, owner_client):
+    chat.customer = replace(chat.customer, phone=None)
+    chat.send_message("Hello")
+
+    [row] = export_contact_cells(owner_client)
+
     assert (row["Name"].value, row["Phone"].value) == ("Lucía Moreno", None)
 
 
 @pytest.mark.parametrize("wa_id", DIALLED_NUMBERS)
-def test_reply_goes_to_the_number_as_whatsapp_spells_it(chat, wa_id):
+def test_reply_is_sent_to_the_unchanged_wa_id(chat, wa_id):
     send_whatsapp_change(chat, "messages", {"messages": [build_whatsapp_text("Hola", wa_id)]})
 
     [reply] = chat.service.list_messages(chat.account, "api")

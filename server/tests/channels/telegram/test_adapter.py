@@ -18,12 +18,11 @@ from shopbell.channels.telegram.client import convert_error
 from shopbell.models.channel import ChannelStatus
 from shopbell.models.message import FailureReason
 from tests.support.adapter_calls import send_through_adapter
-from tests.support.chats import create_chat
 
 
 @pytest.fixture
-def chat(business, simulator, worker):
-    return create_chat(business, simulator.services["telegram"], worker)
+def provider():
+    return "telegram"
 
 
 def build_png(size):

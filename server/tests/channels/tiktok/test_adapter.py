@@ -23,6 +23,11 @@ POST_ID = next(iter(SAMPLE_POSTS))
 
 
 @pytest.fixture
+def provider():
+    return "tiktok"
+
+
+@pytest.fixture
 def adapter():
     return get_adapter(Provider.TIKTOK)
 
@@ -47,13 +52,13 @@ def test_display_name_is_looked_up_for_a_new_customer(chat):
 def test_read_event_marks_the_reply_as_read(chat, worker):
     chat.send_message("Hello")
 
-    chat.service.mark_read(chat.account, chat.customer)
+    chat.service.publish_read_receipt(chat.account, chat.customer)
     worker.run_queued_tasks()
 
     assert chat.messages[-1].read_at is not None
 
 
-def test_image_is_refused_where_the_conversation_cannot_take_one(chat):
+def test_image_is_refused_without_the_image_send_capability(chat):
     chat.send_message("Hello")
     chat.account.details["can_send_images"] = False
 

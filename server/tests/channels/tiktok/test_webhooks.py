@@ -29,7 +29,7 @@ def test_escapes_inside_the_content_string_are_sanitized():
     assert event.text == "Hello"
 
 
-def test_shared_post_keeps_its_address():
+def test_shared_post_keeps_its_url():
     post = {"type": "share_post", "share_post": {"embed_url": "https://www.tiktok.com/embed/1"}}
 
     [event] = parse_event("im_receive_msg", MESSAGE | post)

@@ -15,7 +15,8 @@
     frame.src = dialogUrl;
     frame.style = 'position:fixed;inset:0;width:100%;height:100%;border:0;background:white';
     window.addEventListener('message', function receiveResult(event) {
-      if (event.source !== frame.contentWindow) return;
+      // A string is the WA_EMBEDDED_SIGNUP event, which the page reads itself.
+      if (event.source !== frame.contentWindow || typeof event.data === 'string') return;
       window.removeEventListener('message', receiveResult);
       frame.remove();
       callback({ authResponse: event.data.code ? { code: event.data.code } : null });

@@ -87,6 +87,7 @@ class SimulatedInstagram(SimulatedSocialChannel):
     def build_settings(cls, address: SimulatorAddress) -> dict[str, Any]:
         return {
             "instagram_app_id": cls.app_id,
+            "instagram_app_secret": cls.get_app_secret(),
             "instagram_api_url": address.api_url,
             "instagram_authorization_url": f"{address.browser_url}/oauth/authorize",
             "instagram_code_exchange_url": f"{address.api_url}/oauth/access_token",
@@ -127,8 +128,8 @@ class SimulatedInstagram(SimulatedSocialChannel):
     def refresh_token(self) -> dict[str, Any]:
         require_parameter(request.args.get("grant_type") == "ig_refresh_token", "grant_type")
         details = self.get_token_details()
-        is_old_enough = time.time() - details["issued_at"] >= MIN_REFRESH_AGE_SECONDS
-        require_parameter(details.get("is_long_lived") and is_old_enough, "access_token")
+        has_minimum_age = time.time() - details["issued_at"] >= MIN_REFRESH_AGE_SECONDS
+        require_parameter(details.get("is_long_lived") and has_minimum_age, "access_token")
         return self.build_token_response([self.get_token_account()], is_long_lived=True)
 
     def describe_account(self) -> dict[str, Any]:
@@ -159,7 +160,7 @@ class SimulatedInstagram(SimulatedSocialChannel):
         if not 0 < len(message.text.encode()) <= TEXT_LIMIT_BYTES:
             raise_graph_error(100, "Invalid message data", subcode=2534015)
 
-    def read_message(self, message: SimulatedMessage) -> None:
+    def publish_read_receipt(self, message: SimulatedMessage) -> None:
         event = {"read": {"mid": get_mid(message)}}
         self.publish_event(message.account, message.customer, "messaging_seen", event)
 

@@ -97,11 +97,7 @@ class SimulatedMessenger(SimulatedSocialChannel):
 
     def issue_user_token(self) -> dict[str, Any]:
         is_long_lived = request.args.get("grant_type") == "fb_exchange_token"
-        if is_long_lived:
-            self.require_client_credentials()
-            accounts = self.authenticate_token(request.args["fb_exchange_token"])
-        else:
-            accounts = self.redeem_code()
+        accounts = self.redeem_token() if is_long_lived else self.redeem_code()
         return self.build_token_response(accounts, is_long_lived=is_long_lived)
 
     def describe_user(self) -> dict[str, str]:
@@ -175,7 +171,7 @@ class SimulatedMessenger(SimulatedSocialChannel):
             event = {"delivery": {"mids": [get_mid(message)], "watermark": get_timestamp_ms()}}
             self.publish_event(message.account, message.customer, "message_deliveries", event)
 
-    def read_message(self, message: SimulatedMessage) -> None:
+    def publish_read_receipt(self, message: SimulatedMessage) -> None:
         event = {"read": {"watermark": int(message.created_at.timestamp() * 1000)}}
         self.publish_event(message.account, message.customer, "message_reads", event)
 

@@ -129,9 +129,6 @@ class SimulatedWhatsApp(SimulatedMetaChannel):
         entry = {"id": account.details["waba_id"], "changes": [{"field": field, "value": value}]}
         self.post_entry(account, field, entry)
 
-    def read_message(self, message: SimulatedMessage) -> None:
-        self.publish_status(message, "read")
-
     def edit_message(self, message: SimulatedMessage, text: str) -> None:
         message.text = text
         self.publish_revision(message, "edit", {"message": payloads.build_content(message)})

@@ -1,10 +1,11 @@
 """Embedded Signup and the WhatsApp Business Management API."""
 
 import re
+from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
-from flask import Blueprint, Response, request, send_file
+from flask import Blueprint, Response, render_template_string, request, send_file
 from flask.typing import ResponseReturnValue
 
 from dev.simulator.services.meta.channel import SimulatedMetaChannel
@@ -30,8 +31,10 @@ WEBHOOK_FIELDS = [
     "standby",
     "user_id_update",
 ]
+EXPIRING_TOKEN_LIFETIME = timedelta(days=60)
 RESULT_PAGE = """<!doctype html><script>
-parent.postMessage({ code: new URLSearchParams(location.search).get("code") }, "*");
+parent.postMessage(JSON.stringify({{ event | tojson }}), "*");
+parent.postMessage({ code: {{ code | tojson }} }, "*");
 </script>"""
 
 
@@ -45,6 +48,10 @@ def describe_number(account: SimulatedAccount) -> dict[str, Any]:
     }
 
 
+def list_waba_ids(accounts: list[SimulatedAccount]) -> list[str]:
+    return list(dict.fromkeys(account.details["waba_id"] for account in accounts))
+
+
 class WhatsAppManagementApi:
     def __init__(self, channel: SimulatedMetaChannel) -> None:
         self.channel = channel
@@ -53,7 +60,7 @@ class WhatsAppManagementApi:
         blueprint.get("/sdk.js")(self.serve_sdk)
         blueprint.route("/dialog/oauth", methods=["GET", "POST"])(self.show_dialog)
         blueprint.get("/dialog/result")(self.show_result)
-        graph.get("/oauth/access_token")(self.exchange_code)
+        graph.get("/oauth/access_token")(self.issue_business_token)
         graph.get("/debug_token")(self.describe_token)
         graph.get("/<waba_id>/phone_numbers")(self.list_numbers)
         graph.route("/<waba_id>/subscribed_apps", methods=["POST", "DELETE"])(self.set_subscription)
@@ -69,25 +76,40 @@ class WhatsAppManagementApi:
         return self.channel.show_consent(f"{self.channel.address.browser_url}/dialog/result")
 
     def show_result(self) -> str:
-        return RESULT_PAGE
+        code = request.args.get("code")
+        event = {"type": "WA_EMBEDDED_SIGNUP", "event": "CANCEL", "data": {}}
+        if grant := self.channel.grants.get(code):
+            data = {"messaging_account_ids": list_waba_ids(grant.accounts)}
+            event |= {"event": "FINISH", "data": data}
+        return render_template_string(RESULT_PAGE, event=event, code=code)
 
-    def exchange_code(self) -> dict[str, str]:
-        token = self.channel.issue_token(self.channel.redeem_code())
+    def issue_business_token(self) -> dict[str, str]:
+        """The token expires only if account.details["has_expiring_token"] is set."""
+        if request.args.get("grant_type") == "fb_exchange_token":
+            parameter = "set_token_expires_in_60_days"
+            require_parameter(request.args.get(parameter) == "true", parameter)
+            accounts = self.channel.redeem_token()
+        else:
+            accounts = self.channel.redeem_code()
+        is_expiring = accounts[0].details.get("has_expiring_token")
+        token = self.channel.issue_token(accounts, EXPIRING_TOKEN_LIFETIME if is_expiring else None)
         return {"access_token": token, "token_type": "bearer"}
 
     def describe_token(self) -> dict[str, Any]:
         if get_access_token() != f"{self.channel.app_id}|{self.channel.get_app_secret()}":
             raise_graph_error(100, "You must provide an app access token")
-        accounts = self.channel.authenticate_token(request.args["input_token"])
-        waba_ids = list(dict.fromkeys(account.details["waba_id"] for account in accounts))
+        token = request.args["input_token"]
+        accounts = self.channel.authenticate_token(token)
+        scopes = accounts[0].details.get("token_scopes", SCOPES)
+        waba_ids = list_waba_ids(accounts)
         details = {
             "app_id": self.channel.app_id,
             "type": "SYSTEM_USER",
             "is_valid": True,
-            "expires_at": 0,
+            "expires_at": int(accounts[0].details["tokens"][token]["expires_at"] or 0),
             "user_id": accounts[0].details["owner_user_id"],
-            "scopes": SCOPES,
-            "granular_scopes": [{"scope": scope, "target_ids": waba_ids} for scope in SCOPES],
+            "scopes": scopes,
+            "granular_scopes": [{"scope": scope, "target_ids": waba_ids} for scope in scopes],
         }
         return {"data": details}
 

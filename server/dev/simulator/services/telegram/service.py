@@ -2,17 +2,16 @@ import json
 import re
 import secrets
 from datetime import timedelta
-from io import BytesIO
-from typing import Any, NoReturn
+from typing import Any
 
-from flask import Blueprint, abort, make_response, request
+from flask import Blueprint, request
 from flask.typing import ResponseReturnValue
-from PIL import Image, UnidentifiedImageError
 
 from dev.simulator.channel import SendFault, SimulatedChannel
 from dev.simulator.consent import handle_consent, redirect_to_confirmation
 from dev.simulator.service import SimulatorAddress
 from dev.simulator.services.telegram import objects
+from dev.simulator.services.telegram.validation import MEGABYTE, raise_error, read_text, read_upload
 from dev.simulator.state import SimulatedAccount, SimulatedCustomer, SimulatedMessage
 from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.outbound import MediaContent
@@ -21,13 +20,7 @@ from shopbell.core.clock import get_current_time
 BOT_TOKEN = f"{objects.BOT_USER['id']}:simulated-telegram-bot-token"
 WEBHOOK_SECRET = "simulated-telegram-webhook-secret"
 MESSAGING_WINDOW = timedelta(hours=24)
-MEGABYTE = 1024 * 1024
 UPLOAD_METHODS = {"sendPhoto", "sendVideo", "sendVoice", "sendAudio", "sendDocument"}
-
-
-def raise_error(error_code: int, description: str, **parameters: int) -> NoReturn:
-    body = {"ok": False, "error_code": error_code, "description": description}
-    abort(make_response(body | ({"parameters": parameters} if parameters else {}), error_code))
 
 
 class SimulatedTelegram(SimulatedChannel):
@@ -148,7 +141,7 @@ class SimulatedTelegram(SimulatedChannel):
         for account in self.list_accounts():
             if account.details.get("connection_id") == parameters["business_connection_id"]:
                 return account
-        raise_error(400, "Bad Request: business connection not found")
+        return raise_error(400, "Bad Request: business connection not found")
 
     def send_to_owner(self, parameters: dict[str, Any]) -> dict[str, Any]:
         for account in self.list_accounts():
@@ -157,7 +150,7 @@ class SimulatedTelegram(SimulatedChannel):
                     account.details["confirmation_url"] = link[0]
                     account.details["confirmation_text"] = parameters["text"]
                 return objects.build_bot_chat_message(account, objects.BOT_USER, parameters["text"])
-        raise_error(403, "Forbidden: bot can't initiate conversation with a user")
+        return raise_error(403, "Forbidden: bot can't initiate conversation with a user")
 
     def send_to_customer(self, method_name: str, parameters: dict[str, Any]) -> dict[str, Any]:
         account = self.get_connected_account(parameters)
@@ -195,7 +188,7 @@ class SimulatedTelegram(SimulatedChannel):
         for message in self.state.messages:
             if message.id == file_id and message.media:
                 return message.media
-        raise_error(400, "Bad Request: wrong file_id or the file is temporarily unavailable")
+        return raise_error(400, "Bad Request: wrong file_id or the file is temporarily unavailable")
 
     def get_file(self, file_id: str) -> dict[str, Any]:
         if len(self.get_media(file_id).data) > 20 * MEGABYTE:
@@ -204,36 +197,3 @@ class SimulatedTelegram(SimulatedChannel):
 
     def download_file(self, file_id: str) -> ResponseReturnValue:
         return self.get_media(file_id).data, {"Content-Type": "application/octet-stream"}
-
-
-def read_text(parameters: dict[str, Any]) -> str:
-    text: str = parameters.get("text", "")
-    if not text.strip():
-        raise_error(400, "Bad Request: message text is empty")
-    if len(text) > 4096:
-        raise_error(400, "Bad Request: message is too long")
-    return text
-
-
-def read_upload(method_name: str) -> MediaContent:
-    field_name = method_name.removeprefix("send").lower()
-    if field_name not in request.files:
-        raise_error(400, f"Bad Request: there is no {field_name} in the request")
-    if len(request.form.get("caption", "")) > 1024:
-        raise_error(400, "Bad Request: message caption is too long")
-    upload = request.files[field_name]
-    data = upload.read()
-    if len(data) > (10 if field_name == "photo" else 50) * MEGABYTE:
-        raise_error(413, "Request Entity Too Large")
-    if field_name == "photo":
-        check_photo(data)
-    return MediaContent(data=data, mime=upload.mimetype, file_name=upload.filename or "")
-
-
-def check_photo(data: bytes) -> None:
-    try:
-        short_side, long_side = sorted(Image.open(BytesIO(data)).size)
-    except UnidentifiedImageError:
-        raise_error(400, "Bad Request: IMAGE_PROCESS_FAILED")
-    if short_side + long_side > 10_000 or long_side > 20 * short_side:
-        raise_error(400, "Bad Request: PHOTO_INVALID_DIMENSIONS")

@@ -35,7 +35,7 @@ class TikTokMessageApi(TikTokAccountApi):
         event = "im_receive_msg" if message.author == "customer" else "im_send_msg"
         self.post_event(message.account, event, build_message(message))
 
-    def mark_read(self, account: SimulatedAccount, customer: SimulatedCustomer) -> None:
+    def publish_read_receipt(self, account: SimulatedAccount, customer: SimulatedCustomer) -> None:
         timestamp = int(get_current_time().timestamp() * 1000)
         read = {"timestamp": timestamp, "read": {"last_read_timestamp": timestamp}}
         self.post_event(account, "im_mark_read_msg", build_parties(account, customer) | read)

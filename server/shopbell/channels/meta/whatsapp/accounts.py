@@ -5,13 +5,11 @@ import secrets
 from dataclasses import replace
 from typing import Any
 
-from shopbell.channels.access_tokens import require_scopes
 from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.meta.graph import GraphClient, log_optional_failure
 from shopbell.channels.meta.owner_callbacks import build_owner_state
 
-MANAGEMENT_SCOPE = "whatsapp_business_management"
-REQUIRED_SCOPES = {MANAGEMENT_SCOPE, "whatsapp_business_messaging"}
+WABA_SCOPES = ("whatsapp_business_management", "whatsapp_business_messaging")
 NUMBER_FIELDS = "id,display_phone_number,verified_name,is_on_biz_app"
 
 
@@ -19,15 +17,25 @@ def extract_digits(phone_number: str) -> str:
     return re.sub(r"\D", "", phone_number)
 
 
-def list_granted_numbers(client: GraphClient, token_details: Any) -> list[ChannelAccount]:
-    """Take the WABA ids from Meta's description of the token, never from the browser."""
-    require_scopes(REQUIRED_SCOPES, token_details["scopes"])
-    waba_ids = [
+def list_waba_ids(token_details: Any, reported_waba_id: str) -> list[str]:
+    """Some tokens name no WABA, so fall back to the id that the signup page reported.
+
+    That id needs no trust: Meta lists a WABA's numbers only for a token with access to it.
+    """
+    target_ids = {
         str(target_id)
-        for scope in token_details["granular_scopes"]
-        if scope["scope"] == MANAGEMENT_SCOPE
+        for scope in token_details.get("granular_scopes", [])
+        if scope["scope"] in WABA_SCOPES
         for target_id in scope.get("target_ids", [])
-    ]
+    }
+    if not target_ids and reported_waba_id.isdecimal():
+        return [reported_waba_id]
+    return sorted(target_ids)
+
+
+def list_granted_numbers(
+    client: GraphClient, token_details: Any, reported_waba_id: str
+) -> list[ChannelAccount]:
     return [
         ChannelAccount(
             external_account_id=str(number["id"]),
@@ -37,10 +45,11 @@ def list_granted_numbers(client: GraphClient, token_details: Any) -> list[Channe
                 "waba_id": waba_id,
                 "phone_number": extract_digits(number["display_phone_number"]),
                 "is_on_business_app": bool(number.get("is_on_biz_app")),
+                "has_expiring_token": bool(token_details.get("expires_at")),
                 **build_owner_state(str(token_details["user_id"])),
             },
         )
-        for waba_id in waba_ids
+        for waba_id in list_waba_ids(token_details, reported_waba_id)
         for number in client.fetch_list(f"{waba_id}/phone_numbers", fields=NUMBER_FIELDS)
     ]
 

@@ -6,10 +6,11 @@ from typing import Any
 from urllib.parse import urlencode
 
 from shopbell.channels.accounts import ChannelAccount, ConnectionRequest
-from shopbell.channels.capabilities import ChannelCapabilities
+from shopbell.channels.capabilities import MEGABYTE, ChannelCapabilities
 from shopbell.channels.errors import MediaTooLargeError
 from shopbell.channels.events import ChannelEvent
-from shopbell.channels.meta.adapter import MEGABYTE, MetaAdapter, schedule_refresh
+from shopbell.channels.meta.adapter import MetaAdapter, schedule_refresh
+from shopbell.channels.meta.graph import log_optional_failure
 from shopbell.channels.meta.templates import create_missing_templates
 from shopbell.channels.meta.whatsapp import accounts
 from shopbell.channels.meta.whatsapp.errors import WHATSAPP_ERROR_RULES
@@ -73,7 +74,11 @@ class WhatsAppAdapter(MetaAdapter):
         access_token = self.fetch_facebook_token(code=callback_parameters["code"])
         app_client = self.create_token_client(f"{self.settings.meta_app_id}|{self.app_secrets[0]}")
         token_details = app_client.fetch_object("debug_token", input_token=access_token)["data"]
-        return accounts.list_granted_numbers(self.create_token_client(access_token), token_details)
+        return accounts.list_granted_numbers(
+            self.create_token_client(access_token),
+            token_details,
+            callback_parameters.get("waba_id", ""),
+        )
 
     def activate_account(self, account: ChannelAccount) -> ChannelAccount:
         account = self.refresh_account(account)
@@ -88,7 +93,19 @@ class WhatsAppAdapter(MetaAdapter):
         waba_id = account.provider_state["waba_id"]
         client.send_request("POST", f"{waba_id}/subscribed_apps")
         create_missing_templates(client, waba_id)
+        if account.provider_state.get("has_expiring_token"):
+            with log_optional_failure("renew_token"):
+                account = self.renew_token(account)
         return schedule_refresh(account)
+
+    @convert_malformed_response()
+    def renew_token(self, account: ChannelAccount) -> ChannelAccount:
+        access_token = self.fetch_facebook_token(
+            grant_type="fb_exchange_token",
+            fb_exchange_token=account.credentials["access_token"],
+            set_token_expires_in_60_days="true",  # noqa: S106
+        )
+        return replace(account, credentials=account.credentials | {"access_token": access_token})
 
     def deactivate_account(self, account: ChannelAccount) -> None:
         """Keep the subscription of a WABA with several numbers: another can still be connected."""

@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="dark" />
-    <title>{% block title %}{% endblock %} · Shopbell</title>
+    <title>{{ title }} · Shopbell</title>
     <style>
       body {
         display: grid;
