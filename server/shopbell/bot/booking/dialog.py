@@ -60,13 +60,14 @@ class BookingDialog(Dialog):
         if self.question is not None:
             self.ask_question(BookingQuestion(self.question.name), self.question.text)
 
-    def stage_command(self, command: AppointmentCommand) -> str:
-        """Return no text: the commit step renders the command's outcome."""
+    def stage_commands(self, *commands: AppointmentCommand) -> str:
+        """Return no text: the commit step renders each command's outcome."""
         self.end_dialog()
         self.tools.has_progress = True
-        # One agreement covers one change, however often a model repeats its call.
+        # One agreement covers one read-back, however often a model repeats its call.
         if not any(isinstance(action, AppointmentCommand) for action in self.tools.actions):
-            self.tools.stage_action(command)
+            for command in commands:
+                self.tools.stage_action(command)
         return ""
 
     def refuse_request(self, error: BookingRefusedError, reason_key: str = "") -> str:

@@ -60,6 +60,8 @@ class SlotFinder:
     session: Session
     search: SlotSearch
     time_zone: ZoneInfo
+    # The current start of an appointment that moves.
+    excluded_start: datetime | None
 
     @cached_property
     def today(self) -> date:
@@ -114,7 +116,11 @@ class SlotFinder:
         self, days: Sequence[date], times: Sequence[time], window: TimeWindow
     ) -> list[datetime]:
         reasons = self.check_starts(days, times, window)
-        return sorted(start for start, reason in reasons.items() if reason is None)
+        return sorted(
+            start
+            for start, reason in reasons.items()
+            if reason is None and start != self.excluded_start
+        )
 
     def check_starts(
         self, days: Sequence[date], times: Sequence[time], window: TimeWindow

@@ -55,7 +55,8 @@ class BookingTools(BookingDialog):
         self.record_call("list_available_slots", target, days=list(map(str, days)))
         try:
             with Session(db.engine) as session:
-                finder = SlotFinder(session, self.select_target(target), self.time_zone)
+                search, current_start = self.select_target(target), self.get_current_start(target)
+                finder = SlotFinder(session, search, self.time_zone, current_start)
                 starts = finder.find_offer(days, times, window or TimeWindow(), prefers_latest)
         except BookingRefusedError as error:
             return self.refuse_request(error, self.select_reason_key(error, days))
@@ -79,7 +80,7 @@ class BookingTools(BookingDialog):
         booked_appointments = map(describe_unsaved_appointment, appointments)
         store_preview_appointments(self.tools, [*self.appointments, *booked_appointments])
         result = build_booking_result(self.localizer, appointments)
-        return self.stage_command(
+        return self.stage_commands(
             BookAppointment(visit=visit, start=start, state=self.state, expected_result=result)
         )
 
@@ -106,26 +107,34 @@ class BookingTools(BookingDialog):
         store_preview_appointments(self.tools, [*self.list_others(appointment), moved_appointment])
         key = "appointments.reserved" if appointment.is_unpaid else "appointments.rescheduled"
         result = CommandResult(self.render_appointment(key, moved_appointment))
-        return self.stage_command(
+        return self.stage_commands(
             RescheduleAppointment(
                 appointment_id=appointment.id, start=start, state=self.state, expected_result=result
             )
         )
 
     def cancel_appointment(self, appointment: AppointmentInfo, is_agreed: bool) -> str:
-        self.record_call("cancel_appointment", appointment)
-        self.select_target(appointment)
-        self.state.offered_starts = []
-        text = self.render_appointment("booking.ask_cancel", appointment)
-        if not (is_agreed and self.was_asked_last(text)):
-            return self.ask_question(BookingQuestion.CONFIRM_CANCELLATION, text)
+        read_back = self.render_appointment("booking.ask_cancel", appointment)
+        return self.cancel_appointments([appointment], read_back, is_agreed)
 
-        store_preview_appointments(self.tools, self.list_others(appointment))
+    def cancel_appointments(
+        self, appointments: list[AppointmentInfo], read_back: str, is_agreed: bool
+    ) -> str:
+        for appointment in appointments:
+            self.record_call("cancel_appointment", appointment)
+        self.select_target(appointments[0])
+        self.state.offered_starts = []
+        self.state.option_ids = [str(appointment.id) for appointment in appointments]
+        if not (is_agreed and self.was_asked_last(read_back)):
+            return self.ask_question(BookingQuestion.CONFIRM_CANCELLATION, read_back)
+
+        store_preview_appointments(self.tools, self.list_others(*appointments))
+        return self.stage_commands(*map(self.build_cancellation, appointments))
+
+    def build_cancellation(self, appointment: AppointmentInfo) -> CancelAppointment:
         result = CommandResult(self.render_appointment("appointments.cancelled", appointment))
-        return self.stage_command(
-            CancelAppointment(
-                appointment_id=appointment.id, state=self.state, expected_result=result
-            )
+        return CancelAppointment(
+            appointment_id=appointment.id, state=self.state, expected_result=result
         )
 
     def select_target(self, target: BookingTarget) -> SlotSearch:
@@ -147,6 +156,9 @@ class BookingTools(BookingDialog):
             duration_min=duration_min,
             excluded_appointment_id=state.appointment_id,
         )
+
+    def get_current_start(self, target: BookingTarget) -> datetime | None:
+        return self.get_local_start(target) if isinstance(target, AppointmentInfo) else None
 
     def build_visit(self) -> Visit:
         index = self.tools.service_index
@@ -177,8 +189,8 @@ class BookingTools(BookingDialog):
         self.state.offered_starts = [start]
         return self.ask_question(BookingQuestion.CONFIRM_START, text)
 
-    def list_others(self, appointment: AppointmentInfo) -> list[AppointmentInfo]:
-        return [item for item in self.appointments if item.id != appointment.id]
+    def list_others(self, *appointments: AppointmentInfo) -> list[AppointmentInfo]:
+        return [item for item in self.appointments if item not in appointments]
 
     def record_call(self, name: str, target: BookingTarget, **arguments: object) -> None:
         id_name = "serviceId" if isinstance(target, ServiceInfo) else "appointmentId"

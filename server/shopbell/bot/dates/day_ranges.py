@@ -6,14 +6,15 @@ from itertools import pairwise
 import regex
 
 from shopbell.bot.dates.days import ONE_WEEK
-from shopbell.bot.dates.mentions import Mention
+from shopbell.bot.dates.mentions import Mention, MentionKind
+from shopbell.bot.dates.terms import NEGATION, WEEKDAYS
 from shopbell.services.appointments.local_times import ONE_DAY, list_days
-from shopbell.services.appointments.schedule import BOOKING_HORIZON
 
 OPEN_RANGE_LENGTH = timedelta(days=14)
 # The terms before a day. "From after" includes that day. "To before" ("until") is not read,
 # because "away until Friday" and "postpone until Friday" name no deadline.
 RELATION = regex.compile(r"(?<!\S)(from after|after|(?<!to )before|between) (?:the )?\Z")
+WEEKDAY_GAP = regex.compile(r" (?:(?:[~,]|a|one|the) )*")
 SPAN_GAP = regex.compile(r" (?:to|to before|through) (?:the )?")
 
 
@@ -29,7 +30,7 @@ def list_days_between(first_day: date, last_day: date) -> list[date]:
 
 def list_requested_days(mentions: list[Mention], text: str, today: date) -> list[date]:
     days = sorted({day for mention in mentions for day in mention.days})
-    if not (days and is_bookable(mentions, today)):
+    if not (days and all(mention.days for mention in mentions)):
         return days
     relation = RELATION.search(text, endpos=mentions[0].start)
     match relation and relation[1]:
@@ -44,13 +45,27 @@ def list_requested_days(mentions: list[Mention], text: str, today: date) -> list
     return days
 
 
-def list_spanned_days(mentions: list[Mention], text: str, today: date) -> list[date]:
+def list_spanned_days(mentions: list[Mention], text: str) -> list[date]:
     for first, last in pairwise(mentions):
-        if is_bookable([first, last], today) and SPAN_GAP.fullmatch(text[first.end : last.start]):
+        if first.days and last.days and SPAN_GAP.fullmatch(text[first.end : last.start]):
             return list_days_between(first.days[0], last.days[-1])
     return []
 
 
-def is_bookable(mentions: list[Mention], today: date) -> bool:
-    """Arithmetic on other days, such as 9999-12-31, can overflow."""
-    return all(item.days and today <= item.days[0] <= today + BOOKING_HORIZON for item in mentions)
+def merge_weekday_into_range(mentions: list[Mention], text: str) -> list[Mention]:
+    """Replace both mentions of "a Saturday in April" with one that has April's Saturdays."""
+    day_mentions = sorted((item for item in mentions if item.days), key=lambda item: len(item.days))
+    if len(day_mentions) != 2:
+        return mentions
+    weekday, day_range = day_mentions
+    first, last = sorted(day_mentions, key=lambda item: item.start)
+    is_joined = WEEKDAY_GAP.fullmatch(text[first.end : last.start]) and not NEGATION.search(text)
+    days = [
+        day
+        for day in day_range.days
+        if WEEKDAYS[day.weekday()] == text[weekday.start : weekday.end]
+    ]
+    if not (is_joined and len(days) > 1):
+        return mentions
+    merged_mention = Mention(MentionKind.DAY, first.start, last.end, days=days)
+    return [merged_mention if item is first else item for item in mentions if item is not last]

@@ -21,6 +21,8 @@ ONE_WEEK = timedelta(weeks=1)
 # A date without a year that passed this recently is a past date, not one of next year.
 RECENT_PAST = timedelta(days=30)
 NEAR_FUTURE = timedelta(days=92)
+# Arithmetic on more distant days, such as 9999-12-31, can overflow.
+MAX_YEAR_DISTANCE = 100
 WEEKDAY = f"(?P<weekday>{'|'.join(WEEKDAYS)})"
 MONTH = f"(?P<month>{'|'.join(MONTHS)})"
 DAY = r"(?P<day>\d{1,2})"
@@ -65,7 +67,8 @@ def read_relative_day(match: Match[str], today: date, language: str) -> list[dat
 
 def read_numeric_date(match: Match[str], today: date, language: str) -> list[date]:
     if match["year"]:
-        return parse_days(match["date"], today, "YMD")
+        days_with_year = parse_days(match["date"], today, "YMD")
+        return [day for day in days_with_year if abs(day.year - today.year) <= MAX_YEAR_DISTANCE]
     first_number, second_number = int(match["first"]), int(match["second"])
     days = {
         day

@@ -7,12 +7,15 @@ from datetime import date, datetime, time, timedelta
 import regex
 
 from shopbell.bot.dates.clock_times import NOON, TimeWindow, select_daytime
-from shopbell.bot.dates.day_ranges import list_requested_days, list_spanned_days
+from shopbell.bot.dates.day_ranges import (
+    list_requested_days,
+    list_spanned_days,
+    merge_weekday_into_range,
+)
 from shopbell.bot.dates.mentions import Mention, MentionKind, MentionScanner
-from shopbell.bot.dates.terms import WEEKDAYS
+from shopbell.bot.dates.terms import NEGATION, WEEKDAYS
 
 CLAUSE = regex.compile("[^,]+")
-NEGATION = regex.compile(r"\bnot\b|\bno ?\Z")
 ALTERNATIVE_GAP = regex.compile(r" (?:, )?(?:or|and) (?:~ |the |through )*")
 RANGE_GAP = regex.compile(r" (?:(?:and|to|one|dash|,) )?")
 
@@ -45,7 +48,7 @@ class TimeRequest:
 def parse_time_request(tokens: Sequence[str], language: str, now: datetime) -> TimeRequest:
     """`tokens` come from split_tokens, and `now` is the business's naive local time."""
     scanner = MentionScanner(tokens, language, now)
-    mentions = scanner.find_mentions()
+    mentions = merge_weekday_into_range(scanner.find_mentions(), scanner.text)
     days, times, periods = (
         select_mentions([item for item in mentions if item.kind is kind], scanner.text)
         for kind in MentionKind
@@ -56,7 +59,7 @@ def parse_time_request(tokens: Sequence[str], language: str, now: datetime) -> T
     window = build_window(times, readings, scanner.text) if times and all(readings) else None
     return TimeRequest(
         days=list_requested_days(days, scanner.text, now.date()),
-        spanned_days=list_spanned_days(mentions, scanner.text, now.date()),
+        spanned_days=list_spanned_days(mentions, scanner.text),
         times=[] if window else sorted({value for values in readings for value in values}),
         window=window or (None if times else period),
         rejected_days=[day for item in rejected_mentions for day in item.days],

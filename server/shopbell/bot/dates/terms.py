@@ -15,6 +15,7 @@ from shopbell.services.words import load_stop_words, split_words
 WEEKDAYS = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
 MONTHS = ("jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec")
 CLAUSE_BOUNDARY = ","
+NEGATION = regex.compile(r"\bnot\b|\bno ?\Z")
 STOP_WORD = "~"
 CONTENT_WORD = "_"
 PUNCTUATION_TERMS = {

@@ -20,6 +20,7 @@ one_person: "Each appointment is for one person, so I'll book them one after the
 one_at_a_time: "Let's take them one at a time."
 ask_appointment_to_move: 'Which appointment would you like to move?'
 ask_appointment_to_cancel: 'Which appointment would you like to cancel?'
+ask_cancel_all: 'Shall I cancel all of these?'
 appointment_option: '• {service}: {time}'
 move_introduction: "Let's find a new time for your {service}, currently on {time}."
 absence: 'No problem. I can cancel your {service} on {time}, or move it.'
@@ -38,12 +39,12 @@ connectives: a an like the for on at me with one will would be do can take you
 # A phrase inside a longer one is ignored.
 phrases:
   book: book, reserve, schedule, sign me up, put me down, pencil me in, set up
-  appointment: appointment*, appt, apt, booking, reservation, session
+  appointment: appointment*, appt, apt, booking, reservation, session, appts
   own_appointment: >-
     my appointment*, my appt, my booking*, my reservation, my slot, my session, my next appointment,
     my other appointment, i have an appointment, i have a booking, i've got an appointment, i
     booked, am i booked, appointments do i have, bookings do i have, still booked, have i got
-    booked, did i book, i'm booked, much will it, long will it, much do i owe
+    booked, did i book, i'm booked, much will it, long will it, much do i owe, much was it
   availability: >-
     slot, slots, spot, spots, an opening, any opening, openings, availability, anything available,
     anything free, anything open, you free, you available, what times, which times, free times,
@@ -63,7 +64,8 @@ phrases:
   status: >-
     when is my, when's my, what time is my, what day is my, still on, is it confirmed, confirm,
     confirming, confirmed, remind me, when am i, what time am i, what time was, what time is it
-    again, when is it again, when is the appointment, what time is the appointment
+    again, when is it again, when is the appointment, what time is the appointment, just checking,
+    thought it was
   abandon: >-
     never mind, nevermind, nvm, forget it, forget about it, no thanks, no thank you, not now, maybe
     later, leave it, keep it, keep my, keep the, don't cancel, do not cancel, don't book, do not
@@ -71,7 +73,7 @@ phrases:
     don't worry, don't bother, i'll leave it
   deferral: >-
     think about it, get back to you, let you know, let me check, let me see, i'll check, i'll see,
-    i'll ask, need to check, have to check, one sec, one moment, give me a minute
+    i'll ask, need to check, have to check, one sec, one moment, give me a minute, hang on, hold on
   waiting_list: >-
     waiting list, waitlist, wait list, cancellation list, someone cancels, anyone cancels, get a
     cancellation, frees up, opens up
@@ -81,14 +83,14 @@ phrases:
   delay: >-
     running late, running behind, be late, i'm late, minutes late, min late, mins late, bit late,
     little late, in traffic, on my way, omw, be there in, nearly there, almost there, i'm outside,
-    i'm here, just parking, mins away, minutes away
+    i'm here, just parking, mins away, minutes away, mins behind, minutes behind
   # In answer to "Shall I cancel?", these can mean either yes or no.
   reassurance: fine, good, alright, all right, it's ok*, that's ok*, no problem
   payment: >-
     paid, how do i pay, how can i pay, where do i pay, how to pay, payment details, pay on the day,
     pay there, pay when i, pay later
   earlier: earlier, sooner, too late, before that, forward
-  later: later, too early, push, postpone
+  later: later, too early, push, postpone, anything after that
   earliest: >-
     asap, as soon as, earliest, soonest, first available, next available, first free, next free,
     first thing, right now, right away
@@ -100,12 +102,12 @@ phrases:
   directly_after: right after, straight after, just after, after that, after it, afterwards
   rejection: none, neither, doesn't work, don't work, won't work, can't do, no good
   objection: but, if, unless, maybe, only, although
-  addition: add, also, as well, aswell, too, plus
+  addition: add, also, as well, aswell, too, plus, while i'm there
   removal: without, skip, forget the, no need for, drop the, leave out, remove
   restriction: just, only
   companion: both of us, us both, me and my, myself and my, me and a friend, and myself
   head_count: people, ppl, persons, of us, slots, appointments, of them
-  every: both, all of them
+  every: both, all of them, everything
   duration: how long, duration, how much time, how many minutes, how many hours
   total: total, altogether, all together, together, all in, for both
   service_list: services, treatments, what do you do, what can i book

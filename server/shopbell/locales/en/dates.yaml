@@ -27,6 +27,7 @@ terms:
   lunchtime: lunchtime, lunch time, lunch break, lunch, lunch hour
   after_lunch: after lunch
   afternoon: afternoon, afternoons, in the afternoon, arvo, aft
+  afternoon_or_evening: meant pm, in the pm
   early_afternoon: early afternoon, mid afternoon
   late_afternoon: late afternoon, after school
   evening: >-

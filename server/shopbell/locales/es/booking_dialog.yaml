@@ -19,6 +19,7 @@ one_person: 'Cada cita es para una persona, así que las reservo seguidas.'
 one_at_a_time: 'Vamos de una en una.'
 ask_appointment_to_move: '¿Qué cita cambiamos?'
 ask_appointment_to_cancel: '¿Qué cita cancelamos?'
+ask_cancel_all: '¿Cancelo todas estas citas?'
 appointment_option: '• {service}: {time}'
 move_introduction: 'Busquemos otro horario para la cita de {service} del {time}.'
 absence: 'Sin problema. Puedo cancelar la cita de {service} del {time}, o cambiarla.'
@@ -34,14 +35,15 @@ not_changed: 'Sin problema[, {name}], no he cambiado nada.'
 
 connectives: el la las un una para a de me mí queda viene parece quiero
 phrases:
-  book: reservar*, reservame*, resérvalo, resérvala, agend*, apart*, apúntame, anótame, programar
+  book: >-
+    reservar*, reservame*, resérvalo, resérvala, agend*, apart*, apúntame, anótame, programar, ponme
   appointment: >-
     cita, citas, turno, turnos, reserva, reservación, pedir hora, sesión, das hora, dais hora, darme
     hora, coger hora
   own_appointment: >-
     mi cita, mis citas, mi turno, mi reserva, mi reservación, mi hora, mi próxima cita, tengo cita,
     tengo una cita, tengo turno, tengo un turno, citas tengo, turnos tengo, va a costar, va a
-    tardar, tenía cita, tenía turno
+    tardar, tenía cita, tenía turno, tenía la cita, tengo la cita
   availability: >-
     hueco*, huequito, espacio*, cupo*, disponibilidad, libre, libres, hay lugar, tienen lugar,
     tienes lugar, tienen hora, tienes hora, tenéis hora, horarios disponibles, horas disponibles,
@@ -49,9 +51,9 @@ phrases:
     atender, otro horario, otros horarios, otra hora, tienes algo, tienen algo, tenéis algo, sitio,
     cuándo podrías, cuándo puedes, cuándo tienes
   reschedule: >-
-    reprogram*, reagend*, cambi*, mover*, muev*, pasarla, pasarlo, pasar mi, pasar la, pásala, pásalo,
-    pásame, pasármela, la pasas, la pasamos, la puedes pasar, la puedo pasar, aplaz*, pospon*,
-    adelantar*, retrasar*, atrasar*, en vez de, mejor
+    reprogram*, reagend*, cambi*, mover*, muev*, pasarla, pasarlo, pasar mi, pasar la, pásala,
+    pásalo, pásame, pasármela, la pasas, la pasamos, la puedes pasar, la puedo pasar, aplaz*,
+    pospon*, adelantar*, retrasar*, atrasar*, en vez de, mejor, podemos pasar
   cancel: cancel*, anul*
   absence: >-
     no puedo ir, no podré, no voy a poder, no voy a ir, no puedo asistir, no llego, no alcanzo, me
@@ -64,7 +66,7 @@ phrases:
     canceles, no cancele, ya no quiero, no quiero, mantener*, la dejo, la dejamos, solo preguntaba
   deferral: >-
     lo pienso, lo voy a pensar, lo pensaré, te aviso, les aviso, lo miro, déjame ver, déjame mirar,
-    lo consulto, ahora te digo, luego te digo
+    lo consulto, ahora te digo, luego te digo, espera, un momento
   waiting_list: lista de espera, alguien cancela, cancela alguien, alguien anula, se libera
   attendance: ahí estaré, allí estaré, sí voy, voy a ir, iré, sí puedo
   delay: >-
@@ -96,7 +98,7 @@ phrases:
   companion: >-
     mí y mi, mí y para mi, y yo, yo y mi, y otra para, y otro para, las dos juntas, los dos juntos
   head_count: personas, somos, citas, turnos, huecos
-  every: ambas, ambos, todas, las dos citas
+  every: ambas, ambos, todas, las dos citas, todo
   duration: dura, duran, duración, tarda, tardan, demora*, cuánto tiempo
   total: total, todo junto
   service_list: servicios, tratamientos

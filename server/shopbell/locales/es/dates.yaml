@@ -75,6 +75,7 @@ terms:
   workdays: entre semana, entresemana, día de semana, días de semana
   month: mes, meses
   this: este, esta
+  next: el otro
   next week: >-
     próxima semana, semana que viene, semana próxima, semana que entra, otra semana, siguiente
     semana, semana q viene, semana k viene, semana q entra, semana siguiente, semana entrante, prox

@@ -19,6 +19,7 @@ one_person: 'Cada horário é para uma pessoa, então vou marcar um em seguida d
 one_at_a_time: 'Vamos ver um de cada vez.'
 ask_appointment_to_move: 'Qual horário vamos remarcar?'
 ask_appointment_to_cancel: 'Qual horário vamos cancelar?'
+ask_cancel_all: 'Posso cancelar todos estes horários?'
 appointment_option: '• {service}: {time}'
 move_introduction: 'Vamos achar outro horário para {service}, que está para {time}.'
 absence: 'Sem problema. Posso cancelar ou remarcar o horário de {service} de {time}.'
@@ -35,8 +36,8 @@ not_changed: 'Sem problema[, {name}], não alterei nada.'
 connectives: o a um uma no na para pra de mim fica serve bom quero
 phrases:
   book: >-
-    agendar, agenda, agende, marcar, me marca, marca pra, marca para, marque, reservar, marcar horário,
-    agendar horário, marcar hora
+    agendar, agenda, agende, marcar, me marca, marca pra, marca para, marque, reservar, marcar
+    horário, agendar horário, marcar hora, me coloca, me põe
   appointment: agendamento*, marcação, reserva, um horário, horarinho, sessão
   own_appointment: >-
     meu horário, meus horários, meu agendamento, minha reserva, minha marcação, minha sessão, tenho
@@ -61,7 +62,7 @@ phrases:
   abandon: >-
     deixa pra lá, deixa para lá, deixa assim, deixa como está, deixa quieto, esquece, não obrigad*,
     melhor não, agora não, não cancel*, não desmar*, não quero, manter, mantém, desisti
-  deferral: vou pensar, vou ver, te aviso, deixa eu ver, já te falo, já te confirmo
+  deferral: vou pensar, vou ver, te aviso, deixa eu ver, já te falo, já te confirmo, peraí, espera
   waiting_list: lista de espera, alguém desmarcar, alguém cancelar, alguém desistir, desistência
   attendance: estarei lá, estarei aí, vou sim, eu vou ir
   delay: >-
@@ -91,7 +92,7 @@ phrases:
     mim e pra, mim e pro, mim e para, mim e minha, mim e meu, eu e minha, eu e meu, nós duas, nós
     dois
   head_count: pessoas, somos, horários, vagas
-  every: ambos, os dois, todos
+  every: ambos, os dois, todos, tudo
   duration: dura, duram, duração, demora*, quanto tempo
   total: total, tudo junto, ao todo
   service_list: serviços, tratamentos, procedimentos
@@ -101,7 +102,8 @@ phrases:
   remark: até amanhã, até lá, nos vemos, obrigad* pel*, eu fiz
   filler: >-
     mesma, esse horário, segundo horário, terceiro horário, consigo, consegue, teria, seria, pouco,
-    primeira vez, novo, pro, verdade, feira, chegar, msm, uns, amiga, nossa, né, qnd, qdo
+    primeira vez, novo, pro, verdade, feira, chegar, msm, uns, amiga, nossa, né, qnd, qdo, marcado,
+    ficou
 statements:
   duration: dura, duram, duração, leva, demora
 service_synonyms:

@@ -96,6 +96,16 @@ def test_price_of_an_appointment_is_the_booked_one(booked_customer, services):
     assert "Haircut is $25.00" in booked_customer.send_messages("how much will it be?")
 
 
+def test_unknown_words_do_not_hide_a_cancellation(booked_customer):
+    assert "Shall I cancel" in booked_customer.send_messages("gotta cancel unfortunately")
+
+
+def test_move_does_not_offer_the_current_start(customer, services):
+    create_appointment(customer.conversation, services["Haircut"], "2030-03-04T09:00")
+
+    assert "at 9:15 AM, " in customer.send_messages("I need to reschedule")
+
+
 def test_customer_can_ask_for_the_time(booked_customer):
     reply = booked_customer.send_messages("When is my appointment?")
 

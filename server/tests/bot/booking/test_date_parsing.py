@@ -86,6 +86,7 @@ def test_range_is_read_as_a_window(language, text, expected_window):
         ("en", "between Wednesday and Friday", "03-06 03-08"),
         ("en", "before Friday", "03-04 03-07"),
         ("en", "after the 15th", "03-16 03-30"),
+        ("en", "a Saturday in April", "04-06 04-27"),
         ("es", "a partir del jueves", "03-07 03-21"),
         ("es", "a finales de mes", "03-24 03-31"),
         ("pt", "no começo de abril", "04-01 04-10"),
@@ -97,7 +98,7 @@ def test_range_of_days_is_read(language, text, expected_bounds):
     assert f"{days[0]:%m-%d} {days[-1]:%m-%d}" == expected_bounds
 
 
-@pytest.mark.parametrize("text", ["30 February", "April 31st", "31/13", "at 25:00"])
+@pytest.mark.parametrize("text", ["30 February", "April 31st", "31/13", "at 25:00", "9999-12-31"])
 def test_impossible_date_or_time_is_reported(text):
     assert parse_text(text).is_impossible
 

@@ -45,7 +45,16 @@ def test_weekday_date_and_time_are_read_back_before_booking(customer):
 
 
 @pytest.mark.parametrize(
-    "answer", ["I'm good", "ok I might", "is 4 ok?", "ok, how much is it?", "yes but only with Sam"]
+    "answer",
+    [
+        "I'm good",
+        "ok I might",
+        "is 4 ok?",
+        "ok, how much is it?",
+        "yes but only with Sam",
+        "right now",
+        "ok friday, let me check",
+    ],
 )
 def test_only_a_plain_agreement_books(customer, answer):
     customer.send_messages("haircut friday at 4", answer)

@@ -73,3 +73,26 @@ def test_added_service_follows_the_existing_appointment(booked_customer):
     booked_customer.send_messages("can I add a beard trim?", "yes")
 
     assert booked_customer.bookings[1:] == ["Beard trim, Tue 5 Mar 10:30"]
+
+
+@pytest.mark.parametrize(
+    ("dialog", "expected_bookings"),
+    [
+        ("cancel it", []),
+        ("cancel both", []),
+        ("cancel the beard trim", [HAIRCUT]),
+        ("cancel it|just the haircut", [BEARD_TRIM]),
+    ],
+)
+def test_cancellation_covers_the_visit_unless_a_service_is_named(
+    customer, dialog, expected_bookings
+):
+    customer.send_messages(VISIT_REQUEST, "yes", *dialog.split("|"), "yes")
+
+    assert customer.bookings == expected_bookings
+
+
+def test_move_names_the_appointment_that_stays(customer):
+    reply = customer.send_messages(VISIT_REQUEST, "yes", "move the haircut to saturday")
+
+    assert reply.startswith("Your Beard trim stays on Friday")

@@ -1,10 +1,20 @@
 """Whether the customer agrees to what the bot read back."""
 
-from shopbell.bot.built_in.booking.cues import Cue
+from shopbell.bot.built_in.booking.cues import PREFERENCE_CUES, Cue
 from shopbell.bot.built_in.booking.message import BookingMessage
 from shopbell.bot.language.answers import AGREEMENT, REFUSAL, label_answer, parse_yes_no
 from shopbell.bot.language.labels import Intent
 from shopbell.core.sentences import has_question_mark, split_sentences
+
+QUALIFYING_CUES = (
+    *PREFERENCE_CUES,
+    Cue.OBJECTION,
+    Cue.ABANDON,
+    Cue.DEFERRAL,
+    Cue.ADDITION,
+    Cue.REMOVAL,
+    Cue.RESTRICTION,
+)
 
 
 def read_answer(message: BookingMessage, language: str) -> bool | None:
@@ -28,7 +38,7 @@ def is_qualified(message: BookingMessage, language: str) -> bool:
     """True if `message` has anything that could take back an agreement in it."""
     return bool(
         message.has_other_words
-        or message.has_cue(Cue.OBJECTION, Cue.ADDITION, Cue.REMOVAL, Cue.RESTRICTION)
+        or message.has_cue(*QUALIFYING_CUES)
         or message.time.rejected_days
         or message.time.rejected_times
         or REFUSAL in label_answer(message.text, language)[0]

@@ -46,6 +46,16 @@ class Cue(StrEnum):
 
 
 REQUEST_CUES = (Cue.BOOK, Cue.AVAILABILITY, Cue.RESCHEDULE, Cue.CANCEL, Cue.ABSENCE)
+PREFERENCE_CUES = (
+    Cue.EARLIER,
+    Cue.LATER,
+    Cue.EARLIEST,
+    Cue.LATEST,
+    Cue.ANY_TIME,
+    Cue.OTHER_DAY,
+    Cue.SAME_TIME,
+    Cue.DIRECTLY_AFTER,
+)
 # These cues modify a request, but do not make one.
 MODIFIER_CUES = frozenset(
     {
@@ -56,6 +66,7 @@ MODIFIER_CUES = frozenset(
         Cue.ADDITION,
         Cue.REMOVAL,
         Cue.RESTRICTION,
+        Cue.EVERY,
         Cue.TOTAL,
     }
 )

@@ -104,7 +104,7 @@ def abandon_dialog(message: BookingMessage, booking: BookingTools, turn: DialogT
 GOAL_HANDLERS = {
     Goal.BOOK: new_bookings.book_services,
     Goal.RESCHEDULE: existing_bookings.move_appointment,
-    Goal.CANCEL: existing_bookings.cancel_appointment,
+    Goal.CANCEL: existing_bookings.cancel_appointments,
     Goal.SHOW_STATUS: existing_bookings.show_status,
     Goal.ACKNOWLEDGE_ATTENDANCE: existing_bookings.acknowledge_attendance,
     Goal.REPORT_DELAY: existing_bookings.report_delay,

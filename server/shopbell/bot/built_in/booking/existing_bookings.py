@@ -1,5 +1,6 @@
 """The replies about an appointment that the customer already has."""
 
+from shopbell.bot.booking.appointments import AppointmentInfo
 from shopbell.bot.booking.state import BookingQuestion
 from shopbell.bot.booking.tools import BookingTools
 from shopbell.bot.built_in.booking.agreement import agrees_to_cancellation, read_answer
@@ -9,7 +10,9 @@ from shopbell.bot.built_in.booking.preferences import update_preferences
 from shopbell.bot.built_in.booking.scheduling import schedule_target
 from shopbell.bot.built_in.booking.targets import (
     filter_by_last_message,
+    filter_by_same_day,
     find_appointment_candidates,
+    select_cancelled_appointments,
 )
 from shopbell.bot.built_in.booking.texts import render_answer
 from shopbell.bot.built_in.turn import (
@@ -41,12 +44,19 @@ def move_appointment(message: BookingMessage, booking: BookingTools, turn: Dialo
         # Its day and time name the appointment, not the destination.
         message = parse_message("", turn)
     text = schedule_target(appointment, message, booking)
-    if is_introduced or appointment.service_name in text:
+    if is_introduced:
         return Answer(text)
-    name = (
-        "absence" if read_answer(message, turn.lexicon.language) is False else "move_introduction"
-    )
-    return Answer(f"{booking.render_appointment(f'{DIALOG_TOPIC}.{name}', appointment)} {text}")
+    # The customer can assume that the other appointments of that day move too.
+    sentences = [
+        booking.render_appointment("booking.unchanged", item)
+        for item in filter_by_same_day(booking, appointment)
+        if item != appointment
+    ]
+    if appointment.service_name not in text:
+        is_absent = read_answer(message, turn.lexicon.language) is False
+        key = f"{DIALOG_TOPIC}.{'absence' if is_absent else 'move_introduction'}"
+        sentences.append(booking.render_appointment(key, appointment))
+    return Answer(" ".join([*sentences, text]))
 
 
 def names_other_service(message: BookingMessage, booking: BookingTools) -> bool:
@@ -60,12 +70,23 @@ def names_other_service(message: BookingMessage, booking: BookingTools) -> bool:
     )
 
 
-def cancel_appointment(message: BookingMessage, booking: BookingTools, turn: DialogTurn) -> Answer:
-    candidates = find_appointment_candidates(message, booking, names_current_time=True)
-    if len(candidates) != 1:
+def cancel_appointments(message: BookingMessage, booking: BookingTools, turn: DialogTurn) -> Answer:
+    appointments = select_cancelled_appointments(message, booking)
+    if not appointments:
         return ask_for_appointment(BookingQuestion.APPOINTMENT_TO_CANCEL, message, booking, turn)
     is_agreed = agrees_to_cancellation(message, turn.lexicon.language)
-    return Answer(booking.cancel_appointment(candidates[0], is_agreed))
+    if len(appointments) == 1:
+        return Answer(booking.cancel_appointment(appointments[0], is_agreed))
+    read_back = render_appointment_list("ask_cancel_all", appointments, booking, turn)
+    return Answer(booking.cancel_appointments(appointments, read_back, is_agreed))
+
+
+def render_appointment_list(
+    heading: str, appointments: list[AppointmentInfo], booking: BookingTools, turn: DialogTurn
+) -> str:
+    key = f"{DIALOG_TOPIC}.appointment_option"
+    lines = [booking.render_appointment(key, appointment) for appointment in appointments]
+    return "\n".join([render_answer(heading, turn).text, *lines])
 
 
 def ask_for_appointment(
@@ -74,12 +95,8 @@ def ask_for_appointment(
     if not booking.appointments:
         return report_missing_appointment(booking, turn)
     booking.state.option_ids = [str(appointment.id) for appointment in booking.appointments]
-    lines = [
-        booking.render_appointment(f"{DIALOG_TOPIC}.appointment_option", appointment)
-        for appointment in booking.appointments
-    ]
-    heading = render_answer(f"ask_{name}", turn).text
-    question = Answer(booking.ask_question(name, "\n".join([heading, *lines])))
+    text = render_appointment_list(f"ask_{name}", booking.appointments, booking, turn)
+    question = Answer(booking.ask_question(name, text))
     notices = [render_answer("one_at_a_time", turn)] if message.has_cue(Cue.EVERY) else []
     return join_answers([*notices, question])
 
@@ -102,7 +119,7 @@ def show_status(message: BookingMessage, booking: BookingTools, turn: DialogTurn
             price, currency = appointment.price, appointment.currency
             lines.append(render_payment_request(turn.localizer, price, currency, instructions))
     has_other_request = message.unknown_words and not message.has_cue(Cue.STATUS, Cue.PAYMENT)
-    if has_other_request or message.has_cue(Cue.DEFERRAL):
+    if has_other_request or (message.has_cue(Cue.DEFERRAL) and not message.is_question):
         lines.append(turn.forward_to_owner().text)
     return Answer("\n".join(lines))
 
@@ -110,7 +127,8 @@ def show_status(message: BookingMessage, booking: BookingTools, turn: DialogTurn
 def acknowledge_attendance(
     message: BookingMessage, booking: BookingTools, turn: DialogTurn
 ) -> Answer:
-    appointment = (filter_by_last_message(booking) or booking.appointments)[0]
+    announced_appointment = (filter_by_last_message(booking) or booking.appointments)[0]
+    appointment = filter_by_same_day(booking, announced_appointment)[0]
     if appointment.is_unpaid:
         return render_answer("awaiting_payment", turn)
     return Answer(booking.render_appointment(f"{DIALOG_TOPIC}.attendance", appointment))

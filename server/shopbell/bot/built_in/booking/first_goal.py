@@ -15,8 +15,7 @@ def select_first_goal(
     names_booking = bool(message.mentions.services) or message.has_cue(
         Cue.APPOINTMENT, Cue.OWN_APPOINTMENT
     )
-    # Without such a name, "change" and "tomorrow" can be about anything, such as an order.
-    is_implied = not message.unknown_words and turn.tools.pending_question is None
+    is_implied = implies_booking(message, turn)
     if (names_booking or is_implied or message.has_cue(Cue.ABSENCE, Cue.OTHER_DAY)) and (
         goal := select_change_goal(message, dialog, names_booking)
     ):
@@ -29,12 +28,21 @@ def select_first_goal(
         return Goal.BOOK
     asks_for_time = message.has_cue(Cue.AVAILABILITY) or is_time_proposal(message, turn)
     if not (is_implied and asks_for_time):
-        asks_for_slot = message.has_cue(Cue.AVAILABILITY) and message.time.has_preference
-        is_ambiguous = turn.tools.is_shop or turn.tools.pending_question or dialog.appointments
-        return Goal.BOOK if asks_for_slot and not is_ambiguous else None
+        return None
     if message.time.times and filter_by_start(dialog, message.time.days, message.time.times):
         return Goal.SHOW_STATUS
     return Goal.RESCHEDULE if dialog.appointments else Goal.BOOK
+
+
+def implies_booking(message: BookingMessage, turn: DialogTurn) -> bool:
+    """Beside unknown words, "change" and "tomorrow" can be about anything, such as an order."""
+    if turn.tools.pending_question is not None:
+        return False
+    asks_for_slot = message.time.has_preference and message.has_cue(
+        Cue.AVAILABILITY, Cue.RESCHEDULE, Cue.SAME_TIME
+    )
+    is_unambiguous = not turn.tools.is_shop and (asks_for_slot or message.has_cue(Cue.CANCEL))
+    return is_unambiguous or not message.unknown_words
 
 
 def select_change_goal(
@@ -68,7 +76,8 @@ def is_booking_request(message: BookingMessage, turn: DialogTurn) -> bool:
     mentions, is_shop = message.mentions, turn.tools.is_shop
     if message.has_cue(Cue.APPOINTMENT, Cue.OWN_APPOINTMENT):
         return True
-    has_time, has_buy_intent = message.time.has_preference, message.has_intent(Intent.BUY)
+    has_time = message.time.has_preference or message.has_cue(Cue.EARLIEST, Cue.ANY_TIME)
+    has_buy_intent = message.has_intent(Intent.BUY)
     if not mentions.services:
         is_request = message.has_cue(Cue.BOOK) or (has_time and has_buy_intent and not is_shop)
         # "Reserve two cakes" is an order.

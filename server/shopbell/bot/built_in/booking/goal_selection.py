@@ -62,7 +62,9 @@ def select_answer_goal(
     names_option = dialog.is_pending(BookingQuestion.SERVICE) and any(
         map(str.isdigit, message.text)
     )
-    has_content = message.has_booking_content or message.has_cue(Cue.ADDITION) or names_option
+    has_content = (
+        message.has_booking_content or message.has_cue(Cue.ADDITION, Cue.EVERY) or names_option
+    )
     if answer is None and not has_content:
         return Goal.ABANDON if message.has_intent(Intent.GOODBYE) else None
     return select_next_goal(message, dialog)

@@ -11,7 +11,6 @@ from shopbell.bot.dates.clock_times import TimeWindow, select_daytime
 from shopbell.bot.dates.day_ranges import list_days_from
 from shopbell.bot.dates.days import ONE_WEEK, list_week_days
 from shopbell.services.appointments.local_times import ONE_DAY, list_days
-from shopbell.services.appointments.schedule import BOOKING_HORIZON
 
 DISCUSSED_DAYS_KEY = "discussed_days"
 ONE_MINUTE = timedelta(minutes=1)
@@ -37,9 +36,10 @@ def update_preferences(
     state, request = booking.state, message.time
     reference_starts = state.offered_starts or ([current_start] if current_start else [])
     state.days = select_days(message, booking, reference_starts)
+    keeps_day = set(request.days) <= {start.date() for start in reference_starts}
     if request.times or request.window:
         state.times, state.window = request.times, request.window
-    elif reference_starts and message.has_cue(Cue.EARLIER, Cue.LATER) and not request.days:
+    elif reference_starts and message.has_cue(Cue.EARLIER, Cue.LATER) and keeps_day:
         shift_preference(message, booking, reference_starts)
     elif follows_appointment(message, booking):
         previous = booking.appointments[-1]
@@ -110,8 +110,8 @@ def select_days(
         today = booking.now.date()
         if message.has_cue(Cue.ANY_TIME):
             return [day for day in list_days_from(today) if day not in rejected_days]
-        return list_days_from(min(max(*rejected_days, today), today + BOOKING_HORIZON) + ONE_DAY)
-    if message.has_cue(Cue.EARLIEST):
+        return list_days_from(max(*rejected_days, today) + ONE_DAY)
+    if message.has_cue(Cue.EARLIEST) and booking.question:
         return []
     names_time = request.has_preference or message.has_cue(Cue.EARLIER, Cue.LATER)
     return reference_days if names_time and reference_days else booking.state.days

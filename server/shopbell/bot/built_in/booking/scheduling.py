@@ -6,21 +6,10 @@ from shopbell.bot.booking.appointments import AppointmentInfo
 from shopbell.bot.booking.state import BookingQuestion
 from shopbell.bot.booking.tools import BookingTarget, BookingTools
 from shopbell.bot.built_in.booking.agreement import read_answer
-from shopbell.bot.built_in.booking.cues import Cue
+from shopbell.bot.built_in.booking.cues import PREFERENCE_CUES, Cue
 from shopbell.bot.built_in.booking.message import BookingMessage
 from shopbell.bot.built_in.booking.preferences import resolve_times, update_preferences
 from shopbell.bot.language.answers import select_by_position
-
-PREFERENCE_CUES = (
-    Cue.EARLIER,
-    Cue.LATER,
-    Cue.EARLIEST,
-    Cue.LATEST,
-    Cue.ANY_TIME,
-    Cue.OTHER_DAY,
-    Cue.SAME_TIME,
-    Cue.DIRECTLY_AFTER,
-)
 
 
 def schedule_target(target: BookingTarget, message: BookingMessage, booking: BookingTools) -> str:
@@ -39,8 +28,7 @@ def schedule_target(target: BookingTarget, message: BookingMessage, booking: Boo
         text = booking.localizer.render_text("booking.ask_slot")
         return booking.ask_question(BookingQuestion.SLOT, text)
 
-    current_start = booking.get_local_start(target) if isinstance(target, AppointmentInfo) else None
-    update_preferences(message, booking, current_start)
+    update_preferences(message, booking, booking.get_current_start(target))
     times = resolve_times(message, booking)
     if len(state.days) == len(times) == 1:
         start = datetime.combine(state.days[0], times[0])

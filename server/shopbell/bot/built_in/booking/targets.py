@@ -5,7 +5,9 @@ from datetime import date, time
 
 from shopbell.bot.booking.appointments import AppointmentInfo
 from shopbell.bot.booking.dialog import BookingDialog
+from shopbell.bot.booking.state import BookingQuestion
 from shopbell.bot.booking.texts import format_local_starts
+from shopbell.bot.built_in.booking.cues import Cue
 from shopbell.bot.built_in.booking.message import BookingMessage
 from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.language.answers import select_by_position
@@ -28,13 +30,41 @@ def find_appointment_candidates(
         [item for item in candidates if item.service_name in service_names],
         filter_by_start(dialog, request.rejected_days, request.rejected_times),
         filter_by_start(dialog, request.days, request.times) if names_current_time else [],
-        select_by_position(candidates, message.position) if state.option_ids else [],
+        select_by_position(list_options(dialog), message.position),
         [item for item in candidates if item.id == state.appointment_id],
         filter_by_last_message(dialog),
     ]
     for matches in filters:
         candidates = [item for item in candidates if item in matches] or candidates
     return candidates
+
+
+def select_cancelled_appointments(
+    message: BookingMessage, dialog: BookingDialog
+) -> list[AppointmentInfo]:
+    """Return [] if the bot must ask. Without a name or time, select a day's appointments."""
+    listed_appointments, mentions = list_options(dialog), message.mentions.items
+    is_specific = mentions or message.time.times or message.position
+    means_all = message.has_cue(Cue.EVERY) or dialog.is_pending(
+        BookingQuestion.CONFIRM_CANCELLATION
+    )
+    if means_all and not (is_specific or message.time.days):
+        return listed_appointments or dialog.appointments
+    candidates = find_appointment_candidates(message, dialog, names_current_time=True)
+    if is_specific or not candidates:
+        return candidates if len(candidates) <= max(len(mentions), 1) else []
+    day_appointments = filter_by_same_day(dialog, candidates[0])
+    return day_appointments if set(candidates) <= set(day_appointments) else []
+
+
+def list_options(dialog: BookingDialog) -> list[AppointmentInfo]:
+    return [item for item in dialog.appointments if str(item.id) in dialog.state.option_ids]
+
+
+def filter_by_same_day(
+    dialog: BookingDialog, appointment: AppointmentInfo
+) -> list[AppointmentInfo]:
+    return filter_by_start(dialog, [dialog.get_local_start(appointment).date()], [])
 
 
 def filter_by_start(
