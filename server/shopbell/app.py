@@ -11,6 +11,7 @@ from shopbell.api.support.locales import configure_page_translation
 from shopbell.api.support.rate_limits import configure_rate_limits
 from shopbell.api.support.request_logging import configure_request_logging
 from shopbell.api.support.socket_server import AsyncMode, configure_socket_server, socketio
+from shopbell.core.connection_pool import FairQueuePool
 from shopbell.core.database import build_engine_url, db
 from shopbell.core.logging import configure_logging
 from shopbell.core.modules import import_submodules
@@ -56,6 +57,7 @@ def configure_database(app: Flask, settings: Settings) -> None:
     import_submodules("shopbell.models")
     app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(settings.database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "poolclass": FairQueuePool,
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_pre_ping": True,

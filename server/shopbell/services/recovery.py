@@ -16,38 +16,33 @@ from shopbell.services.connections.webhook_events import requeue_unprocessed_eve
 # How long due work may wait for its own task.
 GRACE_PERIOD = timedelta(seconds=2)
 BATCH_SIZE = 500
+# Most of a flooded business's overdue rows are not lost, but waiting in a worker.
+MAX_ROWS_PER_BUSINESS = 50
 
 
 def requeue_overdue_work() -> None:
-    now = get_current_time()
     requeue_unprocessed_events(BATCH_SIZE)
-    replies = select_round_robin(
-        Conversation.id, Conversation.business_id, Conversation.reply_due_at
+    lease_expires_at = Conversation.lease_expires_at
+    unleased_conversations = select(Conversation.id, Conversation.business_id).where(
+        lease_expires_at.is_(None) | (lease_expires_at <= get_current_time())
     )
-    requeue_rows(
-        "generate_reply",
-        replies.where(
-            Conversation.reply_due_at <= now - GRACE_PERIOD,
-            Conversation.lease_expires_at.is_(None) | (Conversation.lease_expires_at <= now),
-        ),
+    requeue_overdue_rows("generate_reply", unleased_conversations, Conversation.reply_due_at)
+    pending_messages = select(Message.conversation_id, Message.business_id).where(
+        Message.status == MessageStatus.PENDING
     )
-    deliveries = select_round_robin(
-        Message.conversation_id, Message.business_id, Message.delivery_due_at
-    )
-    requeue_rows(
-        "deliver_messages",
-        deliveries.where(
-            Message.status == MessageStatus.PENDING, Message.delivery_due_at <= now - GRACE_PERIOD
-        ),
-    )
+    requeue_overdue_rows("deliver_messages", pending_messages, Message.delivery_due_at)
 
 
-def select_round_robin(
-    row_id: Mapped[UUID], business_id: Mapped[UUID], due_at: Mapped[datetime | None]
-) -> Select[UUID, UUID]:
-    """Select each business's oldest row first, so that one backlog cannot fill a batch."""
+def requeue_overdue_rows(
+    task_name: str, task_arguments: Select[UUID, UUID], due_at: Mapped[datetime | None]
+) -> None:
+    """Requeue the oldest rows of each business. `task_arguments` selects an id and business_id."""
+    business_id = task_arguments.selected_columns.business_id
     rank = func.row_number().over(partition_by=business_id, order_by=due_at)
-    return select(row_id, business_id).order_by(rank, due_at)
+    overdue_rows = task_arguments.where(due_at <= get_current_time() - GRACE_PERIOD)
+    *arguments, row_rank = overdue_rows.add_columns(rank).subquery().columns
+    statement = select(*arguments).where(row_rank <= MAX_ROWS_PER_BUSINESS).order_by(row_rank)
+    requeue_rows(task_name, statement)
 
 
 def requeue_rows(task_name: str, task_arguments: Select[*tuple[UUID, ...]]) -> None:

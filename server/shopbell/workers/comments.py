@@ -14,9 +14,6 @@ from shopbell.services.commenting.comments import get_comment_adapter
 from shopbell.workers.accounts import use_account
 from shopbell.workers.concurrency_limits import ConcurrencyLimit
 
-MAX_STEPS_PER_BUSINESS = 10
-
-
 logger = structlog.get_logger()
 
 
@@ -34,7 +31,7 @@ def run_pending_step(comment_row_id: UUID) -> None:
     db.session.commit()
 
 
-step_limit = ConcurrencyLimit(run_pending_step, MAX_STEPS_PER_BUSINESS)
+step_limit = ConcurrencyLimit(run_pending_step, max_running_count=10, saturated_running_count=3)
 
 
 def run_draft_step(lease: StepLease) -> None:

@@ -15,8 +15,6 @@ from shopbell.services.metrics import measure_sent_reply
 from shopbell.workers.accounts import use_account
 from shopbell.workers.concurrency_limits import ConcurrencyLimit
 
-MAX_DELIVERIES_PER_BUSINESS = 20
-
 logger = structlog.get_logger()
 
 
@@ -43,4 +41,6 @@ def send_pending_messages(conversation_id: UUID) -> None:
     db.session.commit()
 
 
-delivery_limit = ConcurrencyLimit(send_pending_messages, MAX_DELIVERIES_PER_BUSINESS)
+delivery_limit = ConcurrencyLimit(
+    send_pending_messages, max_running_count=20, saturated_running_count=10
+)

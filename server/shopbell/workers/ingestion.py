@@ -1,5 +1,6 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
+from datetime import timedelta
 from operator import attrgetter
 from uuid import UUID
 
@@ -36,6 +37,8 @@ from shopbell.workers.concurrency_limits import ConcurrencyLimit
 MAX_INGESTIONS_PER_ACCOUNT = 1
 # A ResourceChanged mostly waits for the provider.
 MAX_FETCHES_PER_ACCOUNT = 5
+# How long a webhook holds its slot in a saturated process.
+SLOW_INGESTION_DURATION = timedelta(milliseconds=200)
 # Statuses, echoes and changes of access cause no reply, and can prevent one.
 LIMITED_EVENT_TYPES = (MessageReceived, CommentReceived, ResourceChanged)
 
@@ -52,11 +55,18 @@ def ingest_webhook_event(event_id: UUID) -> None:
     if webhook_event is None:
         return
     events = webhook_events.parse_webhook_event(webhook_event)
-    if address := get_limited_address(events):
-        limit = fetch_limit if isinstance(events[0], ResourceChanged) else ingestion_limit
-        limit.submit_job((webhook_event.provider, address), event_id)
-    else:
+    address = get_limited_address(events)
+    if address is None:
         apply_webhook_event(event_id)
+        return
+    key = (webhook_event.provider, address)
+    limit = fetch_limit if isinstance(events[0], ResourceChanged) else ingestion_limit
+    expected_wait = limit.count_waiting_jobs(key) * SLOW_INGESTION_DURATION
+    if expected_wait > webhook_events.FIRST_RETRY_DELAY:
+        # Recovery would otherwise requeue the whole backlog again and again.
+        webhook_events.postpone_retry(event_id, expected_wait)
+        db.session.commit()
+    limit.submit_job(key, event_id)
 
 
 def get_limited_address(events: Sequence[ChannelEvent]) -> str | None:

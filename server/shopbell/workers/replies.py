@@ -8,8 +8,6 @@ from shopbell.bot.turns import abort_turn, claim_turn, commit_turn
 from shopbell.core.database import db
 from shopbell.workers.concurrency_limits import ConcurrencyLimit
 
-MAX_DRAFTS_PER_BUSINESS = 45
-
 logger = structlog.get_logger()
 
 
@@ -33,4 +31,4 @@ def run_turn(conversation_id: UUID) -> None:
         db.session.commit()
 
 
-draft_limit = ConcurrencyLimit(run_turn, MAX_DRAFTS_PER_BUSINESS)
+draft_limit = ConcurrencyLimit(run_turn, max_running_count=45, saturated_running_count=10)

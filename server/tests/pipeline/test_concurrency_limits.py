@@ -1,7 +1,9 @@
+from contextlib import ExitStack
 from threading import Event
 
 import pytest
 
+from shopbell.core.database import db
 from shopbell.workers import concurrency_limits
 from shopbell.workers.concurrency_limits import ConcurrencyLimit
 
@@ -46,6 +48,25 @@ def test_job_of_another_key_does_not_wait(jobs):
     jobs.run_first_job([("salon", "other")])
 
     assert jobs.finished_ids == ["other", "first"]
+
+
+def test_job_within_the_limit_does_not_wait(jobs):
+    jobs.limit.max_running_count = 2
+
+    jobs.run_first_job([("bakery", "second")])
+
+    assert jobs.finished_ids == ["second", "first"]
+
+
+def test_busy_connection_pool_lowers_the_limit(jobs, settings):
+    jobs.limit.max_running_count = 2
+
+    with ExitStack() as connections:
+        for _ in range(settings.database_pool_size // 2 + 1):
+            connections.enter_context(db.engine.connect())
+        jobs.run_first_job([("bakery", "second")])
+
+    assert jobs.finished_ids == ["first", "second"]
 
 
 def test_requeued_waiting_job_runs_once(jobs):

@@ -52,6 +52,20 @@ def test_waiting_messages_are_answered_once_and_in_order(chat, worker, monkeypat
     assert chat.replies == ["Re: Hello", "Re: 0", "Re: 1", "Re: 2"]
 
 
+def test_recovery_skips_webhooks_that_wait_behind_a_long_backlog(chat, worker, monkeypatch):
+    def count_requeued_tasks():
+        post_flood(chat)
+        worker.run_queued_tasks()
+        worker.clock.shift(timedelta(seconds=10))
+        worker.run_task("requeue_overdue_work")
+        return len(worker.queued_tasks)
+
+    monkeypatch.setattr(ingestion, "SLOW_INGESTION_DURATION", timedelta(minutes=1))
+
+    # Only the running webhook and the first waiting one.
+    assert run_during_ingestion(chat, monkeypatch, count_requeued_tasks) == 2
+
+
 def test_takeover_does_not_wait_for_customer_messages(chat, monkeypatch):
     def send_owner_message():
         chat.send_message("I will answer this myself", author="owner")

@@ -28,7 +28,7 @@ from shopbell.services.commenting.comments import (
 )
 from shopbell.services.messaging.delivery import IN_FLIGHT_TIMEOUT, MAX_DELIVERY_ATTEMPTS
 from shopbell.services.records import lock_record
-from shopbell.services.recovery import GRACE_PERIOD, requeue_rows, select_round_robin
+from shopbell.services.recovery import GRACE_PERIOD, requeue_overdue_rows, requeue_rows
 from shopbell.services.retries import compute_retry_time
 
 
@@ -149,7 +149,5 @@ def requeue_overdue_comments() -> None:
     cutoff = get_current_time() - GRACE_PERIOD
     post_ids = select(CommentPost.id).where(CommentPost.fetch_due_at <= cutoff)
     requeue_rows("fetch_comment_post", post_ids.order_by(CommentPost.fetch_due_at))
-    comments = select_round_robin(
-        CommentReply.id, CommentReply.business_id, CommentReply.step_due_at
-    )
-    requeue_rows("process_comment", comments.where(CommentReply.step_due_at <= cutoff))
+    comments = select(CommentReply.id, CommentReply.business_id)
+    requeue_overdue_rows("process_comment", comments, CommentReply.step_due_at)

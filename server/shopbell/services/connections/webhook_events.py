@@ -66,6 +66,12 @@ def parse_webhook_event(webhook_event: WebhookEvent) -> list[ChannelEvent]:
     )
 
 
+def postpone_retry(event_id: UUID, delay: timedelta) -> None:
+    statement = UPDATE_EVENT.where(WebhookEvent.retry_at.is_not(None))
+    retry_at = get_current_time() + delay
+    db.session.connection().execute(statement, {"event_id": event_id, "retry_at": retry_at})
+
+
 def mark_processed(event_id: UUID) -> None:
     """Drop the body too, so that deleting a message or a business leaves no copy behind."""
     values = {"retry_at": None, "processed_at": get_current_time(), "body": b""}
