@@ -3,12 +3,6 @@ import pytest
 from dev.simulator.services.model_server import build_error_response, build_tool_call_response
 from tests.support.appointments import create_appointment
 from tests.support.factories import ConversationFactory, KnowledgeItemFactory
-from tests.support.model_server import enable_model
-
-
-@pytest.fixture
-def model(simulator, monkeypatch):
-    return enable_model(simulator, monkeypatch)
 
 
 def build_booking_call(services, start="2030-03-08T16:00"):

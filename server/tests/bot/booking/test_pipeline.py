@@ -11,7 +11,6 @@ from tests.support.appointments import (
     MONDAY_MORNING,
     create_appointment,
     move_clock,
-    run_periodic_task,
 )
 from tests.support.chats import create_chat
 from tests.support.concurrency import run_concurrently
@@ -73,7 +72,7 @@ def test_reply_to_a_reminder_moves_that_appointment(business, services, simulato
         chat.send_message(text)
     [haircut] = list_rows(Appointment, service_name="Haircut")
     move_clock(clock, haircut.start - timedelta(hours=23))
-    run_periodic_task(worker, "enqueue_due_reminders")
+    worker.run_periodic_task("enqueue_due_reminders")
 
     chat.send_message("Move it to 4")
     chat.send_message("yes")
