@@ -19,7 +19,7 @@ from shopbell.schemas.common import PageQuery
 from shopbell.schemas.knowledge import KnowledgeItemResponse
 from shopbell.schemas.unanswered_questions import AnswerRequest, UnansweredGroupPage
 from shopbell.services.accounts.setup import record_preview_answer
-from shopbell.services.training import unanswered_questions
+from shopbell.services.training import question_groups
 from shopbell.services.training.bot_previews import build_preview, get_active_preview
 from shopbell.services.training.bot_status import build_bot_status
 
@@ -68,14 +68,14 @@ def preview_bot_reply(json: BotPreviewRequest) -> BotPreviewResponse:
 @define_operation(tags=["UnansweredQuestions"])
 def list_unanswered_questions(query: PageQuery) -> UnansweredGroupPage:
     """List groups of questions that the bot could not answer, most recently asked first."""
-    return unanswered_questions.list_groups(get_current_business(), query)
+    return question_groups.list_groups(get_current_business(), query)
 
 
 @blueprint.post("/unanswered-questions/<uuid:group_id>/answer")
 @define_operation(tags=["UnansweredQuestions", "Knowledge"], status=201)
 def answer_unanswered_question(group_id: UUID, json: AnswerRequest) -> KnowledgeItemResponse:
     """Replace a group with a knowledge entry that answers each of its wordings."""
-    item = unanswered_questions.answer_group(get_current_business(), group_id, json)
+    item = question_groups.answer_group(get_current_business(), group_id, json)
     db.session.commit()
     return KnowledgeItemResponse.model_validate(item)
 
@@ -84,5 +84,5 @@ def answer_unanswered_question(group_id: UUID, json: AnswerRequest) -> Knowledge
 @define_operation(tags=["UnansweredQuestions"])
 def dismiss_unanswered_question(group_id: UUID) -> None:
     """Remove a group without answering it."""
-    unanswered_questions.delete_group(get_current_business(), group_id)
+    question_groups.delete_group(get_current_business(), group_id)
     db.session.commit()

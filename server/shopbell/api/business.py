@@ -7,9 +7,8 @@ from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.schemas.business import BusinessResponse, BusinessUpdateRequest
 from shopbell.schemas.locale import LocaleOptionsResponse
+from shopbell.services.accounts.business_settings import update_settings
 from shopbell.services.accounts.locale_options import build_locale_options
-from shopbell.services.money import normalize_delivery_fee
-from shopbell.services.records import apply_changes
 
 blueprint = Blueprint("business", __name__, url_prefix="/api/v1")
 
@@ -26,8 +25,7 @@ def get_business() -> BusinessResponse:
 def update_business(json: BusinessUpdateRequest) -> BusinessResponse:
     """Change the given fields."""
     business = get_current_business()
-    apply_changes(business, json.get_changes())
-    business.delivery_fee = normalize_delivery_fee(business.delivery_fee, business.currency)
+    update_settings(business, json.get_changes())
     db.session.commit()
     return BusinessResponse.model_validate(business)
 

@@ -12,7 +12,7 @@ from shopbell.schemas.contacts import (
     ContactQuery,
     ContactUpdateRequest,
 )
-from shopbell.services.customers import contact_records, contacts
+from shopbell.services.customers import contact_deletion, contact_records, contacts
 from shopbell.services.records import get_owned_record, lock_owned_record
 
 blueprint = Blueprint("contacts", __name__, url_prefix="/api/v1/contacts")
@@ -52,5 +52,5 @@ def update_contact(contact_id: UUID, json: ContactUpdateRequest) -> ContactDetai
 def delete_contact(contact_id: UUID) -> None:
     """Delete a contact with its messages and media. Its orders and appointments are kept."""
     business = get_current_business()
-    contact_records.delete_contact(business, lock_owned_record(Contact, business, contact_id))
+    contact_deletion.delete_contact(business, lock_owned_record(Contact, business, contact_id))
     db.session.commit()

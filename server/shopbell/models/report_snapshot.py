@@ -24,7 +24,7 @@ class ReportSnapshot(BusinessRecord):
     message_count: Mapped[int] = mapped_column(default=0)
     # The time of the oldest message read, if the limit excluded older ones.
     truncated_at: Mapped[datetime | None]
-    # True until a worker replaces the snapshot that a request built.
+    # True until a worker replaces a snapshot that a request built or invalidated.
     is_provisional: Mapped[bool] = mapped_column(default=True)
     rebuild_requested_at: Mapped[datetime | None]
 

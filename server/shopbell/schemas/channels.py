@@ -1,29 +1,13 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, HttpUrl
+from pydantic import Field
 
-from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 from shopbell.models.channel import ChannelErrorReason, ChannelKind, ChannelStatus, Provider
-from shopbell.schemas.common import CLEAN_TEXT, UNSET, Page, UpdateRequest
-
-
-def normalize_domain(value: str) -> str:
-    """Reduce a typed domain or pasted URL to its lowercase ASCII host, without "www."."""
-    try:
-        host = HttpUrl(value if "://" in value else f"https://{value}").host or ""
-    except ValueError:
-        host = ""
-    if "*" in host or ("." not in host and host != "localhost"):
-        raise ValueError(OwnerText("Enter your website's address, like yourshop.com."))
-    return host.removeprefix("www.")
-
-
-Domain = Annotated[
-    str, Field(min_length=1, max_length=253), CLEAN_TEXT, AfterValidator(normalize_domain)
-]
+from shopbell.schemas.common import UNSET, Page, UpdateRequest
+from shopbell.schemas.website_addresses import Domain
 
 
 class WebsiteChannelRequest(Schema):

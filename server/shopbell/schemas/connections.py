@@ -11,6 +11,9 @@ from shopbell.schemas.channels import ChannelResponse
 from shopbell.schemas.common import CLEAN_TEXT, Page
 
 FieldValue = Annotated[str, Field(max_length=2000), CLEAN_TEXT]
+ReturnUrl = Annotated[
+    str, Field(max_length=500, description="The app's deep link, without a query or a fragment.")
+]
 ConfirmationCode = Annotated[
     str, Field(max_length=100, description="The `code` parameter of the return URL.")
 ]
@@ -40,9 +43,7 @@ class ProviderPage(Page[ProviderResponse]):
 class ConnectionStartRequest(Schema):
     provider: Provider
     fields: dict[str, FieldValue] = Field(default_factory=dict, max_length=20)
-    return_url: str = Field(
-        max_length=500, description="The app's deep link, without a query or a fragment."
-    )
+    return_url: ReturnUrl
 
 
 class ConnectionQuery(Schema):

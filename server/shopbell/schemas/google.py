@@ -5,14 +5,12 @@ from pydantic import Field
 
 from shopbell.core.schema import Schema
 from shopbell.models.google_connection import GoogleErrorReason, GoogleFeature, GoogleStatus
-from shopbell.schemas.connections import ConfirmationCode
+from shopbell.schemas.connections import ConfirmationCode, ReturnUrl
 
 
 class GoogleStartRequest(Schema):
     features: list[GoogleFeature] = Field(min_length=1, max_length=len(GoogleFeature))
-    return_url: str = Field(
-        max_length=500, description="The app's deep link, without a query or a fragment."
-    )
+    return_url: ReturnUrl
 
 
 class GoogleStartResponse(Schema):

@@ -1,33 +1,10 @@
 from datetime import datetime
-from typing import Annotated
-from urllib.parse import urldefrag
 
-from pydantic import AfterValidator, Field, HttpUrl
+from pydantic import Field
 
-from shopbell.core.owner_text import OwnerText
 from shopbell.core.schema import Schema
 from shopbell.models.website_crawl import CrawlFailureReason, CrawlLimit, CrawlStatus
-from shopbell.schemas.common import CLEAN_TEXT
-
-INVALID_URL_MESSAGE = OwnerText("Enter your website's address, like yourshop.com.")
-
-
-def normalize_website_url(value: str) -> str:
-    """Complete an address as an owner types it, such as "YourShop.com/menu"."""
-    try:
-        url = HttpUrl(value if "://" in value else f"https://{value}")
-    except ValueError:
-        raise ValueError(INVALID_URL_MESSAGE) from None
-    host = url.host or ""
-    # A user name is how an email address parses.
-    if url.username or url.password or ("." not in host and host != "localhost"):
-        raise ValueError(INVALID_URL_MESSAGE)
-    return urldefrag(str(url)).url
-
-
-WebsiteUrl = Annotated[
-    str, Field(min_length=1, max_length=2000), CLEAN_TEXT, AfterValidator(normalize_website_url)
-]
+from shopbell.schemas.website_addresses import WebsiteUrl
 
 
 class WebsiteCrawlRequest(Schema):

@@ -75,6 +75,11 @@ def lock_business(business: Business) -> None:
     )
 
 
+def acquire_advisory_lock(key: str) -> None:
+    """Serialize transactions that use the same `key`, without locking a row."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
 def apply_changes(record: Record, changes: Mapping[str, Any]) -> None:
     for name, value in changes.items():
         setattr(record, name, value)

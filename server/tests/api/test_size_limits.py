@@ -74,7 +74,7 @@ def test_service_past_the_count_limit_is_refused(business, owner_client, monkeyp
 
 
 def test_time_off_past_the_count_limit_is_refused(owner_client, monkeypatch):
-    monkeypatch.setattr("shopbell.services.appointments.availability.MAX_TIME_OFF_COUNT", 1)
+    monkeypatch.setattr("shopbell.services.appointments.time_off.MAX_TIME_OFF_COUNT", 1)
     body = {"start": "2060-06-01", "end": "2060-06-02"}
 
     statuses = [owner_client.post("/api/v1/time-off", json=body).status_code for _ in range(2)]

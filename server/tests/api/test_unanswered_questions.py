@@ -6,6 +6,7 @@ from shopbell.core.database import db
 from shopbell.models.conversation import Conversation
 from shopbell.models.knowledge_item import KnowledgeItem
 from shopbell.services.messaging.message_edits import apply_deletion
+from shopbell.services.training.unanswered_questions import MAX_QUESTION_LENGTH, format_question
 from tests.support.api_client import create_owner_client, get_error_fields
 from tests.support.bot_replies import preview_reply
 from tests.support.chats import create_chat
@@ -148,3 +149,7 @@ def test_oldest_question_is_deleted_at_limit(chat, owner_client, monkeypatch):
     chat.send_message("Are dogs allowed?")
 
     assert [group["text"] for group in list_groups(owner_client)] == ["Are dogs allowed?"]
+
+
+def test_joining_sentences_does_not_exceed_the_length_limit():
+    assert len(format_question("好。" * MAX_QUESTION_LENGTH).rstrip("?")) <= MAX_QUESTION_LENGTH

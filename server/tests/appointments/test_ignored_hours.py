@@ -69,6 +69,14 @@ def test_unpaid_appointment_cannot_start_in_the_past(owner_client, prepaid_servi
     assert "Mark the appointment as paid" in response.json["error"]["message"]
 
 
+def test_paid_appointment_can_start_earlier_today(owner_client, prepaid_service):
+    appointment = create_walk_in(
+        owner_client, prepaid_service, EARLIER_TODAY, ignoreHours=True, isPaid=True
+    )
+
+    assert (appointment.status, appointment.is_paid) == ("confirmed", True)
+
+
 def test_unpaid_appointment_cannot_move_to_the_past(owner_client, prepaid_service):
     appointment = create_walk_in(owner_client, prepaid_service)
 

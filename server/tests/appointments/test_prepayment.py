@@ -90,6 +90,17 @@ def test_late_receipt_for_a_taken_slot_needs_a_new_time(
     assert (result["status"], result["receipts"][0]["status"]) == ("confirmed", "approved")
 
 
+def test_late_receipt_can_be_confirmed_outside_the_hours(
+    owner_client, conversation, expired_appointment
+):
+    receive_image(conversation)
+    fields = {"status": "confirmed", "start": f"{TUESDAY}T19:00", "ignoreHours": True}
+
+    patch_appointment(owner_client, expired_appointment, **fields)
+
+    assert expired_appointment.status == "confirmed"
+
+
 def test_payment_request_needs_instructions(business, owner_client, conversation, prepaid_service):
     update_row(business, payment_instructions="")
     appointment = create_appointment(conversation, prepaid_service)

@@ -8,12 +8,11 @@ from shopbell.core.database import db
 from shopbell.core.owner_text import OwnerText
 from shopbell.models.asset import Asset
 from shopbell.models.business import Business
-from shopbell.models.channel import Channel, ChannelStatus
 from shopbell.models.contact import Contact
 from shopbell.models.knowledge_item import KnowledgeItem
 from shopbell.models.plan import Plan, PlanStatus
 from shopbell.schemas.account import LimitedCount, PlanResponse, UsageResponse
-from shopbell.services.connections.channels import MAX_CHANNELS
+from shopbell.services.connections.channels import MAX_CHANNELS, count_active_channels
 from shopbell.services.records import count_rows, select_owned
 from shopbell.services.reports.chat_figures import compute_chat_figures
 from shopbell.services.reports.periods import build_period, get_local_date
@@ -42,14 +41,13 @@ def get_plan(business: Business, locale: Locale) -> PlanResponse:
 def compute_usage(business: Business) -> UsageResponse:
     month = build_period(business, day_count=get_local_date(business).day)
     figures = compute_chat_figures(business, month)
-    channel_count = count_rows(Channel, business, Channel.status != ChannelStatus.DISCONNECTED)
     item_count = count_rows(KnowledgeItem, business)
     return UsageResponse(
         period_start=month.first_date,
         chat_count=figures.chats.count,
         bot_reply_count=figures.bot_replies.count,
         contact_count=count_rows(Contact, business),
-        channels=LimitedCount(count=channel_count, limit=MAX_CHANNELS),
+        channels=LimitedCount(count=count_active_channels(business), limit=MAX_CHANNELS),
         knowledge_items=LimitedCount(count=item_count, limit=MAX_KNOWLEDGE_ITEMS),
         files=LimitedCount(count=count_rows(Asset, business), limit=MAX_ASSETS),
     )

@@ -1,11 +1,12 @@
 from typing import Any
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from shopbell.core.database import db
 from shopbell.models.device import Device
 from shopbell.models.user import AuthSession
+from shopbell.services.records import acquire_advisory_lock
 
 
 def upsert_device(auth_session: AuthSession, changes: dict[str, Any]) -> Device:
@@ -22,7 +23,7 @@ def upsert_device(auth_session: AuthSession, changes: dict[str, Any]) -> Device:
 
 def release_push_token(push_token: str, new_session: AuthSession) -> None:
     """A phone that signed out while offline still has its token on the earlier session."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(push_token))))
+    acquire_advisory_lock(f"push_token:{push_token}")
     db.session.execute(
         delete(Device).where(
             Device.push_token == push_token, Device.auth_session_id != new_session.id

@@ -1,8 +1,8 @@
-"""What the owner does in the app."""
+"""Appointment changes that the owner requests through the API."""
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
-from shopbell.core.errors import ConflictError, InvalidFieldError
+from shopbell.core.errors import ConflictError
 from shopbell.core.owner_text import OwnerText
 from shopbell.models.appointment import (
     OPEN_STATUSES,
@@ -16,15 +16,14 @@ from shopbell.services.appointments import announcements, transitions
 from shopbell.services.appointments.creation import build_appointment, save_appointment
 from shopbell.services.appointments.errors import BookingRefusal, BookingRefusedError
 from shopbell.services.google.calendar_events import request_event_update
+from shopbell.services.payments.errors import MissingInstructionsError
 from shopbell.services.payments.lifecycle import PAYMENT_TIMEOUT, set_due_time
 from shopbell.services.payments.locks import lock_customer, lock_subject
 from shopbell.services.records import lock_business, select_owned
 
 
 def create_manual_appointment(business: Business, request: AppointmentRequest) -> Appointment:
-    if request.contact_id is None and not request.customer_name:
-        raise InvalidFieldError("customerName", OwnerText("Choose a customer or enter a name."))
-    customer = lock_customer(business, request.contact_id) if request.contact_id else None
+    customer = lock_customer(business, request.contact_id, request.customer_name)
     lock_business(business)
     same_request = select_owned(Appointment, business).filter_by(client_id=request.client_id)
     if request.client_id and (existing_appointment := db.session.scalar(same_request)):
@@ -38,12 +37,10 @@ def create_manual_appointment(business: Business, request: AppointmentRequest) -
         by_owner=True,
         ignore_hours=request.ignore_hours,
     )
-    check_payable_before_start(appointment)
+    if not request.is_paid:
+        check_payable_before_start(appointment)
     appointment.client_id, appointment.note = request.client_id, request.note
-    if customer is None:
-        appointment.walk_in_name = request.customer_name
-    else:
-        appointment.contact, appointment.conversation = customer
+    appointment.contact, appointment.conversation, appointment.walk_in_name = customer
     save_appointment(appointment)
     if request.is_paid and appointment.status is AppointmentStatus.PENDING_PAYMENT:
         transitions.confirm_appointment(appointment)
@@ -69,7 +66,7 @@ def update_appointment(appointment: Appointment, request: AppointmentUpdateReque
             check_payable_before_start(appointment)
             announcements.send_rescheduling(appointment)
     elif status is AppointmentStatus.CONFIRMED:
-        transitions.confirm_appointment(appointment)
+        transitions.confirm_appointment(appointment, ignore_hours=request.ignore_hours)
     else:
         transitions.cancel_appointment(appointment, AppointmentCancelReason.OWNER)
 
@@ -105,10 +102,7 @@ def request_payment(appointment: Appointment) -> None:
             "payment_not_due", OwnerText("This appointment isn't waiting for a payment.")
         )
     if not appointment.business.payment_instructions:
-        raise ConflictError(
-            "payment_instructions_missing",
-            OwnerText("Add your payment instructions to send this request."),
-        )
+        raise MissingInstructionsError
     payment.requested_at = get_current_time()
     set_due_time(payment, payment.requested_at + PAYMENT_TIMEOUT)
     announcements.send_booking(appointment)

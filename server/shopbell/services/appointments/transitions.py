@@ -51,11 +51,11 @@ def claim_slot(
     appointment.start, appointment.end, appointment.blocked_until = slot
 
 
-def confirm_appointment(appointment: Appointment) -> None:
+def confirm_appointment(appointment: Appointment, *, ignore_hours: bool = False) -> None:
     """Also reinstates a cancelled appointment whose receipt arrived late, if its slot is free."""
     check_transition(appointment, AppointmentStatus.CONFIRMED)
     if appointment.status is AppointmentStatus.CANCELLED:
-        claim_slot(appointment, appointment.start, by_owner=True)
+        claim_slot(appointment, appointment.start, by_owner=True, ignore_hours=ignore_hours)
     appointment.status, appointment.cancel_reason = AppointmentStatus.CONFIRMED, None
     appointment.scheduled_at = get_current_time()
     close_payment(appointment, PaymentStatus.PAID)

@@ -4,6 +4,7 @@ from typing import Any
 
 from shopbell.channels.accounts import ChannelAccount
 from shopbell.channels.capabilities import ChannelCapabilities
+from shopbell.channels.webhook_registration import build_webhook_url
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError, NotFoundError
@@ -22,7 +23,13 @@ from shopbell.models.channel import (
 from shopbell.models.notification import NotificationType
 from shopbell.schemas.channels import ChannelResponse
 from shopbell.services.alerting.notifications import notify_owner
-from shopbell.services.records import apply_changes, lock_business, lock_record, select_owned
+from shopbell.services.records import (
+    apply_changes,
+    count_rows,
+    lock_business,
+    lock_record,
+    select_owned,
+)
 
 MAX_CHANNELS = 30
 
@@ -54,10 +61,13 @@ def lock_channel(channel: Channel) -> Channel:
     return channel
 
 
+def count_active_channels(business: Business) -> int:
+    return count_rows(Channel, business, Channel.status != ChannelStatus.DISCONNECTED)
+
+
 def check_channel_limit(business: Business) -> None:
     """The caller holds the lock on `business`."""
-    statuses = [channel.status for channel in list_channels(business)]
-    if len(statuses) - statuses.count(ChannelStatus.DISCONNECTED) >= MAX_CHANNELS:
+    if count_active_channels(business) >= MAX_CHANNELS:
         raise ConflictError(
             "channel_limit_reached",
             OwnerText(
@@ -133,7 +143,7 @@ def serialize_channel(channel: Channel) -> ChannelResponse:
             f'data-widget-key="{response.widget_key}" async></script>'
         )
     if get_adapter(channel.provider).has_owner_webhook:
-        response.webhook_url = f"{get_settings().public_url}/webhooks/{channel.provider}"
+        response.webhook_url = build_webhook_url(get_settings(), channel.provider)
     return response
 
 

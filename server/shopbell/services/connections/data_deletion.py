@@ -12,7 +12,7 @@ from shopbell.models.contact import Contact
 from shopbell.models.notification import Notification
 from shopbell.services.connections.channel_accounts import disconnect_channel
 from shopbell.services.connections.channels import lock_channel
-from shopbell.services.customers.contact_records import erase_contact
+from shopbell.services.customers.contact_deletion import erase_contact
 
 
 def delete_account_data(channel: Channel, event: AccountDeletionRequested) -> None:

@@ -1,7 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, exists, insert, select
 
 from shopbell.core.database import db
 from shopbell.core.errors import ConflictError, InvalidFieldError
@@ -49,8 +48,9 @@ def add_entry(business: Business, channel_kind: ChannelKind, identifier: str) ->
         "identifier": normalized_identifier,
     }
     lock_business(business)
-    is_new = db.session.scalar(select(BlacklistEntry.id).filter_by(**key)) is None
-    if is_new and count_rows(BlacklistEntry, business) >= MAX_ENTRIES:
+    if existing_entry := db.session.scalar(select(BlacklistEntry).filter_by(**key)):
+        return existing_entry
+    if count_rows(BlacklistEntry, business) >= MAX_ENTRIES:
         raise ConflictError(
             "blacklist_limit_reached",
             OwnerText(
@@ -58,12 +58,7 @@ def add_entry(business: Business, channel_kind: ChannelKind, identifier: str) ->
                 count=MAX_ENTRIES,
             ),
         )
-    return db.session.scalars(
-        insert(BlacklistEntry)
-        .values(key)
-        .on_conflict_do_update(index_elements=list(key), set_=key)
-        .returning(BlacklistEntry)
-    ).one()
+    return db.session.scalars(insert(BlacklistEntry).values(key).returning(BlacklistEntry)).one()
 
 
 def is_blacklisted(contact: Contact) -> bool:

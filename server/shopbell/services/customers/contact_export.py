@@ -17,6 +17,7 @@ from sqlalchemy import Select, SQLColumnExpression, select
 
 from shopbell.core.database import db
 from shopbell.core.owner_text import OwnerText
+from shopbell.core.threads import run_in_thread
 from shopbell.models.business import Business
 from shopbell.models.channel import Channel, Provider
 from shopbell.models.contact import Contact
@@ -52,7 +53,6 @@ def build_contacts_file(business: Business, locale: Locale) -> IO[bytes]:
     sheet = workbook.create_sheet(OwnerText("Contacts").render_text(locale))
     append_header(sheet, locale)
     time_zone = ZoneInfo(business.time_zone)
-    hub = gevent.get_hub()
     with export_semaphore, db.engine.connect() as connection:
         for row in connection.execute(select_contacts(business)):
             sheet.append([create_cell(sheet, value, time_zone, locale) for value in row])
@@ -60,7 +60,7 @@ def build_contacts_file(business: Business, locale: Locale) -> IO[bytes]:
             gevent.idle(IDLE_PRIORITY)
     file = TemporaryFile()  # noqa: SIM115
     # Compression releases the GIL, so a thread keeps the event loop responsive.
-    hub.threadpool.apply(workbook.save, (file,))
+    run_in_thread(lambda: workbook.save(file))
     return file
 
 

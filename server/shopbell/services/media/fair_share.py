@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, exists, select
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.core.events import enqueue_task
 from shopbell.models.extraction_job import ExtractionJob
 from shopbell.models.message import MessageType
+from shopbell.services.records import acquire_advisory_lock
 
 # One of these can take minutes, and a running job is never interrupted.
 SLOW_TYPES = (MessageType.VIDEO, MessageType.FILE)
@@ -17,7 +18,7 @@ IS_WAITING = ExtractionJob.attempt_count == 0
 
 
 def exceeds_fair_share(job: ExtractionJob) -> bool:
-    """A business runs a second job only if it is a quick one and no other business is waiting."""
+    """A business runs a second job only if it is not of SLOW_TYPES and no other business waits."""
     if job.message is None:
         return False
     lock_business_jobs(job.business_id)
@@ -48,4 +49,4 @@ def has_message_job(*conditions: ColumnElement[bool]) -> bool:
 
 def lock_business_jobs(business_id: UUID) -> None:
     """An advisory lock, because deleting a business locks its row before those of its jobs."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(business_id)))))
+    acquire_advisory_lock(f"extraction_jobs:{business_id}")

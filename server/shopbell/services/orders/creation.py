@@ -4,8 +4,6 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from shopbell.core.database import db
-from shopbell.core.errors import InvalidFieldError
-from shopbell.core.owner_text import OwnerText
 from shopbell.models.business import Business
 from shopbell.models.conversation import Conversation
 from shopbell.models.notification import NotificationType
@@ -48,18 +46,13 @@ def place_order(
 
 
 def create_manual_order(business: Business, request: OrderRequest) -> Order:
-    contact = conversation = None
-    if request.contact_id is not None:
-        contact, conversation = lock_customer(business, request.contact_id)
-    elif not request.customer_name:
-        raise InvalidFieldError("customerName", OwnerText("Choose a customer or enter a name."))
+    customer = lock_customer(business, request.contact_id, request.customer_name)
     if request.client_id and (existing_order := find_by_client_id(business, request.client_id)):
         return existing_order
 
     order = prepare_order(business, request)
     order.is_manual, order.client_id = True, request.client_id
-    order.contact, order.conversation = contact, conversation
-    order.walk_in_name = "" if contact else request.customer_name
+    order.contact, order.conversation, order.walk_in_name = customer
     db.session.add(order)
     db.session.flush()
     status = OrderStatus(request.status)

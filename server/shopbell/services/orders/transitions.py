@@ -14,6 +14,7 @@ from shopbell.services.google.sheet_rows import request_row_update
 from shopbell.services.google.sync_jobs import mark_sync_due
 from shopbell.services.messaging.notices import create_localizer, send_notice
 from shopbell.services.orders import stock, texts
+from shopbell.services.payments.errors import MissingInstructionsError
 from shopbell.services.payments.lifecycle import close_payment, open_payment
 
 NEXT_STATUSES: dict[OrderStatus, list[OrderStatus]] = {
@@ -51,10 +52,7 @@ def reserve_order(order: Order) -> None:
     """Move a draft to awaiting_payment. The caller sends the payment request."""
     check_transition(order, OrderStatus.AWAITING_PAYMENT)
     if not can_request_payment(order):
-        raise ConflictError(
-            "payment_instructions_missing",
-            OwnerText("Add your payment instructions to send this request."),
-        )
+        raise MissingInstructionsError
     stock.reserve_stock(order)
     order.status = OrderStatus.AWAITING_PAYMENT
     label = f"#{order.number}"

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
@@ -20,8 +20,9 @@ from shopbell.services.messaging.reply_scheduling import schedule_reply
 from shopbell.services.messaging.takeover import resume_bot_if_timed_out
 from shopbell.services.payments.handlers import PAYMENT_HANDLERS, lock_payment_subject
 from shopbell.services.payments.lifecycle import update_receipt_to_check
+from shopbell.services.records import acquire_advisory_lock
 
-# How long after a payment's cancellation a file is still taken for its receipt.
+# How long after a payment's cancellation a file is still classified as its receipt.
 LATE_RECEIPT_PERIOD = timedelta(days=3)
 
 
@@ -101,7 +102,7 @@ def detect_reuse(receipt: Receipt) -> None:
         return
     sha256 = receipt.media_file.sha256
     # Serializes conversations that store the same file at the same time.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(sha256, 0))))
+    acquire_advisory_lock(f"receipt:{sha256}")
     earlier_receipt = db.session.scalar(
         select(Receipt)
         .filter_by(business_id=receipt.business_id, sha256=sha256)

@@ -21,6 +21,7 @@ from shopbell.services.reports.periods import build_period
 
 MAX_MESSAGE_COUNT = 20_000
 MAX_TEXT_LENGTH = 500
+MIN_INVALIDATION_INTERVAL = timedelta(seconds=30)
 IS_OUTDATED = ReportSnapshot.generated_at.is_(None) | exists().where(
     Conversation.business_id == ReportSnapshot.business_id,
     Conversation.updated_at >= ReportSnapshot.generated_at,
@@ -84,6 +85,13 @@ def request_rebuilds(min_interval: timedelta, *conditions: ColumnElement[bool]) 
     )
     for business_id in business_ids:
         enqueue_task("rebuild_report_snapshot", business_id)
+
+
+def invalidate_snapshot(business: Business) -> None:
+    """Request a rebuild although no conversation has changed."""
+    snapshot = lock_singleton(ReportSnapshot, business.id)
+    snapshot.is_provisional = True
+    request_rebuilds(MIN_INVALIDATION_INTERVAL, ReportSnapshot.id == snapshot.id)
 
 
 def load_message_sample(business: Business, limit: int = MAX_MESSAGE_COUNT) -> MessageSample:

@@ -23,7 +23,7 @@ from shopbell.services.records import count_rows, select_owned
 from shopbell.services.reports.chat_figures import compute_chat_figures
 from shopbell.services.reports.periods import build_period
 from shopbell.services.training.knowledge_limits import count_items
-from shopbell.services.training.unanswered_questions import count_groups
+from shopbell.services.training.question_groups import count_groups
 
 LATENCY_SAMPLE_SIZE = 200
 # An older failure says little about the model server's present state.

@@ -1,41 +1,22 @@
-"""Questions that the bot could not answer. The owner answers a group of them once."""
+"""Storage and grouping of the questions that the bot could not answer."""
 
-from collections import Counter
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from itertools import takewhile
 from uuid import UUID, uuid4
 
 import regex
-from sqlalchemy import Select, delete, exists, func, select, tuple_
-from sqlalchemy.orm import aliased, selectinload
+from sqlalchemy import delete, func, select
 
 from shopbell.core.database import db
-from shopbell.core.errors import NotFoundError
 from shopbell.core.sentences import split_sentences
-from shopbell.models.business import Business
 from shopbell.models.conversation import Conversation
-from shopbell.models.knowledge_item import KnowledgeItem
 from shopbell.models.message import Message, MessageAuthor
 from shopbell.models.unanswered_question import UnansweredQuestion
-from shopbell.schemas.common import PageQuery
-from shopbell.schemas.knowledge import KnowledgeItemRequest
-from shopbell.schemas.unanswered_questions import (
-    AnswerRequest,
-    UnansweredExample,
-    UnansweredGroupPage,
-    UnansweredGroupResponse,
-)
-from shopbell.services.pagination import fetch_page
-from shopbell.services.records import select_owned
-from shopbell.services.training import knowledge
+from shopbell.services.records import acquire_advisory_lock
 from shopbell.services.training.similar_questions import find_similar_question
 
 MAX_QUESTIONS_PER_BUSINESS = 1000
 MAX_QUESTION_LENGTH = 300
-MAX_TITLE_LENGTH = 200
-# With the longest answer, this many wordings still fit a knowledge item.
-MAX_WORDINGS = 50
-MAX_EXAMPLES = 3
 TRAILING_PUNCTUATION = regex.compile(r"[\p{Sentence_Terminal}\s]+$")
 QUESTION_MARKS = ("?", "？", "؟")
 NEWEST_FIRST = (UnansweredQuestion.created_at.desc(), UnansweredQuestion.id.desc())
@@ -81,13 +62,13 @@ def format_question(text: str) -> str:
         return ""
     clauses = [TRAILING_PUNCTUATION.sub("", sentence) for sentence in split_sentences(text)]
     question_mark = text[-1] if text.endswith(QUESTION_MARKS) else "?"
-    return ", ".join(" ".join(clause.split()) for clause in clauses if clause) + question_mark
+    wording = ", ".join(" ".join(clause.split()) for clause in clauses if clause)
+    return wording[:MAX_QUESTION_LENGTH] + question_mark
 
 
 def lock_questions(business_id: UUID) -> None:
     """Serialize changes to a business's groups, without blocking writes to the business row."""
-    lock_key = func.hashtext(f"unanswered_questions:{business_id}")
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(f"unanswered_questions:{business_id}")
 
 
 def get_group_keywords(business_id: UUID, language: str) -> dict[UUID, list[str]]:
@@ -127,85 +108,3 @@ def delete_message_question(message: Message) -> None:
     db.session.execute(
         delete(UnansweredQuestion).where(UnansweredQuestion.message_id.in_(message_ids))
     )
-
-
-def count_groups(business: Business) -> int:
-    statement = select(func.count(UnansweredQuestion.group_id.distinct()))
-    return db.session.scalars(statement.where(UnansweredQuestion.business_id == business.id)).one()
-
-
-def list_groups(business: Business, query: PageQuery) -> UnansweredGroupPage:
-    """Return one page of groups, most recently asked first."""
-    newer = aliased(UnansweredQuestion)
-    has_newer_question = exists().where(
-        newer.group_id == UnansweredQuestion.group_id,
-        tuple_(newer.created_at, newer.id)
-        > tuple_(UnansweredQuestion.created_at, UnansweredQuestion.id),
-    )
-    statement = select_owned(UnansweredQuestion, business).where(~has_newer_question)
-    page = fetch_page(statement, query, [UnansweredQuestion.created_at, UnansweredQuestion.id])
-
-    groups: dict[UUID, list[UnansweredQuestion]] = {item.group_id: [] for item in page.items}
-    members = select_questions(business, list(groups))
-    for question in db.session.scalars(
-        members.options(selectinload(UnansweredQuestion.conversation))
-    ):
-        groups[question.group_id].append(question)
-    items = [serialize_group(questions) for questions in groups.values() if questions]
-    return UnansweredGroupPage(items=items, next_cursor=page.next_cursor)
-
-
-def select_questions(business: Business, group_ids: list[UUID]) -> Select[UnansweredQuestion]:
-    statement = select_owned(UnansweredQuestion, business)
-    return statement.where(UnansweredQuestion.group_id.in_(group_ids)).order_by(*NEWEST_FIRST)
-
-
-def serialize_group(questions: Sequence[UnansweredQuestion]) -> UnansweredGroupResponse:
-    wordings = list_wordings(questions)
-    newest_by_conversation: dict[UUID, UnansweredQuestion] = {}
-    for question in questions:
-        newest_by_conversation.setdefault(question.conversation_id, question)
-    return UnansweredGroupResponse(
-        id=questions[0].group_id,
-        text=wordings[0],
-        language=questions[0].language,
-        count=len(questions),
-        last_asked_at=questions[0].created_at,
-        wordings=wordings,
-        examples=[
-            UnansweredExample(
-                conversation_id=question.conversation_id,
-                message_id=question.message_id,
-                contact_name=question.conversation.contact.display_name,
-                channel_kind=question.conversation.channel.kind,
-                text=question.text,
-                asked_at=question.created_at,
-            )
-            for question in list(newest_by_conversation.values())[:MAX_EXAMPLES]
-        ],
-    )
-
-
-def list_wordings(questions: Sequence[UnansweredQuestion]) -> list[str]:
-    """Return the distinct texts, most frequent first."""
-    counts = Counter(question.text for question in questions)
-    return [text for text, _count in counts.most_common(MAX_WORDINGS)]
-
-
-def answer_group(business: Business, group_id: UUID, request: AnswerRequest) -> KnowledgeItem:
-    """Replace the group with an entry that lists its wordings above the answer."""
-    wordings = list_wordings(delete_group(business, group_id))
-    title = request.title or wordings[0][:MAX_TITLE_LENGTH]
-    lines = [*(wording for wording in wordings if wording != title), request.answer]
-    return knowledge.create_item(business, KnowledgeItemRequest(title=title, body="\n".join(lines)))
-
-
-def delete_group(business: Business, group_id: UUID) -> Sequence[UnansweredQuestion]:
-    """Delete the group and return its questions."""
-    lock_questions(business.id)
-    questions = db.session.scalars(select_questions(business, [group_id])).all()
-    if not questions:
-        raise NotFoundError
-    for question in questions:
-        db.session.delete(question)
-    return questions
