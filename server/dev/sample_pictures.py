@@ -3,6 +3,7 @@
 import math
 import unicodedata
 from collections.abc import Mapping
+from functools import cache
 
 from PIL import Image, ImageDraw, ImageFilter, ImageFont
 
@@ -12,6 +13,11 @@ CANVAS_SIZE = (1600, 1200)
 
 def draw_tart(size: tuple[int, int]) -> Image.Image:
     """A lemon tart on a plate, seen from above."""
+    return draw_tart_canvas().resize(size, reducing_gap=2)
+
+
+@cache
+def draw_tart_canvas() -> Image.Image:
     image = Image.new("RGB", CANVAS_SIZE, "#9cc3c4")
     ImageDraw.Draw(image).circle((820, 630), 520, "#6f9799")
     image = image.filter(ImageFilter.BoxBlur(24))
@@ -29,7 +35,7 @@ def draw_tart(size: tuple[int, int]) -> Image.Image:
             draw.line([center, position], "#fff6c9", width=6)
     for position in list_circle_points((800, 600), 34, 3):
         draw.circle(position, 32, "#c8324f")
-    return image.resize(size)
+    return image
 
 
 def draw_receipt(amount: str, details: Mapping[str, str]) -> Image.Image:

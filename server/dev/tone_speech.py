@@ -1,4 +1,4 @@
-"""Text as a melody that survives lossy codecs, in place of speech and its recognition.
+"""Encoding of text as tones that lossy codecs preserve, as a substitute for speech.
 
 Each half of a UTF-8 byte is one of 16 tones. The simulated transcription service decodes the
 audio that it receives, so a transcript proves that the server converted the file correctly.

@@ -30,8 +30,9 @@ from shopbell.core.settings import Settings
 from shopbell.integrations.container import build_integrations
 from tests.support.api_client import ApiClient, create_owner_client
 from tests.support.chats import create_chat
-from tests.support.factories import BusinessFactory
+from tests.support.factories import BusinessFactory, ConversationFactory
 from tests.support.http_server import serve_wsgi_app
+from tests.support.model_server import enable_model
 from tests.support.worker import InlineWorker
 
 logging.getLogger("werkzeug").setLevel(logging.WARNING)
@@ -128,6 +129,17 @@ def business():
 @pytest.fixture
 def owner_client(business):
     return create_owner_client(business)
+
+
+@pytest.fixture
+def conversation(business):
+    return ConversationFactory(business=business)
+
+
+@pytest.fixture
+def model(simulator, monkeypatch):
+    """The simulated model server, which the app uses only in a test that requests it."""
+    return enable_model(simulator, monkeypatch)
 
 
 @pytest.fixture

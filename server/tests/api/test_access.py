@@ -39,7 +39,7 @@ def dump_rows():
     return {repr(row) for table in tables for row in db.session.execute(select(table))}
 
 
-def list_admitted_operations(client, operations):
+def list_authorized_operations(client, operations):
     return [
         operation.name
         for operation in operations
@@ -71,27 +71,27 @@ def test_only_sign_in_and_the_start_of_a_chat_are_public():
 
 
 def test_missing_token_is_refused(client):
-    assert list_admitted_operations(client, PRIVATE_OPERATIONS) == []
+    assert list_authorized_operations(client, PRIVATE_OPERATIONS) == []
 
 
 def test_expired_owner_token_is_refused(owner_client, clock):
     clock.shift(timedelta(days=91))
 
-    assert list_admitted_operations(owner_client, OWNER_OPERATIONS) == []
+    assert list_authorized_operations(owner_client, OWNER_OPERATIONS) == []
 
 
 def test_expired_visitor_token_is_refused(visitor_token, clock):
     clock.shift(timedelta(days=366))
 
-    assert list_admitted_operations(create_bearer_client(visitor_token), VISITOR_OPERATIONS) == []
+    assert list_authorized_operations(create_bearer_client(visitor_token), VISITOR_OPERATIONS) == []
 
 
 def test_visitor_token_is_refused_by_owner_operations(visitor_token):
-    assert list_admitted_operations(create_bearer_client(visitor_token), OWNER_OPERATIONS) == []
+    assert list_authorized_operations(create_bearer_client(visitor_token), OWNER_OPERATIONS) == []
 
 
 def test_owner_token_is_refused_by_visitor_operations(owner_client):
-    assert list_admitted_operations(owner_client, VISITOR_OPERATIONS) == []
+    assert list_authorized_operations(owner_client, VISITOR_OPERATIONS) == []
 
 
 def test_sample_ids_are_accepted_from_their_own_business(own, monkeypatch):

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import func, select
 
@@ -122,9 +124,11 @@ def test_invalid_field_is_named(owner_client, field, value):
 
 
 def test_previews_are_rate_limited_per_business(owner_client):
-    status_codes = [preview_reply(owner_client, "Hi").status_code for _ in range(121)]
+    # An unknown preview counts against the limit, and is refused before a reply is drafted.
+    for _ in range(119):
+        preview_reply(owner_client, "Hi", previewId=uuid4())
 
-    assert status_codes[-2:] == [200, 429]
+    assert [preview_reply(owner_client, "Hi").status_code for _ in range(2)] == [200, 429]
     assert preview_reply(create_owner_client(BusinessFactory()), "Hi").status_code == 200
 
 

@@ -10,13 +10,7 @@ from tests.support.bot_replies import create_price_list, get_bot_status, preview
 from tests.support.chats import create_chat
 from tests.support.database import update_row
 from tests.support.factories import BusinessFactory, ChannelFactory, KnowledgeItemFactory
-from tests.support.model_server import enable_model
 from tests.support.owner_actions import send_owner_message
-
-
-@pytest.fixture
-def model(simulator, monkeypatch):
-    return enable_model(simulator, monkeypatch)
 
 
 def test_new_business_has_no_figures(chat):

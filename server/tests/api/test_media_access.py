@@ -34,7 +34,7 @@ def test_no_token_opens_an_expired_url(clients, media_url, clock):
     assert {client.get(media_url).status_code for client in clients} == {403}
 
 
-def test_signed_url_ends_with_its_account(client, owner_client, media_url):
+def test_signed_url_is_invalid_after_account_deletion(client, owner_client, media_url):
     owner_client.delete("/api/v1/account", json={"password": PASSWORD})
 
     assert client.get(media_url).status_code == 404

@@ -32,7 +32,7 @@ def test_example_environment_has_only_known_settings():
         ("MODEL_BASE_URL", "http://127.0.0.1/v1", "MODEL_NAME is required"),
     ],
 )
-def test_invalid_setting_stops_the_start(settings, monkeypatch, name, value, expected_text):
+def test_invalid_setting_aborts_startup(settings, monkeypatch, name, value, expected_text):
     for field in ("database_url", "redis_url", "public_url"):
         monkeypatch.setenv(field.upper(), getattr(settings, field))
     monkeypatch.setenv("SECRET_KEY", settings.secret_key.get_secret_value())

@@ -1,7 +1,6 @@
 import pytest
 
 from tests.support.appointments import ServiceFactory, prepare_bookings
-from tests.support.factories import ConversationFactory
 
 
 @pytest.fixture
@@ -18,8 +17,3 @@ def service(business):
 @pytest.fixture
 def prepaid_service(business):
     return ServiceFactory(business=business, name="Colour", prepaid=True)
-
-
-@pytest.fixture
-def conversation(business):
-    return ConversationFactory(business=business)

@@ -15,7 +15,6 @@ from tests.support.appointments import (
     move_clock,
     patch_appointment,
     post_appointment,
-    run_periodic_task,
 )
 from tests.support.database import list_rows
 from tests.support.factories import BusinessFactory, ConversationFactory
@@ -55,11 +54,16 @@ def test_customer_cannot_cancel_the_appointment_of_another(business, conversatio
         customer_actions.cancel_appointment(ConversationFactory(business=business), appointment.id)
 
 
-def test_another_business_cannot_use_an_appointment_or_a_service(owner_client, service):
+def test_another_business_cannot_change_an_appointment(owner_client, service):
     appointment = create_walk_in(owner_client, service)
     other_client = create_owner_client(BusinessFactory())
 
     assert patch_appointment(other_client, appointment, status="cancelled").status_code == 404
+
+
+def test_another_business_cannot_book_a_service(service):
+    other_client = create_owner_client(BusinessFactory())
+
     assert post_appointment(other_client, service).json["error"]["code"] == "service_unavailable"
 
 
@@ -73,7 +77,7 @@ def test_repeated_manual_booking_confirms_once(owner_client, conversation, servi
     assert "confirmed for Tuesday, March 5, 2030 at 10:00" in notice
 
 
-def test_repeated_rescheduling_tells_the_customer_once(owner_client, conversation, service):
+def test_repeated_rescheduling_notifies_the_customer_once(owner_client, conversation, service):
     appointment = create_appointment(conversation, service)
 
     for _ in range(2):
@@ -83,12 +87,15 @@ def test_repeated_rescheduling_tells_the_customer_once(owner_client, conversatio
     assert "now on Tuesday, March 5, 2030 at 10:15" in notice
 
 
-def test_cancellation_frees_the_slot_and_tells_the_customer(owner_client, conversation, service):
-    appointment = create_appointment(conversation, service)
-
-    patch_appointment(owner_client, appointment, status="cancelled")
+def test_cancellation_releases_the_slot(owner_client, conversation, service):
+    patch_appointment(owner_client, create_appointment(conversation, service), status="cancelled")
 
     assert "10:00" in list_slot_times(owner_client, service)
+
+
+def test_cancellation_notifies_the_customer(owner_client, conversation, service):
+    patch_appointment(owner_client, create_appointment(conversation, service), status="cancelled")
+
     [notice] = list_notices(conversation)
     assert "has been cancelled" in notice
 
@@ -107,7 +114,7 @@ def test_confirmed_appointment_is_completed_after_its_end(conversation, service,
     statuses = []
     for minutes_after_end in (-1, 1):
         move_clock(clock, appointment.end + timedelta(minutes=minutes_after_end))
-        run_periodic_task(worker, "enqueue_ended_appointments")
+        worker.run_periodic_task("enqueue_ended_appointments")
         statuses.append(appointment.status)
 
     assert statuses == ["confirmed", "completed"]

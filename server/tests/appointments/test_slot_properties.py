@@ -33,15 +33,15 @@ MINUTES_OF_DAY = (st.integers(0, 16) | st.integers(88, 96) | st.integers(0, 96))
 
 
 def list_open_minutes(day, time_zone, opening_minute, closing_minute):
-    """Return the UTC minutes between the first readings of the opening and the closing time."""
+    """Return the UTC minutes between the first occurrences of the opening and the closing time."""
     midnight = datetime.combine(day, time.min)
     minutes = [midnight.replace(tzinfo=UTC) + index * MINUTE for index in range(-900, 2400)]
-    readings = [
+    local_minutes = [
         (minute.astimezone(time_zone).replace(tzinfo=None) - midnight) // MINUTE
         for minute in minutes
     ]
     start_index, end_index = (
-        next(index for index, reading in enumerate(readings) if reading >= limit)
+        next(index for index, value in enumerate(local_minutes) if value >= limit)
         for limit in (opening_minute, closing_minute)
     )
     return minutes[start_index:end_index]

@@ -41,7 +41,7 @@ def test_upload_replaces_the_previous_numbers(business, owner_client):
     assert not contact.is_saved_contact
 
 
-def test_owner_switch_outranks_the_address_book(chat, owner_client):
+def test_owner_setting_overrides_the_address_book(chat, owner_client):
     upload_numbers(owner_client, chat.customer.phone)
     chat.send_message("Hello")
     contact = chat.conversation.contact

@@ -4,10 +4,11 @@ from shopbell.models.appointment import AppointmentStatus
 from shopbell.models.media_file import MediaFile
 from shopbell.models.message import Message
 from shopbell.models.order import OrderStatus
+from shopbell.services.customers.blacklist import is_blacklisted
 from tests.support.api_client import create_owner_client
 from tests.support.appointments import ServiceFactory, create_appointment, prepare_bookings
 from tests.support.database import list_rows, update_row
-from tests.support.factories import ContactFactory, ConversationFactory, ProductFactory
+from tests.support.factories import ContactFactory, ProductFactory
 from tests.support.orders import create_order, receive_image
 
 
@@ -15,11 +16,6 @@ from tests.support.orders import create_order, receive_image
 def owner_client(business, clock):
     prepare_bookings(business, clock)
     return create_owner_client(business)
-
-
-@pytest.fixture
-def conversation(business):
-    return ConversationFactory(business=business)
 
 
 @pytest.fixture
@@ -99,6 +95,15 @@ def test_deleted_contact_stays_blocked(owner_client, chat):
     chat.send_message("Hello again")
 
     assert [message.text for message in chat.messages] == ["Hello again"]
+
+
+def test_deleted_contact_with_only_a_numeric_id_stays_blocked(business, owner_client):
+    update_row(business, time_zone="America/Mexico_City")
+    contact = ContactFactory(business=business, external_user_id="5512345678", blocked=True)
+
+    owner_client.delete(f"/api/v1/contacts/{contact.id}")
+
+    assert is_blacklisted(ContactFactory(business=business, external_user_id="5512345678"))
 
 
 @pytest.mark.parametrize("method", ["GET", "DELETE"])

@@ -4,11 +4,6 @@ from tests.support.factories import ContactFactory, ConversationFactory
 from tests.support.stored_messages import store_message
 
 
-@pytest.fixture
-def conversation(business):
-    return ConversationFactory(business=business)
-
-
 def search_messages(owner_client, search_text, **query):
     query["search"] = search_text
     return owner_client.get("/api/v1/messages/search", query_string=query).json

@@ -12,11 +12,6 @@ from tests.support.stub_internet import StubResponse, create_redirect, refuse_co
 from tests.support.websites import CRAWL_PATH, SITE_URL, build_page
 
 
-def run_recovery(worker):
-    worker.run_task("requeue_overdue_crawls")
-    worker.run_queued_tasks()
-
-
 def test_state_is_empty_without_a_website(website):
     state = website.get_state()
 
@@ -172,7 +167,7 @@ def test_lost_task_is_requeued(website, worker, clock):
     worker.queued_tasks.clear()
     clock.shift(timedelta(seconds=30))
 
-    run_recovery(worker)
+    worker.run_periodic_task("requeue_overdue_crawls")
 
     assert website.get_state()["status"] == "ready"
 
@@ -191,6 +186,6 @@ def test_crashed_attempts_are_counted(
         db.session.commit()
         clock.shift(LEASE_DURATION + timedelta(seconds=30))
 
-    run_recovery(worker)
+    worker.run_periodic_task("requeue_overdue_crawls")
 
     assert website.get_state()["status"] == expected_status

@@ -36,7 +36,7 @@ def test_private_address_is_refused(internet, address):
     assert internet.requested_urls == []
 
 
-def test_unusual_port_is_refused(internet):
+def test_nonstandard_port_is_refused(internet):
     with pytest.raises(PrivateAddressError, match="port 8443"):
         fetch_url(f"{SITE_URL}:8443/")
     assert internet.requested_urls == []
@@ -82,7 +82,7 @@ def test_size_limit_applies_after_decompression(internet):
         fetch_url()
 
 
-def test_body_past_the_deadline_is_abandoned(internet, monkeypatch):
+def test_body_past_the_deadline_is_aborted(internet, monkeypatch):
     monkeypatch.setattr(public_http, "BODY_DEADLINE_SECONDS", -1)
     internet.responses[START_URL] = "Welcome"
 

@@ -30,18 +30,29 @@ def list_event_starts(google_account):
     return [event["start"]["dateTime"][11:16] for event in google_account.active_events]
 
 
-def test_event_is_created_moved_and_deleted(owner_client, google_account, service, worker):
+@pytest.fixture
+def synced_appointment(owner_client, service, worker):
     appointment = create_walk_in(owner_client, service)
     worker.run_queued_tasks()
+    return appointment
+
+
+def test_booking_creates_an_event(google_account, synced_appointment):
     assert list_event_starts(google_account) == ["10:00"]
 
-    patch_appointment(owner_client, appointment, start=f"{TUESDAY}T10:15")
+
+def test_rescheduling_moves_the_event(owner_client, google_account, synced_appointment, worker):
+    patch_appointment(owner_client, synced_appointment, start=f"{TUESDAY}T10:15")
     worker.run_queued_tasks()
+
     assert list_event_starts(google_account) == ["10:15"]
 
-    patch_appointment(owner_client, appointment, status="cancelled")
+
+def test_cancellation_deletes_the_event(owner_client, google_account, synced_appointment, worker):
+    patch_appointment(owner_client, synced_appointment, status="cancelled")
     worker.run_queued_tasks()
-    assert (list_event_starts(google_account), appointment.calendar_event_id) == ([], None)
+
+    assert (list_event_starts(google_account), synced_appointment.calendar_event_id) == ([], None)
 
 
 def test_note_is_escaped_in_the_description(owner_client, google_account, service, worker):
@@ -138,13 +149,21 @@ def test_customer_message_refreshes_busy_times(
     assert "12:00" not in list_slot_times(owner_client, service)
 
 
-def test_busy_times_outlast_an_outage_but_not_a_disconnection(
+def test_busy_times_apply_during_an_outage(
     owner_client, google_account, google_service, service, worker
 ):
     store_event(google_account, NOON_EVENT)
     worker.run_queued_tasks()
+
     google_service.is_unavailable = True
     run_syncs_after(worker, POLL_DELAY)
+
+    assert "12:00" not in list_slot_times(owner_client, service)
+
+
+def test_disconnection_deletes_the_busy_times(owner_client, google_account, service, worker):
+    store_event(google_account, NOON_EVENT)
+    worker.run_queued_tasks()
     assert "12:00" not in list_slot_times(owner_client, service)
 
     owner_client.delete("/api/v1/google/calendar")

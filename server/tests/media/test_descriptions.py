@@ -4,12 +4,6 @@ from dev.sample_media import MENU_TEXT, create_pdf, create_photo, create_scanned
 from dev.simulator.services.model_server import build_error_response
 from shopbell.models.message import MediaStatus, MessageType
 from tests.support.media import build_content, open_image, receive_media
-from tests.support.model_server import enable_model
-
-
-@pytest.fixture
-def model(simulator, monkeypatch):
-    return enable_model(simulator, monkeypatch)
 
 
 def count_images(request):

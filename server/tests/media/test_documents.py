@@ -100,6 +100,12 @@ def test_text_among_the_amounts_keeps_the_labels():
     assert last_line == "Wedding cake, Small: n/a, Large: on request"
 
 
+def test_amount_in_the_first_column_keeps_its_label():
+    lines = read_lines(b"Large,Small,Product\n28,18,Tart\n3,2,Coffee", "prices.csv")
+
+    assert lines[0] == "Large: 28, Small: 18, Product: Tart"
+
+
 def test_decimal_comma_is_not_a_delimiter():
     assert read_lines(b"Tart;28,50\nCoffee;2,20", "prices.csv") == ["Tart: 28,50", "Coffee: 2,20"]
 
@@ -111,7 +117,7 @@ def test_decimal_comma_is_not_a_delimiter():
         ([("Sunday", "closed", "all day"), ("Monday", "9:00", "17:00")], "Monday: 9:00, 17:00"),
     ],
 )
-def test_data_row_is_not_taken_for_a_header(rows, expected):
+def test_data_row_is_not_detected_as_a_header(rows, expected):
     assert read_lines(create_spreadsheet(rows).data)[1] == expected
 
 

@@ -30,7 +30,7 @@ def test_business_runs_one_video_at_a_time(chat):
     assert jobs.claim_job(create_waiting_job(chat, VIDEO).id) is None
 
 
-def test_voice_note_runs_beside_a_video_of_the_same_business(chat):
+def test_voice_note_runs_concurrently_with_a_video_of_the_same_business(chat):
     create_running_job(chat, VIDEO)
 
     assert jobs.claim_job(create_waiting_job(chat, VOICE_NOTE).id) is not None

@@ -51,7 +51,7 @@ def test_stored_file_is_seekable(store):
         assert file.read(3) == b"456"
 
 
-def test_deletion_spares_a_directory_with_a_longer_name(store):
+def test_deletion_keeps_a_directory_with_a_longer_name(store):
     store.write_file("business/1/original", b"deleted")
     store.write_file("business/12/original", b"kept")
 

@@ -78,7 +78,7 @@ def test_badge_counts_unseen_alerts(expo, owner_client, send_notification):
     assert [push["badge"] for push in expo.pushes] == [1, 2, 1]
 
 
-def test_muted_category_reaches_only_the_feed(expo, owner_client, send_notification):
+def test_muted_category_is_listed_but_not_pushed(expo, owner_client, send_notification):
     owner_client.patch("/api/v1/device", json={"mutedCategories": ["handoffs"]})
     register_device(owner_client)
 
@@ -103,7 +103,7 @@ def test_sign_out_cancels_a_queued_push(business, expo, owner_client, worker):
     assert expo.pushes == []
 
 
-def test_token_registered_by_another_account_leaves_the_first(expo, send_notification):
+def test_token_registered_by_another_account_is_removed_from_the_first(expo, send_notification):
     other_business = BusinessFactory()
     register_device(create_owner_client(other_business))
 

@@ -10,14 +10,8 @@ from shopbell.services.translations import (
     translate_text,
 )
 from tests.support.factories import ConversationFactory
-from tests.support.model_server import enable_model
 
 TEMPLATE = "Pay {amount} in 24 h[, {name}]: https://example.com/pay"
-
-
-@pytest.fixture
-def model(simulator, monkeypatch):
-    return enable_model(simulator, monkeypatch)
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import BusinessFactory, ConversationFactory, ProductFactory
+from tests.support.factories import BusinessFactory, ProductFactory
 from tests.support.orders import PAYMENT_INSTRUCTIONS, create_order
 
 
@@ -12,11 +12,6 @@ def business():
 @pytest.fixture
 def product(business):
     return ProductFactory(business=business, stock=5)
-
-
-@pytest.fixture
-def conversation(business):
-    return ConversationFactory(business=business)
 
 
 @pytest.fixture

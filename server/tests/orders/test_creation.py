@@ -26,10 +26,13 @@ def test_order_reserves_stock_without_deducting_it(order, product):
     assert (product.stock, product.reserved) == (5, 2)
 
 
-def test_owner_is_notified_of_a_new_order(order, worker):
+def test_owner_is_notified_of_a_new_order(order):
     [notification] = list_rows(Notification)
 
     assert (notification.type, notification.parameters["amount"]) == ("new_order", "56.00")
+
+
+def test_new_order_is_published_on_the_socket(order, worker):
     assert [event["id"] for event in worker.get_payloads("order.updated")] == [str(order.id)]
 
 
@@ -67,8 +70,11 @@ def test_unavailable_product_creates_no_order(owner_client, product, changes, ex
     assert list_rows(Order) == []
 
 
-def test_records_of_another_business_cannot_be_used(owner_client, product):
+def test_product_of_another_business_is_unavailable(owner_client):
     assert post_order(owner_client, ProductFactory()).json["error"]["code"] == "product_unavailable"
+
+
+def test_contact_of_another_business_is_not_found(owner_client, product):
     assert post_order(owner_client, product, contactId=ContactFactory().id).status_code == 404
 
 

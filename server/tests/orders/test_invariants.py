@@ -130,7 +130,7 @@ class OrderStateMachine(RuleBasedStateMachine):
             assert is_approved or order.status not in PAID_STATUSES
 
 
-def test_random_operations_keep_stock_totals_and_confirmations_right(worker):
+def test_random_operations_preserve_the_order_invariants(worker):
     run_state_machine_as_test(
         lambda: OrderStateMachine(worker),
         settings=settings(max_examples=8, stateful_step_count=16),

@@ -7,7 +7,7 @@ from shopbell.models.media_file import MediaFile
 from tests.support.api_client import get_error_fields
 from tests.support.database import list_rows, update_row
 from tests.support.factories import ProductFactory
-from tests.support.media import build_file_field
+from tests.support.media import build_content, build_file_field
 from tests.support.orders import create_order
 
 
@@ -24,13 +24,9 @@ def put_image(owner_client, product, content):
 def test_reserved_units_count_towards_low_stock(owner_client, business, order):
     ProductFactory(business=business, name="Brownie", stock=5)
 
-    [product] = owner_client.get("/api/v1/products?lowStock=true").json["items"]
+    [item] = owner_client.get("/api/v1/products?lowStock=true").json["items"]
 
-    assert (product["reserved"], product["availableQuantity"], product["isLowStock"]) == (
-        2,
-        3,
-        True,
-    )
+    assert (item["reserved"], item["availableQuantity"], item["isLowStock"]) == (2, 3, True)
 
 
 def test_bot_offers_only_unreserved_units(business, conversation, product):
@@ -73,10 +69,11 @@ def test_search_ignores_case_accents_and_word_order(owner_client, business, prod
     assert list_names(owner_client, search="LIMON tárta") == ["Tarta de Limón"]
 
 
-def test_search_text_is_not_a_pattern(owner_client, business, product):
+@pytest.mark.parametrize("search", ["%", "％"])
+def test_search_text_is_not_a_pattern(owner_client, business, product, search):
     ProductFactory(business=business, name="Chocolate 70%")
 
-    assert list_names(owner_client, search="%") == ["Chocolate 70%"]
+    assert list_names(owner_client, search=search) == ["Chocolate 70%"]
 
 
 def test_new_image_replaces_the_old_file(owner_client, product):
@@ -98,5 +95,10 @@ def test_deletion_removes_the_image_file(owner_client, product, path_suffix):
     assert list_rows(MediaFile) == []
 
 
-def test_image_must_be_a_photo(owner_client, product):
-    assert get_error_fields(put_image(owner_client, product, create_pdf())) == ["file"]
+@pytest.mark.parametrize(
+    "content",
+    [create_pdf(), build_content(b"8BPS\x00\x01" + bytes(64), "tart.psd")],
+    ids=["document", "undecodable image type"],
+)
+def test_image_must_be_a_photo(owner_client, product, content):
+    assert get_error_fields(put_image(owner_client, product, content)) == ["file"]

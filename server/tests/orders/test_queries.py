@@ -22,14 +22,25 @@ def list_numbers(owner_client, **query):
     return [order["number"] for order in response.json["items"]]
 
 
-def test_orders_are_filtered(owner_client, order, product):
+@pytest.mark.parametrize(
+    ("query", "expected_numbers"),
+    [
+        ({}, [1003, 1002, 1001]),
+        ({"status": "awaiting_payment"}, [1002, 1001]),
+        ({"toCheck": "true"}, [1001]),
+    ],
+)
+def test_orders_are_filtered_by_state(owner_client, order, product, query, expected_numbers):
     receive_image(order.conversation)
     post_order(owner_client, product)
     post_order(owner_client, product, status="paid")
 
-    assert list_numbers(owner_client) == [1003, 1002, 1001]
-    assert list_numbers(owner_client, status="awaiting_payment") == [1002, 1001]
-    assert list_numbers(owner_client, toCheck="true") == [1001]
+    assert list_numbers(owner_client, **query) == expected_numbers
+
+
+def test_orders_are_filtered_by_contact(owner_client, order, product):
+    post_order(owner_client, product)
+
     assert list_numbers(owner_client, contactId=order.contact_id) == [1001]
 
 

@@ -53,24 +53,36 @@ def test_receipt_opens_after_the_provider_drops_the_file(
     assert owner_client.get(receipt["mediaFile"]["url"]).data == pdf.data
 
 
-def test_deleted_receipt_loses_its_file_and_its_reuse_is_flagged(
-    chat, chat_order, owner_client, product
-):
+@pytest.fixture
+def deleted_receipt_file(chat, chat_order):
     pdf = create_pdf("Transfer sent")
     chat.service.delete_message(chat.send_message(media=pdf))
     chat.run_pipeline()
+    return pdf
+
+
+def test_deleted_receipt_has_no_file(chat_order, owner_client, deleted_receipt_file):
+    assert get_receipts(owner_client, chat_order)[0]["mediaFile"] is None
+
+
+def test_reuse_of_a_deleted_receipt_is_flagged(chat, owner_client, product, deleted_receipt_file):
     second_order = create_order(chat.conversation, product)
 
-    chat.send_message(media=pdf)
+    chat.send_message(media=deleted_receipt_file)
 
-    assert get_receipts(owner_client, chat_order)[0]["mediaFile"] is None
     assert get_receipts(owner_client, second_order)[0]["reusedFrom"]["label"] == "#1001"
 
 
-def test_same_file_twice_for_one_order_is_one_event_and_no_reuse(order, conversation):
+def test_same_file_twice_for_one_order_is_not_a_reuse(order, conversation):
     messages = [receive_image(conversation, sha256="same") for _ in range(2)]
 
     assert messages[1].receipt.reused_from is None
+
+
+def test_only_the_first_pending_receipt_sends_notifications(order, conversation):
+    for _ in range(2):
+        receive_image(conversation, sha256="same")
+
     assert len(list_notices(conversation)) == 1
     assert len(list_rows(Notification, type=NotificationType.RECEIPT_TO_CHECK)) == 1
 

@@ -38,7 +38,7 @@ def test_approval_pays_and_confirms_without_takeover(owner_client, receipt, orde
     assert order.conversation.mode is ConversationMode.BOT
 
 
-def test_approval_reaches_the_chat_and_the_inbox(owner_client, receipt, worker):
+def test_approval_is_published_to_the_chat_and_the_inbox(owner_client, receipt, worker):
     review_receipt(owner_client, receipt, "approved")
 
     assert worker.get_payloads("message.status")[-1]["receipt"]["status"] == "approved"
@@ -110,7 +110,7 @@ def test_rejection_after_the_due_time_leaves_12_hours(
     assert order.status is expected_status
 
 
-def test_owner_is_told_of_a_receipt_after_cancellation(late_receipt, order):
+def test_owner_is_notified_of_a_receipt_after_cancellation(late_receipt, order):
     [notification] = list_rows(Notification, type=NotificationType.RECEIPT_TO_CHECK)
 
     assert notification.parameters["status"] == "cancelled"

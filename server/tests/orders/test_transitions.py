@@ -24,10 +24,15 @@ def test_mark_paid_deducts_the_reserved_stock(owner_client, order, product):
     assert (product.stock, product.reserved) == (3, 0)
 
 
-def test_cancelling_releases_stock_and_tells_the_customer(owner_client, order, product):
+def test_cancelling_releases_the_reserved_stock(owner_client, order, product):
     patch_order(owner_client, order, status="cancelled", restock=True)
 
     assert (product.stock, product.reserved) == (5, 0)
+
+
+def test_cancelling_notifies_the_customer(owner_client, order):
+    patch_order(owner_client, order, status="cancelled")
+
     assert list_notices(order.conversation) == ["Your order #1001 has been cancelled, Maya."]
 
 

@@ -18,9 +18,9 @@ from tests.support.reports import (
     PaidBookingFactory,
     PaidOrderFactory,
     add_exchange,
-    add_message,
     get_report,
 )
+from tests.support.stored_messages import store_message
 
 NOW = datetime(2027, 3, 14, 16, tzinfo=UTC)
 WEEK_START = datetime(2027, 3, 8, 5, tzinfo=UTC)
@@ -32,11 +32,6 @@ SECOND = timedelta(seconds=1)
 def business(clock):
     clock.move_to(NOW.timestamp())
     return BusinessFactory(time_zone="America/New_York")
-
-
-@pytest.fixture
-def conversation(business):
-    return ConversationFactory(business=business)
 
 
 def list_daily_counts(report):
@@ -68,7 +63,7 @@ def test_chat_figures_divide_at_local_midnight(business, owner_client):
     for sent_at in (WEEK_START - SECOND, WEEK_START, NOW - SECOND, NOW):
         add_exchange(both_weeks, sent_at)
     add_exchange(last_week, PREVIOUS_WEEK_START)
-    add_message(add_exchange(with_owner, NOW), MessageAuthor.OWNER)
+    store_message(add_exchange(with_owner, NOW), author=MessageAuthor.OWNER)
     add_exchange(too_old, PREVIOUS_WEEK_START - SECOND)
 
     report = get_report(owner_client)
@@ -90,7 +85,7 @@ def test_day_of_a_clock_change_has_23_hours(conversation, owner_client, clock):
 
 def test_failed_replies_and_notices_are_not_bot_replies(conversation, owner_client):
     add_exchange(conversation, NOW, status=MessageStatus.FAILED)
-    add_message(conversation, MessageAuthor.BOT, is_notice=True)
+    store_message(conversation, author=MessageAuthor.BOT, is_notice=True)
 
     assert get_report(owner_client)["botReplies"]["count"] == 0
 
@@ -102,7 +97,7 @@ def test_channels_of_one_provider_count_together(business, owner_client):
         contact__channel__kind=ChannelKind.WHATSAPP,
     )
     for conversation in (whatsapp_chat, *ConversationFactory.create_batch(2, business=business)):
-        add_message(conversation)
+        store_message(conversation)
 
     assert get_report(owner_client)["channels"] == [
         {"provider": "website", "kind": "website", "chatCount": 2},
@@ -130,7 +125,23 @@ def test_time_zone_change_moves_earlier_messages(business, conversation, owner_c
     assert get_report(owner_client)["chats"] == {"count": 1, "previousCount": 0}
 
 
-def test_rebuild_deletes_activity_that_no_period_reaches(conversation, owner_client, worker, clock):
+def test_worker_recomputes_the_rollup_after_a_time_zone_change(
+    conversation, owner_client, worker, clock
+):
+    add_exchange(conversation, WEEK_START - SECOND)
+    get_report(owner_client)
+    worker.run_queued_tasks()
+    clock.shift(timedelta(minutes=2))
+
+    owner_client.patch("/api/v1/business", json={"timeZone": "Europe/Madrid"})
+    worker.run_queued_tasks()
+
+    assert db.session.get(ChatActivity, conversation.id).customer_dates == [WEEK_START.date()]
+
+
+def test_rebuild_deletes_activity_older_than_every_period(
+    conversation, owner_client, worker, clock
+):
     add_exchange(conversation, NOW)
     get_report(owner_client)
     clock.shift(timedelta(days=180))
@@ -156,13 +167,20 @@ def test_sales_divide_at_local_midnight(business, owner_client):
     ]
 
 
-def test_cancelled_sales_do_not_count_and_unpaid_ones_add_no_revenue(business, owner_client):
+def get_sales_figures(owner_client):
+    report = get_report(owner_client)
+    return report["orders"]["count"], report["bookings"]["count"], report["revenue"][0]["amount"]
+
+
+def test_cancelled_sales_do_not_count(business, owner_client):
     PaidOrderFactory(business=business, status=OrderStatus.CANCELLED)
-    PaidOrderFactory(business=business, status=OrderStatus.AWAITING_PAYMENT, paid_at=None)
     PaidBookingFactory(business=business, status=AppointmentStatus.CANCELLED)
+
+    assert get_sales_figures(owner_client) == (0, 0, "0.00")
+
+
+def test_unpaid_sales_count_without_revenue(business, owner_client):
+    PaidOrderFactory(business=business, status=OrderStatus.AWAITING_PAYMENT, paid_at=None)
     PaidBookingFactory(business=business, payment=None)
 
-    report = get_report(owner_client)
-
-    assert (report["orders"]["count"], report["bookings"]["count"]) == (1, 1)
-    assert report["revenue"][0]["amount"] == "0.00"
+    assert get_sales_figures(owner_client) == (1, 1, "0.00")

@@ -92,7 +92,7 @@ def test_wordings_of_one_meaning_form_one_group(texts):
     assert list_group_sizes(texts) == [len(texts)]
 
 
-def test_different_meanings_stay_apart():
+def test_different_meanings_form_separate_groups():
     texts = [
         "Do you deliver?",
         "How much is delivery?",

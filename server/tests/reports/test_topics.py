@@ -12,7 +12,8 @@ from shopbell.services.reports import snapshots
 from tests.support.api_client import create_owner_client
 from tests.support.factories import BusinessFactory, ConversationFactory
 from tests.support.model_server import enable_model
-from tests.support.reports import add_message, get_report, list_topics, start_chats
+from tests.support.reports import get_report, list_topics, start_chats
+from tests.support.stored_messages import store_message
 
 
 @pytest.fixture
@@ -54,8 +55,8 @@ def test_list_has_ten_topics(business, owner_client):
 
 def test_chat_that_repeats_a_question_counts_and_is_listed_once(business, owner_client):
     conversation = ConversationFactory(business=business)
-    add_message(conversation, text="Do you deliver? Do you deliver?")
-    add_message(conversation, text="Do you ship?")
+    store_message(conversation, text="Do you deliver? Do you deliver?")
+    store_message(conversation, text="Do you ship?")
 
     [item] = owner_client.get(get_chats_path(owner_client)).json["items"]
 
@@ -65,7 +66,7 @@ def test_chat_that_repeats_a_question_counts_and_is_listed_once(business, owner_
 
 def test_topics_belong_to_the_period(business, owner_client):
     sent_at = get_current_time() - timedelta(days=10)
-    add_message(ConversationFactory(business=business), text="Parking?", sent_at=sent_at)
+    store_message(ConversationFactory(business=business), text="Parking?", sent_at=sent_at)
 
     assert (list_topics(owner_client), list_topics(owner_client, days=30)) == (
         [],
@@ -75,13 +76,13 @@ def test_topics_belong_to_the_period(business, owner_client):
 
 def test_only_audio_transcripts_are_read(business, owner_client):
     conversation = ConversationFactory(business=business)
-    add_message(conversation, type=MessageType.AUDIO, text=None, transcript="Do you deliver?")
-    add_message(conversation, type=MessageType.FILE, text=None, transcript="Is there parking?")
+    store_message(conversation, type=MessageType.AUDIO, text=None, transcript="Do you deliver?")
+    store_message(conversation, type=MessageType.FILE, text=None, transcript="Is there parking?")
 
     assert list_topics(owner_client) == [("Do you deliver?", 1)]
 
 
-def test_topic_id_survives_a_rebuild(business, owner_client, worker):
+def test_topic_id_is_stable_across_a_rebuild(business, owner_client, worker):
     start_chats(business, "Do you deliver?")
     path = get_chats_path(owner_client)
     start_chats(business, "Do you ship?")
@@ -124,9 +125,9 @@ def test_lost_rebuild_is_repeated_until_the_snapshot_is_current(business, worker
 
 
 @pytest.mark.usefixtures("small_provisional_limit")
-def test_deletions_leave_the_snapshot_without_a_rebuild(business, owner_client, worker):
+def test_deletions_update_the_snapshot_without_a_rebuild(business, owner_client, worker):
     conversation = ConversationFactory(business=business)
-    add_message(conversation, text="Do you deliver?")
+    store_message(conversation, text="Do you deliver?")
     label_message, _message = start_chats(business, "Parking?", "Is there parking?")
     worker.run_task("rebuild_report_snapshot", business.id)
 

@@ -7,20 +7,29 @@ from shopbell.bot.language.labels import COMPARISON_INTENTS, SENSITIVE_TOPICS, I
 from shopbell.services.localization import Localizer, extract_first_name, list_languages, load_topic
 
 
-def list_placeholders(language):
-    """Return each template's sets of placeholders, apart from the optional customer name."""
+def list_placeholders(language, topic, optional_fields):
+    """Return the sets of placeholders in the variants of each template."""
     return {
         key: {
-            frozenset(field for _, field, _, _ in Formatter().parse(text)) - {None, "name"}
+            frozenset(field for _, field, _, _ in Formatter().parse(text))
+            - {None, *optional_fields}
             for text in (template.values() if isinstance(template, dict) else [template])
         }
-        for key, template in load_topic(language, "replies").items()
+        for key, template in load_topic(language, topic).items()
     }
 
 
-@pytest.mark.parametrize("language", list_languages())
-def test_locale_has_the_english_templates_and_placeholders(language):
-    assert list_placeholders(language) == list_placeholders("en")
+@pytest.mark.parametrize(
+    ("topic", "optional_fields"),
+    [("replies", ["name"]), ("orders", ["name"]), ("payments", ["name"]), ("appointments", [])],
+)
+def test_locale_has_the_english_templates_and_placeholders(topic, optional_fields):
+    actual = {
+        language: list_placeholders(language, topic, optional_fields)
+        for language in list_languages()
+    }
+
+    assert actual == dict.fromkeys(list_languages(), actual["en"])
 
 
 @pytest.mark.parametrize("language", list_languages())

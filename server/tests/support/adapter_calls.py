@@ -29,6 +29,5 @@ def build_connection_request(**fields):
 
 
 def run_next_poll(chat):
-    chat.worker.clock.shift(get_adapter(chat.channel.provider).poll_interval)
-    chat.worker.run_task("enqueue_due_polls")
-    chat.worker.run_queued_tasks()
+    poll_interval = get_adapter(chat.channel.provider).poll_interval
+    chat.worker.run_periodic_task("enqueue_due_polls", poll_interval)

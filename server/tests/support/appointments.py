@@ -76,5 +76,4 @@ def list_slot_times(owner_client, record, day=TUESDAY):
 
 
 def run_periodic_task(worker, name):
-    worker.run_task(name)
-    worker.run_queued_tasks()
+    worker.run_periodic_task(name)

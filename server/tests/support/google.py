@@ -42,6 +42,4 @@ def complete_connection(owner_client, link=None):
 
 
 def run_syncs_after(worker, delay):
-    worker.clock.shift(delay)
-    worker.run_task("enqueue_google_syncs")
-    worker.run_queued_tasks()
+    worker.run_periodic_task("enqueue_google_syncs", delay)

@@ -6,15 +6,13 @@ import factory
 from openpyxl import load_workbook
 
 from shopbell.core.clock import get_current_time
-from shopbell.core.database import db
 from shopbell.models.appointment import Appointment, AppointmentStatus
-from shopbell.models.message import Message, MessageAuthor, MessageStatus
+from shopbell.models.message import MessageAuthor
 from shopbell.models.message_details import EngineName, ReplyTrace
 from shopbell.models.order import Order, OrderStatus
 from shopbell.models.payment import Payment, PaymentKind, PaymentStatus
-from shopbell.services.messaging.conversations import publish_conversation
-from shopbell.services.messaging.messages import append_message
 from tests.support.factories import BusinessRecordFactory, ConversationFactory
+from tests.support.stored_messages import store_message
 
 TRACE = ReplyTrace(engine=EngineName.BUILT_IN, sources=[], tool_calls=[], latency_ms=2000)
 
@@ -62,25 +60,18 @@ class PaidBookingFactory(BusinessRecordFactory):
     )
 
 
-def add_message(conversation, author=MessageAuthor.CUSTOMER, **fields):
-    defaults = {"text": "Hello", "sent_at": get_current_time(), "status": MessageStatus.SENT}
-    message = Message(author=author, **defaults | fields)
-    append_message(conversation, message)
-    publish_conversation(conversation)
-    db.session.commit()
-    return message
-
-
 def add_exchange(conversation, sent_at, **reply_fields):
     """Add a customer's message and the bot's reply."""
-    add_message(conversation, sent_at=sent_at)
-    add_message(conversation, MessageAuthor.BOT, sent_at=sent_at, trace=TRACE, **reply_fields)
+    store_message(conversation, sent_at=sent_at)
+    store_message(
+        conversation, author=MessageAuthor.BOT, sent_at=sent_at, trace=TRACE, **reply_fields
+    )
     return conversation
 
 
 def start_chats(business, *texts):
     """Send each text from a new customer."""
-    return [add_message(ConversationFactory(business=business), text=text) for text in texts]
+    return [store_message(ConversationFactory(business=business), text=text) for text in texts]
 
 
 def get_report(owner_client, days=7):

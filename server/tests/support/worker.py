@@ -8,7 +8,7 @@ from shopbell.core.events import OWNER_NAMESPACE, SocketEvent, TaskRequest
 
 
 class InlineWorker:
-    """Takes the broker's role: records published events and runs the real tasks on request."""
+    """Replaces the broker: records published events and runs the real tasks on request."""
 
     def __init__(self, app, clock):
         self.celery = app.extensions["celery"]
@@ -38,6 +38,12 @@ class InlineWorker:
                 self.clock.shift(task.due_at - now)
             self.queued_tasks.remove(task)
             self.run_task(task.name, *task.arguments)
+
+    def run_periodic_task(self, name, delay=timedelta()):
+        """Advance the clock by `delay`, then run the task and the tasks that it enqueues."""
+        self.clock.shift(delay)
+        self.run_task(name)
+        self.run_queued_tasks()
 
     def get_payloads(self, name, namespace=OWNER_NAMESPACE):
         return [

@@ -58,11 +58,13 @@ def delete_webhook_bodies(business: Business) -> None:
     )
     for webhook_event in db.session.scalars(unprocessed_events.execution_options(yield_per=100)):
         provider, events = webhook_event.provider, parse_webhook_event(webhook_event)
-        # A batch that another business still waits for loses its body once it is ingested.
-        is_awaited = webhook_event.retry_at is not None and any(
+        # Ingestion clears the body of a batch that is also addressed to another business.
+        is_pending_for_others = webhook_event.retry_at is not None and any(
             has_other_recipient(business, provider, event) for event in events
         )
-        if not is_awaited and any(is_addressed(business, provider, event) for event in events):
+        if not is_pending_for_others and any(
+            is_addressed(business, provider, event) for event in events
+        ):
             db.session.execute(delete(WebhookEvent).filter_by(id=webhook_event.id))
 
 

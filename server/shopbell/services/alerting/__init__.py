@@ -1,1 +1,1 @@
-"""What the owner is told: the alert feed, keywords and push."""
+"""Owner notifications: the alert feed, keywords and push."""

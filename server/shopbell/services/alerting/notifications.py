@@ -19,7 +19,7 @@ def notify_owner(
     parameters: dict[str, Any],
     conversation_id: UUID | None = None,
 ) -> None:
-    """Record and announce an event, once per `notification_type` and `deduplication_key`.
+    """Store and publish an event, once per `notification_type` and `deduplication_key`.
 
     `parameters` fill the type's texts in alert_texts.py and name the screen to open.
     """

@@ -1,4 +1,4 @@
-"""Push deliveries: attempts, receipts and dead tokens. The worker makes the calls to Expo."""
+"""Push deliveries: attempts, receipts and unregistered tokens. The worker calls Expo."""
 
 from collections.abc import Mapping
 from datetime import timedelta

@@ -1,4 +1,4 @@
-"""What a customer does in chat. The caller holds the conversation's lock and sends the reply."""
+"""A customer's chat commands. The caller holds the conversation's lock and sends the reply."""
 
 from datetime import datetime
 from uuid import UUID

@@ -72,7 +72,7 @@ def list_free_slots(
     session: Session, search: SlotSearch, first_day: date, last_day: date
 ) -> list[datetime]:
     """Return the free start times of the local days `first_day` to `last_day`, inclusive."""
-    if is_distant(first_day):
+    if is_out_of_range(first_day):
         return []
     return load_schedule(session, search, first_day, last_day).list_slots()
 
@@ -80,7 +80,7 @@ def list_free_slots(
 def resolve_slot(session: Session, search: SlotSearch, requested_start: datetime) -> Slot:
     """Return the slot, or raise SlotUnavailableError. A naive `requested_start` is local time."""
     time_zone = load_time_zone(session, search)
-    if is_distant(requested_start):
+    if is_out_of_range(requested_start):
         now = get_current_time()
         is_past = requested_start.year < now.year
         refusal = BookingRefusal.SLOT_PAST if is_past else BookingRefusal.SLOT_TOO_FAR
@@ -89,7 +89,7 @@ def resolve_slot(session: Session, search: SlotSearch, requested_start: datetime
     day = start.astimezone(time_zone).date()
     schedule = load_schedule(session, search, day, day)
     if search.ignore_hours and schedule.get_refusal_reason(start, schedule.find_open_period(start)):
-        schedule = open_whole_day(schedule, day)
+        schedule = remove_hour_limits(schedule, day)
     period = schedule.find_open_period(start)
     reason = schedule.get_refusal_reason(start, period)
     if is_nonexistent(requested_start, time_zone):
@@ -101,8 +101,8 @@ def resolve_slot(session: Session, search: SlotSearch, requested_start: datetime
     return Slot(start, end, end + period.buffer)
 
 
-def open_whole_day(schedule: Schedule, day: date) -> Schedule:
-    """Drop the hours, the buffer and time off, and count all of today as upcoming."""
+def remove_hour_limits(schedule: Schedule, day: date) -> Schedule:
+    """Remove the hours, the buffer and time off, and count all of today as upcoming."""
     time_zone = schedule.time_zone
     start, end = combine_to_utc(day, time_zone), combine_to_utc(day + ONE_DAY, time_zone)
     return replace(
@@ -125,7 +125,7 @@ def list_nearest_slots(session: Session, search: SlotSearch, target: datetime) -
     return sorted(sorted(slots, key=lambda start: abs(start - target))[:ALTERNATIVE_COUNT])
 
 
-def is_distant(day: date) -> bool:
+def is_out_of_range(day: date) -> bool:
     """Such a day has no slot, and arithmetic on it can overflow."""
     return abs(day.year - get_current_time().year) > MAX_YEAR_DISTANCE
 

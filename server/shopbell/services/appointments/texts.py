@@ -1,4 +1,4 @@
-"""What a customer reads about an appointment."""
+"""Customer-facing texts about an appointment."""
 
 from collections.abc import Sequence
 from datetime import datetime

@@ -42,7 +42,7 @@ REFUSAL_MESSAGES = {
 
 
 def list_connectable_adapters() -> list[ChannelAdapter]:
-    """Leave out the website bubble, which has no external account."""
+    """Exclude the website bubble, which has no external account."""
     adapters = get_integrations().adapters.values()
     return [adapter for adapter in adapters if not adapter.capabilities.has_visitor_socket]
 

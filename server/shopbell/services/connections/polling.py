@@ -1,4 +1,4 @@
-"""The schedule of channels whose provider has to be asked for new events."""
+"""The schedule of channels whose provider must be polled for new events."""
 
 from datetime import timedelta
 from typing import Any
@@ -13,7 +13,7 @@ from shopbell.models.channel import Channel, ChannelStatus
 from shopbell.services.connections.channels import lock_channel
 from shopbell.services.recovery import requeue_rows
 
-# A poll that has not finished by then is taken to have crashed.
+# A poll that exceeds this duration is assumed to have crashed.
 POLL_LEASE_DURATION = timedelta(minutes=2)
 FAILED_POLL_DELAY = timedelta(seconds=30)
 

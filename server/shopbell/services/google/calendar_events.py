@@ -35,7 +35,7 @@ def request_event_update(appointment: Appointment) -> None:
 
 
 def request_missing_events(business: Business) -> None:
-    """Apply what changed while the calendar was not connected."""
+    """Sync the upcoming appointments, which may have changed while disconnected."""
     has_event = Appointment.calendar_event_id.is_not(None)
     is_confirmed = Appointment.status == AppointmentStatus.CONFIRMED
     statement = select_owned(Appointment, business).where(

@@ -61,8 +61,8 @@ def finish_sync(record: SyncedRecord, error: ProviderError | None) -> None:
     record.sync_failed_at = now if error else None
     if not isinstance(error, UnknownOutcomeError):
         record.sync_lease_expires_at = None
-    has_changed_meanwhile = record.sync_due_at is not None and record.sync_due_at <= now
-    if has_changed_meanwhile:
+    has_concurrent_change = record.sync_due_at is not None and record.sync_due_at <= now
+    if has_concurrent_change:
         request_sync(record)
     elif error is None:
         record.sync_due_at = None

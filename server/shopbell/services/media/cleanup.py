@@ -28,8 +28,8 @@ def release_files(file_ids: Sequence[UUID]) -> None:
 
 def list_unreferenced_file_ids() -> Sequence[UUID]:
     """Find the files whose messages a cascade deleted."""
-    is_settled = MediaFile.created_at < get_current_time() - RESERVATION_PERIOD
-    statement = select(MediaFile.id).where(is_settled, build_unreferenced_condition())
+    is_reservation_expired = MediaFile.created_at < get_current_time() - RESERVATION_PERIOD
+    statement = select(MediaFile.id).where(is_reservation_expired, build_unreferenced_condition())
     return db.session.scalars(statement.limit(BATCH_SIZE)).all()
 
 

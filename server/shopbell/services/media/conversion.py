@@ -80,7 +80,7 @@ def generate_audio_candidates(content: MediaContent) -> Iterator[ConvertedFile]:
 
 
 def get_audio_mime(container_mime: str) -> str:
-    """MP4, 3GPP and WebM have one signature with and without a picture."""
+    """MP4, 3GPP and WebM have one signature with and without a video stream."""
     return container_mime.replace("video/", "audio/")
 
 

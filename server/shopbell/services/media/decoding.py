@@ -17,7 +17,7 @@ from shopbell.services.media.limits import MAX_AUDIO_SECONDS, MAX_TRANSCRIPTION_
 
 @dataclass(frozen=True)
 class DecodedMedia:
-    # Its type is audio where a video container turned out to have no picture.
+    # Its type is audio where a video container has no video stream.
     content: MediaContent
     preview: MediaPreview | None = None
     jpeg_images: list[bytes] = field(default_factory=list)
@@ -51,8 +51,8 @@ def decode_audio_file(content: MediaContent) -> DecodedMedia:
 
 def decode_video_file(content: MediaContent) -> DecodedMedia:
     sample = video.sample_video(content.data)
-    sound_track = None
-    # A video whose sound is missing or too long is described from its frames alone.
+    audio_track = None
+    # A video whose audio is missing or too long is described from its frames alone.
     with suppress(UnreadableMediaError):
-        sound_track = audio.decode_audio(content.data, MAX_TRANSCRIPTION_SECONDS)
-    return DecodedMedia(content, sample.preview, sample.jpeg_frames, sound_track)
+        audio_track = audio.decode_audio(content.data, MAX_TRANSCRIPTION_SECONDS)
+    return DecodedMedia(content, sample.preview, sample.jpeg_frames, audio_track)

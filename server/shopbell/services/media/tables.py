@@ -1,4 +1,4 @@
-"""Rows of a table as lines of text that each make sense alone."""
+"""Rows of a table as self-contained lines of text."""
 
 import csv
 from collections import Counter
@@ -65,13 +65,13 @@ def format_table(rows: Iterable[Row]) -> Iterator[str]:
             labels = header
             continue
         if count_values(previous_row) <= 1 and resembles_header(row):
-            # Another table may start here, and the labels above would misstate it.
+            # Another table may start here, and the labels above would not apply to it.
             labels = []
         yield format_row(row, labels)
 
 
 def find_header(rows: list[Row]) -> Row:
-    """Return the column labels, or none if in doubt: a data row as labels would misstate the rest.
+    """Return the column labels, or an empty list if the header row is ambiguous.
 
     They are the first full row, if that is above a column of amounts. Two columns need none.
     """
@@ -107,7 +107,9 @@ def count_values(row: Row) -> int:
 def format_row(row: Row, header: Row) -> str:
     """The first value names the row: "Tart: 28", or "Tart, Small: 18, Large: 28" with a header."""
     cells = [(label, value) for label, value in zip_longest(header, row, fillvalue="") if value]
-    (_, name), *details = cells
+    (name_label, name), *details = cells
+    if name_label and AMOUNT.fullmatch(name):
+        name = f"{name_label}: {name}"
     if not details:
         return name
     values = ", ".join(f"{label}: {value}" if label else value for label, value in details)

@@ -1,4 +1,4 @@
-"""The text that stands for a file: a transcript, a description or a summary. Uses no database."""
+"""The text representation of a file: a transcript, description or summary. Uses no database."""
 
 from collections.abc import Callable, Sequence
 from functools import partial

@@ -64,7 +64,7 @@ def get_video_stream(container: InputContainer) -> av.VideoStream:
 
 
 def decode_frame(container: InputContainer, stream: av.VideoStream, seconds: float) -> Image.Image:
-    """Return the upright frame at `seconds`, or the last one decoded on the way to it."""
+    """Return the upright frame at `seconds`, or the last decoded frame before it."""
     container.seek(int(seconds * av.time_base))
     frame = None
     for frame in islice(container.decode(stream), MAX_FRAMES_PER_SEEK):
@@ -77,7 +77,7 @@ def decode_frame(container: InputContainer, stream: av.VideoStream, seconds: flo
 
 
 def remux_to_mp4(data: bytes) -> bytes:
-    """Copy the picture and the first sound track, leaving the location and other tags behind."""
+    """Copy the video stream and the first audio stream, without the location or other tags."""
     output = BytesIO()
     with open_container(data) as source, create_mp4(output) as target:
         video_stream = get_video_stream(source)

@@ -1,4 +1,4 @@
-"""What a customer reads about an order."""
+"""Customer-facing texts about an order."""
 
 from shopbell.models.message_details import MessageTemplate, TemplateName
 from shopbell.models.order import Order, OrderItem, OrderStatus

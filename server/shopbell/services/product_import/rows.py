@@ -13,7 +13,7 @@ from shopbell.services.media.tables import Row
 from shopbell.services.money import normalize_amount
 from shopbell.services.product_import import values
 from shopbell.services.product_import.table import ProductTable
-from shopbell.services.product_import.vocabulary import find_meaning
+from shopbell.services.product_import.vocabulary import find_vocabulary_key
 from shopbell.services.products import check_stock_covers_reserved
 
 MISSING_VALUE_MESSAGE = OwnerText("The {field} is missing.")
@@ -88,7 +88,7 @@ class RowParser:
     def parse_stock(self, cells: dict[str, str]) -> dict[str, Any]:
         if "stock" not in cells:
             return {}
-        if find_meaning("values", cells["stock"]) == "unlimited":
+        if find_vocabulary_key("values", cells["stock"]) == "unlimited":
             return {"unlimited": True}
         stock = values.parse_number(cells["stock"], self.decimal_separator, "stock")
         if stock != int(stock):

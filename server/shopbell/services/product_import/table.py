@@ -11,7 +11,7 @@ from shopbell.core.errors import InvalidFieldError
 from shopbell.core.owner_text import OwnerText
 from shopbell.services.media.tables import SAMPLE_ROW_COUNT, Row, get_cell
 from shopbell.services.product_import.files import read_sheets
-from shopbell.services.product_import.vocabulary import MAX_PHRASE_LENGTH, find_meaning
+from shopbell.services.product_import.vocabulary import MAX_PHRASE_LENGTH, find_vocabulary_key
 
 MAX_PRODUCT_COUNT = 20_000
 HEADER_CURRENCY = regex.compile(r"\p{Lu}{0,3}\p{Sc}|(?<=[\W_])[A-Z]{3}\b")
@@ -94,7 +94,7 @@ def match_field(label: str) -> str | None:
     if len(label) > MAX_PHRASE_LENGTH:
         return None
     name = PARENTHESES.sub("", label).replace(find_header_currency(label), "")
-    return find_meaning("headers", name)
+    return find_vocabulary_key("headers", name)
 
 
 def find_header_currency(label: str) -> str:
@@ -104,7 +104,7 @@ def find_header_currency(label: str) -> str:
 
 def is_blank_or_total(row: Row) -> bool:
     first_value = next((cell for cell in row if cell.strip()), None)
-    return first_value is None or find_meaning("values", first_value) == "total"
+    return first_value is None or find_vocabulary_key("values", first_value) == "total"
 
 
 def format_column(index: int) -> str:

@@ -1,4 +1,4 @@
-"""Numbers, currencies and flags as people write them. Errors name the product's field."""
+"""Parsing of localized numbers, currencies and flags. Errors name the product's field."""
 
 import unicodedata
 from collections.abc import Iterable
@@ -14,7 +14,7 @@ from shopbell.core.errors import InvalidFieldError
 from shopbell.core.owner_text import OwnerText
 from shopbell.services.media.tables import NumericCell
 from shopbell.services.money import get_currency_codes
-from shopbell.services.product_import.vocabulary import find_meaning
+from shopbell.services.product_import.vocabulary import find_vocabulary_key
 
 MAX_VALUE_LENGTH = 40
 # Digits in groups of three, or of two in India, by decimal separator.
@@ -84,11 +84,11 @@ def parse_number(cell: str, decimal_separator: str | None, field: str) -> Decima
 
 
 def parse_flag(cell: str, field: str) -> bool:
-    meaning = find_meaning("values", cell)
-    if meaning not in ("affirmative", "negative"):
+    key = find_vocabulary_key("values", cell)
+    if key not in ("affirmative", "negative"):
         message = OwnerText("Write yes or no instead of “{text}”.", text=normalize_value(cell))
         raise InvalidFieldError(field, message)
-    return meaning == "affirmative"
+    return key == "affirmative"
 
 
 def parse_currency(cell: str, expected_currency: str, field: str) -> str:

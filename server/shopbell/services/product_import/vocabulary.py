@@ -16,16 +16,16 @@ def normalize_phrase(text: str) -> str:
 
 
 @cache
-def load_meanings(section: str) -> dict[str, str]:
+def load_keys_by_phrase(section: str) -> dict[str, str]:
     return {
-        normalize_phrase(phrase): meaning
+        normalize_phrase(phrase): key
         for language in list_languages()
-        for meaning, phrases in load_topic(language, "product_import").get(section, {}).items()
+        for key, phrases in load_topic(language, "product_import").get(section, {}).items()
         for phrase in phrases.split(",")
     }
 
 
-def find_meaning(section: str, text: str) -> str | None:
+def find_vocabulary_key(section: str, text: str) -> str | None:
     if len(text) > MAX_PHRASE_LENGTH:
         return None
-    return load_meanings(section).get(normalize_phrase(text))
+    return load_keys_by_phrase(section).get(normalize_phrase(text))

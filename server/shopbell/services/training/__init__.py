@@ -1,1 +1,1 @@
-"""What the owner teaches the bot, and how the owner checks it."""
+"""The bot's knowledge sources, previews and status."""
