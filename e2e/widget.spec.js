@@ -80,6 +80,28 @@ test.describe('in a chat with the owner', () => {
     await expect(bubble.launcher).toHaveText('');
   });
 
+  test.describe('with the panel closed', () => {
+    test.beforeEach(async ({ website, bubble }) => {
+      await bubble.launcher.click();
+      await website.sendOwnerTexts(['Your cake is ready']);
+    });
+
+    test('the preview of a reply opens the panel', async ({ bubble }) => {
+      await bubble.preview.getByText('Your cake is ready').click();
+
+      await expect(bubble.panel).toBeVisible();
+      await expect(bubble.preview).toBeHidden();
+    });
+
+    test('a dismissed preview stays hidden after a reload', async ({ page, bubble }) => {
+      await bubble.preview.getByRole('button', { name: 'Close' }).click();
+      await page.reload();
+
+      await expect(bubble.launcher).toHaveText('1');
+      await expect(bubble.preview).toBeHidden();
+    });
+  });
+
   test('each message missed without a socket appears once', async ({ page, website, bubble }) => {
     let isSocketBlocked = true;
     await page.routeWebSocket(/socket\.io/, (socket) =>
@@ -95,7 +117,7 @@ test.describe('in a chat with the owner', () => {
     await expect(bubble.texts).toHaveText(['Hello', ...MANY_TEXTS], { timeout: 20_000 });
   });
 
-  test('a tab that becomes visible fetches what its socket lost', async ({
+  test('a tab that becomes visible fetches the messages that its socket missed', async ({
     page,
     website,
     bubble,
@@ -145,12 +167,14 @@ test.describe('in a chat with the owner', () => {
     await expect(bubble.input).toHaveValue('For Saturday');
   });
 
-  test('files travel in both directions', async ({ page, website, bubble }) => {
+  test('an uploaded image is displayed', async ({ page, bubble }) => {
     const buffer = await page.screenshot({ clip: { x: 0, y: 0, width: 300, height: 200 } });
 
     await bubble.attachFile({ name: 'receipt.png', mimeType: 'image/png', buffer });
     await expect(page.getByAltText('receipt.png')).toHaveJSProperty('naturalWidth', 300);
+  });
 
+  test('a file from the owner can be downloaded', async ({ page, website }) => {
     await website.sendOwnerFile({ name: 'prices.txt', buffer: Buffer.from('Tart $28') });
     const url = await page.getByRole('link', { name: /prices\.txt/ }).getAttribute('href');
     expect(await (await page.request.get(url)).text()).toBe('Tart $28');
@@ -165,7 +189,7 @@ test.describe('in a chat with the owner', () => {
     await expect(page.getByRole('link')).toHaveAttribute('href', 'https://example.com/menu');
   });
 
-  test('a disconnected channel says so, and is hidden after a reload', async ({
+  test('a disconnected channel shows a notice, and is hidden after a reload', async ({
     page,
     website,
     bubble,

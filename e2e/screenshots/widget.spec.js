@@ -25,11 +25,20 @@ for (const [variant, options] of Object.entries(VARIANTS)) {
       await website.api.post('/knowledge-items', { title: 'Delivery', body });
       await saveScreenshot('empty');
 
+      await page.locator('#name').fill('Maya');
+      await saveScreenshot('name');
+
       await bubble.sendText('How much is delivery?');
       await expect(bubble.texts).toHaveCount(2);
       await website.sendOwnerFile({ name: 'Price list.txt', buffer: Buffer.from('Tart $28') });
       await expect(page.getByRole('link', { name: /Price list/ })).toBeVisible();
       await saveScreenshot('chat');
+
+      await page.keyboard.press('Escape');
+      await website.sendOwnerTexts(['We can deliver on Saturday morning. Does ten suit you?']);
+      await expect(bubble.preview).toBeVisible();
+      await saveScreenshot('unread');
+      await bubble.launcher.click();
 
       await bubble.attachFile('assets/icon.png');
       await expect(page.getByAltText('icon.png')).toHaveJSProperty('complete', true);

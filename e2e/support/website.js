@@ -30,6 +30,7 @@ export function locateBubble(page) {
   const bubble = {
     launcher: page.locator('.launcher'),
     panel: page.locator('.panel'),
+    preview: page.locator('.unread-preview'),
     input: page.locator('textarea'),
     texts: page.getByRole('log').locator('.bubble p'),
     async submitText(text) {

@@ -118,7 +118,7 @@ export function createChat(context, onChange) {
         messages,
         isLoading: hasSession() && !history.isLoaded() && messages.length === 0,
         hasOlderMessages: history.hasOlderMessages(),
-        unreadCount: listUnreadMessages().length,
+        unreadMessages: listUnreadMessages(),
       };
     },
 

@@ -2,7 +2,7 @@ import { createStorage } from './storage';
 
 afterEach(() => jest.restoreAllMocks());
 
-test('keeps the values of two bubbles apart', () => {
+test('scopes values by widget key', () => {
   createStorage('first').setValue('token', 'abc');
 
   expect(createStorage('first').getValue('token')).toBe('abc');

@@ -142,6 +142,7 @@ svg {
 }
 
 .launcher-error,
+.unread-preview,
 .panel {
   position: absolute;
   inset: auto 0 76px auto;

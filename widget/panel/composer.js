@@ -5,7 +5,7 @@ import { createIconButton } from './controls';
 const MAX_TEXT_LENGTH = 4096;
 const MAX_FILE_MEGABYTES = 25;
 
-/** `onSend` is called before each text or file is handed to the chat. */
+/** `onSend` is called before each text or file is queued for sending. */
 export function createComposer({ chat, storage, texts }, onSend) {
   const input = createElement('textarea', {
     'aria-label': texts.message,

@@ -7,6 +7,7 @@ import { createFormatters } from './formatters';
 import { createHeader } from './header';
 import { createMessageList } from './messageList';
 import { createNameForm } from './nameForm';
+import { createUnreadPreview } from './unreadPreview';
 import styles from './styles/index.css';
 
 /** The loader calls this once. The panel starts closed. */
@@ -22,6 +23,7 @@ export function mountPanel(context) {
     nameForm.submitName();
     messageList.scrollToEnd();
   });
+  const unreadPreview = createUnreadPreview(view, openPanel);
   const notice = createElement('p', { class: 'notice', role: 'alert' });
   const dialog = createPanelDialog(config.businessName || texts.title, (isOpen) => {
     launcher.setExpanded(isOpen);
@@ -42,7 +44,8 @@ export function mountPanel(context) {
     updateText(notice, texts[state.connectionError] ?? '');
     // While the panel is closed, its audio and video must not start to download.
     if (dialog.element.open) messageList.renderState(state);
-    launcher.setUnreadCount(state.unreadCount);
+    launcher.setUnreadCount(state.unreadMessages.length);
+    unreadPreview.renderMessage(dialog.element.open ? null : state.unreadMessages.at(-1));
   }
 
   function openPanel() {
@@ -54,7 +57,7 @@ export function mountPanel(context) {
   }
 
   adoptStyles(container.getRootNode(), styles);
-  container.append(dialog.element);
+  container.append(unreadPreview.element, dialog.element);
   // The page's keyboard shortcuts must not react to what the visitor types here.
   for (const type of ['keydown', 'keypress', 'keyup']) {
     container.addEventListener(type, (event) => event.stopPropagation());

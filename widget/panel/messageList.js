@@ -70,17 +70,17 @@ export function createMessageList(view) {
   }
 
   function renderState(state) {
-    const followsEnd = isNearEnd() && state.messages.length > rowsByKey.size;
+    const shouldScrollToEnd = isNearEnd() && state.messages.length > rowsByKey.size;
     // A screen reader announces new messages, but not pages of history.
     log.setAttribute('aria-live', wasLoading ? 'off' : 'polite');
     wasLoading = state.isLoading || state.isLoadingOlder;
-    welcome.hidden = state.isLoading || state.hasOlderMessages;
+    welcome.hidden = state.isLoading || state.messages.length > 0;
     skeleton.hidden = !state.isLoading;
     olderButton.hidden = !state.hasOlderMessages;
     olderButton.setAttribute('aria-busy', state.isLoadingOlder);
     typingIndicator.hidden = !state.isTyping;
     renderMessages(state.messages);
-    if (followsEnd) scrollToEnd();
+    if (shouldScrollToEnd) scrollToEnd();
   }
 
   new IntersectionObserver((entries) => entries.at(-1).isIntersecting && chat.loadOlderMessages(), {

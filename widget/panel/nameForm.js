@@ -1,4 +1,5 @@
-import { createElement } from '../common/dom';
+import { createElement, createIcon } from '../common/dom';
+import { PERSON_ICON } from '../common/icons';
 
 const MAX_NAME_LENGTH = 100;
 
@@ -7,7 +8,7 @@ export function createNameForm({ chat, storage, texts }, onDone) {
   const input = createElement('input', {
     id: 'name',
     autocomplete: 'name',
-    dir: 'auto',
+    placeholder: ' ',
     maxlength: MAX_NAME_LENGTH,
     value: storage.getValue('displayName'),
   });
@@ -23,13 +24,10 @@ export function createNameForm({ chat, storage, texts }, onDone) {
         if (element.hidden) onDone();
       },
     },
+    createIcon(PERSON_ICON),
+    input,
     createElement('label', { for: 'name' }, texts.nameLabel),
-    createElement(
-      'div',
-      { class: 'field' },
-      input,
-      createElement('button', { class: 'text-button' }, texts.save),
-    ),
+    createElement('button', { class: 'text-button' }, texts.save),
     errorText,
   );
 

@@ -66,12 +66,54 @@
 
 .name-form {
   display: grid;
-  gap: 4px;
-  padding: 8px 16px 16px;
+  grid-template-columns: 52px minmax(0, 1fr) auto;
+  align-items: center;
+  padding: 0 12px;
+  border-top: 1px solid var(--border);
+  color: var(--text-secondary);
 
+  &:focus-within {
+    background: var(--field);
+    color: var(--link);
+  }
+
+  svg {
+    margin-inline-start: 11px;
+  }
+
+  input,
   label {
-    font-size: 13px;
-    font-weight: 600;
+    grid-area: 1 / 2;
+    padding-inline: 15px;
+    font-size: 16px;
+  }
+
+  input {
+    width: 100%;
+    height: 54px;
+    padding-top: 16px;
+    outline: none;
+    color: var(--text);
+  }
+
+  /* The label sits in the empty field, and above the text once there is any. */
+  label {
+    cursor: text;
+    transition: 0.15s;
+  }
+
+  input:is(:focus, :not(:placeholder-shown)) + label {
+    font-size: 12px;
+    translate: 0 -12px;
+  }
+
+  input:placeholder-shown ~ .text-button {
+    display: none;
+  }
+
+  .field-error {
+    grid-column: 2 / -1;
+    padding: 0 15px 8px;
   }
 }
 

@@ -3,3 +3,4 @@
 @import './thread.css';
 @import './message.css';
 @import './forms.css';
+@import './unreadPreview.css';

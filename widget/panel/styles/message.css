@@ -82,6 +82,11 @@
     color: var(--on-accent);
   }
 
+  .bubble:has(.image) {
+    background: var(--bubble);
+    color: var(--text);
+  }
+
   &.continues-group .bubble {
     border-start-end-radius: 6px;
   }
@@ -133,7 +138,6 @@
 .image {
   display: block;
   max-width: 100%;
-  padding: 2px;
   border-radius: inherit;
   cursor: zoom-in;
 

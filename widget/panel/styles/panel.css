@@ -99,6 +99,16 @@
   }
 }
 
+@media (max-width: 359px) {
+  .header {
+    padding-inline: 12px 0;
+  }
+
+  .titles h2 {
+    font-size: 16px;
+  }
+}
+
 .notice {
   padding: 6px 16px;
   background: #fff3d6;

@@ -29,7 +29,6 @@
   display: flex;
   flex: 1 0 auto;
   flex-direction: column;
-  justify-content: end;
   padding: 12px 16px;
 }
 
