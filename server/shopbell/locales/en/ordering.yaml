@@ -78,7 +78,7 @@ phrases:
     may i have, please have, just have, also have, to have, me have, i'll do, can i do, let's do, go
     with, go for, could use, reserve, save me, set aside, put me down for, hook me up with, in the
     mood for, craving, i'll take it, can you do, can u do, could you do, can you make, could you
-    make, lemme
+    make, lemme, put aside
   start: >-
     how do i order, how can i order, how to order, order, buy, purchase, place an order, make an
     order, put in an order, new order, start an order, another order, separate order, second order
@@ -123,12 +123,12 @@ phrases:
   filler: >-
     oh, ah, um, uh, well, yo, then, anymore, after all, for me, for now, myself, if possible,
     changed my mind, on second thought*, as usual, is fine, will do, lol, on top, too much, too
-    many, yikes, ugh, omg, ooh, dang, whoa, btw, tho, congrats on, congratulations on
+    many, yikes, ugh, omg, ooh, dang, whoa, btw, tho, congrats on, congratulations on, you know what
   pickup: >-
     pickup, pick up, pick it up, pick them up, picking up, picking it up, collect*, takeaway, take
     away, takeout, to go, come by, stop by, come get, come and get, come for it, in store, in
     person, swing by, drop by, pop in, pop by, come in, i'll come, for here, be there, on my way,
-    i'll get it myself, p u, eat in, dine in, coming now, i'm coming
+    i'll get it myself, p u, eat in, dine in, coming now, i'm coming, grab it, grab them
   delivery: deliver*, ship, shipped, shipping, send it, send them, bring it, bring them
   delivery_question: >-
     do you deliver, do you do delivery, how much is delivery, how much is the delivery, how much for
@@ -208,3 +208,4 @@ phrases:
   plural_pronoun: them, those, these, some
   day_suffix: morning, afternoon, evening, night
   sent: sent
+  date_prefix: for the, on the

@@ -80,7 +80,7 @@ phrases:
     pone, me regala*, regálame, mándame, me manda*, envíame, me envía*, tráeme, me trae*, véndeme,
     me vende*, pedir, pido, ordenar, encargar*, encargo, comprar*, compro, apartar, apártame, me
     aparta*, resérvame, guárdame, anótame, lo quiero, la quiero, los quiero, las quiero, me lo
-    llevo, me la llevo, kisiera
+    llevo, me la llevo, kisiera, mándeme, envíeme, tráigame, apárteme, regáleme
   start: >-
     cómo pido, cómo hago un pedido, cómo puedo pedir, pedir, ordenar, encargar, comprar, hacer un
     pedido, hacer otro pedido, hacer pedido, nuevo pedido, otro pedido
@@ -94,7 +94,7 @@ phrases:
   swap: cambia*, cambie, reemplaza*, sustituye, modifica*
   correction: >-
     mejor, que sean, que sea, serían, eran, prefiero, quise decir, dije, digo, déjalo en, súbelo a,
-    bájalo a, hazlo de
+    bájalo a, hazlo de, pueden ser
   only: solo, solamente, únicamente, nomás, quita todo menos, borra todo menos
   article: otro, otra
   link: >-
@@ -120,11 +120,11 @@ phrases:
   filler: >-
     ah, ay, eh, tb, tmb, pues, bueno, oye, entonces, en realidad, al final, pensándolo bien, para
     mí, por ahora, cambié de opinión, cambié de idea, me equivoqué, uy, uf, híjole, oiga, jaja,
-    felicidades por
+    felicidades por, sabes qué, sabe qué
   pickup: >-
     recog*, recoj*, retir*, para llevar, paso por, paso yo, yo paso, voy por, buscarlo, buscarla, a
     buscar, lo busco, en tienda, en la tienda, en el local, pickup, paso, pasaré, voy a pasar, voy
-    para allá, voy yo, para aquí, para comer aquí, voy x, lo tomo, voy en camino
+    para allá, voy yo, para aquí, para comer aquí, voy x, lo tomo, voy en camino, va a pasar
   delivery: >-
     domicilio, envío, entreg*, delivery, reparto, enviar*, envíen*, mandar*, manden*, traigan,
     traer*, mándamel*, envíamel*, mándal*, envíal*, tráemel*, traes, traen, me lo manda*, me la
@@ -174,7 +174,7 @@ phrases:
   paid: >-
     pagué, pagado, transferí, deposité, hice el pago, hice la transferencia, hice el depósito, pago
     hecho, pago realizado, envié el pago, mi pago, comprobante, ya quedó, mi transferencia, mi
-    depósito
+    depósito, hice la transfe
   how_to_pay: >-
     cómo pago, cómo te pago, cómo le pago, cómo puedo pagar, dónde pago, datos de pago, datos
     bancarios, número de cuenta, cuánto debo, cuánto te debo, qué cuenta, dónde deposito, dónde
@@ -182,7 +182,7 @@ phrases:
   day: >-
     hoy, mañana, pasado mañana, lunes, martes, miércoles, jueves, viernes, sábado, domingo, fin de
     semana
-  day_prefix: para, el, este, próximo, por, en, de
+  day_prefix: para, el, este, próximo, por, en, de, día
   hour_suffix: am, pm, h, hs, hrs, hora, horas, y media, y cuarto, min, minutos
   inscription: >-
     escrib*, que diga, que ponga, debe decir, dedicatoria, leyenda, con el texto, con el mensaje,
@@ -205,3 +205,4 @@ phrases:
   cash: efectivo, tarjeta
   plural_pronoun: esos, esas, los quiero, las quiero
   sent: enviado, enviada, hecha
+  date_prefix: para el, el día

@@ -151,7 +151,7 @@ phrases:
   day: >-
     hoje, amanhã, segunda feira, na segunda, para segunda, pra segunda, terça, quarta, quinta,
     sexta, feira, sábado, domingo, fim de semana, depois de amanhã
-  day_prefix: para, pra, pro, no, na, em, neste, nesse, próximo, ao
+  day_prefix: para, pra, pro, no, na, em, neste, nesse, próximo, ao, dia
   hour_suffix: h, hs, hrs, hora, horas, e meia, min, minutos
   inscription: escrev*, escrito, com a frase, com o texto, com a mensagem, dizendo
   dedication: parabéns, feliz aniversário
@@ -162,9 +162,11 @@ phrases:
   count_unit: dúzia, cento, unidades, un, und
   repeat: >-
     o de sempre, o mesmo, o mesmo de sempre, o mesmo da última vez, o mesmo de ontem, o mesmo
-    pedido, igual da última vez, repetir o pedido, repetir meu pedido, repete o pedido
+    pedido, igual da última vez, repetir o pedido, repetir meu pedido, repete o pedido, repete, o de
+    ontem
   same_address: mesmo endereço, o mesmo endereço, endereço de sempre
   will_pay: vou pagar, vou fazer o pix, já faço o pix, já pago, pago depois, pago na, vou transferir
   cash: dinheiro, cartão
   plural_pronoun: esses, essas
   sent: enviado, enviei, mandei
+  date_prefix: pro dia, pra dia, para dia, o dia, no dia

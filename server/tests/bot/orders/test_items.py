@@ -16,6 +16,7 @@ from tests.support.ordering import DraftChat
         ("a coffee with milk and another without sugar", {"Coffee": 2}),
         ("3 brownies\nwait no\n4 brownies\nand a coffee", {"Brownie": 4, "Coffee": 1}),
         ("3 brownies actually 4", {"Brownie": 4}),
+        ("do you have brownies?\ni want 3", {"Brownie": 3}),
         ("2 cinn rolls", {"Cinnamon roll": 2}),
         ("How much are 2 brownies?", {}),
         ("I bought 2 brownies yesterday", {}),
@@ -109,6 +110,21 @@ def test_size_that_no_product_has_is_no_quantity(business):
     ProductFactory(business=business, name="Sleeve 13 inch", stock=20)
 
     assert "17 ×" not in DraftChat(business).send_messages("i want 17 inch sleeve").text
+
+
+def test_bare_name_of_another_model_starts_no_order(business):
+    ProductFactory(business=business, name="HP 664 cartridge", unlimited=True)
+    chat = DraftChat(business)
+
+    chat.send_messages("hp 665 cartridge")
+
+    assert chat.quantities == {}
+
+
+def test_bare_name_after_a_retraction_replaces_the_product(bakery_chat):
+    bakery_chat.send_messages("a birthday cake", "actually the lemon tart")
+
+    assert bakery_chat.quantities == {"Lemon tart": 1}
 
 
 def test_missing_quantity_is_requested(bakery_chat):

@@ -7,6 +7,7 @@ from tests.support.factories import ProductFactory
     ("correction", "expected_note"),
     [
         ("no, for Sunday", "for Sunday at 8"),
+        ("on the 20", "on the 20 at 8"),
         ("9am", "for Saturday 9am"),
         ("pick up between 3 and 4", "for Saturday between 3 and 4"),
     ],
@@ -56,6 +57,12 @@ def test_omitted_ingredient_is_noted_although_it_is_in_a_name(bakery_chat, busin
     bakery_chat.send_messages(f"a coffee {wish}")
 
     assert bakery_chat.cart.note.endswith(wish)
+
+
+def test_polite_remark_becomes_a_note(bakery_chat):
+    bakery_chat.send_messages("2 brownies", "toasted pls")
+
+    assert bakery_chat.cart.note == "toasted"
 
 
 def test_dietary_need_is_noted_and_reaches_the_owner(bakery_chat):

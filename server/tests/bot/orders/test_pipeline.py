@@ -1,6 +1,8 @@
 from datetime import timedelta
 from functools import partial
 
+import pytest
+
 from dev.simulator.state import SimulatedCustomer
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message, MessageAuthor
@@ -68,12 +70,14 @@ def test_customer_chooses_which_order_to_cancel(chat, product):
     assert [order.status for order in orders] == ["awaiting_payment", "cancelled"]
 
 
-def test_cancellation_of_a_paid_order_goes_to_the_owner(chat, product, owner_client):
+@pytest.mark.parametrize("text", ["cancel my order", "i want to cancel"])
+def test_cancellation_of_a_paid_order_goes_to_the_owner(chat, product, owner_client, text):
     order = place_order(chat)
     patch_order(owner_client, order, status="paid")
 
-    chat.send_message("cancel my order")
+    reply = send_messages(chat, text)
 
+    assert "can't cancel" in reply
     assert order.status is OrderStatus.PAID
     assert chat.conversation.needs_attention
 

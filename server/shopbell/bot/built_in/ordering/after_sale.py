@@ -59,7 +59,13 @@ def answer_after_sale(tokens: Sequence[Token], session: OrderSession) -> str | N
         return None
     # "Cancel the coffee" removes one line of several.
     is_whole_order = is_bare and not (has_name(tokens) and len(orders[0].items) > 1)
-    if has_cue(tokens, Cue.CANCEL, Cue.ABANDON) and (is_named or (is_whole_order and is_unpaid)):
+    # Where appointments exist, a bare "cancel" after the payment is more likely about one of them.
+    is_open = is_unpaid or (
+        orders[0].status is OrderStatus.PAID
+        and has_cue(tokens, Cue.CANCEL)
+        and not session.tools.service_index.services
+    )
+    if has_cue(tokens, Cue.CANCEL, Cue.ABANDON) and (is_named or (is_whole_order and is_open)):
         return answer_cancellation(tokens, orders, is_named, session)
     if is_unpaid and is_named and not session.has_draft and is_unspecified_change(tokens, number):
         return ask_to_cancel(orders[:1], "ask_to_reorder", session)

@@ -19,6 +19,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_unknown_word,
 )
 from shopbell.bot.language.labels import COMPARISON_INTENTS, LIST_INTENTS, SENSITIVE_TOPICS, Intent
+from shopbell.bot.retrieval.model_numbers import parse_model_numbers
 from shopbell.core.sentences import has_question_mark
 
 LOOKAHEAD_LENGTH = 5
@@ -135,11 +136,33 @@ def is_request(clause: Sequence[Token]) -> bool:
 
 def is_item_list(clause: Sequence[Token], is_ordering: bool) -> bool:
     """True for a request without a known verb. A name alone is one only if `is_ordering`."""
+    if not is_ordering and has_unknown_model(clause):
+        return False
     is_counted = any(token.is_quantity and not is_pronoun(token, clause) for token in clause)
     head = select_head(clause)
     if has_unknown_word(head):
         return is_ordering and is_counted and len(head) == 1
     return is_ordering or is_counted or has_cue(clause, Cue.DAY, *FULFILMENT_CUES)
+
+
+def has_unknown_model(clause: Sequence[Token]) -> bool:
+    """True for "HP 665 cartridge" if the cartridges have other numbers in their names."""
+    has_numbered_name = any(
+        token.name
+        and not token.name.is_full_name
+        and parse_model_numbers(token.name.products[0].name)
+        for token in clause
+    )
+    return (
+        has_numbered_name
+        and any(
+            token.words[0].isdecimal()
+            and not (token.name or token.has_cue(Cue.TIME))
+            and (previous.name or previous.is_unknown or token.has_cue(Cue.MEASURE))
+            for previous, token in pairwise([clause[0], *clause])
+        )
+        and clause[0].number is None
+    )
 
 
 def is_pronoun(token: Token, clause: Sequence[Token]) -> bool:

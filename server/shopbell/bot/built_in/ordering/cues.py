@@ -47,6 +47,7 @@ class Cue(StrEnum):
     TIME = auto()
     DAY = auto()
     DAY_PREFIX = auto()
+    DATE_PREFIX = auto()
     DAY_SUFFIX = auto()
     HOUR_PREFIX = auto()
     HOUR_SUFFIX = auto()
@@ -91,7 +92,14 @@ DETAIL_CUES = (
     Cue.STREET_SUFFIX,
 )
 # These cues matter only beside a number, a day or a payment. Their words keep any other meaning.
-CONTEXT_CUES = (Cue.DAY_PREFIX, Cue.DAY_SUFFIX, Cue.HOUR_SUFFIX, Cue.COUNT_UNIT, Cue.CASH)
+CONTEXT_CUES = (
+    Cue.DAY_PREFIX,
+    Cue.DATE_PREFIX,
+    Cue.DAY_SUFFIX,
+    Cue.HOUR_SUFFIX,
+    Cue.COUNT_UNIT,
+    Cue.CASH,
+)
 IMPLIED_CUES: dict[str, Cue] = {
     Cue.DAY: Cue.TIME,
     Cue.DEDICATION: Cue.INSCRIPTION,

@@ -41,8 +41,12 @@ class NumeralClassifier:
                 matches.append(PhraseMatch(Cue.TIME, indexes))
             elif self.is_measure(indexes):
                 matches.append(PhraseMatch(Cue.MEASURE, indexes))
-            elif self.has_hour_prefix(indexes) or CLOCK_TIME.match(self.words[indexes.start]):
+            elif self.has_prefix(indexes, Cue.HOUR_PREFIX) or CLOCK_TIME.match(
+                self.words[indexes.start]
+            ):
                 matches.append(PhraseMatch(Cue.TIME, indexes))
+            elif self.has_prefix(indexes, Cue.DATE_PREFIX) and not self.precedes_name(indexes):
+                matches.append(PhraseMatch(Cue.DAY, indexes))
             elif previous and self.continues_match(indexes, previous):
                 matches.append(PhraseMatch(previous.label, indexes))
         return matches
@@ -64,9 +68,11 @@ class NumeralClassifier:
 
     def continues_match(self, indexes: range, previous: PhraseMatch) -> bool:
         """True for the second number of "between 3 and 4" and of "10h30"."""
-        next_indexes = range(indexes.stop, indexes.stop + MAX_AFFIX_LENGTH)
         is_near = indexes.start - previous.indexes.stop <= 1
-        return previous.label == Cue.TIME and is_near and not any(map(self.find_name, next_indexes))
+        return previous.label == Cue.TIME and is_near and not self.precedes_name(indexes)
+
+    def precedes_name(self, indexes: range) -> bool:
+        return any(map(self.find_name, range(indexes.stop, indexes.stop + MAX_AFFIX_LENGTH)))
 
     def measure_suffix(self, indexes: range, cue: Cue) -> int:
         """Return the word count of the `cue` phrase that follows `indexes`, or 0."""
@@ -80,11 +86,11 @@ class NumeralClassifier:
             0,
         )
 
-    def has_hour_prefix(self, indexes: range) -> bool:
+    def has_prefix(self, indexes: range, cue: Cue) -> bool:
         """The prefix counts inside a longer phrase too, like the "at" of "deliver at"."""
         starts = range(max(indexes.start - MAX_AFFIX_LENGTH, 0), indexes.start)
         return any(
-            match.label == Cue.HOUR_PREFIX and start + match.indexes.stop == indexes.start
+            match.label == cue and start + match.indexes.stop == indexes.start
             for start in starts
             for match in self.phrases.find_matches(self.words[start : indexes.start])
         )

@@ -54,6 +54,8 @@ class MessageParser:
         self.is_polite = False
         # The words of each yes or no since the last item: "wait, no".
         self.interjections: list[Token] = []
+        # The products that the last question of this message names.
+        self.asked_items: list[ItemRequest] = []
 
     @property
     def is_ordering(self) -> bool:
@@ -120,6 +122,7 @@ class MessageParser:
                 is_asking = False
             if is_asking:
                 question_clauses.append(clause)
+                self.asked_items = parse_items(clause, self.language) if has_name(clause) else []
             else:
                 self.parse_statement(clause)
         self.add_question(question_clauses, is_marked)
@@ -203,8 +206,10 @@ class MessageParser:
         is_retracted = has_cue(head, Cue.NEGATION) and (
             self.message.items or has_cue(head, Cue.RETRACTION)
         )
-        is_restated = has_cue([*head, *clause], Cue.RETRACTION) and any(
-            other.product_ids == item.product_ids for other in self.message.items
+        is_bare_name = item.qty is None and not has_cue(clause, Cue.WANT)
+        is_restated = has_cue([*head, *clause], Cue.RETRACTION) and (
+            is_bare_name
+            or any(other.product_ids == item.product_ids for other in self.message.items)
         )
         return (
             Operation.REPLACE if is_retracted or (is_restated and not item.note) else Operation.SET
@@ -244,6 +249,10 @@ class MessageParser:
             is_assortment=has_cue(head, Cue.ASSORTMENT),
             counts_packs=has_cue(head, Cue.PACK),
         )
+        if len(self.asked_items) == 1 and has_cue(head, Cue.WANT) and not self.message.items:
+            [asked_item] = self.asked_items
+            request.product_ids = asked_item.product_ids
+            request.is_suggestion = request.is_partial_name = asked_item.is_suggestion
         self.message.items.append(request)
         self.message.add_note(clause[clause.index((quantities or pronouns)[-1]) + 1 :])
         return True

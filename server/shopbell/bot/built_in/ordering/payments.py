@@ -21,7 +21,9 @@ def names_payment_method(tokens: Sequence[Token], session: OrderSession) -> bool
     """True for "what's your Venmo?" and "Venmo sent", if the instructions have that word."""
     instructions = session.turn.context.business.payment_instructions
     words = {word for token in tokens if token.is_detail or token.name for word in token.words}
-    is_question = has_intent(tokens, Intent.QUESTION) and collect_topics(tokens) <= {"payment"}
+    is_question = has_intent(tokens, Intent.QUESTION, Intent.FILE) and collect_topics(tokens) <= {
+        "payment"
+    }
     is_relevant = (is_question and bool(words)) or has_cue(tokens, Cue.SENT)
     return is_relevant and words <= set(split_words(instructions))
 

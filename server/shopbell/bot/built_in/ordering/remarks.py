@@ -17,7 +17,7 @@ from shopbell.bot.built_in.ordering.tokens import (
 from shopbell.bot.language.labels import Intent
 
 WISH_CUES = (Cue.WITH, Cue.RESTRICTION, Cue.NEGATION, Cue.OPTION, Cue.MEASURE)
-NOTE_CUES = (*WISH_CUES, *EDIT_CUES, Cue.NOTE, Cue.TIME)
+NOTE_CUES = (*WISH_CUES, *EDIT_CUES, Cue.NOTE, Cue.TIME, Cue.PLEASE)
 # In tokens. A longer remark after an address is a note.
 MAX_ADDRESS_LINE_LENGTH = 4
 

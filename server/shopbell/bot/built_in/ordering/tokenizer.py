@@ -154,6 +154,8 @@ class Tokenizer:
             number, cues = None, set(number_cues)
         if Cue.DAY_SUFFIX in cues and Cue.DAY in select_labels(self.cues, indexes.start - 1):
             cues.add(Cue.TIME)
+        if not name and Cue.DATE_PREFIX in select_labels(self.cues, indexes.start):
+            cues.add(Cue.DAY_PREFIX)
         cues |= {IMPLIED_CUES[cue] for cue in cues & IMPLIED_CUES.keys()}
         is_plain = not (name or cues.difference(CONTEXT_CUES) or values)
         intents = select_labels(self.intents, indexes.start) if not name else frozenset()
