@@ -13,6 +13,7 @@ from shopbell.services.localization import list_languages, load_topic
 # Hindi writers use the anusvara in place of the chandrabindu.
 CHANDRABINDU, ANUSVARA = "\u0901", "\u0902"
 STRETCHED_LETTER = regex.compile(r"(\p{L})\1{2,}")
+# Fewer than the search's in text_folding: a Korean word stays whole, so it can be inflected.
 UNSPACED_SCRIPTS = r"\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}"
 UNSPACED_CHARACTER = regex.compile(f"[{UNSPACED_SCRIPTS}]")
 WORD = regex.compile(

@@ -35,7 +35,9 @@ def join_variant_names(variants: ProductGroup) -> str:
 
 def find_common_name(products: Sequence[ProductInfo]) -> str:
     """Return the words with which every name begins."""
-    columns = zip(*(product.name.split() for product in products), strict=False)
+    names = [product.name for product in products]
+    # What the first and the last name in sort order begin with, all names begin with.
+    columns = zip(min(names).split(), max(names).split(), strict=False)
     return " ".join(words[0] for words in takewhile(lambda words: len(set(words)) == 1, columns))
 
 

@@ -31,9 +31,9 @@ def format_price(product: ProductInfo, turn: DialogTurn, quantity: int = 1) -> s
 
 
 def format_price_range(products: Sequence[ProductInfo], turn: DialogTurn) -> str:
-    by_price = sorted(products, key=lambda product: product.price or 0)
-    prices = dict.fromkeys(format_price(product, turn) for product in (by_price[0], by_price[-1]))
-    return " – ".join(prices)
+    products_by_price = {product.price or 0: product for product in products}
+    bounds = sorted({min(products_by_price), max(products_by_price)})
+    return " – ".join(format_price(products_by_price[price], turn) for price in bounds)
 
 
 def describe_products(products: Sequence[ProductInfo], template: str, turn: DialogTurn) -> Answer:

@@ -3,6 +3,7 @@
 from shopbell.bot.built_in.coverage import TextCoverage, is_in_reply_language
 from shopbell.bot.built_in.excerpts import select_sentences
 from shopbell.bot.built_in.mentions import find_mentions
+from shopbell.bot.built_in.product_lists import group_variants
 from shopbell.bot.built_in.product_text import describe_products
 from shopbell.bot.built_in.request import CustomerRequest
 from shopbell.bot.built_in.service_text import correct_schedule_facts
@@ -65,8 +66,13 @@ def select_referents(
     """After "the brownie is gluten free", "how much is it?" asks about the brownie."""
     if request.has_full_names:
         return request.products
-    is_unambiguous = len(quoted_products) == 1 and not request.topics & FEE_TOPICS
-    return list(quoted_products) if is_unambiguous else []
+    if request.topics & FEE_TOPICS:
+        return []
+    if len(quoted_products) == 1:
+        return list(quoted_products)
+    return (
+        request.products if len(group_variants(request.products)) == 1 and request.numbers else []
+    )
 
 
 def find_named_products(sentence: str, turn: DialogTurn) -> list[ProductInfo]:

@@ -14,7 +14,7 @@ stop_words: >-
   somewhere sorry still take tell than that the their them then there these they this those to today
   tomorrow too u up ur us very wanna want wanted was wasn't we well were what whats when where which
   who why will with wondering would ya yet you your yours two three four five six ten dozen couple
-  few aren't can't cannot couldn't hasn't haven't won't
+  few aren't can't cannot couldn't hasn't haven't won't bout
 special_characters: é
 common_words: >-
   always another answer back bad best better big call change day days different done down early easy
@@ -28,14 +28,14 @@ attribute_words: size sizes color colors colour colours model models flavor flav
 # Words that stand for each other in the name of a product or service.
 name_synonyms: >-
   medium/m gray/grey color/colour/dye/dyed case/cover cases/covers/case band/strap
-  headphones/headset/earphones sd/microsd meter/meters/metre/metres/m small/smaller/s
-  large/larger/big/bigger/l choc/chocolate ip/iphone
+  headphones/headset/earphones meter/meters/metre/metres/m small/smaller/s large/larger/big/bigger/l
+  choc/chocolate ip/iphone sd/microsd/memory
 # After a number, in any language, these name another model: "14 Pro".
 model_qualifiers: pro max plus ultra lite fe
 # A number before one of these is no quantity.
 units: gb tb mb w v mah m mm cm ft inch inches kg g ml oz lb meter meters
 # Ignored like stop words, except in the name of a product.
-filler_words: other type stuff item items regular normal standard
+filler_words: other type stuff item items regular normal standard yo
 intents:
   greeting: >-
     hi, hii, hello, helo, hey, heya, hiya, howdy, greetings, good morning, good afternoon, good
@@ -58,7 +58,7 @@ intents:
     about it, lol, haha, hmm, wow, ugh
   affirmation: yes, yeah, yep, yup, sure, of course
   negation: not, don't, didn't, wasn't, isn't, never
-  condition: what if, what happens if, in case, if it, if my, if the
+  condition: what if, what happens if, in case, if it, if my, if the, if it's, if they
   question: >-
     what time, what, whats, when, where, which, why, how, who, do you, do u, do i, does, can i, can
     you, can u, can we, could you, is there, is it, is the, is this, are the, any, are there, are
@@ -81,7 +81,7 @@ intents:
     wrong order, the wrong, is wrong, was wrong, charged twice, charged me twice, overcharged, not
     working, doesn't work, stopped working, made me sick, got sick, hate, only got, only received,
     spelled wrong, totally dry, arrived crushed, came crushed, dead on arrival, won't turn on, order
-    is late, delivery is late, package is late, was raw, were raw
+    is late, delivery is late, package is late, was raw, were raw, isn't working
   price: &price >-
     price, prices, pricing, priced, cost, costs, how much, hw much, rates, charge, charges, fee,
     fees, what's the price, what is the price, how much is it, how much does, how much for
@@ -107,7 +107,8 @@ topics:
   currency: dollar, dollars, euro, euros, pounds, rupees, rs
   hours: >-
     hours, open, opens, opening, close, closes, closed, closing, timing, timings, shut, opening
-    times, work saturday*, work sunday*, work monday*, work weekends, how late are you
+    times, work saturday*, work sunday*, work monday*, work weekends, how late are you, what time
+    can i come
   holiday: christmas, xmas, easter, thanksgiving, new year, holiday*
   address: >-
     address, located, location, directions, where are you, where r u, where is the shop, where is

@@ -24,7 +24,7 @@ name_synonyms: >-
   funda/carcasa/forro/case audífonos/auriculares/cascos bocina/parlante/altavoz metro/metros/mts/m
   gigas/gb tinta/cartucho
 units: gb tb mb w v mah m mm cm pulgadas kg g ml metro metros gigas
-filler_words: otros otras artículo normal
+filler_words: otros otras artículo normal pal
 intents:
   greeting: >-
     hola, ola, holi, buenas, buenos días, buen día, buenas tardes, buenas noches, qué tal, cómo
@@ -81,7 +81,7 @@ topics:
   hours: >-
     horario*, abren, abre, abrís, abrimos, abiert*, cierran, cierra, cerráis, cerramos, cerrad*,
     atienden, abres, cierras, atiendes, hasta qué hora, trabajan los, trabajan el, trabajas los,
-    trabajas el, hasta q hora
+    trabajas el, hasta q hora, qué hora paso
   holiday: navidad, nochebuena, año nuevo, semana santa, festivo*, feriado*
   address: >-
     dirección, ubicación, ubicad*, dónde están, dónde estáis, dónde queda*, dónde se encuentra*,
@@ -140,6 +140,7 @@ topics:
   fast_charging: carga rápida, power delivery
   waterproofing: impermeable*, resistente* al agua, contra agua, prueba de agua, mojar*, sumergible*
   wattage: watts, vatios, potencia
+  microphone: micrófono
 relations:
   compatibility: >-
     compatib*, sirve* para, sirve* con, sirve* en, le sirve*, funciona* con, funciona* en, funciona*

@@ -129,6 +129,7 @@ topics:
   fast_charging: turbo, carregamento rápido, power delivery
   waterproofing: prova d'água, prova de água, resistente à água, impermeável, molhar
   wattage: watts, potência
+  microphone: microfone
 relations:
   compatibility: >-
     compatív*, serve* no, serve* na, serve* em, serve* para, serve* pra, serve* pro, funciona* com,

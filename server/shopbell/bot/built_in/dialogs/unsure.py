@@ -65,7 +65,12 @@ def asks_for_unknown_product(request: CustomerRequest) -> bool:
         return False
     if request.topics or request.relation:
         return False
-    is_bare_name = request.has_product_modifier and not request.has_intent(Intent.QUESTION)
+    is_bare_name = (
+        request.has_product_modifier
+        and not request.has_intent(Intent.QUESTION)
+        # A statement with more unknown words is a remark about the product, not a name.
+        and (request.is_question or len(request.subject_words) <= len(request.name_words))
+    )
     return is_bare_name or request.has_intent(*PRODUCT_INTENTS)
 
 
