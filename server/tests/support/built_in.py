@@ -2,7 +2,6 @@ from dataclasses import replace
 
 from shopbell.bot.built_in.engine import BuiltInReplyEngine
 from shopbell.bot.context import BusinessProfile, HistoryMessage, ReplyContext
-from shopbell.bot.draft import RequestHandoff
 from shopbell.bot.reply_language import detect_reply_language
 from shopbell.bot.tools import BotTools
 from shopbell.channels.capabilities import ChannelCapabilities
@@ -50,8 +49,8 @@ def generate_last_reply(business, *texts):
     return draft
 
 
-def get_handoff(draft):
-    return next((action for action in draft.actions if isinstance(action, RequestHandoff)), None)
+def list_source_titles(draft):
+    return [source.title for source in draft.sources]
 
 
 def create_pdf_asset(business, size_bytes=1000, **fields):

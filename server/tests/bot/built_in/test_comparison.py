@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.built_in import generate_last_reply, generate_reply
+from tests.support.built_in import generate_last_reply, generate_reply, list_source_titles
 from tests.support.factories import ProductFactory
 
 
@@ -17,7 +17,7 @@ from tests.support.factories import ProductFactory
 def test_comparison_names_the_product(bakery, text, expected_name):
     draft = generate_reply(bakery, text)
 
-    assert [source.title for source in draft.sources] == [expected_name]
+    assert list_source_titles(draft) == [expected_name]
     assert not draft.needs_attention
 
 
@@ -43,4 +43,4 @@ def test_bargaining_goes_to_the_owner(bakery, text):
 def test_price_limit_lists_only_the_products_within_it(bakery):
     draft = generate_reply(bakery, "any cakes under $30?")
 
-    assert [source.title for source in draft.sources] == ["Carrot cake, small"]
+    assert list_source_titles(draft) == ["Carrot cake, small"]

@@ -4,7 +4,11 @@ from shopbell.bot.draft import RequestHandoff
 from shopbell.models.channel import ChannelKind
 from shopbell.models.conversation import AttentionReason
 from shopbell.models.knowledge_item import KnowledgeSource
-from tests.support.built_in import generate_last_reply, generate_reply, get_handoff
+from tests.support.built_in import (
+    generate_last_reply,
+    generate_reply,
+    list_source_titles,
+)
 from tests.support.factories import BusinessFactory, KnowledgeItemFactory
 
 PAGE = (
@@ -106,7 +110,7 @@ def test_channel_entry_outranks_manual_entry_and_website(business, channel_kind,
 def test_uncovered_question_is_handed_off_without_a_guess(bakery, text):
     draft = generate_reply(bakery, text)
 
-    assert get_handoff(draft) == RequestHandoff(AttentionReason.UNSURE, text)
+    assert draft.handoff == RequestHandoff(AttentionReason.UNSURE, text)
     assert draft.sources == []
 
 
@@ -138,11 +142,11 @@ def test_burst_of_fragments_gets_one_answer(bakery):
 def test_two_questions_in_one_message_are_both_answered(bakery):
     draft = generate_reply(bakery, "how much is the lemon tart and do you deliver?")
 
-    assert [source.title for source in draft.sources] == ["Lemon tart", "Delivery"]
+    assert list_source_titles(draft) == ["Lemon tart", "Delivery"]
 
 
 def test_only_the_unanswered_question_is_handed_off(bakery):
     draft = generate_reply(bakery, "Do you deliver? Is there a loyalty scheme?")
 
     assert "We deliver" in draft.text
-    assert get_handoff(draft).question == "Is there a loyalty scheme?"
+    assert draft.handoff.question == "Is there a loyalty scheme?"

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.built_in import generate_last_reply, generate_reply
+from tests.support.built_in import generate_last_reply, generate_reply, list_source_titles
 from tests.support.factories import KnowledgeItemFactory, ProductFactory
 
 
@@ -29,7 +29,7 @@ def test_allergens_of_the_named_product_are_quoted(business):
 def test_product_in_a_quoted_entry_becomes_the_referent(business):
     draft = generate_last_reply(business, "anything gluten free?", "how much is it")
 
-    assert [source.title for source in draft.sources] == ["Brownie"]
+    assert list_source_titles(draft) == ["Brownie"]
 
 
 def test_weekday_follow_up_repeats_the_hours(business):

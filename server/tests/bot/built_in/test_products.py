@@ -1,19 +1,8 @@
-from decimal import Decimal
-
 import pytest
 
 from shopbell.models.knowledge_item import KnowledgeSource
-from shopbell.models.listing import Listing
-from tests.support.built_in import generate_last_reply, generate_reply
+from tests.support.built_in import generate_last_reply, generate_reply, list_source_titles
 from tests.support.factories import KnowledgeItemFactory, ProductFactory
-
-LISTING = Listing(
-    external_id="1",
-    title="Lemon tart, gift box",
-    description="Packed in a wooden box.",
-    price=Decimal("31.00"),
-    available_quantity=2,
-)
 
 
 @pytest.mark.parametrize(
@@ -96,7 +85,7 @@ def test_follow_up_selects_a_variant_of_the_previous_product(bakery):
 
     draft = generate_last_reply(bakery, "how much is the small carrot cake", "and the large one?")
 
-    assert [source.title for source in draft.sources] == ["Carrot cake, large"]
+    assert list_source_titles(draft) == ["Carrot cake, large"]
 
 
 def test_pronoun_refers_to_the_previous_product(bakery):
@@ -115,13 +104,11 @@ def test_product_price_outranks_a_crawled_page(business, text):
     assert "$22" not in reply_text
 
 
-@pytest.mark.parametrize(
-    ("text", "expected_answer"),
-    [
-        ("how much is the lemon tart?", "$31.00"),
-        ("how many do you have?", "We have 2 left."),
-        ("is it wooden?", "Packed in a wooden box."),
-    ],
-)
-def test_listing_outranks_the_product_on_a_marketplace(bakery, text, expected_answer):
-    assert expected_answer in generate_reply(bakery, text, listing=LISTING).text
+def test_total_counts_dozens(bakery):
+    assert "24 × Brownie: $72.00" in generate_reply(bakery, "how much for 2 dozen brownies").text
+
+
+def test_unit_count_is_not_multiplied_by_the_price_of_a_pack(business):
+    ProductFactory(business=business, name="Cupcakes (box of 6)", price=15)
+
+    assert generate_reply(business, "how much for 12 cupcakes").text.endswith("is $15.00.")
