@@ -23,11 +23,13 @@ function addConversationWithoutEvent() {
 
 test('the handshake carries the session’s token', async () => {
   const { services, store } = await renderConnectedInbox();
+  const token = selectToken(store.getState());
 
   const [[url, options]] = services.createSocket.mock.calls;
 
   expect(url).toBe(services.apiUrl);
-  expect(options.auth).toEqual({ token: selectToken(store.getState()) });
+  expect(options.auth).toEqual({ token });
+  expect(options.extraHeaders.Authorization).toBe(`Bearer ${token}`);
 });
 
 test('nothing is polled while the socket is connected', async () => {

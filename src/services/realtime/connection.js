@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
+import { buildRequestHeaders } from '../../api/headers';
 import { sessionEnded } from '../../redux/sessionSlice';
 import { resumeOutbox } from '../outbox';
 import { eventHandlers } from './handlers';
@@ -23,7 +24,11 @@ const SOCKET_OPTIONS = {
  * @returns {() => void} Closes the connection.
  */
 export function openConnection({ apiUrl, createSocket, token, dispatch }) {
-  const socket = createSocket(apiUrl, { ...SOCKET_OPTIONS, auth: { token } });
+  const socket = createSocket(apiUrl, {
+    ...SOCKET_OPTIONS,
+    auth: { token },
+    extraHeaders: buildRequestHeaders(token),
+  });
   const { invalidateTags, cancelInvalidation } = createTagInvalidator(dispatch);
   const refetchMissedChanges = createSynchronizer(dispatch, socket);
   let reconnectTimeoutId;
