@@ -1,6 +1,7 @@
 """Products. Callers hold the row lock of a product that they change."""
 
 import re
+import unicodedata
 from typing import Any
 
 from sqlalchemy import literal
@@ -15,6 +16,7 @@ from shopbell.models.media_file import MediaFile
 from shopbell.models.product import LOW_STOCK_THRESHOLD, MAX_STOCK, Product, build_search_key
 from shopbell.schemas.products import ProductQuery, ProductRequest
 from shopbell.services.media.cleanup import release_files
+from shopbell.services.media.file_types import PILLOW_FORMATS
 from shopbell.services.media.files import read_upload, store_media
 from shopbell.services.media.owner_uploads import convert_upload
 from shopbell.services.money import normalize_amount
@@ -28,7 +30,9 @@ LIKE_METACHARACTER = re.compile(r"[\\%_]")
 
 def list_products(business: Business, query: ProductQuery) -> RowPage[Product]:
     statement = select_owned(Product, business).options(selectinload(Product.image))
-    for word in LIKE_METACHARACTER.sub(r"\\\g<0>", query.search).split():
+    # Normalize before escaping: build_search_key turns a full-width percent sign into a wildcard.
+    search = unicodedata.normalize("NFKD", query.search)
+    for word in LIKE_METACHARACTER.sub(r"\\\g<0>", search).split():
         pattern = build_search_key(literal(f"%{word}%"))
         statement = statement.where(Product.search_name.like(pattern))
     available_quantity = Product.stock - Product.reserved
@@ -86,7 +90,7 @@ def adjust_stock(product: Product, delta: int) -> None:
 
 def store_image(business: Business, upload: FileStorage) -> MediaFile:
     """Call with no transaction open."""
-    if not read_upload(upload).mime.startswith("image/"):
+    if read_upload(upload).mime not in PILLOW_FORMATS:
         raise InvalidFieldError("file", OwnerText("Choose a photo."))
     upload.seek(0)
     converted = convert_upload(upload, is_portable)

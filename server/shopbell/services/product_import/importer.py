@@ -60,7 +60,10 @@ def import_products(
     table = run_in_thread(partial(read_product_table, read_upload(upload)))
     # Keeps two concurrent imports from both creating a product.
     lock_business(business)
-    changes, problems = plan_changes(business, table)
+    products_by_key = lock_named_products(business, set(build_name_keys(table).values()))
+    changes, problems = run_in_thread(
+        partial(plan_changes, table, products_by_key, business.currency)
+    )
     response = build_response(table, changes, problems, locale)
     check_product_limit(business, response.created_count)
     if not is_dry_run:
@@ -70,16 +73,12 @@ def import_products(
 
 
 def plan_changes(
-    business: Business, table: ProductTable
+    table: ProductTable, products_by_key: dict[str, list[Product]], default_currency: str
 ) -> tuple[list[ProductChange], list[RowProblem]]:
-    parser = RowParser(table, business.currency)
-    keys = {
-        number: build_name_key(table.get_value(row, "name")) for number, row in table.rows.items()
-    }
-    products_by_key = lock_named_products(business, set(keys.values()))
+    parser = RowParser(table, default_currency)
     first_row_numbers: dict[str, int] = {}
     changes, problems = [], []
-    for row_number, key in keys.items():
+    for row_number, key in build_name_keys(table).items():
         try:
             if key and first_row_numbers.setdefault(key, row_number) != row_number:
                 message = OwnerText("Row {row} has the same name.", row=str(first_row_numbers[key]))
@@ -95,6 +94,12 @@ def plan_changes(
             column = format_column(table.column_indexes.get(error.details[0].field, 0))
             problems.append(RowProblem(row_number, f"{column}{row_number}", error.message))
     return changes, problems
+
+
+def build_name_keys(table: ProductTable) -> dict[int, str]:
+    return {
+        number: build_name_key(table.get_value(row, "name")) for number, row in table.rows.items()
+    }
 
 
 def build_name_key(name: str) -> str:
