@@ -41,7 +41,6 @@ class CommentStep(StrEnum):
     EDIT = auto()
     # Delete the reply, then continue with CREATE.
     REPLACE = auto()
-    HIDE = auto()
     DELETE = auto()
 
 
