@@ -5,7 +5,6 @@ from tests.support.appointments import (
     create_appointment,
     move_clock,
     prepare_bookings,
-    run_periodic_task,
 )
 from tests.support.chats import create_chat
 from tests.support.database import update_row
@@ -22,7 +21,7 @@ def test_reminder_is_sent_once_at_the_lead_time(business, simulator, worker, clo
     reminder_counts = []
     for minutes_before_start in (61, 59, 30):
         move_clock(clock, appointment.start - timedelta(minutes=minutes_before_start))
-        run_periodic_task(worker, "enqueue_due_reminders")
+        worker.run_periodic_task("enqueue_due_reminders")
         reminder_counts.append(len(chat.replies[1:]))
 
     assert reminder_counts == [0, 1, 1]
