@@ -4,6 +4,7 @@ import { expect } from '@playwright/test';
 
 import {
   locateButton,
+  locateField,
   locateInboxRow,
   locateText,
   openChat,
@@ -90,6 +91,12 @@ test.describe('a long chat', () => {
 
     await expect(locateText(page, `Note ${newestOlderNumber}`)).toBeVisible();
     await expect.poll(getPosition).toBeCloseTo(expectedPosition, 0);
+  });
+
+  test('keeps the newest message above a growing composer', async ({ page }) => {
+    await locateField(page, 'Message').fill('One\nTwo\nThree\nFour\nFive');
+
+    await expect(locateText(page, `Note ${MESSAGE_COUNT}`)).toBeInViewport({ ratio: 1 });
   });
 
   test('announces a new message instead of scrolling to it', async ({ page, messenger }) => {

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     marginTop: -spacing.md,
     marginBottom: -spacing.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.sm },
 });

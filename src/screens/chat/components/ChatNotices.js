@@ -50,6 +50,10 @@ export function ChatNotices({ conversation }) {
 }
 
 const styles = StyleSheet.create({
-  listing: { paddingHorizontal: spacing.gutter, paddingVertical: 0, backgroundColor: colors.bar },
+  listing: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.bar,
+  },
   attention: { paddingHorizontal: spacing.gutter, borderRadius: 0 },
 });

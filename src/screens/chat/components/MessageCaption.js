@@ -43,7 +43,7 @@ export function MessageCaption({ message, timeLabel, onShowTrace }) {
         {parts.filter(Boolean).join(' · ')}
         {onShowTrace && ' ·'}
       </Text>
-      {onShowTrace && <CaptionLink label={t('trace.title')} onPress={onShowTrace} />}
+      {onShowTrace && <CaptionLink label={t('trace.link')} onPress={onShowTrace} />}
       {author === 'owner' && <DeliveryMark message={message} />}
     </BubbleCaption>
   );

@@ -68,17 +68,22 @@ export function MessageList({
   const listRef = useRef(null);
   const hasNewerPage = history.hasPreviousPage;
   const scroll = useScrollToNewest(listRef, rows, hasNewerPage);
+  const hasSeveralPages = Boolean(history.pages?.[0].nextCursor);
 
-  const renderItem = ({ item: { message, endsGroup, trace } }) => (
-    <MessageItem
-      message={message}
-      isHighlighted={message.id === highlightedMessageId}
-      endsGroup={endsGroup}
-      trace={trace}
-      channelName={channelName}
-      dateFormatter={dateFormatter}
-      onShowTrace={traceSheet.openSheet}
-    />
+  const renderItem = ({ item, index }) => (
+    <>
+      {/* A short chat's rows are at the bottom of the screen, far from the list's header. */}
+      {index === 0 && !hasSeveralPages && <DayLabel row={item} />}
+      <MessageItem
+        message={item.message}
+        isHighlighted={item.message.id === highlightedMessageId}
+        endsGroup={item.endsGroup}
+        trace={item.trace}
+        channelName={channelName}
+        dateFormatter={dateFormatter}
+        onShowTrace={traceSheet.openSheet}
+      />
+    </>
   );
 
   return (
@@ -102,10 +107,12 @@ export function MessageList({
         onEndReached={history.loadPreviousPage}
         onEndReachedThreshold={0.5}
         onScroll={scroll.handleScroll}
+        onLayout={highlightedMessageId ? undefined : scroll.handleLayout}
         ItemSeparatorComponent={DaySeparator}
         ListHeaderComponent={
-          <View style={[styles.header, history.pages?.[0].nextCursor && styles.pagingHeader]}>
-            {history.hasNextPage ? <ListFooter list={history} /> : <DayLabel row={rows[0]} />}
+          <View style={[styles.header, hasSeveralPages && styles.pagingHeader]}>
+            <ListFooter list={history} />
+            {hasSeveralPages && !history.hasNextPage && <DayLabel row={rows[0]} />}
           </View>
         }
         ListFooterComponent={<NewerPageFooter history={history} />}

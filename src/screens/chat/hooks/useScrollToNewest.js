@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Within this fraction of the viewport from the bottom, the list follows new messages. */
@@ -12,6 +12,7 @@ export function useScrollToNewest(listRef, rows, hasNewerPage) {
   const isMotionReduced = useReducedMotion();
   // The newest row at the time that the owner scrolled away, or null while near the bottom.
   const [lastSeenKey, setLastSeenKey] = useState(null);
+  const viewportHeightRef = useRef(0);
   const newestRow = rows.at(-1);
   const newestUnsentKey = newestRow.message.outboxEntry && newestRow.key;
   const lastSeenIndex = rows.findIndex((row) => row.key === lastSeenKey);
@@ -29,10 +30,19 @@ export function useScrollToNewest(listRef, rows, hasNewerPage) {
     setLastSeenKey((key) => (isNearEnd || hasNewerPage ? null : (key ?? newestRow.key)));
   }
 
+  /** A growing composer or a new banner would otherwise push the newest message out of view. */
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.height < viewportHeightRef.current && lastSeenKey === null) {
+      listRef.current.scrollToEnd({ animated: false });
+    }
+    viewportHeightRef.current = layout.height;
+  }
+
   return {
     isScrolledAway: lastSeenKey !== null,
     newMessageCount: lastSeenIndex === -1 ? 0 : rows.length - 1 - lastSeenIndex,
     handleScroll,
+    handleLayout,
     scrollToNewest: () => listRef.current.scrollToEnd({ animated: !isMotionReduced }),
   };
 }

@@ -51,7 +51,7 @@ export function CommentReply({ comment, onShowTrace }) {
           {t(`reply.${state}`)}
         </Text>
         {state === 'bot' && comment.trace && (
-          <CaptionLink label={t('chat:trace.title')} onPress={() => onShowTrace(comment.trace)} />
+          <CaptionLink label={t('chat:trace.link')} onPress={() => onShowTrace(comment.trace)} />
         )}
       </View>
       {Boolean(text) && <Text color={isPublic ? 'textPrimary' : 'textSecondary'}>{text}</Text>}
