@@ -53,5 +53,5 @@ export { ListFooter } from './states/ListFooter';
 export { NoMatches } from './states/NoMatches';
 export { ProgressBar } from './states/ProgressBar';
 export { RecordLoader } from './states/RecordLoader';
-export { Skeleton, SkeletonGroup, SkeletonRows } from './states/Skeleton';
+export { Skeleton, SkeletonCards, SkeletonGroup, SkeletonRows } from './states/Skeleton';
 export { Spinner } from './states/Spinner';

@@ -65,6 +65,16 @@ describe('the card', () => {
 });
 
 describe('the checklist', () => {
+  test('opens in place of the preview while the bot is untrained', async () => {
+    Object.assign(setup, { subjects: [], hasAnswered: false });
+    const { user, navigation } = await renderScreen('Inbox');
+    await screen.findByLabelText(CARD_NAME);
+
+    await pressButton(user, 'Try your bot first');
+
+    expect(navigation.getCurrentRoute().name).toBe('Setup');
+  });
+
   test('saves opening hours without typing', async () => {
     Object.assign(setup, { subjects: [], hasAnswered: false });
     const requests = recordRequests('post', '/knowledge-items');
@@ -75,7 +85,7 @@ describe('the checklist', () => {
     await pressButton(user, 'Save');
 
     await screen.findByText('Your bot knows your hours');
-    expect(requests[0].body).toEqual({ title: 'Opening hours', body: 'Every day, 10 am to 8 pm' });
+    expect(requests[0].body).toEqual({ title: 'Opening hours', body: 'We’re open every day, 10 am to 8 pm.' });
   });
 
   test('keeps the reply on screen after it completes the step', async () => {
@@ -96,7 +106,7 @@ test.each([
   ['entry', 'Do you deliver?', 'Do you deliver?'],
   ['product', 'Lemon tart', 'How much is Lemon tart?'],
   ['hours', '', 'When are you open?'],
-  ['page', 'Delivery | Lemon Tree Bakery', 'What about Delivery?'],
+  ['page', 'Delivery | Lemon Tree Bakery', 'What about “Delivery”?'],
 ])('the %s "%s" suggests "%s"', (type, title, expectedQuestion) => {
   expect(listSuggestedQuestions([{ type, title }])).toEqual([expectedQuestion]);
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, opacities, radii, shadows, sizes, spacing } from '../../theme';
 import { Text } from '../display/Text';
@@ -51,7 +51,11 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <Spinner size={18} color={labelColor} aria-hidden />}
-      {Icon && !isLoading && <Icon size={isSmall ? 16 : 18} color={colors[labelColor]} />}
+      {Icon && !isLoading && (
+        <View>
+          <Icon size={isSmall ? 16 : 18} color={colors[labelColor]} />
+        </View>
+      )}
       <Text
         variant={isSmall ? 'label' : 'button'}
         color={labelColor}

@@ -17,9 +17,11 @@ export function Hero({ icon, title, subtitle, isLarge = false, style }) {
         <Text role="heading" variant={isLarge ? 'display' : 'figure'} align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center">
-          {subtitle}
-        </Text>
+        {Boolean(subtitle) && (
+          <Text color="textSecondary" align="center">
+            {subtitle}
+          </Text>
+        )}
       </View>
     </View>
   );

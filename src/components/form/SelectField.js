@@ -30,7 +30,7 @@ export function SelectField({ control, name, rules, label, hint, icon: Icon, opt
         onPress={() => setIsOpen(true)}
         style={[fieldStyles.box, isOpen && fieldStyles.focused, error && fieldStyles.invalid]}
       >
-        {Icon && <Icon size={20} color={colors.accent} />}
+        {Icon ? <Icon size={20} color={colors.accent} /> : selectedOption?.leading}
         <Text
           variant="message"
           color={selectedOption ? 'textPrimary' : 'textPlaceholder'}

@@ -19,7 +19,14 @@ function ItemGap() {
  *
  * @param {{ list: ReturnType<typeof import('../../hooks/usePagedList').usePagedList> }} props
  */
-export function PagedList({ list, skeleton, emptyState, onRefresh = list.refetch, ...listProps }) {
+export function PagedList({
+  list,
+  skeleton,
+  emptyState,
+  onRefresh = list.refetch,
+  contentContainerStyle,
+  ...listProps
+}) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
 
@@ -45,8 +52,11 @@ export function PagedList({ list, skeleton, emptyState, onRefresh = list.refetch
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={<ListFooter list={list} />}
       contentContainerStyle={{
+        // Centres the empty state and the error.
+        flexGrow: list.items.length === 0 ? 1 : 0,
         paddingHorizontal: spacing.gutter,
         paddingBottom: insets.bottom + sizes.scrollEndPadding,
+        ...contentContainerStyle,
       }}
       {...listProps}
     />

@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 
 import { colors, radii, spacing } from '../../theme';
 import { Button } from '../controls/Button';
@@ -42,13 +42,17 @@ export function ConfirmProvider({ children }) {
     <ConfirmContext value={requestConfirmation}>
       {children}
       <Portal>
-        <Dialog visible={request.isOpen} onDismiss={() => closeDialog(false)} style={styles.dialog}>
+        <Modal
+          visible={request.isOpen}
+          onDismiss={() => closeDialog(false)}
+          overlayAccessibilityLabel={t('actions.dismiss')}
+          contentContainerStyle={styles.dialog}
+        >
           <ScrollView
             role="alertdialog"
             aria-label={request.title}
             testID="confirm-dialog"
             alwaysBounceVertical={false}
-            style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
             <Text role="heading" variant="screenTitle">
@@ -72,7 +76,7 @@ export function ConfirmProvider({ children }) {
               />
             </View>
           </ScrollView>
-        </Dialog>
+        </Modal>
       </Portal>
     </ConfirmContext>
   );
@@ -81,13 +85,12 @@ export function ConfirmProvider({ children }) {
 const styles = StyleSheet.create({
   dialog: {
     maxHeight: '90%',
+    marginHorizontal: spacing.xl,
     borderWidth: 1,
     borderRadius: radii.sheet,
     borderColor: colors.cardBorder,
     backgroundColor: colors.bar,
   },
-  // Overrides the top margin that Dialog adds to its first child.
-  scrollView: { marginTop: 0 },
   content: { gap: spacing.sm, padding: spacing.xxl },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.lg },
   action: { flexGrow: 1 },

@@ -24,6 +24,14 @@ function SheetBackdrop({ style, ...backdropProps }) {
   );
 }
 
+function SheetBackground({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
 /** Keeps VoiceOver from reaching the screen behind the sheet. */
 function ModalContainer({ children }) {
   return (
@@ -94,8 +102,9 @@ export function SheetModal({ isOpen, onClose, ...modalProps }) {
       stackBehavior="push"
       containerComponent={ModalContainer}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      // The library's own background and handle have English accessibility labels.
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       {...modalProps}
     />
   );
@@ -105,12 +114,19 @@ const styles = StyleSheet.create({
   container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.bar,
   },
-  handle: { width: 40, backgroundColor: colors.raisedOnTabBar },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.round,
+    backgroundColor: colors.raisedOnTabBar,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

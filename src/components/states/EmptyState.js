@@ -13,6 +13,7 @@ import { Text } from '../display/Text';
  * @param {Function} [props.icon] Drawn on a tile of `tone`. For a picture, use `illustration`.
  * @param {object} [props.action] Props of the main <Button>.
  * @param {object} [props.secondaryAction] Props of a link below it.
+ * @param {boolean} [props.isAboveKeyboard] Aligns it to the top instead of the centre.
  */
 export function EmptyState({
   icon,
@@ -22,12 +23,20 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
+  isAboveKeyboard = false,
   style,
 }) {
   const isShortWindow = useIsShortWindow();
 
   return (
-    <View style={[styles.container, isShortWindow && styles.short, style]}>
+    <View
+      style={[
+        styles.container,
+        isShortWindow && styles.short,
+        isAboveKeyboard && styles.aboveKeyboard,
+        style,
+      ]}
+    >
       {illustration ??
         (icon && <IconTile icon={icon} tone={tone} size={isShortWindow ? 48 : 64} />)}
       <View style={styles.column}>
@@ -59,6 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxl,
   },
-  short: { gap: spacing.md, paddingTop: spacing.sm },
+  short: { gap: spacing.lg, paddingTop: spacing.sm },
+  aboveKeyboard: { flexGrow: 0, paddingTop: 32 },
   column: { gap: spacing.sm, width: '100%', maxWidth: 306 },
 });

@@ -8,6 +8,7 @@ export function NoMatches() {
 
   return (
     <EmptyState
+      isAboveKeyboard
       icon={SearchXIcon}
       title={t('search.noResults')}
       message={t('search.noResultsHint')}

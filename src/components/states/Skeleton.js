@@ -39,26 +39,46 @@ export function SkeletonGroup({ children, style }) {
   );
 }
 
+function SkeletonRow({ leadingRadius = radii.tile }) {
+  return (
+    <View style={styles.row}>
+      <Skeleton width={40} height={40} radius={leadingRadius} />
+      <View style={styles.lines}>
+        <Skeleton width="45%" />
+        <Skeleton width="70%" height={11} />
+      </View>
+    </View>
+  );
+}
+
 /** The skeleton of a <RowGroup>. */
 export function SkeletonRows({ rowCount = 3 }) {
   return (
     <SkeletonGroup>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} style={styles.row}>
-            <Skeleton width={40} height={40} radius={radii.tile} />
-            <View style={styles.lines}>
-              <Skeleton width="45%" />
-              <Skeleton width="70%" height={11} />
-            </View>
-          </View>
+          <SkeletonRow key={index} />
         ))}
       </RowGroup>
     </SkeletonGroup>
   );
 }
 
+/** The skeleton of a list with one <Card> for each row. */
+export function SkeletonCards({ cardCount = 5, hasAvatars = false }) {
+  return (
+    <SkeletonGroup style={styles.cards}>
+      {Array.from({ length: cardCount }, (_, index) => (
+        <RowGroup key={index}>
+          <SkeletonRow leadingRadius={hasAvatars ? radii.round : radii.tile} />
+        </RowGroup>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  cards: { gap: spacing.sm },
   lines: { flex: 1, gap: spacing.sm },
 });

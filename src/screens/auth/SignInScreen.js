@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { getFieldRules } from '../../api/fieldRules';
 import { useLogInWithPasswordMutation } from '../../api/generated/endpoints';
 import { Banner, Button, Hero, PasswordField, ScrollScreen } from '../../components';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { selectSession } from '../../redux/sessionSlice';
 import { spacing } from '../../theme';
 import { AuthActions } from './components/AuthActions';
@@ -18,6 +19,8 @@ export function SignInScreen({ navigation }) {
   const [logInWithPassword] = useLogInWithPasswordMutation();
   const { form, submitForm } = useCredentialsForm(logInWithPassword);
   const { isSubmitted } = form.formState;
+  // On a short screen, the tagline would push the link to Register out of view.
+  const tagline = useIsShortWindow() ? undefined : t('signIn.tagline');
 
   function openWithEmail(routeName) {
     navigation.navigate(routeName, { email: form.getValues('email') });
@@ -25,7 +28,7 @@ export function SignInScreen({ navigation }) {
 
   return (
     <ScrollScreen contentStyle={styles.content}>
-      <Hero isLarge title={t('common:appName')} subtitle={t('signIn.tagline')} />
+      <Hero isLarge title={t('common:appName')} subtitle={tagline} />
       {hasExpired && !isSubmitted && <Banner message={t('signIn.sessionExpired')} />}
       <EmailField
         control={form.control}
@@ -65,6 +68,6 @@ export function SignInScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xxl, paddingHorizontal: spacing.xl },
+  content: { paddingTop: spacing.md, paddingHorizontal: spacing.xl },
   forgotPassword: { alignSelf: 'flex-end' },
 });

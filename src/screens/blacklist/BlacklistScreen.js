@@ -7,7 +7,7 @@ import {
   PagedList,
   Screen,
   ScreenHeader,
-  SkeletonRows,
+  SkeletonCards,
   Text,
 } from '../../components';
 import { BanIcon, PlusIcon } from '../../components/icons';
@@ -41,7 +41,7 @@ export function BlacklistScreen({ navigation }) {
             </Text>
           ) : null
         }
-        skeleton={<SkeletonRows rowCount={4} />}
+        skeleton={<SkeletonCards hasAvatars />}
         emptyState={
           <EmptyState
             icon={BanIcon}

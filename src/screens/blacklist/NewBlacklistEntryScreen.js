@@ -55,7 +55,7 @@ export function NewBlacklistEntryScreen() {
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <Banner message={t('form.note')} />
+      <Banner tone="neutral" message={t('form.note')} />
     </EditorScreen>
   );
 }

@@ -20,10 +20,13 @@ export function ContactsScreen({ navigation }) {
   const { formatListTime } = useDateFormatter();
   const { search, fieldProps } = useSearchText();
   const list = usePagedList(contactPages, { search }, { refetchOnMountOrArgChange: true });
+  const hasNoContacts = Boolean(list.pages) && list.items.length === 0 && !search;
 
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
-      <SearchField label={t('list.search')} style={styles.search} {...fieldProps} />
+      {!hasNoContacts && (
+        <SearchField label={t('list.search')} style={styles.search} {...fieldProps} />
+      )}
       <PagedList
         // The key resets the scroll position for each search.
         key={search}

@@ -23,7 +23,8 @@ export function InboxScreen({ navigation, route }) {
   const { data: business } = useGetBusinessQuery();
   const { data: inboxSummary } = useGetInboxSummaryQuery();
   const { data: commentSummary } = useGetCommentSummaryQuery();
-  const hasChats = usePagedList(conversationPages).items.length > 0;
+  const conversations = usePagedList(conversationPages);
+  const hasChats = conversations.items.length > 0;
   const segment = route.params?.segment === 'comments' ? 'comments' : 'chats';
   const replyCount = inboxSummary?.botReplyCountToday;
   const subtitle = replyCount ? t('subtitle', { count: replyCount }) : business?.name;
@@ -50,7 +51,7 @@ export function InboxScreen({ navigation, route }) {
   return (
     <Screen header={<TabHeader title={t('title')} subtitle={subtitle} actions={actions} />}>
       {hasChats && <DismissiblePermissionBanner style={styles.banner} />}
-      <SetupCard style={styles.banner} />
+      {conversations.pages && !hasChats && <SetupCard style={styles.banner} />}
       <SegmentedControl
         options={segments}
         value={segment}

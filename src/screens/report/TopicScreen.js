@@ -10,7 +10,7 @@ import {
   PagedList,
   Screen,
   ScreenHeader,
-  SkeletonRows,
+  SkeletonCards,
   Text,
 } from '../../components';
 import { GraduationCapIcon, MessageCircleOffIcon } from '../../components/icons';
@@ -70,7 +70,7 @@ export function TopicScreen({ navigation, route }) {
     >
       <PagedList
         list={list}
-        skeleton={<SkeletonRows rowCount={5} />}
+        skeleton={<SkeletonCards hasAvatars />}
         emptyState={outdatedState}
         ListHeaderComponent={
           topic && (

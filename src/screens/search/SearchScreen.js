@@ -18,7 +18,12 @@ export function SearchScreen() {
         <SearchResults key={search} search={search} />
       ) : (
         <ScrollView keyboardDismissMode="on-drag">
-          <EmptyState icon={SearchIcon} title={t('introTitle')} message={t('introMessage')} />
+          <EmptyState
+            isAboveKeyboard
+            icon={SearchIcon}
+            title={t('introTitle')}
+            message={t('introMessage')}
+          />
         </ScrollView>
       )}
     </Screen>

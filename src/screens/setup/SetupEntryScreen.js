@@ -13,14 +13,12 @@ function HoursPresets({ form }) {
   return (
     <Section title={t('presetsTitle')}>
       <ChipGroup>
-        {t('presets', { returnObjects: true }).map((preset) => (
+        {t('presets', { returnObjects: true }).map(({ label, text }) => (
           <Chip
-            key={preset}
-            label={preset}
-            isSelected={body === preset}
-            onPress={() =>
-              form.setValue('body', preset, { shouldDirty: true, shouldValidate: true })
-            }
+            key={label}
+            label={label}
+            isSelected={body === text}
+            onPress={() => form.setValue('body', text, { shouldDirty: true, shouldValidate: true })}
           />
         ))}
       </ChipGroup>

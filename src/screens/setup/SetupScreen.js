@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
-  Hero,
+  Card,
+  EmptyState,
   MeterRow,
   RecordLoader,
   ScreenHeader,
   ScrollScreen,
-  SkeletonRows,
+  SkeletonCards,
   useSnackbar,
 } from '../../components';
 import { PartyPopperIcon } from '../../components/icons';
+import { spacing } from '../../theme';
 import { Checklist } from './components/Checklist';
 import { useSetupDismissal } from './hooks/useSetupDismissal';
 import { useSetupProgress } from './hooks/useSetupProgress';
@@ -46,12 +49,14 @@ function ChecklistScreen({ progress, onRefresh }) {
       onRefresh={onRefresh}
     >
       {isComplete ? (
-        <Hero
-          isLarge
-          icon={PartyPopperIcon}
-          title={t('complete.title')}
-          subtitle={t('complete.message')}
-        />
+        <Card variant="accent">
+          <EmptyState
+            icon={PartyPopperIcon}
+            title={t('complete.title')}
+            message={t('complete.message')}
+            style={styles.completion}
+          />
+        </Card>
       ) : (
         <MeterRow
           title={t('progress', { doneCount, stepCount: steps.length })}
@@ -70,8 +75,12 @@ export function SetupScreen() {
   const query = useSetupProgress({ refetchOnMountOrArgChange: true });
 
   return (
-    <RecordLoader title={t('title')} query={query} skeleton={<SkeletonRows rowCount={4} />}>
+    <RecordLoader title={t('title')} query={query} skeleton={<SkeletonCards cardCount={4} />}>
       {(progress) => <ChecklistScreen progress={progress} onRefresh={query.refetch} />}
     </RecordLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  completion: { paddingHorizontal: 0, paddingVertical: spacing.sm },
+});

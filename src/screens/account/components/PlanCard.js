@@ -75,12 +75,11 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   counts: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.accentBorder,
   },
-  count: { flexGrow: 1 },
+  count: { flex: 1 },
   skeleton: { gap: spacing.xxl },
 });

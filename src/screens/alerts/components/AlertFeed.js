@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { api, useMarkAlertsSeenMutation } from '../../../api/generated/endpoints';
 import { injectPagedEndpoint } from '../../../api/pagination';
-import { Button, EmptyState, PagedList, Screen, SkeletonRows, Text } from '../../../components';
+import { Button, EmptyState, PagedList, Screen, SkeletonCards, Text } from '../../../components';
 import { BellIcon } from '../../../components/icons';
 import { useDateFormatter, useOptimisticMutation, usePagedList } from '../../../hooks';
 import { spacing } from '../../../theme';
@@ -60,7 +60,7 @@ export function AlertFeed({ header, onAddKeyword }) {
             onPress={() => openAlert(item)}
           />
         )}
-        skeleton={<SkeletonRows rowCount={6} />}
+        skeleton={<SkeletonCards />}
         emptyState={
           <EmptyState
             icon={BellIcon}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ContactAvatar, Pill, Text, TimeLabel, Touchable } from '../../../components';
-import { BanIcon } from '../../../components/icons';
 import { colors, spacing } from '../../../theme';
 import { getChannelName, getContactName } from '../../../utils/labels';
 import { ConversationRowsSkeleton } from '../../inbox/components/ConversationRow';
@@ -22,7 +21,7 @@ export function ContactRow({ contact, channel, timeLabel, onPress, children }) {
           <Text variant="row" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          {contact.blocked && <Pill label={t('page.blocked')} icon={BanIcon} tone="danger" />}
+          {contact.blocked && <Pill label={t('page.blocked')} tone="danger" />}
           <TimeLabel text={timeLabel} />
         </View>
         {children ?? (

@@ -111,6 +111,6 @@ export function ConversationList({ list, onRefresh }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: sizes.scrollEndPadding },
+  content: { paddingHorizontal: 0, paddingBottom: sizes.scrollEndPadding },
   divider: { height: 1, marginHorizontal: spacing.gutter, backgroundColor: colors.divider },
 });

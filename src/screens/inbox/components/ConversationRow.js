@@ -12,7 +12,7 @@ import {
   Touchable,
   UnreadDot,
 } from '../../../components';
-import { BanIcon, BotIcon, UserIcon } from '../../../components/icons';
+import { BotIcon, UserIcon } from '../../../components/icons';
 import { selectDraft } from '../../../redux/chatSlice';
 import { selectConversationOutbox } from '../../../redux/outboxSlice';
 import { colors, spacing } from '../../../theme';
@@ -24,7 +24,7 @@ const SKELETON_ROW_COUNT = 7;
 const MODE_PILLS = {
   bot: { icon: BotIcon, tone: 'accent' },
   human: { icon: UserIcon, tone: 'neutral' },
-  blocked: { icon: BanIcon, tone: 'danger' },
+  blocked: { tone: 'danger' },
 };
 
 function PreviewLine({ preview, isUnread }) {

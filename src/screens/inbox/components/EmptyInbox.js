@@ -44,7 +44,9 @@ function ChannelsIllustration({ scale }) {
 export function EmptyInbox({ onRefresh }) {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
-  const hasSetupCard = useSetupProgress().currentData?.isActive;
+  const setupProgress = useSetupProgress().currentData;
+  const hasSetupCard = setupProgress?.isActive;
+  const needsTraining = hasSetupCard && setupProgress.nextStepName === 'training';
   const height = useWindowDimensions().height - (hasSetupCard ? SETUP_CARD_HEIGHT : 0);
   const { scale, hasMessage } = LAYOUTS.find(({ minHeight }) => height >= minHeight);
   const { data: channels } = useListChannelsQuery();
@@ -55,7 +57,8 @@ export function EmptyInbox({ onRefresh }) {
   };
   const previewAction = {
     label: t(hasChannel ? 'empty.tryBot' : 'empty.tryBotFirst'),
-    onPress: () => navigation.navigate('TryBot'),
+    // An untrained bot could answer nothing in a preview.
+    onPress: () => navigation.navigate(needsTraining ? 'Setup' : 'TryBot'),
   };
 
   return (

@@ -43,7 +43,13 @@ export function Checklist({ progress: { steps, subjects, nextStepName } }) {
   useFocusEffect(clearSelection);
 
   const contentByStepName = {
-    training: <TrainingStep />,
+    // Repeating a topic would add a second entry that contradicts the first.
+    training:
+      subjects.length > 0 ? (
+        <LinkStep name="moreTraining" routeName="Training" />
+      ) : (
+        <TrainingStep />
+      ),
     preview: (
       <PreviewStep
         subjects={subjects}

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,8 +12,17 @@ import { ProgressRing } from './ProgressRing';
 export function SetupCard({ ignoresDismissal = false, style }) {
   const { t } = useTranslation('setup');
   const navigation = useNavigation();
-  const progress = useSetupProgress().currentData;
+  const { currentData: progress, refetch } = useSetupProgress();
   const isVisible = progress && (ignoresDismissal ? !progress.isComplete : progress.isActive);
+
+  // A reply to a customer completes a step without invalidating the query.
+  useFocusEffect(
+    useCallback(() => {
+      if (isVisible) {
+        refetch();
+      }
+    }, [isVisible, refetch]),
+  );
 
   if (!isVisible) {
     return null;
