@@ -19,7 +19,7 @@ test('the spreadsheet is connected in the browser and disconnected again', async
   expect((await owner.api.get('/google')).spreadsheet.status).toBe('disconnected');
 });
 
-test('a changed password deletes the account', async ({ page }) => {
+test('the account can be deleted with a password that was just changed', async ({ page }) => {
   const owner = await registerOwner();
   const password = `new ${owner.password}`;
   await signIn(page, owner, '/account');
