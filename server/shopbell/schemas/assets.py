@@ -41,6 +41,7 @@ class AssetUpdateRequest(UpdateRequest):
 
 class AssetResponse(Schema):
     id: UUID
+    business_id: UUID
     name: str
     url: str
     mime: str

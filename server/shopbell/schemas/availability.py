@@ -60,6 +60,7 @@ class AvailabilityRequest(Schema):
 
 
 class AvailabilityResponse(Schema):
+    business_id: UUID
     items: list[HoursRange]
     minimum_notice_minutes: int = Field(description="Applies to customers, not to the owner.")
 

@@ -14,6 +14,7 @@ class BlacklistEntryRequest(Schema):
 
 class BlacklistEntryResponse(Schema):
     id: UUID
+    business_id: UUID
     channel_kind: ChannelKind
     identifier: str | None = Field(description="Null for a contact with no phone or handle.")
     contact_id: UUID | None = Field(default=None, description="Set for a blocked contact.")

@@ -30,6 +30,7 @@ class ChannelSummary(Schema):
 
 
 class ChannelResponse(ChannelSummary):
+    business_id: UUID
     external_account_id: str
     last_error: ChannelErrorReason | None
     connected_at: datetime | None

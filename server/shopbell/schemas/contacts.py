@@ -23,6 +23,7 @@ class ContactUpdateRequest(UpdateRequest):
 
 class ContactResponse(Schema):
     id: UUID
+    business_id: UUID
     channel_id: UUID
     external_user_id: str
     display_name: str

@@ -42,6 +42,7 @@ class ConversationUpdateRequest(UpdateRequest):
 
 class ConversationResponse(Schema):
     id: UUID
+    business_id: UUID
     contact_id: UUID
     channel_id: UUID
     contact: ContactResponse

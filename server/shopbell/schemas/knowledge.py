@@ -35,6 +35,7 @@ class KnowledgeItemUpdateRequest(UpdateRequest):
 
 class KnowledgeItemResponse(Schema):
     id: UUID
+    business_id: UUID
     source: KnowledgeSource
     channel_kind: ChannelKind | None
     title: str

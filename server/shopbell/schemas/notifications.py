@@ -78,6 +78,7 @@ class AlertKeywordQuery(PageQuery):
 
 class AlertKeywordResponse(Schema):
     id: UUID
+    business_id: UUID
     word: str
 
 

@@ -47,6 +47,7 @@ class ReceiptDetailResponse(ReceiptResponse):
 
 class PayableResponse(Schema):
     id: UUID
+    business_id: UUID
     contact_id: UUID | None
     conversation_id: UUID | None
     contact: ContactResponse | None = Field(description="Null for a walk-in or deleted contact.")

@@ -58,6 +58,7 @@ class ProductFileForm(Schema):
 
 class ProductResponse(Schema):
     id: UUID
+    business_id: UUID
     name: str
     description: str
     price: Decimal

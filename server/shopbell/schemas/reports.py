@@ -58,6 +58,7 @@ class SnapshotEvent(Schema):
 
 
 class ReportResponse(Schema):
+    business_id: UUID
     period_days: PeriodDays
     start_date: dt.date
     end_date: dt.date = Field(description="Today, in the business's time zone.")

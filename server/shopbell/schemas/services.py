@@ -32,6 +32,7 @@ class ServiceUpdateRequest(UpdateRequest):
 
 class ServiceResponse(Schema):
     id: UUID
+    business_id: UUID
     name: str
     description: str
     duration_min: int

@@ -24,6 +24,7 @@ def serialize_availability(business: Business) -> AvailabilityResponse:
         select_owned(Availability, business).order_by(Availability.weekday, Availability.start)
     )
     return AvailabilityResponse(
+        business_id=business.id,
         items=[HoursRange.model_validate(row) for row in rows],
         minimum_notice_minutes=business.minimum_notice_minutes,
     )

@@ -17,6 +17,7 @@ def build_report(business: Business, days: PeriodDays, snapshot: ReportSnapshot)
     figures = chat_figures.compute_chat_figures(business, period)
     is_truncated = snapshot.truncated_at and snapshot.truncated_at > period.start_time
     return ReportResponse(
+        business_id=business.id,
         period_days=days,
         start_date=period.first_date,
         end_date=period.last_date,
