@@ -8,9 +8,18 @@ from flask import request, request_started
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
 from shopbell.models.alert_keyword import AlertKeyword
+from shopbell.models.conversation import ConversationMode
+from tests.support.appointments import (
+    ServiceFactory,
+    create_appointment,
+    move_clock,
+    prepare_bookings,
+)
 from tests.support.chats import create_chat
+from tests.support.database import update_row
 from tests.support.media import build_content, upload_asset
 from tests.support.notifications import add_keyword
+from tests.support.orders import list_notices
 from tests.support.owner_actions import send_owner_message
 from tests.support.providers import DIRECT_MESSAGE_PROVIDERS
 
@@ -77,3 +86,17 @@ def test_bot_sends_no_read_receipt_or_typing_indicator(provider, business, simul
         chat.send_message("Hello")
 
     assert methods.count("POST") == len(chat.replies) == 1
+
+
+def test_reminder_is_sent_in_human_mode(business, conversation, clock, worker):
+    prepare_bookings(business, clock)
+    update_row(business, takeover_minutes=0)
+    update_row(conversation, mode=ConversationMode.HUMAN)
+    service = ServiceFactory(business=business)
+    appointment = create_appointment(conversation, service, "2030-03-08T10:00")
+
+    move_clock(clock, appointment.start - timedelta(hours=23))
+    worker.run_periodic_task("enqueue_due_reminders")
+
+    [notice] = list_notices(conversation)
+    assert "reminder" in notice
