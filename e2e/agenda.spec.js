@@ -36,3 +36,19 @@ test('hours, a booking and its new time are in the time zone of the business', a
   const [appointment] = (await owner.api.get('/appointments')).items;
   expect(new Date(appointment.start)).toEqual(new Date(`${day}T11:30+09:00`));
 });
+
+test('a walk-in is booked at the current time, outside the weekly hours', async ({ page }) => {
+  const owner = await registerOwner();
+  // An appointment cannot cross midnight, so the business is in a zone where it is daytime.
+  const timeZone = new Date().getUTCHours() < 12 ? 'Asia/Tokyo' : 'America/New_York';
+  await owner.api.patch('/business', { timeZone });
+  await owner.api.post('/services', { name: 'Fringe trim', durationMin: 10, price: '8' });
+  await signIn(page, owner, '/appointments/new');
+
+  await locateField(page, 'Customer').fill('Noor Haddad');
+  await locateButton(page, /^Another time/).click();
+  await locateButton(page, 'Done').click();
+  await locateButton(page, /^Book /).click();
+
+  await expect(locateText(page, /^Booked for /)).toBeVisible();
+});

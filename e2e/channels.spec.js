@@ -38,18 +38,13 @@ async function expectBotReply(page, accountName) {
     text: QUESTION,
   });
 
-  await expect
-    .poll(
-      async () => {
-        const { messages } = await callSimulator(page, '/state');
-        return (
-          messages.find((row) => row.accountId === accountId && row.author === 'api')?.text ?? ''
-        );
-        // Trendyol's questions arrive only by polling.
-      },
-      { timeout: 25_000 },
-    )
-    .toContain(ANSWER);
+  async function findReplyText() {
+    const { messages } = await callSimulator(page, '/state');
+    return messages.find((row) => row.accountId === accountId && row.author === 'api')?.text ?? '';
+  }
+
+  // Trendyol's questions arrive only by polling.
+  await expect.poll(findReplyText, { timeout: 25_000 }).toContain(ANSWER);
 }
 
 test.beforeEach(async ({ page, owner }) => {

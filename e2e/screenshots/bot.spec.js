@@ -9,6 +9,8 @@ test('Bot tab', async ({ page }) => {
   await locateButton(page, 'Try your bot').waitFor();
   await captureState(page, 'bot');
   await captureOffline(page, 'bot');
+  await locateButton(page, 'Your bot uses built-in answers').click();
+  await captureState(page, 'bot-built-in');
   await captureLoadingAndError(page, 'bot', /\/bot\/status$/);
 });
 

@@ -40,7 +40,9 @@ test('Products of a new business', async ({ page }) => {
   await locateButton(page, 'Save').click();
   await captureState(page, 'product-errors');
 
-  await locateField(page, 'Name').fill('Stainless steel mixing bowl with a non-slip base, 5 litres');
+  await locateField(page, 'Name').fill(
+    'Stainless steel mixing bowl with a non-slip base, 5 litres',
+  );
   await locateField(page, 'Price').fill('12490');
   await locateField(page, 'In stock').fill('12500');
   await locateButton(page, 'Save').click();

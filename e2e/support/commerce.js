@@ -18,19 +18,31 @@ export async function pickValue(page, title, value) {
   await expect(locateButton(page, 'Done')).toBeHidden();
 }
 
-/** Connects Google Sheets from Account, and returns to the More tab. */
-export async function connectSpreadsheet(page, { email }) {
+/**
+ * Connects a feature from Account, and returns to the More tab.
+ *
+ * @param {'Google Sheets' | 'Google Calendar'} featureName
+ */
+export async function connectGoogleFeature(page, { email }, featureName) {
   await page.getByRole('tab', { name: 'More' }).click();
   await locateButton(page, /^Account/).click();
-  const consentPage = await openAuthorization(page, 'Connect Google Sheets');
+  const consentPage = await openAuthorization(page, `Connect ${featureName}`);
   await consentPage.getByLabel('Google account').fill(email);
   await locateButton(consentPage, 'Allow').click();
   await locateText(page, `Connected ${email}`).waitFor();
   await locateButton(page, 'Back').click();
 }
 
-export async function listSpreadsheetRows(customerName) {
+async function listConsoleRows(tableTitle, cellText) {
   const { tables } = await (await fetch(`${simulatorUrl}/api/state`)).json();
-  const { rows } = tables.find(({ title }) => title === 'Spreadsheet rows');
-  return rows.filter((cells) => cells.includes(customerName));
+  const { rows } = tables.find(({ title }) => title === tableTitle);
+  return rows.filter((cells) => cells.includes(cellText));
+}
+
+export function listSpreadsheetRows(customerName) {
+  return listConsoleRows('Spreadsheet rows', customerName);
+}
+
+export function listCalendarEvents(googleEmail) {
+  return listConsoleRows('Calendar events', googleEmail);
 }

@@ -72,7 +72,8 @@ export function createDateFormatter({ locale, timeZone, uses24HourClock }) {
   }
 
   const isSameDay = (first, second) => getDay(first) === getDay(second);
-  const formatTime = (timestamp) => timeFormat.format(new Date(timestamp));
+  // No-break spaces keep "9:41 AM" on one line.
+  const formatTime = (timestamp) => timeFormat.format(new Date(timestamp)).replace(/ /g, '\u00a0');
 
   return {
     /** "2027-01-08". */

@@ -17,13 +17,21 @@ test.each([
   [{ unansweredCount: 3 }, '3 questions it couldn’t answer'],
   [{ pageCount: 42, entryCount: 1 }, '42 pages · 1 entry'],
   [{ isModelFailing: true }, /The AI model isn’t answering/],
-  [{ engine: 'built_in' }, /uses built-in answers/],
 ])('a status with %j shows %s', async (overrides, expectedText) => {
-  Object.assign(botStatus, overrides);
+  Object.assign(botStatus, { lastReplyAt: new Date().toISOString() }, overrides);
 
   await renderScreen('Bot');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the built-in engine has a notice that explains its limits', async () => {
+  botStatus.engine = 'built_in';
+  const { user } = await renderScreen('Bot');
+
+  await pressButton(user, 'Your bot uses built-in answers');
+
+  expect(await screen.findByText(/voice notes and photos need an AI model/)).toBeOnTheScreen();
 });
 
 test('the Channels row names a channel that has an error', async () => {

@@ -205,3 +205,13 @@ test("Telegram's confirmation link leads to the last step", async () => {
 
   expect(await screen.findByText('One step left')).toBeOnTheScreen();
 });
+
+test('during onboarding, Skip becomes Continue once a channel is connected', async () => {
+  openAuthSessionAsync.mockResolvedValueOnce({ type: 'success', url: REDIRECT_URL });
+  const { user } = await renderScreen('Channels', { params: { isOnboarding: true } });
+  await screen.findByText('Skip for now');
+
+  await user.press(await screen.findByLabelText('Connect Instagram'));
+
+  expect(await screen.findByText('Continue')).toBeOnTheScreen();
+});

@@ -109,6 +109,14 @@ test("a connector's channel shows its webhook address", async () => {
   expect(await screen.findByText(webhookUrl)).toBeOnTheScreen();
 });
 
+test("a Meta channel warns about the platform's own automatic replies", async () => {
+  channels.push(buildChannel());
+
+  await renderScreen('Channel', { params: { channelId: channels[0].id } });
+
+  expect(await screen.findByText(/WhatsApp’s own greetings/)).toBeOnTheScreen();
+});
+
 test('an unknown channel id shows a message', async () => {
   await renderScreen('Channel', { params: { channelId: 'unknown' } });
 

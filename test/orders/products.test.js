@@ -9,6 +9,7 @@ import {
   fillField,
   pauseRequests,
   pressButton,
+  pressDialogButton,
   recordRequests,
   renderScreen,
   server,
@@ -106,6 +107,17 @@ test('editing a product keeps a sale made while the form was open', async () => 
 
   await screen.findByText('Saved');
   expect(shop.products[0]).toMatchObject({ price: '30', stock: 3 });
+});
+
+test('a product is deleted after a confirmation', async () => {
+  shop.products.push(buildProduct());
+  const { user } = await renderScreen('Product', { params: { productId: 'product-1' } });
+
+  await pressButton(user, 'Delete product');
+  await pressDialogButton(user, 'Delete');
+
+  await screen.findByText('Product deleted');
+  expect(shop.products).toEqual([]);
 });
 
 test('a link to a deleted product explains its absence', async () => {

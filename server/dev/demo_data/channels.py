@@ -11,6 +11,7 @@ from shopbell.services.connections.channels import create_website_channel, mark_
 from shopbell.services.messaging.messages import list_recent_messages
 from shopbell.services.records import select_owned
 
+WHATSAPP_NUMBER = "12025550142"
 CONNECTED_PROVIDERS = [
     Provider.WHATSAPP,
     Provider.INSTAGRAM,
@@ -27,8 +28,10 @@ def seed_channels(business: Business, providers: DemoProviders) -> dict[Provider
     channels[Provider.WEBSITE].external_account_id = DEMO_WIDGET_KEY
     for provider in CONNECTED_PROVIDERS:
         service = providers.get_service(provider)
-        account = service.grant_access(service.create_account(business.name))
-        channels[provider] = reserve_channel(business, provider, account)
+        account = service.create_account(business.name)
+        if provider is Provider.WHATSAPP:
+            account.details["phone_number"] = WHATSAPP_NUMBER
+        channels[provider] = reserve_channel(business, provider, service.grant_access(account))
         mark_connected(channels[provider])
     for provider in UNCONNECTED_PROVIDERS:
         providers.get_service(provider).create_account(business.name)

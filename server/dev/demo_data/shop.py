@@ -21,7 +21,7 @@ from shopbell.services.records import select_owned
 MAX_PRICE_LIST_LENGTH = 2000
 INSTAGRAM_ENTRY = {
     "title": "Offer for followers",
-    "body": "Tag @lemontreebakery in a story, and your next coffee is on us.",
+    "body": "Tag @lemon_tree_bakery in a story, and your next coffee is on us.",
     "channel_kind": ChannelKind.INSTAGRAM,
 }
 

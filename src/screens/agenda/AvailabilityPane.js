@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { combineQueries } from '../../api/combineQueries';
 import { useGetAvailabilityQuery, useListTimeOffQuery } from '../../api/generated/endpoints';
@@ -9,14 +9,15 @@ import {
   ErrorState,
   RowGroup,
   Section,
-  SkeletonRows,
+  Skeleton,
+  SkeletonGroup,
   Text,
   Touchable,
 } from '../../components';
 import { ChevronRightIcon } from '../../components/icons';
 import { useFormatClockTime, useRefreshControl } from '../../hooks';
 import { colors, sizes, spacing } from '../../theme';
-import { formatWeekday, listWeekdays, WEEKDAYS } from '../../utils/days';
+import { formatWeekday, listWeekdays } from '../../utils/days';
 import { BookingRules } from './components/BookingRules';
 import { TimeOffSection } from './components/TimeOffSection';
 import { formatRange } from './labels';
@@ -36,17 +37,38 @@ function WeekdayRow({ weekday, ranges }) {
       onPress={() => navigation.navigate('DayHours', { weekday })}
       style={styles.weekday}
     >
-      <Text variant="row">{formatWeekday(weekday)}</Text>
-      <Text
-        variant="preview"
-        color={lines.length > 0 ? 'textBody' : 'textSecondary'}
-        align="right"
-        style={styles.hours}
-      >
-        {lines.join('\n') || t('hours.closed')}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="row">{formatWeekday(weekday)}</Text>
+        <Text
+          variant="preview"
+          color={lines.length > 0 ? 'textBody' : 'textSecondary'}
+          align="right"
+          style={styles.hours}
+        >
+          {lines.join('\n') || t('hours.closed')}
+        </Text>
+      </View>
       <ChevronRightIcon size={18} color={colors.textSecondary} />
     </Touchable>
+  );
+}
+
+function WeeklyHoursSkeleton() {
+  const { t } = useTranslation('agenda');
+
+  return (
+    <Section title={t('availability.weeklyHours')}>
+      <SkeletonGroup>
+        <RowGroup>
+          {listWeekdays().map((weekday) => (
+            <View key={weekday} style={styles.weekday}>
+              <Skeleton width={80} />
+              <Skeleton width={130} />
+            </View>
+          ))}
+        </RowGroup>
+      </SkeletonGroup>
+    </Section>
   );
 }
 
@@ -84,7 +106,7 @@ export function AvailabilityPane() {
         />
       )}
       {error && <ErrorState error={error} onRetry={refetch} />}
-      {!isLoaded && !error && <SkeletonRows rowCount={WEEKDAYS.length} />}
+      {!isLoaded && !error && <WeeklyHoursSkeleton />}
     </ScrollView>
   );
 }
@@ -99,9 +121,17 @@ const styles = StyleSheet.create({
   weekday: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
     minHeight: 48,
     paddingVertical: spacing.sm,
   },
-  hours: { flex: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  hours: { flexGrow: 1 },
 });

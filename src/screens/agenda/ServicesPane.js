@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { injectPagedEndpoint } from '../../api/pagination';
-import { PagedList, Pill, Row, RowGroup, SkeletonRows } from '../../components';
+import { PagedList, Row, RowGroup, SkeletonCards } from '../../components';
 import { BriefcaseIcon } from '../../components/icons';
 import { usePagedList } from '../../hooks';
 import { SetupPrompt } from './components/SetupPrompt';
@@ -19,8 +19,9 @@ function ServiceCard({ service }) {
       <Row
         icon={BriefcaseIcon}
         title={service.name}
-        subtitle={describeService(service)}
-        trailing={service.prepaid ? <Pill label={t('services.prepaid')} /> : undefined}
+        subtitle={[describeService(service), service.prepaid && t('services.prepaid')]
+          .filter(Boolean)
+          .join(' · ')}
         onPress={() => navigation.navigate('Service', { serviceId: service.id })}
       />
     </RowGroup>
@@ -32,7 +33,7 @@ export function ServicesPane() {
     <PagedList
       list={usePagedList(servicePages)}
       renderItem={({ item }) => <ServiceCard service={item} />}
-      skeleton={<SkeletonRows rowCount={4} />}
+      skeleton={<SkeletonCards />}
       emptyState={<SetupPrompt step="services" />}
     />
   );

@@ -6,7 +6,7 @@ import { getReceiptPill } from '../payments/labels';
 const STATUS_TONES = {
   pending_payment: 'warning',
   confirmed: 'success',
-  completed: 'accent',
+  completed: 'neutral',
   cancelled: 'neutral',
 };
 

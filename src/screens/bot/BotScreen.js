@@ -8,11 +8,12 @@ import {
   useGetBusinessQuery,
   useListChannelsQuery,
 } from '../../api/generated/endpoints';
-import { Banner, ErrorBanner, ScrollScreen, TabHeader, Text } from '../../components';
+import { Banner, ErrorBanner, ScrollScreen, TabHeader } from '../../components';
 import { StoreIcon } from '../../components/icons';
 import { spacing } from '../../theme';
 import { SetupCard } from '../setup/components/SetupCard';
 import { BotRows } from './components/BotRows';
+import { BuiltInNotice } from './components/BuiltInNotice';
 import { StatusCard, StatusCardSkeleton } from './components/StatusCard';
 
 // "Last reply" and "replies today" change with the clock, without any socket event.
@@ -55,11 +56,7 @@ export function BotScreen({ navigation }) {
         !error && <StatusCardSkeleton />
       )}
       <BotRows status={status} channels={channels?.items} business={business} />
-      {status?.engine === 'built_in' && (
-        <Text variant="secondary" color="textSecondary" align="center">
-          {t('notices.builtIn')}
-        </Text>
-      )}
+      {status?.engine === 'built_in' && <BuiltInNotice />}
     </ScrollScreen>
   );
 }

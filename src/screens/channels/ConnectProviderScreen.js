@@ -29,7 +29,7 @@ export function ConnectProviderScreen({ navigation, route }) {
         action={{
           label: t('actions.backToChannels'),
           variant: 'secondary',
-          onPress: () => navigation.popTo('Channels'),
+          onPress: () => navigation.popTo('Channels', undefined, { merge: true }),
         }}
       />
     </ScrollScreen>

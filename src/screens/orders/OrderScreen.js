@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetOrderQuery } from '../../api/generated/endpoints';
 import { IconButton, RecordLoader, Row, RowGroup } from '../../components';
-import { CopyIcon, SheetIcon, StoreIcon, TruckIcon } from '../../components/icons';
+import { ClockIcon, CopyIcon, SheetIcon, StoreIcon, TruckIcon } from '../../components/icons';
 import { useBusinessClock, useCopyText } from '../../hooks';
 import { formatMoney } from '../../utils/money';
+import { capitalizeText } from '../../utils/text';
 import { CustomerCard } from '../payments/components/CustomerCard';
 import { NoteCard, PaymentDueRow, SyncRow } from '../payments/components/DetailRows';
 import { DetailScreen, DetailSkeleton, DetailSummary } from '../payments/components/DetailScreen';
@@ -84,9 +85,16 @@ function OrderDetail({ order, onRefresh }) {
       <NoteCard note={order.note} />
       <RowGroup>
         <HandoverRow deliveryAddress={order.deliveryAddress} />
+        <Row
+          icon={ClockIcon}
+          title={t('detail.placed')}
+          subtitle={capitalizeText(clock.formatDayAndTime(order.createdAt))}
+        />
         {order.paymentDueAt && <PaymentDueRow time={clock.formatDayAndTime(order.paymentDueAt)} />}
         {renderReviewedReceipts(order.receipts)}
-        <SyncRow icon={SheetIcon} keyPrefix="orders:sheet" status={order.sheetStatus} />
+        {order.sheetStatus !== 'not_paid' && (
+          <SyncRow icon={SheetIcon} keyPrefix="orders:sheet" status={order.sheetStatus} />
+        )}
       </RowGroup>
     </DetailScreen>
   );

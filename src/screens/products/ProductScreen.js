@@ -96,7 +96,7 @@ function ProductForm({ title, product }) {
         <TextField
           control={control}
           name="stock"
-          rules={getCountRules('createProduct', 'stock')}
+          rules={{ required: t('form.stockRequired'), ...getCountRules('createProduct', 'stock') }}
           label={t('form.stock')}
           placeholder={t('form.stockPlaceholder')}
           hint={reserved > 0 ? t('form.reservedHint', { count: reserved }) : undefined}

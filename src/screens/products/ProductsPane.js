@@ -9,7 +9,7 @@ import {
   NoMatches,
   PagedList,
   SearchField,
-  SkeletonRows,
+  SkeletonCards,
 } from '../../components';
 import { PackageCheckIcon, PackageIcon } from '../../components/icons';
 import { useSearchableList } from '../../hooks';
@@ -56,13 +56,18 @@ export function ProductsPane() {
   return (
     <>
       <View style={styles.filters}>
-        <SearchField label={t('search')} style={styles.search} {...searchFieldProps} />
+        <SearchField
+          label={t('search')}
+          placeholder={t('common:search.label')}
+          style={styles.search}
+          {...searchFieldProps}
+        />
         <Chip label={t('stock.low')} isSelected={lowStock} onPress={() => setLowStock(!lowStock)} />
       </View>
       <PagedList
         list={list}
         renderItem={({ item }) => <ProductCard product={item} />}
-        skeleton={<SkeletonRows rowCount={6} />}
+        skeleton={<SkeletonCards />}
         emptyState={<EmptyProducts isSearching={isSearching} lowStock={lowStock} />}
       />
     </>

@@ -10,7 +10,7 @@ import {
   RowGroup,
   Screen,
   ScreenHeader,
-  SkeletonRows,
+  SkeletonCards,
 } from '../../components';
 import { FilesIcon, PlusIcon } from '../../components/icons';
 import { usePagedList } from '../../hooks';
@@ -50,7 +50,7 @@ export function AssetsScreen() {
             <AssetRow asset={item} />
           </RowGroup>
         )}
-        skeleton={<SkeletonRows rowCount={6} />}
+        skeleton={<SkeletonCards />}
         emptyState={
           <EmptyState
             icon={FilesIcon}

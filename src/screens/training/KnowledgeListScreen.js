@@ -12,7 +12,7 @@ import {
   Screen,
   ScreenHeader,
   SearchField,
-  SkeletonRows,
+  SkeletonCards,
 } from '../../components';
 import { PlusIcon } from '../../components/icons';
 import { useSearchableList } from '../../hooks';
@@ -48,7 +48,7 @@ function KnowledgeList({ source, addLabel, addRouteName }) {
             <KnowledgeItemRow item={item} />
           </RowGroup>
         )}
-        skeleton={<SkeletonRows rowCount={6} />}
+        skeleton={<SkeletonCards />}
         emptyState={
           isSearching ? (
             <NoMatches />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getFieldRules } from '../../api/fieldRules';
 import { useGetWebsiteCrawlQuery, useSetWebsiteCrawlMutation } from '../../api/generated/endpoints';
@@ -19,7 +20,12 @@ export function WebsiteAddressScreen() {
 
   return (
     <EditorScreen form={form} label={t('website.submit')} onSubmit={submitForm}>
-      <Hero icon={GlobeIcon} title={t('website.formTitle')} subtitle={t('website.formSubtitle')} />
+      <Hero
+        icon={GlobeIcon}
+        title={t('website.formTitle')}
+        subtitle={t('website.formSubtitle')}
+        style={styles.hero}
+      />
       <TextField
         control={form.control}
         name="url"
@@ -38,3 +44,7 @@ export function WebsiteAddressScreen() {
     </EditorScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { paddingTop: 56 },
+});

@@ -2,14 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Pill, Skeleton, SkeletonGroup, Text, Touchable } from '../../../components';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing, tones } from '../../../theme';
+import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing, tones } from '../../../theme';
 import { formatDate } from '../../../utils/days';
 import { getCustomerName } from '../../payments/labels';
 import { formatRange, getAppointmentPill } from '../labels';
 
-const TIME_COLUMN_WIDTHS = { hours24: 46, hours12: 72 };
+// They fit "22:00", "10:00 PM" and "10:00 p. m.".
+const TIME_COLUMN_WIDTHS = { hours24: 46, hours12: 72, hours12Dotted: 82 };
 // Below this width the status moves to a line of its own.
 const MIN_TEXT_WIDTH = 100;
+
+function getTimeColumnWidth(time) {
+  if (/\d$/.test(time)) {
+    return TIME_COLUMN_WIDTHS.hours24;
+  }
+  return time.endsWith('.') ? TIME_COLUMN_WIDTHS.hours12Dotted : TIME_COLUMN_WIDTHS.hours12;
+}
 
 /**
  * @param {object} props
@@ -25,7 +33,10 @@ export function AppointmentCard({ appointment, clock, showsDate = false }) {
   const detail = showsDate
     ? formatDate(clock.getDay(start), clock.today)
     : getCustomerName(appointment);
-  const timeWidth = TIME_COLUMN_WIDTHS[/\d$/.test(startTime) ? 'hours24' : 'hours12'];
+  const timeWidth = getTimeColumnWidth(startTime);
+  const isClosed = pill.tone === 'neutral';
+  const barColor = isClosed ? colors.cardBorder : tones[pill.tone].foreground;
+  const titleColor = isClosed ? 'textSecondary' : 'textPrimary';
 
   return (
     <Touchable
@@ -34,7 +45,7 @@ export function AppointmentCard({ appointment, clock, showsDate = false }) {
       style={styles.row}
     >
       <View style={{ minWidth: timeWidth * Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT) }}>
-        <Text variant="row" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        <Text variant="row" color={titleColor} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {startTime}
         </Text>
         <Text
@@ -46,11 +57,12 @@ export function AppointmentCard({ appointment, clock, showsDate = false }) {
         </Text>
       </View>
       <Card style={styles.card}>
-        <View style={[styles.statusBar, { backgroundColor: tones[pill.tone].foreground }]} />
+        <View style={[styles.statusBar, { backgroundColor: barColor }]} />
         <View style={styles.content}>
           <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <Text
               variant="row"
+              color={titleColor}
               align="left"
               numberOfLines={2}
               style={status === 'cancelled' && styles.cancelled}

@@ -3,20 +3,18 @@ import { StyleSheet } from 'react-native';
 
 import { Text, Touchable } from '../../../components';
 import { fieldStyles } from '../../../components/form/fieldStyles';
-import { useFormatClockTime } from '../../../hooks';
+import { useBusinessClock, useFormatClockTime } from '../../../hooks';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
-import { DAY_FORMATS, formatDay } from '../../../utils/days';
+import { formatDate } from '../../../utils/days';
 
 /** A date or a time that looks like a field and opens the platform's picker. */
 export function PickerButton({ mode, label, value, onChange, isInvalid = false }) {
   const { DateTimePicker } = useServices();
+  const { today } = useBusinessClock();
   const formatClockTime = useFormatClockTime();
   const [isOpen, setIsOpen] = useState(false);
-  const text =
-    mode === 'date'
-      ? formatDay(value, DAY_FORMATS.short, { hasYear: true })
-      : formatClockTime(value);
+  const text = mode === 'date' ? formatDate(value, today) : formatClockTime(value);
 
   return (
     <>
@@ -31,7 +29,7 @@ export function PickerButton({ mode, label, value, onChange, isInvalid = false }
           isInvalid && fieldStyles.invalid,
         ]}
       >
-        <Text variant="message" style={styles.text}>
+        <Text variant="message" numberOfLines={1} adjustsFontSizeToFit style={styles.text}>
           {text}
         </Text>
       </Touchable>
@@ -48,7 +46,7 @@ export function PickerButton({ mode, label, value, onChange, isInvalid = false }
 }
 
 const styles = StyleSheet.create({
-  date: { flex: 2 },
-  time: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  date: { flex: 3 },
+  time: { flex: 2, justifyContent: 'center', paddingHorizontal: spacing.sm },
   text: { flexShrink: 1 },
 });

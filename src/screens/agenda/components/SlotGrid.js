@@ -34,7 +34,12 @@ export function SlotGrid({ starts, selectedStart, formatTime, onSelect }) {
               onPress={() => selectStart(start)}
               style={[styles.slot, isSelected && styles.selectedSlot]}
             >
-              <Text variant="label" color={isSelected ? 'onAccent' : 'textBody'}>
+              <Text
+                variant="label"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                color={isSelected ? 'onAccent' : 'textBody'}
+              >
                 {formatTime(start)}
               </Text>
             </Touchable>

@@ -35,7 +35,7 @@ function PreviewReply({ question, reply, onExplain }) {
             <MessageText text={reply.text} />
           </BotBubble>
           <BubbleCaption side="left">
-            <CaptionLink label={t('chat:trace.title')} onPress={() => onExplain(reply)} />
+            <CaptionLink label={t('chat:trace.link')} onPress={() => onExplain(reply)} />
           </BubbleCaption>
         </View>
       )}

@@ -75,7 +75,7 @@ export function StatusCard({ status, isPaused }) {
           onValueChange={(isAnswering) => updateBusiness({ botPaused: !isAnswering })}
         />
       </View>
-      <Figures status={status} />
+      {status.lastReplyAt && <Figures status={status} />}
       <Button
         isCompact
         icon={MessageCircleIcon}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Button,
@@ -19,6 +19,8 @@ import { splitDisplayName } from '../splitDisplayName';
 import { ChannelSwitch } from './ChannelSwitch';
 
 const SKELETON_CARD_COUNT = 6;
+// Below this width the control moves to a line of its own.
+const MIN_ROW_WIDTH = 140;
 
 function StatusLine({ channel, hasOtherAccounts }) {
   const { t } = useTranslation('channels');
@@ -46,6 +48,7 @@ function StatusLine({ channel, hasOtherAccounts }) {
 export function ChannelCard({ provider, channel, hasOtherAccounts }) {
   const { t } = useTranslation('channels');
   const navigation = useNavigation();
+  const flexBasis = MIN_ROW_WIDTH * useWindowDimensions().fontScale;
   const { connectProvider, openConnectScreen, isConnecting } = useConnectProvider(provider);
   const name = t(`providers.${provider.provider}.name`);
   const summary = t(
@@ -78,7 +81,6 @@ export function ChannelCard({ provider, channel, hasOtherAccounts }) {
           aria-label={t(`actions.${action}Provider`, { name })}
           isLoading={isConnecting}
           onPress={() => connectProvider(channel)}
-          style={styles.button}
         />
       )
     );
@@ -96,9 +98,9 @@ export function ChannelCard({ provider, channel, hasOtherAccounts }) {
         }
         trailing={control ? null : undefined}
         onPress={openDetails}
-        style={styles.row}
+        style={[styles.row, { flexBasis }]}
       />
-      {control}
+      {control && <View style={styles.control}>{control}</View>}
     </Card>
   );
 }
@@ -124,13 +126,14 @@ export function ChannelCardsSkeleton() {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingVertical: 0,
     paddingHorizontal: 14,
   },
-  row: { flex: 1, minHeight: 70 },
-  button: { maxWidth: '45%' },
+  row: { flexGrow: 1, flexShrink: 1, minHeight: 70 },
+  control: { marginLeft: 'auto', paddingVertical: spacing.sm },
   skeletonList: { gap: spacing.sm },
   skeletonLines: { justifyContent: 'center', gap: spacing.sm, paddingLeft: spacing.xs },
 });

@@ -10,6 +10,7 @@ import { splitDisplayName } from '../splitDisplayName';
 import { ChannelHero } from './ChannelHero';
 import { ChannelSwitch } from './ChannelSwitch';
 import { CodeSection } from './CodeSection';
+import { AutomaticRepliesNote } from './ConnectionNotes';
 import { TelegramSteps } from './TelegramSteps';
 
 export function ChannelDetails({ channel, provider }) {
@@ -96,6 +97,7 @@ export function ChannelDetails({ channel, provider }) {
           )}
         </RowGroup>
       )}
+      {channel.status === 'connected' && <AutomaticRepliesNote provider={provider} />}
       {!isDisconnected && (
         <RowGroup>
           <Row

@@ -27,7 +27,7 @@ export function ChannelFallbackScreen({ isLoaded, error, onRetry }) {
           title={t('detail.missingTitle')}
           action={{
             label: t('actions.backToChannels'),
-            onPress: () => navigation.popTo('Channels'),
+            onPress: () => navigation.popTo('Channels', undefined, { merge: true }),
           }}
         />
       )}

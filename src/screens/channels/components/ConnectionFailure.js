@@ -11,7 +11,7 @@ export function ConnectionFailure({ reason, retryAction }) {
   const navigation = useNavigation();
   const backAction = {
     label: t('actions.backToChannels'),
-    onPress: () => navigation.popTo('Channels'),
+    onPress: () => navigation.popTo('Channels', undefined, { merge: true }),
   };
 
   return (

@@ -6,7 +6,7 @@ import { useDiscardPrompt, useFormSubmit } from '../../../hooks';
 import { useStartConnection } from '../hooks/useStartConnection';
 import { ChannelHero } from './ChannelHero';
 import { ConnectionField } from './ConnectionField';
-import { ConnectionNotes } from './ConnectionNotes';
+import { AutomaticRepliesNote, ConnectionNotes } from './ConnectionNotes';
 import { TelegramSteps } from './TelegramSteps';
 
 /** Returns the key of the submit button's label under `channels:connect`. */
@@ -49,6 +49,7 @@ export function ConnectionForm({ header, provider }) {
     >
       <ChannelHero kind={provider.kind} message={t(`providers.${providerId}.description`)} />
       <ConnectionNotes provider={provider} />
+      <AutomaticRepliesNote provider={provider} />
       {providerId === 'telegram' && <TelegramSteps />}
       {connectionFields.map((field, index) => (
         <ConnectionField

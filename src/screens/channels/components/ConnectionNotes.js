@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, IconTile, Text } from '../../../components';
-import { HandIcon, InfoIcon, ShieldCheckIcon } from '../../../components/icons';
+import { BotOffIcon, HandIcon, InfoIcon, ShieldCheckIcon } from '../../../components/icons';
 import { spacing } from '../../../theme';
+
+// These deliver their own automatic replies like the owner's messages, which start a takeover.
+const META_PROVIDER_IDS = ['whatsapp', 'instagram', 'messenger'];
 
 function Note({ icon, title, detail }) {
   return (
@@ -16,6 +19,22 @@ function Note({ icon, title, detail }) {
         </Text>
       </View>
     </View>
+  );
+}
+
+export function AutomaticRepliesNote({ provider: { provider: providerId } }) {
+  const { t } = useTranslation('channels');
+
+  return (
+    META_PROVIDER_IDS.includes(providerId) && (
+      <Card>
+        <Note
+          icon={BotOffIcon}
+          title={t('notes.automaticReplies')}
+          detail={t('notes.automaticRepliesDetail', { name: t(`providers.${providerId}.name`) })}
+        />
+      </Card>
+    )
   );
 }
 

@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import { useDisconnectChannelMutation } from '../../../api/generated/endpoints';
 import { useConfirm, useSnackbar } from '../../../components';
 import { upsertCachedChannel } from '../channelCache';
+import { splitDisplayName } from '../splitDisplayName';
 
 export function useDisconnectChannel(channel) {
   const { t } = useTranslation('channels');
@@ -30,7 +31,9 @@ export function useDisconnectChannel(channel) {
 
   async function confirmDisconnection() {
     const isConfirmed = await confirm({
-      title: t('detail.disconnectTitle', { account: channel.displayName || name }),
+      title: t('detail.disconnectTitle', {
+        account: splitDisplayName(channel.displayName).at(-1) || name,
+      }),
       message: t(
         channel.kind === 'website' ? 'detail.disconnectWebsiteMessage' : 'detail.disconnectMessage',
       ),

@@ -25,7 +25,7 @@ export function useShowConnectedChannel() {
     if (!navigation.isFocused()) {
       return;
     }
-    navigation.popTo('Channels');
+    navigation.popTo('Channels', undefined, { merge: true });
     if (hasRemainingSteps) {
       navigation.navigate('Channel', { channelId: channel.id });
     }

@@ -18,6 +18,11 @@ export function AmountLine({ label, amount, currency, isTotal = false }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.md },
-  label: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  label: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -31,22 +31,22 @@ export function OrderCard({ order, clock }) {
       <View style={styles.line}>
         <CustomerAvatar record={order} />
         <View style={styles.fill}>
-          <Text variant="row" align="left" numberOfLines={1}>
-            {name}
-          </Text>
+          <View style={styles.titleLine}>
+            <Text variant="row" align="left" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+            <Text variant="heading">{total}</Text>
+          </View>
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>
             {caption}
           </Text>
         </View>
-        <Text variant="heading" align="right" style={styles.trailing}>
-          {total}
-        </Text>
       </View>
       <View style={styles.line}>
         <Text variant="preview" color="textBody" numberOfLines={1} style={styles.fill}>
           {itemList}
         </Text>
-        <Pill style={styles.trailing} {...pill} />
+        <Pill style={styles.pill} {...pill} />
       </View>
     </Card>
   );
@@ -76,6 +76,14 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  trailing: { maxWidth: '60%' },
+  // A total that leaves the name less than its minimum width moves to a line of its own.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexBasis: 88 },
+  pill: { maxWidth: '60%' },
   skeleton: { gap: spacing.sm },
 });

@@ -42,7 +42,7 @@ export function DetailSummary({ caption, figure, pill }) {
           {caption}
         </Text>
       )}
-      <Text variant={caption ? 'tabTitle' : 'display'} align="center">
+      <Text variant={caption ? 'tabTitle' : 'display'} align="center" maxFontSizeMultiplier={1}>
         {figure}
       </Text>
       <Pill style={styles.pill} {...pill} />

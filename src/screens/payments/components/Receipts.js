@@ -44,7 +44,7 @@ function PendingReceiptCard({ receipt }) {
         <Touchable aria-label={t('receipt.open')} onPress={openReceipt}>
           <Image
             source={buildImageSource(mediaFile.thumbnailUrl)}
-            contentFit="contain"
+            contentPosition="top"
             style={styles.picture}
           />
         </Touchable>
@@ -86,5 +86,5 @@ export function renderReviewedReceipts(receipts) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingTop: spacing.sm },
   cardTitle: { paddingVertical: 0 },
-  picture: { height: 140, borderRadius: radii.field, backgroundColor: colors.page },
+  picture: { height: 200, borderRadius: radii.field, backgroundColor: colors.page },
 });

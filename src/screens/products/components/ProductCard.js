@@ -49,7 +49,7 @@ export function ProductCard({ product }) {
       >
         <ProductThumbnail product={product} size={48} />
         <View style={styles.texts}>
-          <Text variant="row" align="left" numberOfLines={2}>
+          <Text variant="row" align="left" numberOfLines={4}>
             {product.name}
           </Text>
           <View style={styles.details}>

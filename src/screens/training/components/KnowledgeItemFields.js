@@ -79,7 +79,6 @@ export function KnowledgeItemFields({ form }) {
         name="channelKind"
         label={t('item.scope')}
         hint={t('item.scopeHint')}
-        icon={MessagesSquareIcon}
         options={scopeOptions}
       />
     </>
