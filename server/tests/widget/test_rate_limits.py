@@ -1,9 +1,14 @@
+from uuid import uuid4
+
 from dev.sample_media import create_pdf
 from tests.support.visitors import (
     ALLOWED_ORIGIN,
     create_website_visitor,
     request_session,
 )
+
+# A repeated message counts against the limit, and is faster than storing a new one.
+CLIENT_ID = uuid4()
 
 
 def test_rate_limit_applies_per_visitor(channel, visitor):
@@ -16,7 +21,9 @@ def test_rate_limit_applies_per_visitor(channel, visitor):
 
 def test_rate_limit_applies_per_ip_address(channel, visitor):
     other_visitors = [create_website_visitor(channel) for _ in range(4)]
-    responses = [other_visitor.send_text() for other_visitor in other_visitors * 15]
+    responses = [
+        other_visitor.send_text(client_id=CLIENT_ID) for other_visitor in other_visitors * 15
+    ]
 
     assert {response.status_code for response in responses} == {201}
     assert visitor.send_text().status_code == 429
