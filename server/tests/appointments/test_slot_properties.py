@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 from datetime import UTC, date, datetime, time, timedelta
+from functools import cache
 from zoneinfo import ZoneInfo
 
 from hypothesis import given
@@ -32,19 +33,25 @@ MINUTES_OF_DAY = (st.integers(0, 16) | st.integers(88, 96) | st.integers(0, 96))
 )
 
 
+@cache
+def build_clock_table(day, time_zone):
+    """Map each UTC minute around `day` to the local clock's minutes since that day's midnight."""
+    midnight = datetime.combine(day, time.min)
+    utc_minutes = [midnight.replace(tzinfo=UTC) + index * MINUTE for index in range(-900, 2400)]
+    return {
+        minute: (minute.astimezone(time_zone).replace(tzinfo=None) - midnight) // MINUTE
+        for minute in utc_minutes
+    }
+
+
 def list_open_minutes(day, time_zone, opening_minute, closing_minute):
     """Return the UTC minutes between the first occurrences of the opening and the closing time."""
-    midnight = datetime.combine(day, time.min)
-    minutes = [midnight.replace(tzinfo=UTC) + index * MINUTE for index in range(-900, 2400)]
-    local_minutes = [
-        (minute.astimezone(time_zone).replace(tzinfo=None) - midnight) // MINUTE
-        for minute in minutes
-    ]
+    clock_table = build_clock_table(day, time_zone)
     start_index, end_index = (
-        next(index for index, value in enumerate(local_minutes) if value >= limit)
+        next(index for index, value in enumerate(clock_table.values()) if value >= limit)
         for limit in (opening_minute, closing_minute)
     )
-    return minutes[start_index:end_index]
+    return list(clock_table)[start_index:end_index]
 
 
 @given(

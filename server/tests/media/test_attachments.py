@@ -90,7 +90,7 @@ def test_photo_is_converted_to_a_type_that_the_channel_carries(deliver_file, ext
 
 def test_oversized_photo_is_reduced(deliver_file):
     noise = Image.merge("RGB", [Image.effect_noise((1600, 1200), 90) for _ in range(3)])
-    photo = sample_media.encode_image(noise, "noise.png")
+    photo = sample_media.encode_image(noise, "noise.png", compress_level=0)
     assert len(photo.data) > 5 * 2**20
 
     assert len(deliver_file(photo).data) < 5_000_000

@@ -73,7 +73,3 @@ def list_slot_times(owner_client, record, day=TUESDAY):
         query_string={"firstDay": day, "lastDay": day},
     )
     return [start[11:16] for item in response.json["items"] for start in item["starts"]]
-
-
-def run_periodic_task(worker, name):
-    worker.run_periodic_task(name)
