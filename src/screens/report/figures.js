@@ -12,8 +12,9 @@ export function formatShare(share) {
   return formatPercent(percent / 100);
 }
 
-function buildChange(value, previousValue, { allowsPercentage, formatValue }) {
-  if (value === previousValue) {
+function buildChange(value, previousValue, { allowsPercentage = true, formatValue }) {
+  // A change from zero would only repeat the value.
+  if (value === previousValue || previousValue === 0) {
     return null;
   }
   const difference = Math.abs(value - previousValue);
@@ -34,7 +35,6 @@ export function computeCountChange({ count, previousCount }) {
 
 export function computeRevenueChange({ amount, previousAmount, currency }) {
   return buildChange(Number(amount), Number(previousAmount), {
-    allowsPercentage: Number(previousAmount) > 0,
     formatValue: (difference) => formatMoney(difference, currency),
   });
 }
