@@ -9,10 +9,12 @@ export const LONG_NAME = 'Maximiliana Featherstonehaugh de la Cruz';
 const ANIMATION_DURATION_MS = 700;
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
-// The specs locate elements by their English texts, so another locale applies only to a capture.
-const SPEC_LOCALE = 'en-US';
-const CAPTURE_LOCALE = process.env.SCREENSHOT_LOCALE;
-const OUTPUT_DIRECTORY = CAPTURE_LOCALE ? `screenshots/${CAPTURE_LOCALE}` : 'screenshots';
+const { SCREENSHOT_LOCALE, SCREENSHOT_TEXT_SCALE } = process.env;
+const OUTPUT_DIRECTORY = ['screenshots', SCREENSHOT_LOCALE, SCREENSHOT_TEXT_SCALE]
+  .filter(Boolean)
+  .join('/');
+// A browser has no text size setting. Unlike a phone's, this also scales texts that set a limit.
+const TEXT_SCALE_STYLE = `[dir='auto'] { zoom: ${SCREENSHOT_TEXT_SCALE ?? 1} }`;
 
 async function emulatePhone(page, session, { width, height, insets }) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -27,10 +29,9 @@ function emulateLocale(page, locale) {
   }, locale);
 }
 
-/** Writes <name>-390x844.png and <name>-320x568.png to OUTPUT_DIRECTORY. */
-export async function captureState(page, name) {
+async function captureEachPhone(page, name) {
   const session = await page.context().newCDPSession(page);
-  await emulateLocale(page, CAPTURE_LOCALE ?? SPEC_LOCALE);
+  await page.addStyleTag({ content: TEXT_SCALE_STYLE });
   for (const phone of [LARGE_PHONE, SMALL_PHONE]) {
     await emulatePhone(page, session, phone);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -38,7 +39,18 @@ export async function captureState(page, name) {
     await page.screenshot({ path });
   }
   await emulatePhone(page, session, LARGE_PHONE);
-  await emulateLocale(page, SPEC_LOCALE);
+}
+
+/** Writes <name>-390x844.png and <name>-320x568.png to OUTPUT_DIRECTORY. */
+export async function captureState(page, name) {
+  if (!SCREENSHOT_LOCALE) {
+    await captureEachPhone(page, name);
+    return;
+  }
+  // The specs locate elements by their English texts, so the locale changes only for the capture.
+  await emulateLocale(page, SCREENSHOT_LOCALE);
+  await captureEachPhone(page, name);
+  await emulateLocale(page, await page.evaluate(() => globalThis.navigator.language));
 }
 
 /** Reloads the page twice, to capture `<name>-loading` and `<name>-error` for one request. */
@@ -65,5 +77,7 @@ export async function captureOffline(page, name) {
 export async function signInAsDemoOwner(page, path) {
   const owner = await logInOwner(demoAccount);
   await signIn(page, owner, path);
+  // A sheet keeps the height that it opened with, so the insets must be set before it opens.
+  await emulatePhone(page, await page.context().newCDPSession(page), LARGE_PHONE);
   return owner;
 }
