@@ -113,7 +113,8 @@ topics:
   address: >-
     address, located, location, directions, where are you, where r u, where is the shop, where is
     your, where is the store, find you, find us, get there, get to you, whereabouts, based, where we
-    are, physical store, physical shop, showroom, online only
+    are, physical store, physical shop, showroom, online only, where's the shop, where's the store,
+    where's your
   delivery: >-
     deliver*, ship, ships, shipping, shipped, postage, courier, dispatch*, to my house, to my home,
     to my door, to my office, bring it to, it arrive, to arrive, it get here, to get here

@@ -24,6 +24,7 @@ PAGE = (
         ("do you deliver?", "We deliver across town"),
         ("delivry?", "We deliver across town"),
         ("what time do u shut", "7 am to 6 pm"),
+        ("wheres the shop", "42 Maple Street"),
         ("where are you", "42 Maple Street"),
         ("is there somewhere to leave the car", "free parking"),
         ("do you take visa", "by card or cash"),
