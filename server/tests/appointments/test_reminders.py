@@ -5,6 +5,7 @@ import pytest
 
 from shopbell.models.notification import Notification, NotificationType
 from tests.support.appointments import (
+    ServiceFactory,
     create_appointment,
     move_clock,
     patch_appointment,
@@ -45,6 +46,24 @@ def test_concurrent_tasks_send_one_reminder(conversation, service, worker, clock
     run_concurrently([partial(worker.run_task, "send_appointment_reminder", appointment.id)] * 3)
 
     assert len(list_notices(conversation)) == 1
+
+
+def test_consecutive_appointments_get_one_reminder(conversation, service, run_reminders):
+    beard_trim = ServiceFactory(business=conversation.business, name="Beard trim")
+    create_appointment(conversation, service, FRIDAY_START)
+
+    run_reminders(create_appointment(conversation, beard_trim, "2030-03-08T10:30"))
+
+    [notice] = list_notices(conversation)
+    assert "Haircut and Beard trim on Friday, March 8, 2030 at 10:00" in notice
+
+
+def test_separate_appointments_of_a_day_get_a_reminder_each(conversation, service, run_reminders):
+    create_appointment(conversation, service, FRIDAY_START)
+
+    run_reminders(create_appointment(conversation, service, "2030-03-08T15:00"))
+
+    assert len(list_notices(conversation)) == 2
 
 
 def test_unpaid_appointment_gets_no_reminder(conversation, prepaid_service, run_reminders):

@@ -1,7 +1,6 @@
 """Notices to the customer and events for the owner. Callers hold the locks of lock_subject."""
 
 from collections.abc import Callable
-from functools import partial
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.events import emit_to_owner
@@ -23,23 +22,29 @@ def send_rescheduling(appointment: Appointment) -> None:
     send_upcoming_notice(appointment, texts.render_rescheduling)
 
 
-def send_reminder(appointment: Appointment) -> None:
-    render_text = partial(texts.render_appointment_text, key="reminder")
-    send_upcoming_notice(appointment, render_text, TemplateName.APPOINTMENT_REMINDER)
+def send_reminder(visit: list[Appointment]) -> None:
+    """Send one reminder with the start of `visit` and all of its services."""
+    if conversation := visit[0].conversation:
+        localizer = create_localizer(conversation)
+        names = localizer.format_list([item.service_name for item in visit])
+        values = texts.build_values(localizer, visit[0]) | {"service": names}
+        text = localizer.render_text("appointments.reminder", **values)
+        template = texts.build_template(localizer, TemplateName.APPOINTMENT_REMINDER, values)
+        send_notice(conversation, text, template=template)
 
 
 def send_upcoming_notice(
-    appointment: Appointment,
-    render_text: Callable[[Localizer, Appointment], str],
-    template_name: TemplateName = TemplateName.APPOINTMENT_CONFIRMATION,
+    appointment: Appointment, render_text: Callable[[Localizer, Appointment], str]
 ) -> None:
     """Send nothing after the appointment's end. Only a confirmed one may use a template."""
     conversation = appointment.conversation
     if conversation is None or appointment.end <= get_current_time():
         return
     localizer = create_localizer(conversation)
-    is_confirmed = appointment.status is AppointmentStatus.CONFIRMED
-    template = texts.build_template(localizer, appointment, template_name) if is_confirmed else None
+    template = None
+    if appointment.status is AppointmentStatus.CONFIRMED:
+        values = texts.build_values(localizer, appointment)
+        template = texts.build_template(localizer, TemplateName.APPOINTMENT_CONFIRMATION, values)
     send_notice(conversation, render_text(localizer, appointment), template=template)
 
 

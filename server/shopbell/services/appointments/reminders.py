@@ -5,13 +5,16 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 
 from shopbell.core.clock import get_current_time
+from shopbell.core.database import db
 from shopbell.models.appointment import Appointment, AppointmentStatus
 from shopbell.models.business import Business
 from shopbell.schemas.business import MINUTES_PER_WEEK
 from shopbell.services.appointments import announcements
+from shopbell.services.appointments.local_times import ONE_DAY
 from shopbell.services.recovery import requeue_rows
 
 MAX_LEAD_TIME = timedelta(minutes=MINUTES_PER_WEEK)
+MAX_VISIT_GAP = timedelta(minutes=15)
 
 
 def get_reminder_due_time(appointment: Appointment) -> datetime | None:
@@ -50,6 +53,25 @@ def send_reminder_if_due(appointment: Appointment) -> None:
     """The caller holds the locks of lock_subject."""
     due_at = get_reminder_due_time(appointment)
     if due_at is not None and due_at <= get_current_time():
-        appointment.reminder_sent_at = get_current_time()
-        announcements.send_reminder(appointment)
-        announcements.publish_appointment(appointment)
+        visit = lock_visit(appointment)
+        announcements.send_reminder(visit)
+        for item in visit:
+            item.reminder_sent_at = get_current_time()
+            announcements.publish_appointment(item)
+
+
+def lock_visit(appointment: Appointment) -> list[Appointment]:
+    """Return the consecutive appointments that include `appointment` and expect a reminder."""
+    appointments = db.session.scalars(
+        select(Appointment)
+        .filter_by(business_id=appointment.business_id, conversation_id=appointment.conversation_id)
+        .where(Appointment.start.between(get_current_time(), appointment.start + ONE_DAY))
+        .order_by(Appointment.start)
+        .with_for_update(of=Appointment, key_share=True)
+    )
+    visits: list[list[Appointment]] = []
+    for item in filter(get_reminder_due_time, appointments):
+        if not visits or item.start - visits[-1][-1].blocked_until > MAX_VISIT_GAP:
+            visits.append([])
+        visits[-1].append(item)
+    return next(visit for visit in visits if appointment in visit)

@@ -68,7 +68,6 @@ def render_refusal(localizer: Localizer, error: BookingRefusedError) -> str:
 
 
 def build_template(
-    localizer: Localizer, appointment: Appointment, name: TemplateName
+    localizer: Localizer, name: TemplateName, values: dict[str, str]
 ) -> MessageTemplate:
-    parameters = build_values(localizer, appointment)
-    return MessageTemplate(name=name, language=localizer.template_language, parameters=parameters)
+    return MessageTemplate(name=name, language=localizer.template_language, parameters=values)
