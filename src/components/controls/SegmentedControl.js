@@ -32,6 +32,8 @@ export function SegmentedControl({ options, value, onChange, style }) {
                 variant="label"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
+                minimumFontScale={1 / COMPACT_FONT_SCALE_LIMIT}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
               >
                 {option.label}

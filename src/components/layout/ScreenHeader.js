@@ -28,6 +28,8 @@ export function ScreenHeader({ title, action, children, style }) {
             variant="screenTitle"
             align="center"
             numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={1 / COMPACT_FONT_SCALE_LIMIT}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           >
             {title}

@@ -12,6 +12,8 @@ export function TabHeader({ title, subtitle, actions }) {
           role="heading"
           variant="tabTitle"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={1 / COMPACT_FONT_SCALE_LIMIT}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         >
           {title}
