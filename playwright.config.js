@@ -2,7 +2,7 @@ const { execSync } = require('node:child_process');
 
 const { defineConfig } = require('@playwright/test');
 
-const { apiPort, appPort, appUrl, simulatorPort } = require('./e2e/support/addresses');
+const { apiPort, appPort, appUrl, databaseUrl, simulatorPort } = require('./e2e/support/addresses');
 
 const STARTUP_TIMEOUT_MS = 900_000;
 
@@ -15,9 +15,6 @@ function findChromium() {
   }
 }
 
-// The tests get their own database on the server that DATABASE_URL names.
-const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
-databaseUrl.pathname = `/shopbell_e2e_${apiPort}`;
 const outputDirectory = `dist-web/${appPort}`;
 
 module.exports = defineConfig({
@@ -55,7 +52,7 @@ module.exports = defineConfig({
       command: 'node scripts/dev.mjs --server-only --reset',
       url: `http://127.0.0.1:${apiPort}/health`,
       env: {
-        DATABASE_URL: databaseUrl.href,
+        DATABASE_URL: databaseUrl,
         DEV_HOST: 'localhost',
         PORT: apiPort,
         SIMULATOR_PORT: simulatorPort,

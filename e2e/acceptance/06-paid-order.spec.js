@@ -3,7 +3,7 @@ import { createReadStream } from 'node:fs';
 import { expect } from '@playwright/test';
 
 import { locateButton, locateField, locateInboxRow, locateText, openChat } from '../support/app';
-import { connectSpreadsheet, listSpreadsheetRows } from '../support/commerce';
+import { connectGoogleFeature, listSpreadsheetRows } from '../support/commerce';
 import { generateAccountName } from '../support/connections';
 import { test } from '../support/shop';
 import { listReplyTexts } from '../support/simulator';
@@ -20,7 +20,7 @@ test('an order is confirmed only after the owner approves its receipt', async ({
   const [product] = (await owner.api.get('/products')).items;
   await owner.api.patch(`/products/${product.id}`, { stock: 5 });
   await owner.api.patch('/business', { paymentInstructions: PAYMENT_INSTRUCTIONS });
-  await connectSpreadsheet(page, owner);
+  await connectGoogleFeature(page, owner, 'Google Sheets');
 
   await messenger.sendCustomerMessage(customerName, 'I would like 2 lemon tarts');
   await expect.poll(getReplyText).toContain('$56.00');

@@ -1,5 +1,4 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
+import { runPython } from './python';
 
 // With data_only, a formula has no value, so a name that became a formula would read as null.
 const READ_ROWS_SCRIPT = `
@@ -10,7 +9,5 @@ print(json.dumps([dict(zip(header, row)) for row in rows], default=str))
 
 /** Returns the rows of an .xlsx file as objects whose keys are the header's cells. */
 export async function readWorkbookRows(filePath) {
-  const commandArguments = ['-C', 'server', 'run', 'python', '-c', READ_ROWS_SCRIPT, filePath];
-  const { stdout } = await promisify(execFile)('poetry', commandArguments);
-  return JSON.parse(stdout);
+  return JSON.parse(await runPython('-c', READ_ROWS_SCRIPT, filePath));
 }
