@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  label: { flexGrow: 1, flexBasis: '50%' },
+  label: { flexGrow: 1, flexBasis: '40%' },
 });
