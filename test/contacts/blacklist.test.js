@@ -14,6 +14,20 @@ describe('the blacklist', () => {
     expect(await screen.findByText('+12025550188')).toBeOnTheScreen();
   });
 
+  test('stores a username with its channel', async () => {
+    const { user } = await renderScreen('NewBlacklistEntry');
+    await pressButton(user, 'Channel, WhatsApp');
+    await user.press(screen.getByRole('radio', { name: 'Instagram' }));
+
+    await fillField(user, 'Username', '@greg');
+    await pressButton(user, 'Add');
+
+    await screen.findByText('Added to your blacklist');
+    expect(contactStore.blacklistEntries).toMatchObject([
+      { channelKind: 'instagram', identifier: '@greg' },
+    ]);
+  });
+
   test('blocks a removed contact again on Undo', async () => {
     const contact = buildContact();
     contactStore.contacts.push(contact);

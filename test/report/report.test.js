@@ -24,6 +24,18 @@ test('the figures are shown with their change', async () => {
   expect(screen.getByLabelText(/Today: 23. Highest: 95 on Thursday/)).toBeOnTheScreen();
 });
 
+test('the 90-day report lists questions and complaints', async () => {
+  const { user } = await renderScreen('Report');
+  await screen.findByText('342');
+  const requests = recordRequests('get', '/reports');
+
+  await user.press(screen.getByLabelText('90 days'));
+
+  expect(await screen.findByLabelText('Do you deliver?, 31 chats')).toBeOnTheScreen();
+  expect(screen.getByLabelText('My order is late, 2 chats')).toBeOnTheScreen();
+  expect(requests).toMatchObject([{ query: { days: '90' } }]);
+});
+
 test("a period that fails to load offers Retry and hides the other period's figures", async () => {
   const { user } = await renderScreen('Report');
   await screen.findByText('342');
