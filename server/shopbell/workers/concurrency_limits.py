@@ -2,16 +2,22 @@
 
 from collections import OrderedDict
 from collections.abc import Callable, Hashable
+from contextlib import closing
 from dataclasses import dataclass, field
 from threading import Event, Lock
 from typing import Any, cast
 from uuid import UUID
 
+import structlog
 from celery.signals import worker_shutting_down
 from sqlalchemy import QueuePool
+from structlog.contextvars import bound_contextvars, get_contextvars
 
 from shopbell.core.database import db
 
+LogContext = dict[str, Any]
+
+logger = structlog.get_logger()
 shutdown_requested = Event()
 
 
@@ -23,16 +29,16 @@ def record_shutdown_request(**signal_arguments: Any) -> None:
 @dataclass
 class JobGroup:
     running_count: int = 0
-    # An ordered set, because recovery requeues rows that are already waiting.
-    waiting_ids: OrderedDict[UUID, None] = field(default_factory=OrderedDict)
+    # By row id, because recovery requeues rows that are already waiting.
+    waiting_jobs: OrderedDict[UUID, LogContext] = field(default_factory=OrderedDict)
 
 
 class ConcurrencyLimit:
     """Lets the jobs of one key occupy at most `max_running_count` slots of a worker process.
 
     While the process is saturated, the limit is `saturated_running_count`. A further job waits in
-    memory, without a slot. Waiting jobs can be lost to an error or a shutdown, so their rows must
-    be ones that recovery requeues.
+    memory, without a slot. A failed job is not repeated and a shutdown discards the waiting ones,
+    so their rows must be ones that recovery requeues.
     """
 
     def __init__(
@@ -47,36 +53,44 @@ class ConcurrencyLimit:
     def submit_job(self, key: Hashable, row_id: UUID) -> None:
         """Add the job, then run the waiting jobs of `key` for as long as the limit allows."""
         with self.lock:
-            self.groups.setdefault(key, JobGroup()).waiting_ids[row_id] = None
-        while next_id := self.start_job(key):
+            group = self.groups.setdefault(key, JobGroup())
+            group.waiting_jobs.setdefault(row_id, get_contextvars())
+        while next_job := self.start_job(key):
             try:
-                self.job(next_id)
-                db.session.close()
-            except BaseException:
-                self.finish_job(key, discards_waiting_jobs=True)
-                raise
-            self.finish_job(key, discards_waiting_jobs=shutdown_requested.is_set())
+                self.run_job(*next_job)
+            finally:
+                self.finish_job(key)
+
+    def run_job(self, row_id: UUID, log_context: LogContext) -> None:
+        """`log_context` is that of the task that submitted the job."""
+        with bound_contextvars(**log_context):
+            try:
+                with closing(db.session):
+                    self.job(row_id)
+            except Exception:
+                # Raising would end the task that runs the waiting jobs.
+                logger.exception("job_failed", row_id=str(row_id))
 
     def count_waiting_jobs(self, key: Hashable) -> int:
-        return len(self.groups.get(key, JobGroup()).waiting_ids)
+        return len(self.groups.get(key, JobGroup()).waiting_jobs)
 
-    def start_job(self, key: Hashable) -> UUID | None:
-        """Return the oldest waiting row of `key`, if the limit leaves it a slot."""
+    def start_job(self, key: Hashable) -> tuple[UUID, LogContext] | None:
+        """Return the oldest waiting job of `key`, if the limit leaves it a slot."""
         limit = self.saturated_running_count if is_saturated() else self.max_running_count
         with self.lock:
             group = self.groups.get(key)
-            if group is None or not group.waiting_ids or group.running_count >= limit:
+            if group is None or not group.waiting_jobs or group.running_count >= limit:
                 return None
             group.running_count += 1
-            return group.waiting_ids.popitem(last=False)[0]
+            return group.waiting_jobs.popitem(last=False)
 
-    def finish_job(self, key: Hashable, discards_waiting_jobs: bool) -> None:
+    def finish_job(self, key: Hashable) -> None:
         with self.lock:
             group = self.groups[key]
             group.running_count -= 1
-            if discards_waiting_jobs:
-                group.waiting_ids.clear()
-            if group.running_count == 0 and not group.waiting_ids:
+            if shutdown_requested.is_set():
+                group.waiting_jobs.clear()
+            if group.running_count == 0 and not group.waiting_jobs:
                 del self.groups[key]
 
 

@@ -2,6 +2,7 @@ from contextlib import ExitStack
 from threading import Event
 
 import pytest
+from structlog.contextvars import bound_contextvars, get_contextvars
 
 from shopbell.core.database import db
 from shopbell.workers import concurrency_limits
@@ -14,23 +15,29 @@ class RecordedJobs:
     def __init__(self):
         self.limit = ConcurrencyLimit(self.run_job, max_running_count=1)
         self.finished_ids = []
+        self.request_ids = []
 
     def run_job(self, row_id):
         if row_id == "first":
             self.callback()
         self.finished_ids.append(row_id)
+        self.request_ids.append(get_contextvars()["request_id"])
+
+    def submit_job(self, key, row_id):
+        with bound_contextvars(request_id=f"{row_id} request"):
+            self.limit.submit_job(key, row_id)
 
     def run_first_job(self, submissions, error=None):
         """Run a job of the key "bakery", during which each (key, row_id) is submitted."""
 
         def submit_jobs():
             for key, row_id in submissions:
-                self.limit.submit_job(key, row_id)
+                self.submit_job(key, row_id)
             if error:
                 raise error
 
         self.callback = submit_jobs
-        self.limit.submit_job("bakery", "first")
+        self.submit_job("bakery", "first")
 
 
 @pytest.fixture
@@ -75,11 +82,23 @@ def test_requeued_waiting_job_runs_once(jobs):
     assert jobs.finished_ids == ["first", "second"]
 
 
-def test_failed_job_releases_its_slot(jobs):
-    with pytest.raises(ConnectionError):
-        jobs.run_first_job([], error=ConnectionError())
+def test_waiting_job_logs_its_own_request_id(jobs):
+    jobs.run_first_job([("bakery", "second")])
 
-    jobs.limit.submit_job("bakery", "second")
+    assert jobs.request_ids == ["first request", "second request"]
+
+
+def test_waiting_jobs_run_after_a_failed_one(jobs):
+    jobs.run_first_job([("bakery", "second")], error=ConnectionError())
+
+    assert jobs.finished_ids == ["second"]
+
+
+def test_interrupted_job_releases_its_slot(jobs):
+    with pytest.raises(KeyboardInterrupt):
+        jobs.run_first_job([], error=KeyboardInterrupt())
+
+    jobs.submit_job("bakery", "second")
 
     assert jobs.finished_ids == ["second"]
 
