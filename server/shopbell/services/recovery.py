@@ -3,8 +3,8 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
-from sqlalchemy.orm import Mapped
+from sqlalchemy import Select, exists, func, select
+from sqlalchemy.orm import Mapped, aliased
 
 from shopbell.core.clock import get_current_time
 from shopbell.core.database import db
@@ -27,10 +27,20 @@ def requeue_overdue_work() -> None:
         lease_expires_at.is_(None) | (lease_expires_at <= get_current_time())
     )
     requeue_overdue_rows("generate_reply", unleased_conversations, Conversation.reply_due_at)
-    pending_messages = select(Message.conversation_id, Message.business_id).where(
-        Message.status == MessageStatus.PENDING
+    requeue_overdue_rows("deliver_messages", select_next_deliveries(), Message.delivery_due_at)
+
+
+def select_next_deliveries() -> Select[UUID, UUID]:
+    """Select each conversation's oldest pending message, for which its other ones wait."""
+    earlier_message = aliased(Message)
+    is_waiting = exists().where(
+        earlier_message.conversation_id == Message.conversation_id,
+        earlier_message.status == MessageStatus.PENDING,
+        earlier_message.sequence < Message.sequence,
     )
-    requeue_overdue_rows("deliver_messages", pending_messages, Message.delivery_due_at)
+    return select(Message.conversation_id, Message.business_id).where(
+        Message.status == MessageStatus.PENDING, ~is_waiting
+    )
 
 
 def requeue_overdue_rows(

@@ -1,12 +1,10 @@
+"""Application of channel events, from a webhook or a poll."""
+
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
-from datetime import timedelta
-from operator import attrgetter
-from uuid import UUID
 
 import structlog
 from babel import Locale
-from celery import shared_task
 
 from shopbell.channels.errors import ProviderError
 from shopbell.channels.events import (
@@ -14,92 +12,27 @@ from shopbell.channels.events import (
     AccountEvent,
     AccountLinked,
     ChannelEvent,
-    CommentReceived,
     CustomerDeletionRequested,
     MessageEvent,
-    MessageReceived,
     ResourceChanged,
 )
 from shopbell.core.database import db
 from shopbell.integrations.container import get_adapter
 from shopbell.models.channel import Channel, Provider
 from shopbell.models.connection_attempt import ConnectionAttempt
-from shopbell.services.connections import connection_attempts, webhook_events
+from shopbell.services.connections import connection_attempts
 from shopbell.services.connections.channel_events import apply_account_event, list_event_channels
 from shopbell.services.connections.connection_requests import get_failure_reason
 from shopbell.services.connections.data_deletion import delete_customer_data
 from shopbell.services.customers.contacts import find_contact
 from shopbell.services.messaging.message_edits import MessageNotStoredError
 from shopbell.workers.accounts import use_account
-from shopbell.workers.concurrency_limits import ConcurrencyLimit
-
-# With more, a flood is stored faster than it is answered, and its replies fill the queue.
-MAX_INGESTIONS_PER_ACCOUNT = 1
-# A ResourceChanged mostly waits for the provider.
-MAX_FETCHES_PER_ACCOUNT = 5
-# How long a webhook holds its slot in a saturated process.
-SLOW_INGESTION_DURATION = timedelta(milliseconds=200)
-# Statuses, echoes and changes of access cause no reply, and can prevent one.
-LIMITED_EVENT_TYPES = (MessageReceived, CommentReceived, ResourceChanged)
 
 logger = structlog.get_logger()
 
 
 class ChannelNotStoredError(Exception):
     """Access was granted before the owner confirmed the connection, so it must be retried."""
-
-
-@shared_task(name="ingest_webhook_event")
-def ingest_webhook_event(event_id: UUID) -> None:
-    webhook_event = webhook_events.find_unprocessed_event(event_id)
-    if webhook_event is None:
-        return
-    events = webhook_events.parse_webhook_event(webhook_event)
-    address = get_limited_address(events)
-    if address is None:
-        apply_webhook_event(event_id)
-        return
-    key = (webhook_event.provider, address)
-    limit = fetch_limit if isinstance(events[0], ResourceChanged) else ingestion_limit
-    expected_wait = limit.count_waiting_jobs(key) * SLOW_INGESTION_DURATION
-    if expected_wait > webhook_events.FIRST_RETRY_DELAY:
-        # Recovery would otherwise requeue the whole backlog again and again.
-        webhook_events.postpone_retry(event_id, expected_wait)
-        db.session.commit()
-    limit.submit_job(key, event_id)
-
-
-def get_limited_address(events: Sequence[ChannelEvent]) -> str | None:
-    """Return the account of `events`, if all have a limited type and the same account."""
-    addresses = {
-        str(event.state_match or event.external_account_id)
-        if isinstance(event, LIMITED_EVENT_TYPES)
-        else None
-        for event in events
-    }
-    return addresses.pop() if len(addresses) == 1 else None
-
-
-def apply_webhook_event(event_id: UUID) -> None:
-    webhook_event = webhook_events.find_unprocessed_event(event_id)
-    if webhook_event is None:
-        return
-    events = sort_events(webhook_events.parse_webhook_event(webhook_event))
-    if ingest_events(webhook_event.provider, events):
-        webhook_events.mark_processed(event_id)
-        db.session.commit()
-
-
-ingestion_limit = ConcurrencyLimit(apply_webhook_event, MAX_INGESTIONS_PER_ACCOUNT)
-fetch_limit = ConcurrencyLimit(apply_webhook_event, MAX_FETCHES_PER_ACCOUNT)
-
-
-def sort_events(events: Sequence[ChannelEvent]) -> Sequence[ChannelEvent]:
-    """Put a batch of live messages in time order, which providers do not guarantee."""
-    messages = [
-        event for event in events if isinstance(event, MessageEvent) and not event.is_history
-    ]
-    return sorted(messages, key=attrgetter("sent_at")) if len(messages) == len(events) else events
 
 
 def ingest_events(

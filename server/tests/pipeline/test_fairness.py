@@ -5,7 +5,7 @@ import pytest
 from dev.simulator.state import SimulatedCustomer
 from shopbell.models.conversation import ConversationMode
 from shopbell.services import recovery
-from shopbell.workers import ingestion, replies
+from shopbell.workers import replies, webhooks
 from tests.support.chats import create_chat
 from tests.support.factories import BusinessFactory
 
@@ -22,11 +22,11 @@ def run_during_ingestion(chat, monkeypatch, callback):
     results = []
 
     def run_delayed_job(event_id):
-        monkeypatch.setattr(ingestion.ingestion_limit, "job", ingestion.apply_webhook_event)
+        monkeypatch.setattr(webhooks.ingestion_limit, "job", webhooks.apply_webhook_event)
         results.append(callback())
-        ingestion.apply_webhook_event(event_id)
+        webhooks.apply_webhook_event(event_id)
 
-    monkeypatch.setattr(ingestion.ingestion_limit, "job", run_delayed_job)
+    monkeypatch.setattr(webhooks.ingestion_limit, "job", run_delayed_job)
     chat.send_message("Hello")
     return results[0]
 
@@ -60,7 +60,7 @@ def test_recovery_skips_webhooks_that_wait_behind_a_long_backlog(chat, worker, m
         worker.run_task("requeue_overdue_work")
         return len(worker.queued_tasks)
 
-    monkeypatch.setattr(ingestion, "SLOW_INGESTION_DURATION", timedelta(minutes=1))
+    monkeypatch.setattr(webhooks, "SLOW_INGESTION_DURATION", timedelta(minutes=1))
 
     # Only the running webhook and the first waiting one.
     assert run_during_ingestion(chat, monkeypatch, count_requeued_tasks) == 2

@@ -2,9 +2,14 @@ from datetime import timedelta
 
 import pytest
 
+from shopbell.bot.draft import RequestHandoff
 from shopbell.channels.events import Customer, MessageReceived
 from shopbell.core.clock import get_current_time
-from shopbell.workers.ingestion import ingest_event, sort_events
+from shopbell.models.conversation import AttentionReason
+from shopbell.workers.ingestion import ingest_event
+from shopbell.workers.webhooks import get_limited_address, sort_events
+
+TEXTS_NEWEST_FIRST = ["2 days ago", "30 days ago", "90 days ago"]
 
 
 def build_message(chat, age, is_history=True):
@@ -49,11 +54,7 @@ def test_imported_message_is_not_answered_with_the_next_one(chat):
 def test_history_is_listed_in_time_order(chat, owner_client, ages_in_days):
     import_messages(chat, *ages_in_days)
 
-    assert list_texts(fetch_page(owner_client, chat)) == [
-        "2 days ago",
-        "30 days ago",
-        "90 days ago",
-    ]
+    assert list_texts(fetch_page(owner_client, chat)) == TEXTS_NEWEST_FIRST
 
 
 def test_newest_imported_message_is_the_preview(chat):
@@ -72,12 +73,36 @@ def test_late_history_precedes_live_messages(chat, owner_client):
     assert list_texts(fetch_page(owner_client, chat))[-2:] == ["0 days ago", "90 days ago"]
 
 
-def test_history_of_a_disconnected_period_follows_older_live_messages(chat, owner_client):
+@pytest.mark.parametrize("ages_in_days", [(2, 30), (30, 2)])
+def test_history_of_a_disconnected_period_follows_older_live_messages(
+    chat, owner_client, ages_in_days
+):
     receive_live_message(chat, age=timedelta(days=90))
 
-    import_messages(chat, 2)
+    import_messages(chat, *ages_in_days)
 
-    assert list_texts(fetch_page(owner_client, chat)) == ["2 days ago", "90 days ago"]
+    assert list_texts(fetch_page(owner_client, chat)) == TEXTS_NEWEST_FIRST
+
+
+def test_handoff_keeps_its_message_when_history_renumbers_it(chat, engine, clock):
+    engine.actions = [RequestHandoff(AttentionReason.UNSURE)]
+    receive_live_message(chat)
+    clock.shift(timedelta(days=5))
+
+    import_messages(chat, 1, 2)
+
+    assert chat.conversation.attention_text == "0 days ago"
+
+
+def test_history_is_not_answered_by_a_pending_reply(chat, clock):
+    receive_live_message(chat, age=timedelta(seconds=1))
+    clock.shift(timedelta(days=5))
+    ingest_event(chat.channel.provider, build_message(chat, timedelta(), is_history=False))
+
+    import_messages(chat, 2)
+    chat.run_pipeline()
+
+    assert chat.conversation.last_message.text == "Re: 0 days ago"
 
 
 def test_page_around_a_live_message_continues_into_history(chat, owner_client):
@@ -88,6 +113,10 @@ def test_page_around_a_live_message_continues_into_history(chat, owner_client):
     page = fetch_page(owner_client, chat, aroundMessageId=live_message.id, limit=1)
 
     assert list_texts(fetch_page(owner_client, chat, cursor=page["nextCursor"])) == ["90 days ago"]
+
+
+def test_history_does_not_take_the_ingestion_slot_of_live_messages(chat):
+    assert get_limited_address([build_message(chat, timedelta(days=2))]) is None
 
 
 def test_live_batch_is_applied_oldest_first(chat):

@@ -1,7 +1,6 @@
 """Imported history, which a provider sends in chunks of any order.
 
-It takes the sequences up to 0, in time order. No conversation state refers to those, so they can
-be renumbered.
+A message is inserted in time order, and the sequence of each older one decreases by 1.
 """
 
 from sqlalchemy import func, select, update
@@ -17,17 +16,27 @@ RENUMBERING_OFFSET = 1_000_000_000
 
 def insert_history_message(conversation: Conversation, message: Message) -> None:
     """The caller holds the conversation's row lock."""
-    if conversation.last_sequence > 0 and message.sent_at > conversation.last_message_at:
-        # It was sent while the channel was disconnected.
+    first_newer_sequence = db.session.scalar(
+        select(func.min(Message.sequence)).where(
+            Message.conversation_id == conversation.id, Message.sent_at >= message.sent_at
+        )
+    )
+    if first_newer_sequence is None and conversation.last_sequence > 0:
         append_message(conversation, message)
         return
-    is_in_chat = Message.conversation_id == conversation.id
-    newer_count = db.session.scalars(
-        select(func.count()).where(
-            is_in_chat, Message.sequence <= 0, Message.sent_at >= message.sent_at
-        )
-    ).one()
-    update_older_messages = update(Message).where(is_in_chat, Message.sequence <= -newer_count)
+    sequence = 0 if first_newer_sequence is None else first_newer_sequence - 1
+    if conversation.reply_due_at is not None:
+        # The pending reply answers the messages above last_answered_sequence.
+        sequence = min(sequence, conversation.last_answered_sequence)
+    decrement_sequences(conversation, max_sequence=sequence)
+    insert_message(conversation, message, sequence)
+
+
+def decrement_sequences(conversation: Conversation, max_sequence: int) -> None:
+    statement = update(Message).where(
+        Message.conversation_id == conversation.id, Message.sequence <= max_sequence
+    )
     for offset in (-RENUMBERING_OFFSET, RENUMBERING_OFFSET - 1):
-        db.session.execute(update_older_messages.values(sequence=Message.sequence + offset))
-    insert_message(conversation, message, -newer_count)
+        db.session.execute(statement.values(sequence=Message.sequence + offset))
+    if conversation.handoff_sequence is not None and conversation.handoff_sequence <= max_sequence:
+        conversation.handoff_sequence -= 1

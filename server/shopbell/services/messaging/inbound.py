@@ -68,7 +68,7 @@ def lock_event_conversation(channel: Channel, event: MessageEvent) -> Conversati
 
 
 def store_event_message(conversation: Conversation, message: Message, event: MessageEvent) -> None:
-    """Copy the content of `event` to the new `message` and append it."""
+    """Copy the content of `event` to the new `message` and store it."""
     message.type = event.type
     message.text = event.text
     message.context = resolve_context(conversation, event)
