@@ -23,17 +23,22 @@ RESPONDER_TEXTS = {
     "generated": generate_paragraphs(),
 }
 ORDER_TEXTS = [
-    *(
-        "hi",
-        "two lemon tarts",
-        "yes",
-        "and a coffee",
-        "yes",
-        "make it three",
-        "ok",
-        "a brownie too",
-    ),
-    *("yes", "delivery", "18 Orchard Lane", "yes", "Saturday", "ok", "yes", "thanks"),
+    "hi",
+    "two lemon tarts",
+    "yes",
+    "and a coffee",
+    "yes",
+    "make it three",
+    "ok",
+    "a brownie too",
+    "yes",
+    "delivery",
+    "18 Orchard Lane",
+    "yes",
+    "Saturday",
+    "ok",
+    "yes",
+    "thanks",
 ]
 
 
