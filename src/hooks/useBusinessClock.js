@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDate, getRelativeDayKey } from '../utils/days';
+import { formatDate, getRelativeDayKey } from '../utils/dayFormats';
 import { useCurrentTime } from './useCurrentTime';
 import { useDateFormatter } from './useDateFormatter';
 

@@ -3,7 +3,8 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 
 import { getDateFnsLocale, i18n } from '../i18n';
-import { convertToDay, countDaysBetween, DAY_FORMATS, formatDate, formatDay } from './days';
+import { DAY_FORMATS, formatDate, formatDay } from './dayFormats';
+import { convertToDay, countDaysBetween } from './days';
 import { capitalizeText } from './text';
 
 /** "just now", "2 minutes ago", "3 days ago". */

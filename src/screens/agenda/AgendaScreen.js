@@ -6,7 +6,7 @@ import { IconButton, Screen, SegmentedControl, TabHeader } from '../../component
 import { PlusIcon } from '../../components/icons';
 import { useBusinessClock, useTimeZoneLabel } from '../../hooks';
 import { spacing } from '../../theme';
-import { formatMonthHeading } from '../../utils/days';
+import { formatMonthHeading } from '../../utils/dayFormats';
 import { AgendaPane } from './AgendaPane';
 import { AvailabilityPane } from './AvailabilityPane';
 import { ServicesPane } from './ServicesPane';

@@ -6,7 +6,7 @@ import { useGetAppointmentQuery } from '../../api/generated/endpoints';
 import { Pill, RecordLoader, Row, RowGroup } from '../../components';
 import { BellIcon, BriefcaseIcon, CalendarDaysIcon, CheckIcon } from '../../components/icons';
 import { useBusinessClock, useTimeZoneLabel } from '../../hooks';
-import { DAY_FORMATS, formatDate } from '../../utils/days';
+import { DAY_FORMATS, formatDate } from '../../utils/dayFormats';
 import { capitalizeText } from '../../utils/text';
 import { CustomerCard } from '../payments/components/CustomerCard';
 import { NoteCard, PaymentDueRow, SyncRow } from '../payments/components/DetailRows';

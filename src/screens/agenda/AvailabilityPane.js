@@ -17,7 +17,8 @@ import {
 import { ChevronRightIcon } from '../../components/icons';
 import { useFormatClockTime, useRefreshControl } from '../../hooks';
 import { colors, sizes, spacing } from '../../theme';
-import { formatWeekday, listWeekdays } from '../../utils/days';
+import { formatWeekday } from '../../utils/dayFormats';
+import { listWeekdays } from '../../utils/days';
 import { BookingRules } from './components/BookingRules';
 import { TimeOffSection } from './components/TimeOffSection';
 import { formatRange } from './labels';

@@ -15,7 +15,8 @@ import {
   SwitchRow,
 } from '../../components';
 import { useSaveAndClose } from '../../hooks';
-import { DAY_FORMATS, formatWeekday, listWeekdays } from '../../utils/days';
+import { DAY_FORMATS, formatWeekday } from '../../utils/dayFormats';
+import { listWeekdays } from '../../utils/days';
 import { RangesField } from './components/RangesField';
 import { listDayRanges, replaceDayRanges, suggestFirstRange } from './weeklyHours';
 

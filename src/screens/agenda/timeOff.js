@@ -1,4 +1,5 @@
-import { formatDate, shiftDay } from '../../utils/days';
+import { formatDate } from '../../utils/dayFormats';
+import { shiftDay } from '../../utils/days';
 import { formatRange } from './labels';
 
 /** Converts the form's values to local times in the business's zone. `end` is exclusive. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Pill, Skeleton, SkeletonGroup, Text } from '../../../components';
 import { colors, spacing } from '../../../theme';
-import { DAY_FORMATS, formatDay } from '../../../utils/days';
+import { DAY_FORMATS, formatDay } from '../../../utils/dayFormats';
 import { formatNumber } from '../../../utils/numbers';
 
 const TONES_BY_STATUS = {

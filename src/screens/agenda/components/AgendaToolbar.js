@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, SelectSheet, Text } from '../../../components';
 import { ListFilterIcon } from '../../../components/icons';
-import { formatDayHeading } from '../../../utils/days';
+import { formatDayHeading } from '../../../utils/dayFormats';
 import { DayJumpButton } from './DayJumpButton';
 
 export function DayHeading({ day, today, style }) {

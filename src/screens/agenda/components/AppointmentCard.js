@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Pill, Skeleton, SkeletonGroup, Text, Touchable } from '../../../components';
 import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing, tones } from '../../../theme';
-import { formatDate } from '../../../utils/days';
+import { formatDate } from '../../../utils/dayFormats';
 import { getCustomerName } from '../../payments/labels';
 import { formatRange, getAppointmentPill } from '../labels';
 

@@ -6,7 +6,7 @@ import { fieldStyles } from '../../../components/form/fieldStyles';
 import { useBusinessClock, useFormatClockTime } from '../../../hooks';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
-import { formatDate } from '../../../utils/days';
+import { formatDate } from '../../../utils/dayFormats';
 
 /** A date or a time that looks like a field and opens the platform's picker. */
 export function PickerButton({ mode, label, value, onChange, isInvalid = false }) {

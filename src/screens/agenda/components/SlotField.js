@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, ErrorBanner, Text } from '../../../components';
 import { useTimeZoneLabel } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { formatDate, formatMonthHeading } from '../../../utils/days';
+import { formatDate, formatMonthHeading } from '../../../utils/dayFormats';
 import { useMissingSetupStep } from '../hooks/useBookingSetup';
 import { buildCustomStart, parseCustomStart } from '../startTime';
 import { CustomTimeRow } from './CustomTimeRow';

@@ -13,13 +13,8 @@ import {
   spacing,
   typography,
 } from '../../../theme';
-import {
-  DAY_FORMATS,
-  formatDay,
-  getFirstDayOfWeek,
-  getWeekStart,
-  WEEKDAYS,
-} from '../../../utils/days';
+import { DAY_FORMATS, formatDay } from '../../../utils/dayFormats';
+import { getFirstDayOfWeek, getWeekStart, WEEKDAYS } from '../../../utils/days';
 import { capitalizeText } from '../../../utils/text';
 
 const CALENDAR_THEME = { calendarBackground: colors.transparent };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useBusinessClock, useFormatClockTime } from '../../../hooks';
-import { formatDate } from '../../../utils/days';
+import { formatDate } from '../../../utils/dayFormats';
 import { parseCustomStart } from '../startTime';
 
 /** "Fri, Jan 8, 9:44" for a form's `start`, or null while it has none. */

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
 import { chartTheme, spacing } from '../../../theme';
-import { DAY_FORMATS, formatDay } from '../../../utils/days';
+import { DAY_FORMATS, formatDay } from '../../../utils/dayFormats';
 import { formatNumber } from '../../../utils/numbers';
 import { ReportCard } from './ReportCard';
 
