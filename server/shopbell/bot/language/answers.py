@@ -13,6 +13,8 @@ from shopbell.services.words import contains_word_form, load_stop_words, split_w
 
 AGREEMENT = "agreement"
 REFUSAL = "refusal"
+# An agreement that tells the business to act: "do it".
+INSTRUCTION = "instruction"
 AGREEMENT_EMOJI = regex.compile("[👍👌✅✔🆗]")
 DOUBLED_LAST_LETTER = regex.compile(r"(\p{L})\1\Z")
 
@@ -38,6 +40,10 @@ def parse_yes_no(text: str, language: str) -> bool | None:
     if other_words or has_question_mark(text) or (AGREEMENT in labels) == (REFUSAL in labels):
         return None
     return AGREEMENT in labels
+
+
+def is_instruction(text: str, language: str) -> bool:
+    return parse_yes_no(text, language) is True and INSTRUCTION in label_answer(text, language)[0]
 
 
 def may_be_agreement(text: str, language: str) -> bool:

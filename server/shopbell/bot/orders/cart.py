@@ -13,6 +13,7 @@ from shopbell.schemas.orders import OrderContent, OrderItemRequest
 
 ORDER_DIALOG = "order"
 MAX_DETAIL_LENGTH = 500
+NOTE_SEPARATOR = "; "
 
 
 class OrderQuestion(StrEnum):
@@ -40,6 +41,9 @@ class CartNote(BaseModel):
     text: str
     # What the note is about, such as a product's id.
     subject: str = ""
+    # The count with which `text` starts, and `text` without it.
+    qty: int = 0
+    uncounted_text: str = ""
 
 
 class Cart(BaseModel):
@@ -58,7 +62,7 @@ class Cart(BaseModel):
     @property
     def note(self) -> str:
         texts = [*(note.text for note in self.notes), f"{self.day} {self.time}".strip()]
-        return "; ".join(filter(None, dict.fromkeys(texts)))
+        return NOTE_SEPARATOR.join(filter(None, dict.fromkeys(texts)))
 
     def set_note(self, text: str) -> None:
         """Replace all notes, the day and the time."""

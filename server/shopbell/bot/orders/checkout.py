@@ -65,6 +65,14 @@ class Checkout(Dialog):
             self.save_state(OrderState(cart=cart))
         return " ".join(dict.fromkeys(refusals))
 
+    def can_supply(self, cart: Cart) -> bool:
+        products = self.tools.product_index.products_by_id
+        if cart.fulfilment is Fulfilment.DELIVERY and not self.business.delivery_enabled:
+            return False
+        return all(
+            line.qty <= get_max_quantity(products.get(line.product_id)) for line in cart.lines
+        )
+
     def revert_unavailable_lines(self, cart: Cart) -> list[str]:
         refusals = []
         for line in cart.lines:

@@ -15,3 +15,4 @@ phrases:
     please, pls, plz, thanks, thank you, thx, ty, cheers, so much, very much, a lot, that, thats,
     it, its, is, all, everything, i, oh, ah, well, then, and, very, sorry, hi, hello, hmm, um,
     actually, sir, madam, mate, dear, would be, will be, ta, x, xx, hun, babe, thank u
+  instruction: do it, let's do it, go ahead, go for it, order it, go on then

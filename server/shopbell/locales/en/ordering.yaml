@@ -28,6 +28,7 @@ suggest_product: 'The closest we have is {options}. Would you like that?'
 suggest_quantity: 'Would you like {count} × {product}?'
 unknown_items: "I couldn't find {items} on our list."
 dietary_need: "I can't promise that dietary request myself, so I've asked the team to reply about it here."
+pickup_closed: "Sorry, we're closed then, so I left out “{schedule}”. You can name another time."
 delivery_offer: 'We can deliver your order[ for {fee}].'
 ask_for_full_address: 'Could you send the full address, with the street and number?'
 ask_for_change:
@@ -45,6 +46,12 @@ ask_to_cancel: 'Shall I cancel order {orders}?'
 ask_which_order: 'Which order shall I cancel: {orders}?'
 ask_to_reorder: "I can't change order {orders} now that it's in. Shall I cancel it, so that you can order again?"
 order_kept: "All right, I haven't cancelled anything."
+
+# The question with which the bot finds the entry on opening hours.
+hours_query: 'What are your opening hours?'
+# In that entry, these words mark a clause about closed days.
+statements:
+  closure: closed, shut, except, not open
 
 # The singular ending of each plural ending, without accents.
 plural_endings: { s: '', es: '', ies: 'y', ves: f }
@@ -146,8 +153,8 @@ phrases:
   hour_prefix: at, by, around, before, after, until, between, till
   note: >-
     note, message, name is, under the name, it's for, is for, it's a gift, ring, knock, leave it,
-    leave at, leave them, call when, make sure, make one, make both, wrap, put, gate code, door
-    code, buzzer, my number, my phone, ask for, apt, apartment, suite
+    leave at, leave them, call when, make sure, make both, wrap, put, gate code, door code, buzzer,
+    my number, my phone, ask for, apt, apartment, suite
   clear_note: no note, remove the note, delete the note, forget the note, drop the note
   summary: >-
     total, what's the total, what is the total, what's my total, so far, what do i have so far,
@@ -209,3 +216,4 @@ phrases:
   day_suffix: morning, afternoon, evening, night
   sent: sent
   date_prefix: for the, on the
+  single_part: make one

@@ -10,3 +10,4 @@ phrases:
   courtesy: >-
     por favor, porfa, porfavor, gracias, muchas, mil, está, es, todo, así, eso, muy, pues, entonces, y,
     ya, ah, lo, perdón, hola, señor, señora, señorita, amigo, amiga
+  instruction: hazlo, hágalo, adelante

@@ -39,6 +39,7 @@ suggest_product: 'Lo más parecido que tenemos es {options}. ¿Lo anoto?'
 suggest_quantity: '¿Anoto {count} × {product}?'
 unknown_items: 'No encontré {items} en nuestra lista.'
 dietary_need: 'No puedo garantizar ese requisito alimentario, así que pedí al equipo que responda por aquí.'
+pickup_closed: 'Lo siento, en ese momento está cerrado, así que no anoté «{schedule}». Puedes decirme otro día u hora.'
 delivery_offer: 'Podemos enviar el pedido a domicilio[ por {fee}].'
 ask_for_full_address: '¿Cuál es la dirección completa, con calle y número?'
 ask_for_change:
@@ -60,6 +61,12 @@ ask_to_cancel: '¿Cancelo el pedido {orders}?'
 ask_which_order: '¿Qué pedido cancelo: {orders}?'
 ask_to_reorder: 'El pedido {orders} ya está hecho y no puedo cambiarlo. ¿Lo cancelo para hacer uno nuevo?'
 order_kept: 'De acuerdo, no cancelé nada.'
+
+# The question with which the bot finds the entry on opening hours.
+hours_query: '¿Cuál es su horario?'
+# In that entry, these words mark a clause about closed days.
+statements:
+  closure: cerrad*, no abrimos, descansamos, descanso, excepto, salvo
 
 plural_endings: { s: '', es: '', ces: z }
 diminutive_endings: ito ita cito cita ecito
@@ -182,7 +189,7 @@ phrases:
   day: >-
     hoy, mañana, pasado mañana, lunes, martes, miércoles, jueves, viernes, sábado, domingo, fin de
     semana
-  day_prefix: para, el, este, próximo, por, en, de, día
+  day_prefix: para, el, este, próximo, por, en, de, día, pal
   hour_suffix: am, pm, h, hs, hrs, hora, horas, y media, y cuarto, min, minutos
   inscription: >-
     escrib*, que diga, que ponga, debe decir, dedicatoria, leyenda, con el texto, con el mensaje,
@@ -206,3 +213,5 @@ phrases:
   plural_pronoun: esos, esas, los quiero, las quiero
   sent: enviado, enviada, hecha
   date_prefix: para el, el día
+  part: sea, sean, ellas, ellos
+  single_part: que una sea, que uno sea

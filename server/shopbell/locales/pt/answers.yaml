@@ -10,3 +10,4 @@ phrases:
   courtesy: >-
     por favor, pfv, pf, obrigad*, brigad*, obg, valeu, muito, está, tá, é, tudo, assim, então, ah,
     desculpa, oi, olá, senhor, senhora, moço, moça, amigo, amiga, pronto
+  instruction: pode fazer, pode fechar, pode mandar, manda ver

@@ -27,6 +27,7 @@ suggest_product: 'O mais parecido que temos é {options}. Pode ser?'
 suggest_quantity: 'Posso anotar {count} × {product}?'
 unknown_items: 'Não encontrei {items} na nossa lista.'
 dietary_need: 'Não posso garantir essa restrição alimentar, então pedi que a equipe responda por aqui.'
+pickup_closed: 'Desculpe, estamos fechados nesse horário, então não anotei “{schedule}”. Você pode dizer outro dia ou horário.'
 delivery_offer: 'Podemos entregar o pedido[ por {fee}].'
 ask_for_full_address: 'Pode enviar o endereço completo, com rua e número?'
 ask_for_change: 'Sem problema. O que gostaria de mudar? Você também pode dizer “cancelar”.'
@@ -42,6 +43,12 @@ ask_to_cancel: 'Posso cancelar o pedido {orders}?'
 ask_which_order: 'Qual pedido devo cancelar: {orders}?'
 ask_to_reorder: 'O pedido {orders} já foi feito e não consigo alterá-lo. Posso cancelar para você fazer outro?'
 order_kept: 'Tudo bem, não cancelei nada.'
+
+# The question with which the bot finds the entry on opening hours.
+hours_query: 'Qual é o horário de funcionamento?'
+# In that entry, these words mark a clause about closed days.
+statements:
+  closure: fechad*, não abrimos, não abre, folga, exceto
 
 plural_endings: { s: '', es: '', aes: ao, oes: ao, is: l, ns: m }
 diminutive_endings: inho inha zinho zinha
@@ -61,7 +68,7 @@ phrases:
     como peço, como faço um pedido, como faço para pedir, quero, qro, kero, quer, queria, queremos,
     querer, gostaria, preciso, precisamos, desejo, vou levar, levo, vou de, fico com, vou ficar com,
     me vê, me veja, me dá, me dê, manda, me manda, me envia, me traz, pedir, encomendar, comprar,
-    separa, separar, reserva, anota
+    separa, separar, reserva, anota, qria
   start: >-
     como peço, como faço um pedido, como faço para pedir, pedir, encomendar, comprar, fazer um
     pedido, fazer outro pedido, fazer pedido, fazer uma encomenda, novo pedido, outro pedido
@@ -74,7 +81,7 @@ phrases:
   less: menos
   negation: não, nunca, nem, errad*
   swap: troca, trocar, troque, muda, mudar, mude, altera*, altere, substitui*, aumenta*, diminui*
-  correction: melhor, prefiro, quis dizer, eu disse, falei, aliás, eram, deixa só
+  correction: melhor, prefiro, quis dizer, eu disse, falei, aliás, eram, deixa só, errei
   only: só, somente, apenas, tira tudo menos, deixa só
   article: outro, outra
   link: >-
@@ -170,3 +177,4 @@ phrases:
   plural_pronoun: esses, essas
   sent: enviado, enviei, mandei
   date_prefix: pro dia, pra dia, para dia, o dia, no dia
+  part: deles, delas, seja, sejam

@@ -177,3 +177,17 @@ def test_service_is_not_ordered_as_a_product_with_a_similar_name(business):
     draft = DraftChat(business).send_messages("I want a beard trim tomorrow")
 
     assert "Beard oil" not in draft.text
+
+
+def test_instruction_after_a_price_starts_an_order(bakery_chat):
+    assert "how many" in bakery_chat.send_messages("how much is the lemon tart", "ok do it").text
+
+
+def test_acknowledgement_after_a_price_starts_no_order(bakery_chat):
+    assert "how many" not in bakery_chat.send_messages("how much is the lemon tart", "ok").text
+
+
+def test_item_after_an_unknown_verb_is_ordered_with_the_next(bakery_chat):
+    bakery_chat.send_messages("hi snag 4 brownies and 2 coffees")
+
+    assert bakery_chat.quantities == {"Brownie": 4, "Coffee": 2}

@@ -77,3 +77,17 @@ def test_number_that_is_no_quantity_becomes_a_note(bakery_chat, text):
     bakery_chat.send_messages("2 brownies", text)
 
     assert (bakery_chat.quantities, bakery_chat.cart.note) == ({"Brownie": 2}, text)
+
+
+@pytest.mark.parametrize(
+    ("change", "expected_note"),
+    [
+        ("make it 3", "coffees with oat milk"),
+        ("remove one", "coffees with oat milk"),
+        ("add a coffee", "2 coffees with oat milk"),
+    ],
+)
+def test_note_keeps_its_count_only_while_it_is_true(bakery_chat, change, expected_note):
+    bakery_chat.send_messages("2 coffees with oat milk", change)
+
+    assert bakery_chat.cart.note == expected_note

@@ -94,3 +94,31 @@ def test_further_item_does_not_answer_an_ambiguous_one(business):
     chat.send_messages("10 bagels and 4 sesame bagels", "plain")
 
     assert chat.quantities == {"Plain bagel": 10, "Sesame bagel": 4}
+
+
+@pytest.mark.parametrize(
+    ("change", "expected_quantity"),
+    [
+        ("make one of them sesame", 1),
+        ("can one of those be sesame", 1),
+        ("make two of them sesame", 2),
+    ],
+)
+def test_part_of_a_line_becomes_a_variant(bakery_chat, business, change, expected_quantity):
+    for name in ("Onion bagel", "Sesame bagel"):
+        ProductFactory(business=business, name=name, stock=9)
+
+    bakery_chat.send_messages("5 onion bagels", change)
+
+    assert bakery_chat.quantities == {
+        "Onion bagel": 5 - expected_quantity,
+        "Sesame bagel": expected_quantity,
+    }
+
+
+def test_line_stays_whole_if_the_variant_is_sold_out(bakery_chat, business):
+    ProductFactory(business=business, name="Butter croissant", stock=9)
+
+    bakery_chat.send_messages("3 butter croissants", "make one of them almond")
+
+    assert bakery_chat.quantities == {"Butter croissant": 3}

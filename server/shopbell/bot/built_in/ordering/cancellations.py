@@ -13,7 +13,12 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_intent,
     has_name,
 )
-from shopbell.bot.language.answers import find_position, parse_yes_no, select_by_position
+from shopbell.bot.language.answers import (
+    find_position,
+    label_answer,
+    parse_yes_no,
+    select_by_position,
+)
 from shopbell.bot.language.labels import Intent
 from shopbell.bot.orders.cart import Cart, OrderQuestion
 from shopbell.bot.orders.placed_orders import cancel_order, select_orders
@@ -31,9 +36,8 @@ def answer_cancellation(
     is_certain = (
         is_named
         and has_cue(tokens, Cue.CANCEL)
-        and not (has_name(tokens) or has_cue(tokens, Cue.NEGATION, Cue.POSTPONE, Cue.INQUIRY))
-        and not (has_question_mark(tokens[0].sentence) or has_intent(tokens, Intent.QUESTION))
-        and not any(token.is_unknown and token.words[0].isalpha() for token in tokens)
+        and not has_name(tokens)
+        and not is_qualified(tokens[0].sentence, tokens, session.language)
     )
     if len(orders) == 1 and (is_certain or orders[0].status not in UNPAID_STATUSES):
         return cancel_order(session.tools, orders[0].number)
@@ -54,36 +58,68 @@ def answer_cancellation_choice(
     text: str, tokens: Sequence[Token], session: OrderSession
 ) -> str | None:
     """Read the answer to "shall I cancel it?" or "which one?"."""
-    numbers = session.state.cancellable_numbers
-    answer = parse_yes_no(text, session.language)
-    if answer is False or has_cue(tokens, Cue.KEEP):
+    if parse_yes_no(text, session.language) is False or has_cue(tokens, Cue.KEEP):
         session.tools.clear_question()
         return session.render_text("order_kept")
-    if has_question_mark(text) or has_cue(tokens, Cue.NEGATION, Cue.PAID):
-        return None
-    words = split_words(text)
-    chosen_numbers = [number for number in numbers if str(number) in words]
-    position = find_position(words, session.language)
-    is_agreed = answer or (has_cue(tokens, Cue.CANCEL) and not collect_topics(tokens) & {"booking"})
-    if has_cue(tokens, Cue.EACH) or (is_agreed and len(numbers) == 1):
-        chosen_numbers = numbers
-    elif position:
-        chosen_numbers = select_by_position(numbers, position) or chosen_numbers
-    if not chosen_numbers:
+    if not (numbers := select_cancelled_numbers(text, tokens, session)):
         return None
     session.tools.clear_question()
     if session.state.replacement is not None:
-        return replace_order(chosen_numbers[0], session.state.replacement, session)
-    refusals = [cancel_order(session.tools, number) for number in chosen_numbers]
+        return replace_order(numbers[0], session.state.replacement, session)
+    refusals = [cancel_order(session.tools, number) for number in numbers]
     return " ".join(filter(None, dict.fromkeys(refusals)))
 
 
+def select_cancelled_numbers(
+    text: str, tokens: Sequence[Token], session: OrderSession
+) -> list[int]:
+    numbers, words = session.state.cancellable_numbers, split_words(text)
+    if parse_yes_no(text, session.language):
+        return numbers if len(numbers) == 1 else []
+    if is_qualified(text, tokens, session.language):
+        return []
+    named_numbers = [number for number in numbers if str(number) in words]
+    if len(numbers) == 1:
+        return numbers if has_cue(tokens, Cue.CANCEL) else named_numbers
+    if has_cue(tokens, Cue.EACH):
+        return numbers
+    return named_numbers or select_by_position(numbers, find_position(words, session.language))
+
+
+def is_qualified(text: str, tokens: Sequence[Token], language: str) -> bool:
+    """True if `text` has a question, a condition or a word that could take back a cancellation."""
+    _, other_words = label_answer(text, language)
+    has_unknown_word = any(
+        token.is_unknown
+        and token.words[0] in other_words
+        and not find_position(token.words, language)
+        and token.words[0].isalpha()
+        for token in tokens
+    )
+    return (
+        has_unknown_word
+        or has_question_mark(text)
+        or has_intent(tokens, Intent.QUESTION, Intent.CONDITION, Intent.PRICE)
+        or has_cue(tokens, Cue.NEGATION, Cue.POSTPONE, Cue.INQUIRY, Cue.PAID)
+        or "booking" in collect_topics(tokens)
+    )
+
+
 def replace_order(number: int, cart: Cart, session: OrderSession) -> str:
-    """Cancel order `number` and continue with `cart`, unless the order has changed meanwhile."""
-    orders = select_orders(session.orders, number)
-    if not any(
-        order.status in UNPAID_STATUSES and not order.has_receipt_to_check for order in orders
-    ):
+    """Cancel order `number` and continue with `cart`, if both are still possible."""
+    if not any(map(is_replaceable, select_orders(session.orders, number))):
+        # This returns the refusal, or the status of an order that is already cancelled.
         return cancel_order(session.tools, number)
+    if not session.checkout.can_supply(cart):
+        return forward_amendment(number, session)
     session.state = SessionState(open_requests=session.state.replacement_requests)
     return cancel_order(session.tools, number, steps.apply_changes(OrderMessage(), session, cart))
+
+
+def is_replaceable(order: Order) -> bool:
+    return order.status in UNPAID_STATUSES and not order.has_receipt_to_check
+
+
+def forward_amendment(number: int, session: OrderSession) -> str:
+    session.turn.forward_to_owner()
+    return session.render_text("amendment_forwarded", number=number)

@@ -142,7 +142,7 @@ def is_item_list(clause: Sequence[Token], is_ordering: bool) -> bool:
     head = select_head(clause)
     if has_unknown_word(head):
         return is_ordering and is_counted and len(head) == 1
-    return is_ordering or is_counted or has_cue(clause, Cue.DAY, *FULFILMENT_CUES)
+    return is_ordering or is_counted or has_cue(clause, Cue.SINGLE_PART, Cue.DAY, *FULFILMENT_CUES)
 
 
 def has_unknown_model(clause: Sequence[Token]) -> bool:

@@ -26,6 +26,8 @@ class Cue(StrEnum):
     EACH = auto()
     ASSORTMENT = auto()
     HALF = auto()
+    PART = auto()
+    SINGLE_PART = auto()
     PACK = auto()
     COUNT_UNIT = auto()
     OPTION = auto()
@@ -99,10 +101,12 @@ CONTEXT_CUES = (
     Cue.HOUR_SUFFIX,
     Cue.COUNT_UNIT,
     Cue.CASH,
+    Cue.PART,
 )
 IMPLIED_CUES: dict[str, Cue] = {
     Cue.DAY: Cue.TIME,
     Cue.DEDICATION: Cue.INSCRIPTION,
     Cue.QUOTATION: Cue.INSCRIPTION,
     Cue.RETRACTION: Cue.FILLER,
+    Cue.SINGLE_PART: Cue.NOTE,
 }

@@ -33,7 +33,8 @@ def start_order(message: OrderMessage, tokens: list[Token], session: OrderSessio
         item for item in message.items if item.product_ids or has_referent or len(message.items) > 1
     ]
     is_statement = not (message.questions or has_cue(tokens, Cue.POLITE_QUESTION, Cue.NEGATION))
-    if has_referent and message.fulfilment and is_statement and not message.items:
+    implies_order = message.is_instruction or (message.fulfilment and is_statement)
+    if has_referent and implies_order and not message.items:
         message.items = [ItemRequest(is_plural=True)]
     has_item = any(item.operation is not Operation.REMOVE for item in message.items)
     if has_item or (message.position and has_referent):

@@ -1,6 +1,7 @@
 """Application of a parsed message to a cart. What stays unclear becomes an open request."""
 
 from shopbell.bot.built_in.ordering.cues import Cue
+from shopbell.bot.built_in.ordering.item_notes import build_item_note, remove_outdated_counts
 from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
 from shopbell.bot.built_in.ordering.message import OrderMessage
 from shopbell.bot.built_in.ordering.open_requests import (
@@ -13,6 +14,7 @@ from shopbell.bot.built_in.turn import DialogTurn
 from shopbell.bot.built_in.variants import narrow_products
 from shopbell.bot.language.answers import select_by_position
 from shopbell.bot.orders.cart import Cart, CartNote
+from shopbell.bot.orders.checkout import get_max_quantity
 from shopbell.services.words import split_words
 
 INSCRIPTION_SUBJECT = "inscription"
@@ -88,6 +90,8 @@ class CartEditor:
             self.apply_request(ItemRequest(product_ids=[product_id]))
 
     def apply_request(self, request: ItemRequest) -> None:
+        if request.part_qty and self.replace_part(request, request.part_qty):
+            return
         if request.applies_to_each and not request.product_ids and len(self.open_requests) > 1:
             for open_request in list(self.open_requests):
                 self.apply_request(
@@ -99,6 +103,26 @@ class CartEditor:
         if len(request.product_ids) == 1:
             self.convert_to_packs(request)
         self.apply_resolved_request(request)
+
+    def replace_part(self, request: ItemRequest, qty: int) -> bool:
+        """Move `qty` units of a line to its variant. Return False for an ordinary item."""
+        moves = [
+            (source_id, target_id)
+            for target_id in request.product_ids
+            for source_id in self.find_variants(target_id, self.cart.product_ids)
+            if self.cart.get_quantity(source_id) >= qty
+        ]
+        if len(moves) != 1:
+            if request.part_note:
+                self.cart.notes.append(CartNote(text=request.part_note))
+            return bool(request.part_note)
+        [(source_id, target_id)] = moves
+        target_quantity = self.cart.get_quantity(target_id) + qty
+        # The checkout refuses a variant that is out of stock, so the source has to keep its units.
+        if target_quantity <= get_max_quantity(self.products[target_id]):
+            self.set_quantity(source_id, self.cart.get_quantity(source_id) - qty)
+        self.cart.set_quantity(target_id, target_quantity)
+        return True
 
     def apply_resolved_request(self, request: ItemRequest) -> None:
         if request.applies_to_each:
@@ -223,14 +247,26 @@ class CartEditor:
         if request.operation is Operation.REMOVE:
             self.remove_units(product_id, request.qty)
             return
-        self.cart.set_quantity(product_id, self.compute_quantity(product_id, request))
+        is_separate_item = request.is_named and (
+            request.operation is Operation.ADD or product_id in self.stated_quantities
+        )
+        quantity = self.compute_quantity(product_id, request)
+        if is_separate_item:
+            # The earlier notes still count the units that they describe.
+            self.cart.set_quantity(product_id, quantity)
+        else:
+            self.set_quantity(product_id, quantity)
         if request.note:
-            self.cart.notes.append(CartNote(text=request.note, subject=product_id))
+            self.cart.notes.append(build_item_note(request, product_id))
+
+    def set_quantity(self, product_id: str, qty: int) -> None:
+        remove_outdated_counts(self.cart, product_id, qty)
+        self.cart.set_quantity(product_id, qty)
 
     def remove_units(self, product_id: str, qty: int | None) -> None:
         current_quantity = self.cart.get_quantity(product_id)
         self.removed_quantity = qty or current_quantity
-        self.cart.set_quantity(product_id, current_quantity - self.removed_quantity)
+        self.set_quantity(product_id, current_quantity - self.removed_quantity)
 
     def compute_quantity(self, product_id: str, request: ItemRequest) -> int:
         current_quantity = self.cart.get_quantity(product_id)

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 from enum import StrEnum, auto
+from itertools import dropwhile
 
 from pydantic import BaseModel
 
@@ -38,7 +39,13 @@ class ItemRequest(BaseModel):
     operation: Operation = Operation.SET
     # How many units of the other product a replacement removes. None for all of them.
     replaced_qty: int | None = None
+    # How many units of a variant in the cart this product replaces: "make two of them almond".
+    part_qty: int | None = None
+    # The note that such a request becomes if the cart has no variant.
+    part_note: str = ""
     note: str = ""
+    # `note` without its leading quantity.
+    uncounted_note: str = ""
     is_named: bool = False
     is_partial_name: bool = False
     is_plural: bool = False
@@ -129,6 +136,9 @@ def parse_items(tokens: Sequence[Token], language: str) -> list[ItemRequest]:
                 tokens[offset:], index - offset, tokens[start].number is not None
             ),
             note=quote_wish(tokens[start:index], tokens[index], tokens[index + 1 : stop]),
+            uncounted_note=quote_wish(
+                remove_quantity(tokens[start:index]), tokens[index], tokens[index + 1 : stop]
+            ),
             is_named=True,
             is_partial_name=not name.is_full_name,
             is_plural=is_plural(tokens[index], name, language),
@@ -147,7 +157,28 @@ def parse_items(tokens: Sequence[Token], language: str) -> list[ItemRequest]:
         requests[0].replaced_qty = next(
             filter(None, (token.number for token in tokens[: starts[0]])), None
         )
+    elif len(requests) == 1:
+        requests[0].part_qty = read_part_quantity(tokens[: min(names)], requests[0])
+        requests[0].part_note = quote_remark(tokens) if has_cue(tokens, Cue.NOTE) else ""
     return requests
+
+
+def read_part_quantity(head: Sequence[Token], request: ItemRequest) -> int | None:
+    """Read the count in "two of them almond", but not in "two of those brownies"."""
+    has_determiner = any(token.cues >= {Cue.LINK, Cue.PLURAL_PRONOUN} for token in head[-1:])
+    is_new_item = has_determiner and (request.is_plural or not request.is_partial_name)
+    if is_new_item or request.operation not in (Operation.SET, Operation.REPLACE):
+        return None
+    if has_cue(head, Cue.SINGLE_PART):
+        return 1
+    for index, token in enumerate(head):
+        if token.is_quantity and has_cue(head[index + 1 :], Cue.PART, Cue.PLURAL_PRONOUN):
+            return read_quantity(token)
+    return None
+
+
+def remove_quantity(modifiers: Sequence[Token]) -> list[Token]:
+    return list(dropwhile(lambda token: token.is_quantity or token.has_cue(Cue.LINK), modifiers))
 
 
 def read_quantity(token: Token) -> int | None:

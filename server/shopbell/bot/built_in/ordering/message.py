@@ -27,6 +27,8 @@ class OrderMessage:
     times: list[str] = field(default_factory=list)
     has_dietary_need: bool = False
     is_correction: bool = False
+    # True for "do it", which orders the product under discussion.
+    is_instruction: bool = False
     # Those of ORDER_CUES that the message has.
     cues: set[Cue] = field(default_factory=set)
     # The values of the clauses that are only a yes or a no.

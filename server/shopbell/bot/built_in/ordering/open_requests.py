@@ -19,6 +19,7 @@ def merge_open_request(request: ItemRequest, open_requests: list[ItemRequest]) -
             if request.qty is None:
                 request.qty, request.counts_packs = open_request.qty, open_request.counts_packs
             request.note = request.note or open_request.note
+            request.uncounted_note = request.uncounted_note or open_request.uncounted_note
             request.is_plural = open_request.is_plural
             request.is_suggestion = request.is_partial_name = False
             if request.operation is not Operation.REMOVE:

@@ -32,7 +32,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_unknown_word,
     quote_tokens,
 )
-from shopbell.bot.language.answers import find_position, parse_yes_no
+from shopbell.bot.language.answers import find_position, is_instruction, parse_yes_no
 from shopbell.bot.language.labels import Intent
 from shopbell.bot.orders.cart import Fulfilment, OrderQuestion
 from shopbell.core.sentences import has_question_mark
@@ -56,6 +56,8 @@ class MessageParser:
         self.interjections: list[Token] = []
         # The products that the last question of this message names.
         self.asked_items: list[ItemRequest] = []
+        # The counted products after an unknown verb in the current sentence.
+        self.skipped_items: list[ItemRequest] = []
 
     @property
     def is_ordering(self) -> bool:
@@ -66,6 +68,7 @@ class MessageParser:
     def parse_sentences(self, sentences: list[list[Token]]) -> OrderMessage:
         for tokens in sentences:
             self.is_polite = has_cue(tokens, Cue.PLEASE)
+            self.skipped_items = []
             self.parse_inscription(tokens)
         resolve_breakdown(self.message)
         mark_separate_items(self.message)
@@ -150,6 +153,7 @@ class MessageParser:
             return not any(token.number or token.has_cue(Cue.PICKUP) for token in clause)
         if (answer := parse_yes_no(quote_tokens(clause), self.language)) is not None:
             self.message.answers.add(answer)
+            self.message.is_instruction |= is_instruction(clause[0].sentence, self.language)
         if all(token.has_cue(Cue.NEGATION, Cue.FILLER) for token in clause):
             self.interjections += clause
         return answer is not None and not has_cue(clause, Cue.WANT)
@@ -158,7 +162,11 @@ class MessageParser:
         self.parse_fulfilment(clause)
         self.message.cues |= {cue for cue in (Cue.REPEAT, Cue.SAME_ADDRESS) if has_cue(clause, cue)}
         self.message.has_dietary_need |= clauses.has_dietary_need(clause)
-        if has_cue(clauses.select_head(clause), Cue.NOTE) and not clauses.is_request(clause):
+        head = clauses.select_head(clause)
+        is_edit = clauses.is_request(clause) or (
+            has_name(clause) and has_cue(head, Cue.SINGLE_PART)
+        )
+        if has_cue(head, Cue.NOTE) and not is_edit:
             self.message.add_note(clause)
         elif has_name(clause):
             self.parse_named_items(clause)
@@ -178,7 +186,13 @@ class MessageParser:
         is_ordering = self.is_ordering or (self.has_draft and has_cue(clause, Cue.NEGATION))
         if not (clauses.is_request(clause) or clauses.is_item_list(clause, is_ordering)):
             parse_remark(clause, self.message)
+            if not (self.message.items or self.message.notes):
+                items = parse_items(clause, self.language)
+                self.skipped_items = [item for item in items if item.qty]
             return
+        if clause[0].is_conjunction and not self.message.items:
+            # "Wnat ten rolls and two coffees" must not order only the coffees.
+            self.message.items += self.skipped_items
         items = parse_items(clause, self.language)
         if items[0].operation is Operation.SET:
             items[0].operation = self.infer_operation(items[0], clause)

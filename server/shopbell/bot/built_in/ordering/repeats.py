@@ -39,5 +39,5 @@ def copy_earlier_address(message: OrderMessage, session: OrderSession) -> None:
     is_answer = Cue.REPEAT in message.cues and session.question == OrderQuestion.ADDRESS
     if is_answer or Cue.SAME_ADDRESS in message.cues:
         addresses = (order.delivery_address for order in list_earlier_orders(session))
-        message.address = next(filter(None, addresses), "")
+        message.address = message.address or next(filter(None, addresses), "")
         message.fulfilment = Fulfilment.DELIVERY

@@ -6,13 +6,14 @@ from shopbell.bot.built_in.ordering.clarifications import (
 from shopbell.bot.built_in.ordering.editor import CartEditor
 from shopbell.bot.built_in.ordering.items import ItemRequest
 from shopbell.bot.built_in.ordering.message import OrderMessage
+from shopbell.bot.built_in.ordering.pickup_times import validate_pickup_time
 from shopbell.bot.built_in.ordering.session import OrderSession, SessionState
 from shopbell.bot.built_in.product_text import (
     find_similar_products,
     offer_alternatives,
 )
 from shopbell.bot.draft import join_paragraphs
-from shopbell.bot.orders.cart import Cart, Fulfilment, OrderQuestion
+from shopbell.bot.orders.cart import Cart, Fulfilment, OrderQuestion, OrderState
 from shopbell.bot.orders.checkout import get_max_quantity
 from shopbell.models.conversation import AttentionReason
 from shopbell.services.orders.errors import OrderRefusedError
@@ -25,12 +26,11 @@ def apply_changes(message: OrderMessage, session: OrderSession, cart: Cart | Non
     """Apply `message` to `cart`, which defaults to the draft order's."""
     checkout, turn = session.checkout, session.turn
     previous_state = checkout.state
-    previous_lines = previous_state.cart.lines
     editor = CartEditor(cart or checkout.cart, session.state.open_requests, turn)
     editor.apply_message(message)
     session.state = SessionState(open_requests=editor.open_requests)
-    remarks = []
-    if editor.cart != Cart() or previous_lines:
+    remarks = [validate_pickup_time(editor.cart, previous_state.cart, turn)]
+    if editor.cart != Cart() or previous_state.cart.lines:
         remarks += [
             checkout.update_draft_order(editor.cart),
             offer_substitutes(editor.cart, session),
@@ -39,10 +39,18 @@ def apply_changes(message: OrderMessage, session: OrderSession, cart: Cart | Non
     if message.has_dietary_need:
         session.tools.request_handoff(AttentionReason.UNSURE)
         remarks.append(session.render_text("dietary_need"))
-    cart = checkout.cart
     if message.items or message.position:
-        product_ids = [key for key in cart.product_ids if key in editor.stated_quantities]
+        product_ids = [key for key in checkout.cart.product_ids if key in editor.stated_quantities]
         turn.remember_products([editor.products[key] for key in product_ids])
+    return report_changes(message, previous_state, remarks, session)
+
+
+def report_changes(
+    message: OrderMessage, previous_state: OrderState, remarks: list[str], session: OrderSession
+) -> str:
+    """Return what changed since `previous_state`, then `remarks`, then the next question."""
+    checkout = session.checkout
+    cart, previous_lines = checkout.cart, previous_state.cart.lines
     if not session.has_draft and (previous_lines or any(remarks)):
         template = "ask_for_other_items" if any(remarks) else "ask_after_emptying"
         return join_sentences(*remarks, session.ask_question(OrderQuestion.ITEMS, template))
@@ -53,12 +61,11 @@ def apply_changes(message: OrderMessage, session: OrderSession, cart: Cart | Non
             return join_paragraphs(join_sentences(*remarks), question)
         is_revision = previous_state.quoted_total is not None and cart != previous_state.cart
         return join_sentences(session.render_text("changed") if is_revision else "", question)
+    open_requests = session.state.open_requests
+    has_new_detail = cart.note != previous_state.cart.note or (open_requests and message.fulfilment)
     if cart.lines and cart.lines != previous_lines:
         remarks.insert(0, session.render_text("noted", items=format_cart(cart, session)))
-    elif not message.items and (
-        cart.note != previous_state.cart.note
-        or (session.state.open_requests and message.fulfilment)
-    ):
+    elif has_new_detail and not (open_requests and message.items):
         remarks.insert(0, session.render_text("detail_noted"))
     return join_sentences(*remarks, question)
 
