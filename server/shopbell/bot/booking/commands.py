@@ -44,10 +44,13 @@ def build_booking_result(localizer: Localizer, appointments: list[Appointment]) 
         else localizer.render_text("booking.also_confirmed", **build_values(localizer, item))
         for item in others
     ]
-    is_prepaid = any(item.status is AppointmentStatus.PENDING_PAYMENT for item in appointments)
+    unpaid_count = sum(item.status is AppointmentStatus.PENDING_PAYMENT for item in appointments)
+    has_instructions = bool(first.business.payment_instructions)
+    if unpaid_count > 1 and has_instructions:
+        texts.append(localizer.render_text("booking_dialog.separate_receipts"))
     return CommandResult(
         join_paragraphs(*texts),
-        needs_attention=is_prepaid and not first.business.payment_instructions,
+        needs_attention=unpaid_count > 0 and not has_instructions,
     )
 
 

@@ -43,7 +43,11 @@ class Visit:
         """Return unsaved appointments. The alternatives of a refusal fit the whole visit."""
         search = SlotSearch(business_id=business_id, duration_min=self.duration_min)
         slot = resolve_slot(session, search, start)
-        return [
-            build_appointment(session, business_id, UUID(service.id), service_start)
-            for service, service_start in self.schedule_services(slot.start)
-        ]
+        appointments = []
+        for service, service_start in self.schedule_services(slot.start):
+            item = build_appointment(session, business_id, UUID(service.id), service_start)
+            # The owner has edited the service since the customer agreed to these terms.
+            if (item.duration_min, item.price) != (service.duration_min, service.price):
+                raise BookingRefusedError(BookingRefusal.SERVICE_UNAVAILABLE)
+            appointments.append(item)
+        return appointments

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from itertools import pairwise
 
 import regex
 
@@ -28,6 +29,8 @@ class TimeRequest:
     spanned_days: list[date]
     times: list[time]
     window: TimeWindow | None
+    # The readings of each time in "me at 10 and my sister at 10:30". Empty for a single time.
+    coordinated_times: list[list[time]]
     # "Tuesday" in "not Tuesday", and in "move Tuesday's to Friday".
     rejected_days: list[date]
     rejected_times: list[time]
@@ -62,6 +65,7 @@ def parse_time_request(tokens: Sequence[str], language: str, now: datetime) -> T
         spanned_days=list_spanned_days(mentions, scanner.text),
         times=[] if window else sorted({value for values in readings for value in values}),
         window=window or (None if times else period),
+        coordinated_times=list_coordinated_times(mentions, scanner.text),
         rejected_days=[day for item in rejected_mentions for day in item.days],
         rejected_times=[value for item in rejected_mentions for value in item.times],
         is_impossible=not all(item.days or item.times for item in (*days, *times)),
@@ -88,6 +92,14 @@ def select_mentions(mentions: list[Mention], text: str) -> list[Mention]:
         elif previous.is_bare_number or not mention.is_bare_number or gap.endswith((" to ", ", ")):
             selection = [mention]
     return selection
+
+
+def list_coordinated_times(mentions: list[Mention], text: str) -> list[list[time]]:
+    times = [item for item in mentions if item.times]
+    gaps = [text[first.end : second.start].split() for first, second in pairwise(times)]
+    is_coordinated = gaps and all("and" in gap for gap in gaps)
+    is_exact = not (NEGATION.search(text) or any(item.relation for item in times))
+    return [item.times for item in times] if is_coordinated and is_exact else []
 
 
 def find_negated_mentions(mentions: list[Mention], text: str) -> list[Mention]:

@@ -18,6 +18,7 @@ ambiguous_date: 'That could be either of two dates.'
 not_understood: "Sorry, I didn't quite get that."
 one_person: "Each appointment is for one person, so I'll book them one after the other."
 one_at_a_time: "Let's take them one at a time."
+separate_receipts: 'These are separate payments, so please send a receipt for each one.'
 ask_appointment_to_move: 'Which appointment would you like to move?'
 ask_appointment_to_cancel: 'Which appointment would you like to cancel?'
 ask_cancel_all: 'Shall I cancel all of these?'
@@ -140,3 +141,10 @@ service_hints:
   haircut cut: hair
   manicure: nails
   pedicure: toes, feet
+# Cues whose words keep any other meaning, such as a position or a part of the note.
+context_phrases:
+  completion: that's all, that is all, that's it, that's everything
+  longevity: last, lasts, fade*, stay in
+  other_person: >-
+    sister, brother, mum, mom, mother, dad, father, wife, husband, partner, son, daughter, friend,
+    girlfriend, boyfriend, cousin, colleague

@@ -17,6 +17,7 @@ ambiguous_date: 'Eso puede referirse a dos fechas.'
 not_understood: 'Perdón, no lo he entendido.'
 one_person: 'Cada cita es para una persona, así que las reservo seguidas.'
 one_at_a_time: 'Vamos de una en una.'
+separate_receipts: 'Son pagos separados, así que envía un comprobante de cada uno.'
 ask_appointment_to_move: '¿Qué cita cambiamos?'
 ask_appointment_to_cancel: '¿Qué cita cancelamos?'
 ask_cancel_all: '¿Cancelo todas estas citas?'
@@ -122,3 +123,10 @@ service_hints:
   corte: pelo, cabello
   manicura manicure: uñas, manos
   pedicura pedicure: pies
+# Cues whose words keep any other meaning, such as a position or a part of the note.
+context_phrases:
+  completion: es todo
+  longevity: aguanta*, efecto, resultado, en el pelo, en el cabello, en las uñas
+  other_person: >-
+    herman*, madre, mamá, padre, papá, espos*, marido, pareja, hijo, hija, amig*, novio, novia,
+    primo, prima, compañer*

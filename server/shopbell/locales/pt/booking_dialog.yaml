@@ -17,6 +17,7 @@ ambiguous_date: 'Isso pode indicar duas datas.'
 not_understood: 'Desculpe, não entendi.'
 one_person: 'Cada horário é para uma pessoa, então vou marcar um em seguida do outro.'
 one_at_a_time: 'Vamos ver um de cada vez.'
+separate_receipts: 'São pagamentos separados, então envie um comprovante de cada um.'
 ask_appointment_to_move: 'Qual horário vamos remarcar?'
 ask_appointment_to_cancel: 'Qual horário vamos cancelar?'
 ask_cancel_all: 'Posso cancelar todos estes horários?'
@@ -116,3 +117,9 @@ service_hints:
   corte: cabelo
   manicure: unha, unhas, mão, mãos
   pedicure: pé, pés
+# Cues whose words keep any other meaning, such as a position or a part of the note.
+context_phrases:
+  completion: é tudo
+  longevity: efeito, resultado, desbota*, no cabelo, na unha, nas unhas
+  other_person: >-
+    irmã, irmão, mãe, pai, espos*, marido, filho, filha, amig*, namorad*, primo, prima, colega

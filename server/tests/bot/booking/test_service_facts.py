@@ -68,3 +68,14 @@ def list_placeholders(language):
 def test_every_locale_has_the_english_booking_templates():
     for language in list_languages():
         assert list_placeholders(language) == list_placeholders("en"), language
+
+
+def test_how_long_a_result_lasts_is_not_the_duration(customer):
+    assert "1 hour" not in customer.send_messages("How long does a gel manicure last")
+
+
+def test_how_long_a_result_lasts_is_quoted_from_the_knowledge(customer, business):
+    body = "A gel manicure lasts about three weeks."
+    KnowledgeItemFactory(business=business, title="Aftercare", body=body)
+
+    assert body in customer.send_messages("How long does a gel manicure last")

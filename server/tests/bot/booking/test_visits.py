@@ -6,7 +6,7 @@ from shopbell.models.availability import Availability
 from tests.support.appointments import create_appointment
 from tests.support.database import list_rows, update_row
 from tests.support.factories import ConversationFactory
-from tests.support.orders import PAYMENT_INSTRUCTIONS
+from tests.support.orders import PAYMENT_INSTRUCTIONS, receive_image
 
 HAIRCUT = "Haircut, Fri 8 Mar 16:00"
 BEARD_TRIM = "Beard trim, Fri 8 Mar 16:30"
@@ -96,3 +96,53 @@ def test_move_names_the_appointment_that_stays(customer):
     reply = customer.send_messages(VISIT_REQUEST, "yes", "move the haircut to saturday")
 
     assert reply.startswith("Your Beard trim stays on Friday")
+
+
+@pytest.mark.parametrize(
+    ("second_time", "expected_bookings"),
+    [("4:30", [HAIRCUT, "Haircut, Fri 8 Mar 16:30"]), ("5:30", [HAIRCUT])],
+)
+def test_time_for_each_person_starts_at_the_first(customer, second_time, expected_bookings):
+    customer.send_messages("haircut friday", f"Me at 4 and my sister at {second_time}", "yes")
+
+    assert customer.bookings == expected_bookings
+
+
+def test_relative_in_a_remark_gets_no_appointment(customer):
+    customer.send_messages("haircut friday, i drop my son at 3:30 and can come at 4", "4", "yes")
+
+    assert customer.bookings == [HAIRCUT]
+
+
+def test_choice_after_a_price_question_keeps_the_other_service(customer):
+    customer.send_messages("How much is a manicure and beard?", "gel", "friday at 3:30", "yes")
+
+    assert customer.bookings == ["Gel manicure, Fri 8 Mar 15:30", BEARD_TRIM]
+
+
+def test_nothing_is_booked_if_a_service_is_lengthened_before_the_commit_step(customer, services):
+    customer.send_messages(VISIT_REQUEST)
+    customer.draft_turn("yes")
+    update_row(services["Haircut"], duration_min=45)
+
+    customer.commit_turn()
+
+    assert customer.bookings == []
+
+
+def test_two_prepaid_services_ask_for_separate_receipts(customer, services):
+    update_row(services["Haircut"], prepaid=True)
+
+    reply = customer.send_messages("hair colour and a haircut friday at 2", "yes")
+
+    assert "a receipt for each" in reply
+
+
+def test_cancelled_visit_keeps_the_appointment_whose_receipt_awaits_review(customer):
+    customer.send_messages("hair colour and a haircut friday at 2", "yes")
+    receive_image(customer.conversation)
+
+    customer.send_messages("cancel both", "yes")
+
+    assert customer.bookings == ["Hair colour, Fri 8 Mar 14:00"]
+    assert customer.conversation.needs_attention

@@ -43,6 +43,10 @@ class Cue(StrEnum):
     POLICY = auto()
     REMARK = auto()
     FILLER = auto()
+    # The labels of its `context_phrases`.
+    COMPLETION = auto()
+    LONGEVITY = auto()
+    OTHER_PERSON = auto()
 
 
 REQUEST_CUES = (Cue.BOOK, Cue.AVAILABILITY, Cue.RESCHEDULE, Cue.CANCEL, Cue.ABSENCE)
@@ -68,5 +72,8 @@ MODIFIER_CUES = frozenset(
         Cue.RESTRICTION,
         Cue.EVERY,
         Cue.TOTAL,
+        Cue.COMPLETION,
+        Cue.LONGEVITY,
+        Cue.OTHER_PERSON,
     }
 )

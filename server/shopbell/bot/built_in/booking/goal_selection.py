@@ -10,10 +10,12 @@ from shopbell.bot.built_in.booking.message import BookingMessage
 from shopbell.bot.built_in.booking.notices import (
     answers_announcement,
     is_attendance_notice,
+    is_change_interrupted,
     is_delay_notice,
 )
 from shopbell.bot.built_in.booking.targets import filter_by_start
 from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.language.answers import parse_yes_no
 from shopbell.bot.language.labels import Intent
 
 CANCELLATION_QUESTIONS = (
@@ -30,13 +32,17 @@ def select_goal(message: BookingMessage, dialog: BookingDialog, turn: DialogTurn
     if is_delay_notice(message, dialog):
         return Goal.REPORT_DELAY
     answer = read_answer(message, turn.lexicon.language)
+    if parse_yes_no(message.text, turn.lexicon.language) and is_change_interrupted(dialog):
+        return Goal.ABANDON
     if dialog.question is not None:
         return select_answer_goal(message, answer, dialog)
     if is_attendance_notice(message, answer, dialog):
         return Goal.ACKNOWLEDGE_ATTENDANCE
     if message.has_booking_content and (goal := select_first_goal(message, dialog, turn)):
         return goal
-    is_plain_no = answer is False and not message.has_cue(Cue.ABANDON, Cue.OBJECTION)
+    is_plain_no = answer is False and not message.has_cue(
+        Cue.ABANDON, Cue.OBJECTION, Cue.COMPLETION
+    )
     return Goal.RESCHEDULE if is_plain_no and answers_announcement(dialog) else None
 
 

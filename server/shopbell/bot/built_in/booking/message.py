@@ -1,7 +1,7 @@
 """What a customer's text says about a booking."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from shopbell.bot.booking.offers import OFFER_COUNT
 from shopbell.bot.booking.state import BookingQuestion
@@ -9,12 +9,13 @@ from shopbell.bot.built_in.booking.cues import DIALOG_TOPIC, MODIFIER_CUES, Cue
 from shopbell.bot.built_in.booking.service_names import ServiceMentions, find_service_mentions
 from shopbell.bot.built_in.request import collect_labels
 from shopbell.bot.built_in.turn import DialogTurn
+from shopbell.bot.dates.clock_times import select_daytime
 from shopbell.bot.dates.parsing import TimeRequest, parse_time_request
 from shopbell.bot.dates.terms import load_date_phrases, split_tokens
 from shopbell.bot.language.answers import find_position
 from shopbell.bot.language.dialog_phrases import load_dialog_phrases
 from shopbell.bot.language.labels import CURRENCY_TOPIC, PRICE_TOPIC, Intent
-from shopbell.bot.language.lexicon import PhraseMatch, collect_phrase_indexes
+from shopbell.bot.language.lexicon import PhraseMatch, PhraseMatcher, collect_phrase_indexes
 from shopbell.bot.language.numbers import find_numbers, find_ordinals
 from shopbell.core.sentences import has_question_mark
 from shopbell.services.localization import load_topic
@@ -49,6 +50,12 @@ class BookingMessage:
     def has_booking_content(self) -> bool:
         has_cue = bool(self.cues - MODIFIER_CUES)
         return has_cue or bool(self.mentions.services or self.time.token_indexes or self.position)
+
+    @property
+    def asks_for_longevity(self) -> bool:
+        """True for "how long do highlights last?", but not for "how long does a session last?"."""
+        names_appointment = self.has_cue(Cue.APPOINTMENT, Cue.OWN_APPOINTMENT)
+        return self.cues >= {Cue.DURATION, Cue.LONGEVITY} and not names_appointment
 
     def has_cue(self, *cues: Cue) -> bool:
         return not self.cues.isdisjoint(cues)
@@ -86,8 +93,10 @@ def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
     known_indexes |= collect_phrase_indexes([*intent_matches, *date_matches])
     known_indexes.update(*(ordinal.indexes for ordinal in find_ordinals(tokens, language)))
     topics = collect_labels(lexicon.topics.find_matches(tokens), read_indexes)
+    context_phrases = load_dialog_phrases(language, DIALOG_TOPIC, "context_phrases")
+    cue_matches += context_phrases.find_matches(tokens)
     cues = collect_labels(cue_matches, set(time.token_indexes))
-    return BookingMessage(
+    message = BookingMessage(
         text=text,
         cues=cues,
         intents=collect_labels(intent_matches, set(mentions.token_indexes)),
@@ -106,6 +115,21 @@ def parse_message(text: str, turn: DialogTurn) -> BookingMessage:
             and token not in lexicon.stop_words
         ],
     )
+    return apply_person_times(message) if has_person_times(message, context_phrases) else message
+
+
+def has_person_times(message: BookingMessage, context_phrases: PhraseMatcher) -> bool:
+    """True for "me at 10 and my son at 11", but not for "I drop my son at 9 and come at 11"."""
+    names_people = message.person_count > 1 or message.has_cue(Cue.OTHER_PERSON)
+    is_understood = all(context_phrases.find_matches([word]) for word in message.unknown_words)
+    return bool(message.time.coordinated_times) and names_people and is_understood
+
+
+def apply_person_times(message: BookingMessage) -> BookingMessage:
+    """Count one person for each time, and start the visit at the earliest."""
+    times = message.time.coordinated_times
+    time = replace(message.time, times=min(times, key=select_daytime), rejected_times=[])
+    return replace(message, time=time, person_count=max(message.person_count, len(times)))
 
 
 def find_head_count(

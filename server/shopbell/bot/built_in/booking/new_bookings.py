@@ -1,6 +1,7 @@
 """The replies that lead to a new appointment."""
 
 from collections import Counter
+from datetime import date, datetime, timedelta
 
 from shopbell.bot.booking.state import BookingQuestion, BookingState
 from shopbell.bot.booking.texts import format_duration, render_service
@@ -21,6 +22,7 @@ from shopbell.bot.built_in.turn import (
     DialogTurn,
     join_answers,
 )
+from shopbell.bot.dates.clock_times import select_daytime
 from shopbell.bot.retrieval.services import ServiceInfo
 from shopbell.services.appointments.customer_actions import MAX_OPEN_APPOINTMENTS
 
@@ -34,7 +36,11 @@ def book_services(message: BookingMessage, booking: BookingTools, turn: DialogTu
     if exceeds_limit or not (index.services and index.weekly_hours):
         booking.end_dialog()
         return turn.forward_to_owner()
-    answers = [render_answer("one_person", turn)] if message.person_count > 1 else []
+    answers = []
+    if message.person_count > 1 and has_separate_times(message, choices[0], turn):
+        answers, choices = [render_answer("one_at_a_time", turn)], choices[:1]
+    elif message.person_count > 1:
+        answers = [render_answer("one_person", turn)]
     if (open_index := find_open_index(choices)) is not None:
         update_preferences(message, booking)
         return join_answers([*answers, ask_for_service(choices, open_index, booking, turn)])
@@ -49,6 +55,19 @@ def book_services(message: BookingMessage, booking: BookingTools, turn: DialogTu
     if not (message.time.times or message.time.is_impossible or services[0].name in text):
         answers.append(introduction)
     return join_answers([*answers, Answer(text, [service.source for service in services])])
+
+
+def has_separate_times(
+    message: BookingMessage, first_choice: ServiceChoice, turn: DialogTurn
+) -> bool:
+    """True if the second person's time leaves a gap after the first appointment."""
+    starts = sorted(
+        datetime.combine(date.min, select_daytime(times))
+        for times in message.time.coordinated_times
+    )
+    duration_min = max(service.duration_min for service in first_choice)
+    length = timedelta(minutes=duration_min + turn.tools.service_index.max_buffer_min)
+    return len(starts) > 1 and starts[1] - starts[0] > length
 
 
 def introduce_services(

@@ -11,6 +11,12 @@ def answers_announcement(dialog: BookingDialog) -> bool:
     return dialog.tools.pending_question is None and bool(filter_by_last_message(dialog))
 
 
+def is_change_interrupted(dialog: BookingDialog) -> bool:
+    """True if a reminder followed the question about moving or cancelling its appointment."""
+    announced_ids = [appointment.id for appointment in filter_by_last_message(dialog)]
+    return dialog.latest_question is None and dialog.state.appointment_id in announced_ids
+
+
 def is_delay_notice(message: BookingMessage, dialog: BookingDialog) -> bool:
     is_request = message.has_cue(*REQUEST_CUES) or (message.mentions.items and message.is_question)
     if is_request or not message.has_cue(Cue.DELAY):

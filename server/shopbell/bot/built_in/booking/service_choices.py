@@ -1,5 +1,7 @@
 """The services that a customer has asked for, merged over several turns."""
 
+from itertools import chain
+
 from shopbell.bot.booking.state import BookingState
 from shopbell.bot.built_in.booking.cues import Cue
 from shopbell.bot.built_in.booking.message import BookingMessage
@@ -10,6 +12,24 @@ from shopbell.bot.retrieval.services import ServiceInfo
 
 # The candidates for one appointment. The choice is open while there are several.
 ServiceChoice = list[ServiceInfo]
+DISCUSSED_CHOICES_KEY = "discussed_service_choices"
+
+
+def store_discussed_choices(message: BookingMessage, turn: DialogTurn) -> None:
+    turn.tools.dialog_state[DISCUSSED_CHOICES_KEY] = [
+        [service.id for service in mention.candidates] for mention in message.mentions.items
+    ]
+
+
+def load_discussed_choices(message: BookingMessage, turn: DialogTurn) -> list[list[str]]:
+    """After "how much is a cut and beard?", both apply unless `message` chooses between them."""
+    choice_ids: list[list[str]] = turn.tools.dialog_state.get(DISCUSSED_CHOICES_KEY, [])
+    is_current = set(chain(*choice_ids)) == set(turn.state.referent.product_ids)
+    named_ids = {service.id for service in message.mentions.services}
+    narrows_choice = any(named_ids < set(ids) for ids in choice_ids)
+    has_other_request = message.unknown_words or message.has_cue(Cue.RESTRICTION)
+    is_continued = is_current and narrows_choice and not has_other_request
+    return choice_ids if len(choice_ids) > 1 and is_continued else []
 
 
 def select_service_choices(
@@ -17,6 +37,7 @@ def select_service_choices(
 ) -> list[ServiceChoice]:
     """Return one choice for each of the consecutive appointments to book."""
     choice_ids = state.service_choices or [[key] for key in state.service_ids]
+    choice_ids = choice_ids or load_discussed_choices(message, turn)
     choices = [choice for ids in choice_ids if (choice := list_services(ids, turn))]
     named_choices = find_named_choices(message, choices, turn)
     discussed_services = list_services(turn.state.referent.product_ids, turn)

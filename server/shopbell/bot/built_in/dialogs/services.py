@@ -6,6 +6,7 @@ from shopbell.bot.booking.dialog import BookingDialog, allows_bookings
 from shopbell.bot.booking.texts import format_duration
 from shopbell.bot.built_in.booking.cues import DIALOG_TOPIC, Cue
 from shopbell.bot.built_in.booking.message import BookingMessage, parse_message
+from shopbell.bot.built_in.booking.service_choices import store_discussed_choices
 from shopbell.bot.built_in.booking.targets import list_services
 from shopbell.bot.built_in.booking.texts import render_answer
 from shopbell.bot.built_in.coverage import TextCoverage
@@ -21,34 +22,47 @@ BOOKING_TOPICS = frozenset({"booking", "cancellation"})
 
 
 def answer_service_question(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
-    all_services = turn.tools.service_index.services
-    if not all_services:
+    if not turn.tools.service_index.services:
         return None
     message = parse_message(request.text, turn)
-    named_services = message.mentions.services
-    if message.topics - BOOKING_TOPICS or message.has_cue(Cue.POLICY, Cue.REMARK, Cue.CANCEL):
+    has_other_subject = message.topics - BOOKING_TOPICS or message.asks_for_longevity
+    if has_other_subject or message.has_cue(Cue.POLICY, Cue.REMARK, Cue.CANCEL):
         return None
-    asks_for_fact = message.has_intent(Intent.PRICE, Intent.DETAILS) or message.has_cue(
-        Cue.DURATION
-    )
-    if asks_for_fact and message.has_cue(Cue.TOTAL) and (total := describe_total(message, turn)):
-        return total
-    if not named_services:
-        if message.unknown_words or request.products:
-            return None
-        if message.has_cue(Cue.SERVICE_LIST):
-            return describe_services(all_services, turn)
-        services = list_services(turn.state.referent.product_ids, turn)
-        if not services and asks_for_fact and (answer := describe_appointments(message, turn)):
-            return answer
-        if not services and message.has_cue(Cue.DURATION, Cue.APPOINTMENT):
-            services = [] if turn.state.referent.source_id else all_services
-        return describe_in_detail(services, request, turn) if services and asks_for_fact else None
     # Other words can name something else: "how much is a haircut with colour?".
-    if message.unknown_words or (request.topics & BOOKING_TOPICS and not asks_for_fact):
+    if message.unknown_words:
         return None
+    asks_for_total = asks_for_fact(message) and message.has_cue(Cue.TOTAL)
+    if asks_for_total and (total := describe_total(message, turn)):
+        return total
+    if not message.mentions.services:
+        return None if request.products else describe_unnamed_services(message, request, turn)
     is_service = message.mentions.is_exact or not turn.tools.is_shop
-    return describe_in_detail(named_services, request, turn) if is_service else None
+    if not is_service or (request.topics & BOOKING_TOPICS and not asks_for_fact(message)):
+        return None
+    store_discussed_choices(message, turn)
+    return describe_in_detail(message.mentions.services, request, turn)
+
+
+def asks_for_fact(message: BookingMessage) -> bool:
+    return message.has_intent(Intent.PRICE, Intent.DETAILS) or message.has_cue(Cue.DURATION)
+
+
+def describe_unnamed_services(
+    message: BookingMessage, request: CustomerRequest, turn: DialogTurn
+) -> Answer | None:
+    """Describe the services under discussion, or else the booked ones, or else all."""
+    all_services = turn.tools.service_index.services
+    if message.has_cue(Cue.SERVICE_LIST):
+        return describe_services(all_services, turn)
+    if not asks_for_fact(message):
+        return None
+    if services := list_services(turn.state.referent.product_ids, turn):
+        return describe_in_detail(services, request, turn)
+    if answer := describe_appointments(message, turn):
+        return answer
+    if message.has_cue(Cue.DURATION, Cue.APPOINTMENT) and not turn.state.referent.source_id:
+        return describe_in_detail(all_services, request, turn)
+    return None
 
 
 def describe_appointments(message: BookingMessage, turn: DialogTurn) -> Answer | None:
@@ -70,7 +84,7 @@ def describe_appointments(message: BookingMessage, turn: DialogTurn) -> Answer |
 
 def describe_total(message: BookingMessage, turn: DialogTurn) -> Answer | None:
     """Sum the services that `message` names, or else those of the booking in progress."""
-    if message.unknown_words or any(item.candidates[1:] for item in message.mentions.items):
+    if any(item.candidates[1:] for item in message.mentions.items):
         return None
     services = message.mentions.services or list_services(
         BookingDialog(turn.tools).state.service_ids, turn
@@ -112,7 +126,8 @@ def answer_open_service_request(request: CustomerRequest, turn: DialogTurn) -> A
     ]
     if description := quote_descriptions(list(described_services), request, turn):
         return description
-    if message.topics or not (message.has_intent(Intent.PRICE) or message.has_cue(Cue.DURATION)):
+    asks_for_duration = message.has_cue(Cue.DURATION) and not message.asks_for_longevity
+    if message.topics or not (message.has_intent(Intent.PRICE) or asks_for_duration):
         return None
     # The other words may change the price, which only the owner knows.
     return join_answers([describe_services(services, turn), turn.forward_to_owner()])
