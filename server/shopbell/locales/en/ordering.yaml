@@ -85,7 +85,7 @@ phrases:
     may i have, please have, just have, also have, to have, me have, i'll do, can i do, let's do, go
     with, go for, could use, reserve, save me, set aside, put me down for, hook me up with, in the
     mood for, craving, i'll take it, can you do, can u do, could you do, can you make, could you
-    make, lemme, put aside
+    make, lemme, put aside, can i take, could i take, can we take, may i take
   start: >-
     how do i order, how can i order, how to order, order, buy, purchase, place an order, make an
     order, put in an order, new order, start an order, another order, separate order, second order
@@ -121,7 +121,7 @@ phrases:
   polite_question: >-
     can i, can we, can you, can u, could i, could we, could you, may i, would you, will you, is it
     possible, would it be possible, any chance, how about, do you think, was wondering if, was
-    hoping, was looking, was thinking
+    hoping, was looking, was thinking, can i take, could i take, can we take, may i take
   please: please, pls, plz
   inquiry: >-
     if i order, if i buy, if i get, might, maybe i, know, wondering, to ask, to see, bought,
@@ -217,3 +217,4 @@ phrases:
   sent: sent
   date_prefix: for the, on the
   single_part: make one
+  permission: can i take, could i take, can we take, may i take

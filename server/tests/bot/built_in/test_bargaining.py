@@ -9,6 +9,7 @@ from tests.support.factories import KnowledgeItemFactory
     [
         ("whats your lowest?", "can't change prices"),
         ("how about 100 cash?", "can't change prices"),
+        ("ill give you 100 for the flip 6", "can't change prices"),
         ("¿es lo menos?", "no puedo cambiar los precios"),
         ("você faz por 100?", "não posso mudar os preços"),
     ],

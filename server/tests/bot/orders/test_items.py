@@ -191,3 +191,17 @@ def test_item_after_an_unknown_verb_is_ordered_with_the_next(bakery_chat):
     bakery_chat.send_messages("hi snag 4 brownies and 2 coffees")
 
     assert bakery_chat.quantities == {"Brownie": 4, "Coffee": 2}
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_quantities"),
+    [
+        ("can i take the lemon tart on a plane", {}),
+        ("can i take the lemon tart", {"Lemon tart": 1}),
+        ("can i take 2 lemon tarts for my mum", {"Lemon tart": 2}),
+    ],
+)
+def test_question_about_using_a_product_is_no_order(bakery_chat, text, expected_quantities):
+    bakery_chat.send_messages(text)
+
+    assert bakery_chat.quantities == expected_quantities

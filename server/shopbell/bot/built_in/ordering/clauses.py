@@ -115,6 +115,8 @@ def is_inquiry(clause: Sequence[Token]) -> bool:
     # As a note in the read-back, a request for a discount would seem granted.
     if is_health_question or "discount" in collect_topics(clause):
         return True
+    if asks_about_use(clause):
+        return True
     # What follows the product in a request is a wish: "I'll take two if you have them".
     scope = head if has_cue(head, *REQUEST_CUES) else clause
     note_index = next((i for i, token in enumerate(scope) if token.has_cue(Cue.NOTE)), len(scope))
@@ -125,6 +127,15 @@ def is_inquiry(clause: Sequence[Token]) -> bool:
         return True
     action_cues = (*REQUEST_CUES, *FULFILMENT_CUES, Cue.NOTE, Cue.CANCEL, Cue.REPEAT)
     return has_cue(head, Cue.POLITE_QUESTION) and not has_cue(clause, *action_cues)
+
+
+def asks_about_use(clause: Sequence[Token]) -> bool:
+    """True for "can I take the charger on a plane?", but not for "can I take two for my mum?"."""
+    has_order_detail = any(
+        token.number or token.has_cue(Cue.PLEASE, Cue.TIME, Cue.WITH, *FULFILMENT_CUES)
+        for token in clause
+    )
+    return has_cue(clause, Cue.PERMISSION) and clause[-1].is_unknown and not has_order_detail
 
 
 def is_request(clause: Sequence[Token]) -> bool:

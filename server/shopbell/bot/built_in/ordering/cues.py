@@ -36,6 +36,7 @@ class Cue(StrEnum):
     RESTRICTION = auto()
     # Whether a clause is an order at all.
     POLITE_QUESTION = auto()
+    PERMISSION = auto()
     PLEASE = auto()
     INQUIRY = auto()
     FILLER = auto()

@@ -2,6 +2,8 @@
 
 from rapidfuzz.distance import OSA
 
+from shopbell.bot.built_in.clauses import RequestText
+from shopbell.bot.built_in.dialogs.bargaining import has_counteroffer
 from shopbell.bot.built_in.ordering import steps
 from shopbell.bot.built_in.ordering.cues import EDIT_CUES, Cue
 from shopbell.bot.built_in.ordering.items import ItemRequest, Operation
@@ -15,6 +17,7 @@ from shopbell.bot.built_in.ordering.tokens import (
     has_intent,
     has_name,
 )
+from shopbell.bot.built_in.request import parse_request
 from shopbell.bot.language.answers import filter_options, may_be_agreement
 from shopbell.bot.language.labels import Intent
 from shopbell.bot.orders.cart import Fulfilment, OrderQuestion
@@ -28,6 +31,8 @@ MIN_HOUSE_NUMBER_SIMILARITY = 0.5
 
 
 def start_order(message: OrderMessage, tokens: list[Token], session: OrderSession) -> str | None:
+    if is_price_offer(message, tokens, session):
+        return None
     has_referent = bool(session.turn.previous_products) and not session.is_other_dialog_asking
     message.items = [
         item for item in message.items if item.product_ids or has_referent or len(message.items) > 1
@@ -49,6 +54,18 @@ def start_order(message: OrderMessage, tokens: list[Token], session: OrderSessio
     ):
         return steps.apply_changes(message, session)
     return None
+
+
+def is_price_offer(message: OrderMessage, tokens: list[Token], session: OrderSession) -> bool:
+    """True for "I'll give you 100 for the speaker", whose number is no quantity."""
+    quantities = {item.qty for item in message.items}
+    sentences = {
+        token.sentence for token in tokens if token.number and token.number not in quantities
+    }
+    return bool(message.items and not message.address) and any(
+        has_counteroffer(parse_request(RequestText(sentence), session.turn), session.turn)
+        for sentence in sentences
+    )
 
 
 def continue_order(
