@@ -94,8 +94,8 @@ class Message(BusinessRecord):
         ForeignKey("conversations.id", ondelete="CASCADE")
     )
     channel_id: Mapped[UUID] = mapped_column(ForeignKey("channels.id", ondelete="CASCADE"))
-    # Position in the conversation, assigned under its row lock. Live messages count up from 1, and
-    # imported history down from 0.
+    # Position in the conversation, assigned under its row lock. New messages count up from 1.
+    # Imported history decreases the sequences of older messages, to 0 and below.
     sequence: Mapped[int]
     author: Mapped[MessageAuthor]
     type: Mapped[MessageType] = mapped_column(default=MessageType.TEXT)
