@@ -13,9 +13,10 @@ test('Alerts', async ({ page }) => {
   await page.getByRole('tab', { name: 'Keywords' }).click();
   await locateButton(page, /^Remove /).waitFor();
   await captureState(page, 'alerts-keywords');
+  await captureLoadingAndError(page, 'alerts-keywords', /\/alert-keywords/);
 
   await page.getByRole('tab', { name: 'Activity' }).click();
-  await captureLoadingAndError(page, 'alerts', /\/v1\/alerts\?/);
+  await captureLoadingAndError(page, 'alerts', /\/v1\/alerts(\?|$)/);
 });
 
 test('the notification permission', async ({ page }) => {
@@ -25,10 +26,13 @@ test('the notification permission', async ({ page }) => {
   await captureState(page, 'notifications-prompt');
 
   await relaunchWithPermission(page, 'denied');
+  await locateButton(page, 'Settings').waitFor();
+  await captureState(page, 'inbox-notifications-denied');
   await locateButton(page, /^Alerts/).click();
   await locateButton(page, 'Notification settings').click();
   await page.getByRole('switch', { name: 'Bookings' }).waitFor();
   await captureState(page, 'notifications-denied');
+  await captureLoadingAndError(page, 'notifications', /\/v1\/device$/);
 });
 
 test('Alerts of a new account', async ({ page }) => {
@@ -39,4 +43,6 @@ test('Alerts of a new account', async ({ page }) => {
   await locateButton(page, 'Add a keyword').click();
   await locateButton(page, 'Add refund').waitFor();
   await captureState(page, 'alerts-keywords-empty');
+  await locateButton(page, 'Add keyword').click();
+  await captureState(page, 'alerts-keywords-errors');
 });

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   closeSheet,
   locateButton,
   locateField,
+  locateInboxRow,
   locateText,
   openChat,
   pickChatFile,
@@ -10,7 +13,7 @@ import {
 } from '../support/app';
 import { test } from '../support/shop';
 import { connectChannel } from '../support/simulator';
-import { captureLoadingAndError, captureState, signInAsDemoOwner } from './capture';
+import { captureLoadingAndError, captureState, LONG_NAME, signInAsDemoOwner } from './capture';
 
 async function openDemoChat(page, contactName) {
   const { api } = await signInAsDemoOwner(page);
@@ -66,6 +69,9 @@ test('takeover while offline', async ({ page }) => {
 
 test('an attachment that fails', async ({ page }) => {
   await openDemoChat(page, 'Maya Singh');
+  await locateButton(page, 'Attach').click();
+  await captureState(page, 'chat-attachment-menu');
+  await closeSheet(page);
   const upload = new Promise((resolve) => page.route(/\/attachments$/, resolve));
   await pickChatFile(page, 'assets/icon.png');
   await captureState(page, 'chat-attachment-preview');
@@ -76,8 +82,8 @@ test('an attachment that fails', async ({ page }) => {
 });
 
 test('a revoked channel', async ({ page, messenger }) => {
-  await messenger.sendCustomerMessage('Maximiliana Featherstonehaugh', 'See example.com/my-cake');
-  await openChat(page, 'Maximiliana Featherstonehaugh');
+  await messenger.sendCustomerMessage(LONG_NAME, 'See example.com/my-cake');
+  await openChat(page, LONG_NAME);
   await locateButton(page, 'Why this reply?').waitFor();
   await locateField(page, 'Message').fill('That looks lovely.');
   await page.route(/\/v1\/messages$/, async (route) => {
@@ -87,6 +93,22 @@ test('a revoked channel', async ({ page, messenger }) => {
   await locateButton(page, 'Send').click();
   await locateButton(page, 'Open Channels').waitFor();
   await captureState(page, 'chat-channel-revoked');
+});
+
+test('a chat without messages', async ({ page }) => {
+  await page.route(/\/messages$/, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
+  );
+  await signInAsDemoOwner(page);
+  await locateInboxRow(page, 'Tom Becker').click();
+  await locateText(page, 'No messages yet').waitFor();
+  await captureState(page, 'chat-empty');
+});
+
+test('a chat that no longer exists', async ({ page }) => {
+  await signInAsDemoOwner(page, `/chats/${randomUUID()}`);
+  await locateButton(page, 'Back to Inbox').waitFor();
+  await captureState(page, 'chat-missing');
 });
 
 test('a marketplace question', async ({ page, owner }) => {

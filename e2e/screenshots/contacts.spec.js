@@ -1,9 +1,12 @@
-import { test } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
-import { locateButton, locateField, locateText, signIn } from '../support/app';
+import { expect } from '@playwright/test';
+
+import { locateButton, locateField, locateText, openChat, signIn } from '../support/app';
 import { registerOwner } from '../support/owner';
+import { test } from '../support/shop';
 import { connectChannel } from '../support/simulator';
-import { captureLoadingAndError, captureState, signInAsDemoOwner } from './capture';
+import { captureLoadingAndError, captureState, LONG_NAME, signInAsDemoOwner } from './capture';
 
 test('Contacts', async ({ page }) => {
   await signInAsDemoOwner(page, '/contacts');
@@ -21,42 +24,50 @@ test('Contacts', async ({ page }) => {
   await captureLoadingAndError(page, 'contact', /\/v1\/contacts\//);
 });
 
-test('Search', async ({ page }) => {
-  await signInAsDemoOwner(page, '/search');
-  const field = locateField(page, 'Search chats');
-  await field.waitFor();
-  await captureState(page, 'search');
-
-  await field.fill('zzz');
+test('the list without results', async ({ page }) => {
+  await signInAsDemoOwner(page, '/contacts');
+  await locateField(page, 'Search by name or phone').fill('zzz');
   await locateText(page, 'No matches').waitFor();
-  await captureState(page, 'search-no-results');
-
-  await field.fill('tom');
-  await locateText(page, 'Messages').waitFor();
-  await captureState(page, 'search-results');
-
-  await locateButton(page, /^Tom Becker/).click();
-  await page.getByTestId('highlighted-message').waitFor();
-  await captureState(page, 'search-chat');
+  await captureState(page, 'contacts-no-results');
+  await captureLoadingAndError(page, 'contacts', /\/v1\/contacts(\?|$)/);
 });
 
-test('Blacklist', async ({ page }) => {
-  const owner = await registerOwner();
-  await signIn(page, owner, '/blacklist');
-  await locateButton(page, 'Add someone').waitFor();
-  await captureState(page, 'blacklist-empty');
+test('the next page of the list', async ({ page }) => {
+  const pageRequest = new Promise((resolve) => page.route(/\/contacts\?.*cursor=/, resolve));
+  await signInAsDemoOwner(page, '/contacts');
+  await locateButton(page, /^Lucía Moreno/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(page.getByLabel('Loading more')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await captureState(page, 'contacts-next-page');
 
-  await locateButton(page, 'Add someone').click();
-  await locateField(page, 'Phone number').fill('(202) 555-0188');
-  await captureState(page, 'blacklist-form');
+  await (await pageRequest).abort();
+  await locateButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await captureState(page, 'contacts-next-page-failed');
+});
 
-  await owner.api.post('/blacklist-entries', {
-    channelKind: 'instagram',
-    identifier: '@flourmill',
-  });
-  await locateButton(page, 'Add').click();
-  await locateButton(page, 'Remove @flourmill').waitFor();
-  await captureState(page, 'blacklist');
+test('a first contact with a long name', async ({ page, messenger }) => {
+  await page.goto('/contacts');
+  await locateText(page, 'No contacts yet').waitFor();
+  await captureState(page, 'contacts-empty');
+
+  await locateButton(page, 'Back').click();
+  await messenger.sendCustomerMessage(LONG_NAME, 'Hello');
+  await openChat(page, LONG_NAME);
+  await page.getByRole('heading', { name: LONG_NAME }).click();
+  await locateButton(page, 'Open chat').waitFor();
+  await captureState(page, 'contact-long-name');
+
+  await locateButton(page, /^Add a note/).click();
+  await captureState(page, 'contact-notes');
+  await locateButton(page, 'Back').click();
+  await locateButton(page, 'Delete contact').click();
+  await captureState(page, 'contact-delete-dialog');
+
+  await page.goto(`/contacts/${randomUUID()}`);
+  await locateButton(page, 'Go back').waitFor();
+  await captureState(page, 'contact-missing');
 });
 
 test('follow-ups and saved contacts', async ({ page }) => {

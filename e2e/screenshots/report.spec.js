@@ -30,6 +30,7 @@ test('Chats of a question', async ({ page }) => {
     .click();
   await locateButton(page, 'Teach your bot the answer').waitFor();
   await captureState(page, 'report-topic');
+  await captureLoadingAndError(page, 'report-topic', /\/v1\/reports\/topics\//);
 });
 
 test('Report of a new business', async ({ page }) => {
