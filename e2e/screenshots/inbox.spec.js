@@ -1,10 +1,4 @@
-import {
-  locateButton,
-  locateInboxRow,
-  locateText,
-  signIn,
-  swipeRow,
-} from '../support/app';
+import { locateButton, locateInboxRow, locateText, signIn, swipeRow } from '../support/app';
 import { registerOwner } from '../support/owner';
 import { test } from '../support/shop';
 import { connectChannel } from '../support/simulator';

@@ -13,7 +13,9 @@ test('More', async ({ page }) => {
 
 test('More of a new business with a long name', async ({ page }) => {
   const owner = await registerOwner();
-  await owner.api.patch('/business', { name: 'Panadería y Pastelería Nuestra Señora de Guadalupe' });
+  await owner.api.patch('/business', {
+    name: 'Panadería y Pastelería Nuestra Señora de Guadalupe',
+  });
   await signIn(page, owner, '/more');
   await page.getByText(owner.email).waitFor();
   await captureState(page, 'more-long-name');

@@ -17,7 +17,11 @@ test.each([
 });
 
 test('a revenue change below 1% is an amount', () => {
-  const change = computeRevenueChange({ currency: 'USD', amount: '1002.00', previousAmount: '1000.00' });
+  const change = computeRevenueChange({
+    currency: 'USD',
+    amount: '1002.00',
+    previousAmount: '1000.00',
+  });
 
   expect(change).toEqual({ direction: 'up', size: '$2.00' });
 });

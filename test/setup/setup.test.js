@@ -3,12 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { listSuggestedQuestions } from '../../src/screens/setup/questions';
 import { previewReply } from '../handlers/bot';
 import { setup } from '../handlers/setup';
-import {
-  failNextRequest,
-  pressButton,
-  recordRequests,
-  renderScreen,
-} from '../support';
+import { failNextRequest, pressButton, recordRequests, renderScreen } from '../support';
 import { emitEvent } from '../support/chat';
 
 const CARD_NAME = /^Set up your bot/;
@@ -85,7 +80,10 @@ describe('the checklist', () => {
     await pressButton(user, 'Save');
 
     await screen.findByText('Your bot knows your hours');
-    expect(requests[0].body).toEqual({ title: 'Opening hours', body: 'We’re open every day, 10 am to 8 pm.' });
+    expect(requests[0].body).toEqual({
+      title: 'Opening hours',
+      body: 'We’re open every day, 10 am to 8 pm.',
+    });
   });
 
   test('keeps the reply on screen after it completes the step', async () => {
