@@ -75,6 +75,15 @@ def test_chat_figures_divide_at_local_midnight(business, owner_client):
     assert list_daily_counts(report) == [1, 0, 0, 0, 0, 0, 2]
 
 
+def test_reply_counts_although_its_question_precedes_both_periods(conversation, owner_client):
+    add_exchange(conversation, PREVIOUS_WEEK_START - SECOND)
+    update_row(conversation.last_message, sent_at=PREVIOUS_WEEK_START)
+
+    report = get_report(owner_client)
+
+    assert (report["chats"]["previousCount"], report["botReplies"]["previousCount"]) == (0, 1)
+
+
 def test_day_of_a_clock_change_has_23_hours(conversation, owner_client, clock):
     next_midnight = datetime(2027, 3, 15, 4, tzinfo=UTC)
     clock.move_to(next_midnight.timestamp())

@@ -46,6 +46,7 @@ def compute_chat_figures(business: Business, period: Period) -> ChatFigures:
             func.count().filter(is_chat, reply_count > 0, ~needs_owner).label("handled_count"),
         )
         .filter_by(business_id=business.id)
+        .where(ChatActivity.last_date >= period.previous.first_date)
         .group_by(ChatActivity.channel_id)
     ).all()
     return ChatFigures(
@@ -75,7 +76,7 @@ def list_daily_counts(business: Business, period: Period) -> list[DailyChatCount
     """Read the rollup as compute_chat_figures last refreshed it."""
     dates = (
         select(func.unnest(ChatActivity.customer_dates, type_=Date).label("date"))
-        .where(ChatActivity.business_id == business.id)
+        .where(ChatActivity.business_id == business.id, ChatActivity.last_date >= period.first_date)
         .subquery()
     )
     rows = db.session.execute(select(dates.c.date, func.count()).group_by(dates.c.date))
