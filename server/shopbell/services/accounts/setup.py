@@ -17,6 +17,8 @@ from shopbell.services.records import count_rows, lock_singleton, select_owned
 
 # A channel whose access was revoked has its own alert, and does not reopen the checklist.
 WAS_CONNECTED = Channel.status.in_([ChannelStatus.CONNECTED, ChannelStatus.ERROR])
+# Without a limit, PostgreSQL scans the whole messages table if no reply has a source.
+RECENT_REPLY_COUNT = 500
 
 
 def build_setup(business: Business) -> SetupResponse:
@@ -55,8 +57,14 @@ def list_taught_subjects(business: Business) -> list[TaughtSubject]:
 
 
 def has_sourced_reply(business: Business) -> bool:
-    has_sources = func.jsonb_array_length(Message.trace["sources"]) > 0
-    replies = select_owned(Message, business).where(IS_BOT_REPLY, has_sources)
+    recent_replies = (
+        select(Message.trace["sources"].label("sources"))
+        .where(Message.business_id == business.id, IS_BOT_REPLY)
+        .order_by(Message.created_at.desc())
+        .limit(RECENT_REPLY_COUNT)
+        .subquery()
+    )
+    replies = select(recent_replies).where(func.jsonb_array_length(recent_replies.c.sources) > 0)
     return db.session.scalars(select(replies.exists())).one()
 
 
