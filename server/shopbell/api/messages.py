@@ -9,7 +9,7 @@ from shopbell.core.database import db
 from shopbell.models.conversation import Conversation
 from shopbell.models.message import Message
 from shopbell.schemas.messages import MessagePage, MessageQuery, MessageRequest, MessageResponse
-from shopbell.services.messaging import messages, outbound
+from shopbell.services.messaging import message_pages, messages, outbound
 from shopbell.services.records import get_owned_record, lock_owned_record
 
 blueprint = Blueprint("messages", __name__, url_prefix="/api/v1")
@@ -20,7 +20,7 @@ blueprint = Blueprint("messages", __name__, url_prefix="/api/v1")
 def list_messages(conversation_id: UUID, query: MessageQuery) -> MessagePage:
     """List a conversation's messages, newest first."""
     conversation = get_owned_record(Conversation, get_current_business(), conversation_id)
-    return messages.fetch_message_page(conversation, query)
+    return message_pages.fetch_message_page(conversation, query)
 
 
 @blueprint.post("/messages")

@@ -9,7 +9,8 @@ from shopbell.bot.context import ReplyContext
 from shopbell.bot.draft import ReplyDraft, RequestHandoff
 from shopbell.bot.keywords import extract_keywords
 from shopbell.bot.language.lexicon import load_lexicon
-from shopbell.bot.retrieval.products import ProductIndex, build_listing_product
+from shopbell.bot.retrieval.product_loading import build_listing_product
+from shopbell.bot.retrieval.products import ProductIndex
 from shopbell.bot.validation.identifiers import find_addresses, find_links, find_long_numbers
 from shopbell.bot.validation.product_prices import find_contradicted_products
 from shopbell.core.sentences import split_prose

@@ -4,7 +4,8 @@ from shopbell.bot.context import ReplyContext
 from shopbell.bot.retrieval.documents import build_listing_document
 from shopbell.bot.retrieval.knowledge import KnowledgeIndex
 from shopbell.bot.retrieval.knowledge_loading import load_knowledge_index
-from shopbell.bot.retrieval.products import ProductIndex, build_listing_product, product_indexes
+from shopbell.bot.retrieval.product_loading import build_listing_product, product_indexes
+from shopbell.bot.retrieval.products import ProductIndex
 from shopbell.bot.retrieval.services import ServiceIndex, load_service_index
 
 

@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 from shopbell.bot.retrieval.index_cache import IndexCache
-from shopbell.bot.retrieval.products import build_product_index
+from shopbell.bot.retrieval.product_loading import build_product_index
 from shopbell.models.product import Product
 from tests.support.factories import ProductFactory
 

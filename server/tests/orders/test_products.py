@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 
 from dev.sample_media import create_pdf, create_photo
-from shopbell.bot.retrieval.products import product_indexes
+from shopbell.bot.retrieval.product_loading import product_indexes
 from shopbell.models.media_file import MediaFile
 from tests.support.api_client import get_error_fields
 from tests.support.database import list_rows, update_row

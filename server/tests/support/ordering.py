@@ -4,7 +4,7 @@ from datetime import timedelta
 from shopbell.bot.context import HistoryMessage
 from shopbell.bot.orders.cart import ORDER_DIALOG, OrderState
 from shopbell.bot.replies import draft_reply
-from shopbell.bot.retrieval.products import product_indexes
+from shopbell.bot.retrieval.product_loading import product_indexes
 from shopbell.bot.turns import claim_turn, commit_turn
 from shopbell.core.database import db
 from shopbell.models.business import Business

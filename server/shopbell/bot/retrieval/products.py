@@ -7,17 +7,12 @@ from decimal import Decimal
 from functools import lru_cache
 from heapq import nsmallest
 from itertools import chain, pairwise
-from uuid import UUID
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
-from sqlalchemy import select
 
-from shopbell.bot.retrieval.index_cache import IndexCache, fetch_rows
 from shopbell.bot.retrieval.model_numbers import ModelNumber, parse_model_numbers
-from shopbell.models.listing import Listing
 from shopbell.models.message_details import ReplySource, SourceType
-from shopbell.models.product import Product
 from shopbell.services.words import (
     MAX_SUFFIX_LENGTH,
     MIN_STEM_LENGTH,
@@ -28,7 +23,6 @@ from shopbell.services.words import (
     split_words,
 )
 
-MAX_CACHED_PRODUCTS = 50_000
 MAX_CACHED_WORD_COUNT = 500
 MAX_CANDIDATE_COUNT = 60
 MAX_QUERY_WORD_COUNT = 100
@@ -211,39 +205,3 @@ def is_identifying(words: Sequence[str], name_coverage: float) -> bool:
     if all(word.isdigit() for word in words):
         return False
     return name_coverage == 1 or len(words) > 1 or not is_unspaced(words[0])
-
-
-def build_product_index(business_id: UUID) -> ProductIndex:
-    statement = (
-        select(Product)
-        .where(Product.business_id == business_id, Product.active)
-        .order_by(Product.name, Product.id)
-    )
-    return ProductIndex(
-        [
-            ProductInfo(
-                id=str(row.id),
-                name=row.name,
-                description=row.description,
-                price=row.price,
-                currency=row.currency,
-                available_quantity=None if row.unlimited else row.stock - row.reserved,
-            )
-            for row in fetch_rows(statement)
-        ]
-    )
-
-
-def build_listing_product(listing: Listing, default_currency: str) -> ProductInfo:
-    return ProductInfo(
-        id=listing.external_id,
-        name=listing.title,
-        description=listing.description,
-        price=listing.price,
-        currency=None if listing.price is None else listing.currency or default_currency,
-        available_quantity=listing.available_quantity,
-        source_type=SourceType.LISTING,
-    )
-
-
-product_indexes = IndexCache([Product], build_product_index, MAX_CACHED_PRODUCTS)
