@@ -22,6 +22,19 @@ def test_price_list_file_is_sent_in_any_language(bakery, text):
     assert generate_reply(bakery, text).actions == [SendAsset(asset.id)]
 
 
+@pytest.mark.parametrize("text", ["do you have a PDF?", "¿tienen un pdf?"])
+def test_file_is_sent_by_its_type(bakery, text):
+    asset = create_pdf_asset(bakery, tags=["wedding"])
+
+    assert generate_reply(bakery, text).actions == [SendAsset(asset.id)]
+
+
+def test_file_on_another_subject_is_not_sent_for_its_type(bakery):
+    create_pdf_asset(bakery, tags=["wedding"])
+
+    assert SendAsset not in map(type, generate_reply(bakery, "allergen PDF please").actions)
+
+
 def test_question_about_one_product_gets_its_price_instead_of_the_file(bakery):
     create_pdf_asset(bakery, tags=["price"])
 

@@ -1,4 +1,4 @@
-"""The owner's files, sent when a request has one of their tags or their name."""
+"""The owner's files, sent when a request has one of their tags, their name or their type."""
 
 from collections.abc import Sequence
 from pathlib import PurePath
@@ -33,6 +33,15 @@ def find_tagged_assets(request: CustomerRequest, turn: DialogTurn) -> list[Asset
     return [asset for asset, count in counts if count == max_count > 0]
 
 
+def find_assets_by_extension(request: CustomerRequest, turn: DialogTurn) -> list[AssetInfo]:
+    """Return the files for a request that names only a type: "do you have a PDF?"."""
+    if request.subject_words or request.topics or request.products:
+        return []
+    extensions = {f".{word}" for word in request.words}
+    assets = turn.tools.list_assets()
+    return [asset for asset in assets if PurePath(asset.name).suffix.lower() in extensions]
+
+
 def send_assets(assets: Sequence[AssetInfo], turn: DialogTurn) -> Answer:
     sent_assets = [turn.tools.send_asset(asset.id) for asset in assets[:MAX_FILE_COUNT]]
     names = turn.localizer.format_list([asset.name for asset in sent_assets])
@@ -42,7 +51,10 @@ def send_assets(assets: Sequence[AssetInfo], turn: DialogTurn) -> Answer:
 def answer_file_request(request: CustomerRequest, turn: DialogTurn) -> Answer | None:
     assets = find_tagged_assets(request, turn)
     if not assets:
-        return None
+        assets = (
+            [] if request.has_intent(*LIST_INTENTS) else find_assets_by_extension(request, turn)
+        )
+        return send_assets(assets, turn) if assets else None
     coverage = TextCoverage(list_keywords(assets[0]), request, turn.lexicon)
     if request.has_intent(Intent.FILE, *LIST_INTENTS):
         is_requested = coverage.has_sensitive_topics
