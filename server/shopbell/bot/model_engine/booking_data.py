@@ -6,9 +6,7 @@ from shopbell.bot.booking.dialog import BookingDialog, allows_bookings
 from shopbell.bot.booking.texts import render_weekly_hours
 from shopbell.bot.language.lexicon import load_lexicon
 from shopbell.bot.model_engine.business_data import (
-    MAX_DESCRIPTION_LENGTH,
     BusinessData,
-    truncate_text,
 )
 from shopbell.bot.model_engine.encoding import TokenBudget
 from shopbell.services.localization import DEFAULT_LANGUAGE, Localizer
@@ -59,8 +57,7 @@ def present_services(
     for service in sorted(index.services, key=lambda service: service.id not in leading_ids):
         description = ""
         if len(rows) < MAX_DESCRIBED_SERVICE_COUNT:
-            description = truncate_text(service.description, MAX_DESCRIPTION_LENGTH)
-            description = data.remove_outdated_prices(description, service.name, is_owner_text=True)
+            description = data.build_description(service)
         row = {
             "serviceId": service.id,
             "name": service.name,

@@ -70,8 +70,7 @@ class BusinessData:
     ) -> list[dict[str, Any]]:
         rows = []
         for product in dict.fromkeys(products):
-            description = truncate_text(product.description, MAX_DESCRIPTION_LENGTH)
-            description = self.remove_outdated_prices(description, product.name, is_owner_text=True)
+            description = self.build_description(product)
             row = {
                 "productId": product.id,
                 "name": product.name,
@@ -85,6 +84,10 @@ class BusinessData:
                 self.evidence.products.append(product)
                 self.evidence.texts.append(f"{product.name}.\n{description}")
         return rows
+
+    def build_description(self, product: ProductInfo) -> str:
+        description = truncate_text(product.description, MAX_DESCRIPTION_LENGTH)
+        return self.remove_outdated_prices(description, product.name, is_owner_text=True)
 
     def format_price(self, product: ProductInfo) -> str | None:
         if product.price is None or product.currency is None:
